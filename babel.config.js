@@ -1,0 +1,5 @@
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Metro implements import() itself; Jest needs it compiled to require().
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+};
