@@ -1,0 +1,16 @@
+import { z } from 'zod/v3';
+
+import { TITLE_LANGUAGES } from './anime';
+import { timestampSchema } from './primitives';
+
+export const APP_LANGUAGE_SETTINGS = ['system', 'ja', 'en'] as const;
+
+export const settingsSchema = z.object({
+  storageMode: z.enum(['local', 'cloud']),
+  titleLang: z.enum(TITLE_LANGUAGES),
+  appLanguage: z.enum(APP_LANGUAGE_SETTINGS),
+  lastSyncAt: timestampSchema.nullable(),
+  syncState: z.enum(['idle', 'pending', 'error']),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
