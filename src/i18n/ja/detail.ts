@@ -1,0 +1,4 @@
+import type { detail as english } from '../en/detail';
+import type { Translation } from '../Translation';
+
+export const detail: Translation<typeof english> = {};

@@ -1,0 +1,121 @@
+import axios, { isAxiosError, isCancel } from 'axios';
+import axiosRetry from 'axios-retry';
+import type { z } from 'zod/v3';
+
+import { animeDetailSchema, themeSongSchema } from '@mitacho/core/animeDetail';
+import { apiErrorResponseSchema } from '@mitacho/core/apiError';
+import {
+  metadataResponseSchema,
+  popularAnimeSchema,
+  searchFacetsSchema,
+  searchResponseSchema,
+} from '@mitacho/core/catalogueApi';
+import { scheduleResponseSchema } from '@mitacho/core/schedule';
+
+import type { AnimeApi, RequestOptions } from './AnimeApi';
+import { ApiError } from './ApiError';
+import type { NetworkLog, RequestPurpose } from '../network/NetworkLog';
+
+const REQUEST_TIMEOUT_MS = 20_000;
+const RATE_LIMIT_RETRY_COUNT = 3;
+const FIRST_RETRY_DELAY_MS = 1_000;
+const HTTP_TOO_MANY_REQUESTS = 429;
+
+interface AnimeApiOptions {
+  apiUrl: string;
+  coverUrl: string;
+  headers: Record<string, string> | undefined;
+  networkLog: NetworkLog;
+}
+
+interface ApiRequest<Result> extends RequestOptions {
+  purpose: RequestPurpose;
+  path: string;
+  body?: object;
+  schema: z.ZodType<Result>;
+}
+
+function convertToApiError(error: unknown): ApiError {
+  if (isCancel(error)) return new ApiError('cancelled');
+  if (!isAxiosError(error) || !error.response) return new ApiError('network');
+  // The hosting platform sends its own 429 responses, without the API's error body.
+  if (error.response.status === HTTP_TOO_MANY_REQUESTS) return new ApiError('rate-limited');
+  const { data } = apiErrorResponseSchema.safeParse(error.response.data);
+  return new ApiError(data?.error.code ?? 'unavailable', data?.error.message);
+}
+
+export function createAnimeApi({ apiUrl, coverUrl, headers, networkLog }: AnimeApiOptions): AnimeApi {
+  // React Native sends cookies unless withCredentials is false.
+  const client = axios.create({ timeout: REQUEST_TIMEOUT_MS, withCredentials: false, headers });
+  axiosRetry(client, {
+    retries: RATE_LIMIT_RETRY_COUNT,
+    retryCondition: (error) => error.response?.status === HTTP_TOO_MANY_REQUESTS,
+    retryDelay: (retryCount) => FIRST_RETRY_DELAY_MS * 2 ** (retryCount - 1),
+    shouldResetTimeout: true,
+  });
+
+  async function sendRequest<Result>(request: ApiRequest<Result>): Promise<Result> {
+    const { purpose, path, schema, signal, onRateLimit } = request;
+    const url = apiUrl + path;
+    const body = request.body && JSON.stringify(request.body);
+    const method = body ? 'POST' : 'GET';
+    const response = await client
+      .request<unknown>({
+        url,
+        method,
+        signal,
+        headers: body ? { 'Content-Type': 'application/json' } : undefined,
+        // Runs once per attempt, so retries are recorded too.
+        transformRequest: () => {
+          networkLog.recordRequest({ purpose, method, url, body });
+          return body;
+        },
+        'axios-retry': { onRetry: () => onRateLimit?.() },
+      })
+      .catch((error: unknown) => Promise.reject(convertToApiError(error)));
+    const result = schema.safeParse(response.data);
+    if (!result.success)
+      throw new ApiError('invalid-response', `Response of ${purpose} does not match its schema`);
+    return result.data;
+  }
+
+  return {
+    searchAnime: (body, options) =>
+      sendRequest({ ...options, purpose: 'search', path: '/search', body, schema: searchResponseSchema }),
+    getSearchFacets: (options) =>
+      sendRequest({
+        ...options,
+        purpose: 'searchFacets',
+        path: '/search-facets',
+        schema: searchFacetsSchema,
+      }),
+    getPopularAnime: (options) =>
+      sendRequest({
+        ...options,
+        purpose: 'popularAnime',
+        path: '/popular-anime',
+        schema: popularAnimeSchema,
+      }),
+    getMetadata: (animeIds, options) =>
+      sendRequest({
+        ...options,
+        purpose: 'metadata',
+        path: '/anime-metadata',
+        body: { animeIds },
+        schema: metadataResponseSchema,
+      }),
+    getDetail: (animeId, options) =>
+      sendRequest({ ...options, purpose: 'detail', path: `/detail/${animeId}`, schema: animeDetailSchema }),
+    getPreview: ({ animeId, kind, order, song }, options) =>
+      sendRequest({
+        ...options,
+        purpose: 'previewLookup',
+        path: '/preview',
+        body: { animeId, kind, order, song },
+        schema: themeSongSchema,
+      }),
+    getSchedule: (options) =>
+      sendRequest({ ...options, purpose: 'schedule', path: '/schedule', schema: scheduleResponseSchema }),
+    getCoverUrl: (animeId, size) => `${coverUrl}/${animeId}?size=${size}`,
+  };
+}

@@ -1,0 +1,24 @@
+import { createAnimeApi } from './api/createAnimeApi';
+import type { AppConfig } from './appConfig';
+import { deviceHaptics } from './haptics/deviceHaptics';
+import { CONSTANT_HEADERS } from './network/constantHeaders';
+import { deviceNetworkMonitor } from './network/deviceNetworkMonitor';
+import { createNetworkLog } from './network/NetworkLog';
+import type { Services } from './Services';
+import { deviceStorage } from './storage/deviceStorage';
+
+export function createServices(config: AppConfig): Services {
+  const networkLog = createNetworkLog();
+  return {
+    animeApi: createAnimeApi({
+      apiUrl: `${config.functionsUrl}/serveApi`,
+      coverUrl: `${config.functionsUrl}/serveCoverImage`,
+      headers: CONSTANT_HEADERS,
+      networkLog,
+    }),
+    haptics: deviceHaptics,
+    networkLog,
+    networkMonitor: deviceNetworkMonitor,
+    storage: deviceStorage,
+  };
+}

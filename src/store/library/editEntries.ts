@@ -1,0 +1,94 @@
+import { applyEntryEdit, type EntryEdit, isReadyToComplete, restoreEntry } from '@mitacho/core/entryRules';
+import { MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/libraryEntry';
+import { formatTimestamp } from '@mitacho/core/primitives';
+
+import { entriesEdited } from './entriesSlice';
+import {
+  type EditTarget,
+  type EntryChange,
+  overlayOpened,
+  undoStepDiscarded,
+  undoStepRecorded,
+} from './entryEditorSlice';
+import { selectEntries, selectEntry } from './librarySelectors';
+import { selectMetadata } from '../metadata/metadataSelectors';
+import { metadataReceived } from '../metadata/metadataSlice';
+import type { AppThunk, RootState } from '../storeTypes';
+
+function getEpisodesTotal(state: RootState, { animeId, anime }: EditTarget): number | null {
+  return (anime ?? selectMetadata(state, animeId))?.episodesTotal ?? null;
+}
+
+function exceedsEntryLimit(state: RootState, changes: EntryChange[]): boolean {
+  const addedCount = changes.filter(({ previousEntry }) => previousEntry === null).length;
+  return addedCount > 0 && selectEntries(state).length + addedCount > MAX_LIBRARY_ENTRY_COUNT;
+}
+
+/** A score or progress edit is reverted with its own control, unless it also changed the status. */
+function needsUndoStep(edit: EntryEdit, changes: EntryChange[]): boolean {
+  if (edit.type !== 'progress' && edit.type !== 'score') return true;
+  return changes.some(
+    ({ previousEntry, entry }) =>
+      previousEntry?.status !== entry.status || previousEntry.inactiveReason !== entry.inactiveReason,
+  );
+}
+
+/** The one path by which every screen changes entries. All `targets` form one undo step. */
+export function editEntries(targets: readonly EditTarget[], edit: EntryEdit): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const nowMs = Date.now();
+    const changes = targets.flatMap((target): EntryChange[] => {
+      const { animeId } = target;
+      const episodesTotal = getEpisodesTotal(state, target);
+      const entry = applyEntryEdit(state.library.entries[animeId], edit, { animeId, episodesTotal, nowMs });
+      return entry ? [{ previousEntry: selectEntry(state, animeId) ?? null, entry }] : [];
+    });
+    if (changes.length === 0) return;
+    if (exceedsEntryLimit(state, changes)) {
+      dispatch(overlayOpened({ type: 'entryLimit' }));
+      return;
+    }
+
+    const results = targets.flatMap(({ animeId, anime }) =>
+      anime && anime.episodesTotal !== selectMetadata(state, animeId)?.episodesTotal ? [anime] : [],
+    );
+    if (results.length > 0) dispatch(metadataReceived({ results, receivedAt: formatTimestamp(nowMs) }));
+    dispatch(entriesEdited(changes.map(({ entry }) => entry)));
+    if (needsUndoStep(edit, changes)) dispatch(undoStepRecorded({ edit, changes }));
+  };
+}
+
+/** Sets the progress, and asks "Mark completed?" when this edit is the one that reaches the total. */
+export function setProgress(target: EditTarget, watchedEpisodes: number): AppThunk {
+  return (dispatch, getState) => {
+    const previousEntry = selectEntry(getState(), target.animeId);
+    dispatch(editEntries([target], { type: 'progress', watchedEpisodes }));
+    const entry = selectEntry(getState(), target.animeId);
+    if (entry && entry !== previousEntry && isReadyToComplete(entry, getEpisodesTotal(getState(), target))) {
+      dispatch(overlayOpened({ type: 'completionPrompt', animeId: target.animeId }));
+    }
+  };
+}
+
+/** Reads the progress from the store, so that taps faster than a render are all counted. */
+export function stepProgress(target: EditTarget, delta: 1 | -1): AppThunk {
+  return (dispatch, getState, { haptics }) => {
+    haptics.playImpact();
+    dispatch(setProgress(target, (selectEntry(getState(), target.animeId)?.watchedEpisodes ?? 0) + delta));
+  };
+}
+
+/** Restores each entry of the last undo step in full. */
+export function undoLastEdit(): AppThunk {
+  return (dispatch, getState) => {
+    const { library, entryEditor } = getState();
+    const nowMs = Date.now();
+    const restoredEntries = (entryEditor.undoStep?.changes ?? []).flatMap(({ previousEntry, entry }) => {
+      const currentEntry = library.entries[entry.animeId];
+      return currentEntry ? [restoreEntry(currentEntry, previousEntry, nowMs)] : [];
+    });
+    dispatch(entriesEdited(restoredEntries));
+    dispatch(undoStepDiscarded());
+  };
+}

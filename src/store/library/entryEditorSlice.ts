@@ -1,0 +1,57 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { AnimeCache } from '@mitacho/core/anime';
+import type { EntryEdit } from '@mitacho/core/entryRules';
+import type { LibraryEntry } from '@mitacho/core/libraryEntry';
+
+/** A title to edit. `anime` is needed only when the library may not hold its metadata yet. */
+export interface EditTarget {
+  animeId: number;
+  anime?: AnimeCache;
+}
+
+export interface EntryChange {
+  previousEntry: LibraryEntry | null;
+  entry: LibraryEntry;
+}
+
+export interface UndoStep {
+  edit: EntryEdit;
+  changes: EntryChange[];
+}
+
+export type EditorOverlay =
+  | { type: 'entry'; target: EditTarget }
+  | { type: 'status'; target: EditTarget }
+  | { type: 'completionDate'; animeIds: number[] }
+  | { type: 'completionPrompt'; animeId: number }
+  | { type: 'entryLimit' };
+
+interface EntryEditorState {
+  overlay: EditorOverlay | null;
+  undoStep: UndoStep | null;
+}
+
+const initialState: EntryEditorState = { overlay: null, undoStep: null };
+
+const entryEditorSlice = createSlice({
+  name: 'entryEditor',
+  initialState,
+  reducers: {
+    overlayOpened(state, { payload }: PayloadAction<EditorOverlay>) {
+      state.overlay = payload;
+    },
+    overlayClosed(state) {
+      state.overlay = null;
+    },
+    undoStepRecorded(state, { payload }: PayloadAction<UndoStep>) {
+      state.undoStep = payload;
+    },
+    undoStepDiscarded(state) {
+      state.undoStep = null;
+    },
+  },
+});
+
+export const { overlayOpened, overlayClosed, undoStepRecorded, undoStepDiscarded } = entryEditorSlice.actions;
+export const entryEditorReducer = entryEditorSlice.reducer;

@@ -1,0 +1,65 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod/v3';
+
+import { LIBRARY_STATUSES, type LibraryStatus } from '@mitacho/core/libraryEntry';
+
+export const SORT_KEYS = [
+  'updated',
+  'added',
+  'title',
+  'season',
+  'progress',
+  'score',
+  'completed',
+  'nextAiring',
+] as const;
+
+const sortOrderSchema = z.object({ key: z.enum(SORT_KEYS), direction: z.enum(['asc', 'desc']) });
+
+export const libraryViewStateSchema = z.object({
+  activeStatus: z.enum(LIBRARY_STATUSES),
+  layout: z.enum(['list', 'grid']),
+  sortOrders: z.object({
+    want: sortOrderSchema,
+    watching: sortOrderSchema,
+    completed: sortOrderSchema,
+    favourite: sortOrderSchema,
+  }),
+});
+
+type LibraryViewState = z.infer<typeof libraryViewStateSchema>;
+export type SortOrder = z.infer<typeof sortOrderSchema>;
+export type SortKey = SortOrder['key'];
+export type LibraryLayout = LibraryViewState['layout'];
+
+const DEFAULT_SORT_ORDER: SortOrder = { key: 'updated', direction: 'desc' };
+
+const initialState: LibraryViewState = {
+  activeStatus: 'want',
+  layout: 'list',
+  sortOrders: {
+    want: DEFAULT_SORT_ORDER,
+    watching: DEFAULT_SORT_ORDER,
+    completed: DEFAULT_SORT_ORDER,
+    favourite: DEFAULT_SORT_ORDER,
+  },
+};
+
+const libraryViewSlice = createSlice({
+  name: 'libraryView',
+  initialState,
+  reducers: {
+    segmentSelected(state, { payload }: PayloadAction<LibraryStatus>) {
+      state.activeStatus = payload;
+    },
+    layoutSelected(state, { payload }: PayloadAction<LibraryLayout>) {
+      state.layout = payload;
+    },
+    sortOrderSelected(state, { payload }: PayloadAction<{ status: LibraryStatus; sortOrder: SortOrder }>) {
+      state.sortOrders[payload.status] = payload.sortOrder;
+    },
+  },
+});
+
+export const { segmentSelected, layoutSelected, sortOrderSelected } = libraryViewSlice.actions;
+export const libraryViewReducer = libraryViewSlice.reducer;

@@ -1,0 +1,41 @@
+import type { AnimeApi } from '@/services/api/AnimeApi';
+import { ApiError } from '@/services/api/ApiError';
+import type { AnimeCache } from '@mitacho/core/anime';
+import { MAX_SEARCH_RESULT_COUNT } from '@mitacho/core/catalogueApi';
+import { normalizeText } from '@mitacho/core/normalizeText';
+
+/** Serves `catalogue` from memory. A test replaces single methods to script other responses. */
+export function createFakeAnimeApi(catalogue: readonly AnimeCache[] = []): AnimeApi {
+  return {
+    searchAnime({ keyword = '' }) {
+      const matches = catalogue.filter(({ titleJa, titleRomaji, titleEn }) =>
+        [titleJa, titleRomaji, titleEn].some(
+          (title) => title && normalizeText(title).includes(normalizeText(keyword)),
+        ),
+      );
+      return Promise.resolve({
+        results: matches.slice(0, MAX_SEARCH_RESULT_COUNT),
+        totalCount: matches.length,
+      });
+    },
+    getSearchFacets: () => Promise.resolve({ genres: [], studios: [], years: [] }),
+    getPopularAnime: () => Promise.resolve({ thisSeason: [], allTime: [] }),
+    getMetadata: (animeIds) =>
+      Promise.resolve({ results: catalogue.filter((anime) => animeIds.includes(anime.animeId)) }),
+    getDetail(animeId) {
+      const anime = catalogue.find((candidate) => candidate.animeId === animeId);
+      if (!anime) return Promise.reject(new ApiError('not-found'));
+      return Promise.resolve({
+        anime,
+        episodes: [],
+        credits: [],
+        relations: [],
+        themeSongs: [],
+        failedSections: [],
+      });
+    },
+    getPreview: () => Promise.reject(new ApiError('not-found')),
+    getSchedule: () => Promise.reject(new ApiError('provider-not-configured')),
+    getCoverUrl: (animeId, size) => `https://functions.test/serveCoverImage/${animeId}?size=${size}`,
+  };
+}

@@ -1,0 +1,18 @@
+import { createNetworkLog } from '@/services/network/NetworkLog';
+import type { Services } from '@/services/Services';
+
+import { createFakeAnimeApi } from './createFakeAnimeApi';
+import { createFakeNetworkMonitor } from './createFakeNetworkMonitor';
+import { createMemoryStorage } from './createMemoryStorage';
+
+/** Uses no Jest global, so that browser tests and benchmarks can build a store too. */
+export function createFakeServices(overrides: Partial<Services> = {}): Services {
+  return {
+    animeApi: createFakeAnimeApi(),
+    haptics: { playImpact: () => undefined },
+    networkLog: createNetworkLog(),
+    networkMonitor: createFakeNetworkMonitor(),
+    storage: createMemoryStorage(),
+    ...overrides,
+  };
+}
