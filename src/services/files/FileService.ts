@@ -4,15 +4,18 @@ export interface OutputFile {
   contents: string | Uint8Array<ArrayBuffer>;
 }
 
+/** Has no name, because the name of a MyAnimeList export contains the user id. */
 export interface PickedFile {
   byteCount: number;
   readBytes: () => Promise<Uint8Array>;
+  /** Frees the picker's temporary copy. The viewer's own file is not touched. */
+  release: () => void;
 }
 
 export interface FileService {
   /** Opens the share sheet on a phone and starts a download on web. */
   shareFile: (file: OutputFile) => Promise<void>;
-  /** Resolves to null when the viewer cancels the picker. */
+  /** Offers every file type, since providers report MIME types unreliably. Resolves to null on cancel. */
   pickFile: () => Promise<PickedFile | null>;
   deleteTemporaryFiles: () => Promise<void>;
 }
