@@ -1,11 +1,41 @@
-import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
+import { createAsyncStorageAdapter } from '@/services/storage/createAsyncStorageAdapter';
 
+/** Each hook runs before its operation on one key. It throws to fail it, or returns a promise to delay it. */
+export interface StorageHooks {
+  beforeRead?: (key: string) => unknown;
+  beforeWrite?: (key: string, value: string) => unknown;
+  beforeRemove?: (key: string) => unknown;
+}
+
+/** The phone's storage adapter over a Map. As on iOS, a write of several keys can fail partway. */
 export function createMemoryStorage(values = new Map<string, string>()) {
-  const storage: KeyValueStorage = {
-    getItem: (key) => Promise.resolve(values.get(key) ?? null),
-    setItem: (key, value) => Promise.resolve(void values.set(key, value)),
-    removeItems: (keys) => Promise.resolve(keys.forEach((key) => values.delete(key))),
+  const hooks: StorageHooks = {};
+  const storage = createAsyncStorageAdapter({
+    multiGet: (keys) =>
+      Promise.all(
+        keys.map(async (key) => {
+          await hooks.beforeRead?.(key);
+          return [key, values.get(key) ?? null] as const;
+        }),
+      ),
+    async multiSet(items) {
+      for (const [key, value] of items) {
+        await hooks.beforeWrite?.(key, value);
+        values.set(key, value);
+      }
+    },
+    async multiRemove(keys) {
+      for (const key of keys) {
+        await hooks.beforeRemove?.(key);
+        values.delete(key);
+      }
+    },
     getAllKeys: () => Promise.resolve([...values.keys()]),
-  };
-  return { ...storage, values };
+  });
+
+  function setDiskFull(isFull: boolean) {
+    hooks.beforeWrite = isFull ? () => Promise.reject(new Error('database or disk is full')) : undefined;
+  }
+
+  return { ...storage, values, hooks, setDiskFull };
 }

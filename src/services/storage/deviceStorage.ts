@@ -1,10 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { KeyValueStorage } from './KeyValueStorage';
+import { createAsyncStorageAdapter } from './createAsyncStorageAdapter';
 
-export const deviceStorage: KeyValueStorage = {
-  getItem: (key) => AsyncStorage.getItem(key),
-  setItem: (key, value) => AsyncStorage.setItem(key, value),
-  removeItems: (keys) => AsyncStorage.multiRemove(keys),
-  getAllKeys: () => AsyncStorage.getAllKeys(),
-};
+export const deviceStorage = createAsyncStorageAdapter(AsyncStorage);
