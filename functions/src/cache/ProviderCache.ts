@@ -1,0 +1,40 @@
+import type { z } from 'zod/v3';
+
+export interface CacheEntry<Value> {
+  value: Value;
+  fetchedAtMs: number;
+}
+
+export interface CacheLookup<Value> {
+  /** Names a title or a shared list. It must never contain a keyword or other request data. */
+  key: string;
+  /** A stored value that fails this schema is a miss, so a changed format needs no migration. */
+  schema: z.ZodType<Value, z.ZodTypeDef, unknown>;
+}
+
+export interface CacheRequest<Value> extends CacheLookup<Value> {
+  /** A function gives a maximum age that depends on the value. */
+  maxAgeMs: number | ((value: Value) => number);
+  /** Must resolve to a JSON value. A rejection is never cached. */
+  load(): Promise<Value>;
+  /** Ends the caller's wait like a failure of `load`. The load continues and fills the cache. */
+  signal?: AbortSignal;
+}
+
+export interface ProviderCache {
+  /**
+   * Returns the stored entry, or loads it when it is missing or expired. Concurrent calls for a key
+   * share one load. When the load fails, returns the expired entry, or rejects if there is none.
+   */
+  getOrLoad<Value>(request: CacheRequest<Value>): Promise<CacheEntry<Value>>;
+  /** Returns the stored entry of any age, without loading. */
+  getStored<Value>(lookup: CacheLookup<Value>): Promise<CacheEntry<Value> | null>;
+  /** Replaces the entry, for scheduled jobs. Rejects when it cannot be stored. */
+  setValue<Value>(key: string, value: Value): Promise<void>;
+}
+
+/** The storage that all instances share. */
+export interface CacheStore {
+  readEntry(key: string): Promise<CacheEntry<unknown> | null>;
+  writeEntry(key: string, entry: CacheEntry<unknown>): Promise<void>;
+}

@@ -1,0 +1,16 @@
+import { z } from 'zod/v3';
+
+import { httpUrlSchema } from '@mitacho/core/primitives';
+
+export const synopsisExcerptSchema = z.object({
+  text: z.string(),
+  articleTitle: z.string(),
+  articleUrl: httpUrlSchema,
+});
+
+export type SynopsisExcerpt = z.infer<typeof synopsisExcerptSchema>;
+
+export interface EncyclopediaProvider {
+  /** Resolves to null when the article does not exist or has no plot section of its own. */
+  getSynopsis(articleTitle: string): Promise<SynopsisExcerpt | null>;
+}

@@ -1,0 +1,33 @@
+// `searchWorks` has no default order and no default page size, so every query sets both.
+
+const WORK_FIELDS = 'annictId title malAnimeId syobocalTid';
+const BY_WATCHERS = 'orderBy: { field: WATCHERS_COUNT, direction: DESC }';
+const BY_SORT_NUMBER = 'orderBy: { field: SORT_NUMBER, direction: ASC }';
+
+export const SEARCH_WORKS_QUERY = `
+  query SearchWorks($titles: [String!]) {
+    searchWorks(titles: $titles, first: 50, ${BY_WATCHERS}) {
+      nodes { ${WORK_FIELDS} }
+    }
+  }`;
+
+// Watcher counts change between pages; creation times do not.
+export const SEASON_WORKS_QUERY = `
+  query SeasonWorks($seasons: [String!], $after: String) {
+    searchWorks(seasons: $seasons, first: 200, after: $after, orderBy: { field: CREATED_AT, direction: ASC }) {
+      nodes { ${WORK_FIELDS} }
+      pageInfo { hasNextPage endCursor }
+    }
+  }`;
+
+export const WORK_DETAIL_QUERY = `
+  query WorkDetail($annictIds: [Int!]) {
+    searchWorks(annictIds: $annictIds, first: 1, ${BY_WATCHERS}) {
+      nodes {
+        ${WORK_FIELDS} officialSiteUrl twitterUsername wikipediaUrl
+        episodes(first: 3000, ${BY_SORT_NUMBER}) { nodes { number numberText title } }
+        casts(first: 2000, ${BY_SORT_NUMBER}) { nodes { name character { name } } }
+        staffs(first: 200, ${BY_SORT_NUMBER}) { nodes { name roleText roleOther } }
+      }
+    }
+  }`;
