@@ -1,0 +1,16 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+import type { GetCatalogueIndex } from './catalogue/CatalogueIndex';
+import type { CatalogueProvider } from './catalogue/CatalogueProvider';
+import type { FunctionsConfig } from './config';
+import type { ProviderClient } from './providers/createProviderClient';
+
+/** The dependencies that the modules of one process share. */
+export interface BackendContext {
+  config: FunctionsConfig;
+  firestore: Firestore;
+  /** Holds the one request queue for all catalogue requests. */
+  catalogueClient: ProviderClient;
+  catalogueProvider: CatalogueProvider;
+  getCatalogueIndex: GetCatalogueIndex;
+}

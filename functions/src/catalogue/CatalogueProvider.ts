@@ -1,0 +1,58 @@
+import type { AnimeCache, CoverSize } from '@mitacho/core/anime';
+import type { Relation } from '@mitacho/core/animeDetail';
+
+import type { ProviderRequestOptions } from '../providers/createProviderClient';
+
+/** One row of the catalogue index. */
+export interface CatalogueTitle extends Pick<
+  AnimeCache,
+  | 'animeId'
+  | 'titleJa'
+  | 'titleRomaji'
+  | 'titleEn'
+  | 'season'
+  | 'year'
+  | 'genres'
+  | 'studios'
+  | 'episodesTotal'
+  | 'mediaType'
+  | 'episodeDurationMinutes'
+  | 'airedTo'
+> {
+  synonyms: string[];
+  /** The first air date as `YYYY-MM-DD`, when the day is known. */
+  airedFrom?: string;
+  /** The number of the catalogue's users who list the title, which measures popularity. */
+  memberCount: number;
+  airingStatus: 'upcoming' | 'airing' | 'finished';
+  isExplicit: boolean;
+  /** The provider's image addresses. Null for an explicit title and for one without a cover. */
+  coverSources: Record<CoverSize, string> | null;
+}
+
+export interface CatalogueTitlePage {
+  titles: CatalogueTitle[];
+  /** The records that failed validation and are absent from `titles`. */
+  invalidRecordCount: number;
+  pageCount: number;
+}
+
+export interface FullCatalogueTitle {
+  title: CatalogueTitle;
+  /** English, as the provider sends it. */
+  synopsis: string | null;
+  /** Anime only, each once, without the title itself. */
+  relations: Relation[];
+  /** Unparsed theme song strings. */
+  openings: string[];
+  endings: string[];
+  /** As the provider sends them: `url` can be any text. */
+  externalLinks: { name: string; url: string }[];
+}
+
+export interface CatalogueProvider {
+  /** @param pageNumber Starts at 1. */
+  getTitlePage: (pageNumber: number, options?: ProviderRequestOptions) => Promise<CatalogueTitlePage>;
+  /** @throws ProviderError of kind `not-found` when the catalogue lacks `animeId`. */
+  getFullTitle: (animeId: number, options?: ProviderRequestOptions) => Promise<FullCatalogueTitle>;
+}

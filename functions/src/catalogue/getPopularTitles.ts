@@ -1,0 +1,20 @@
+import { HOUR_MS } from '@mitacho/core/duration';
+import { getSeasonOfMonth } from '@mitacho/core/season';
+
+import type { CatalogueIndex } from './CatalogueIndex';
+
+export const POPULAR_TITLE_COUNT = 24;
+
+/** The current season is Japan's at `nowMs`, because a request carries no time zone. */
+export function getPopularTitles(index: CatalogueIndex, nowMs: number) {
+  const japanDate = new Date(nowMs + 9 * HOUR_MS);
+  const year = japanDate.getUTCFullYear();
+  const season = getSeasonOfMonth(japanDate.getUTCMonth() + 1);
+  const titles = index.titles.filter(({ isExplicit }) => !isExplicit);
+  return {
+    thisSeason: titles
+      .filter((title) => title.year === year && title.season === season)
+      .slice(0, POPULAR_TITLE_COUNT),
+    allTime: titles.slice(0, POPULAR_TITLE_COUNT),
+  };
+}

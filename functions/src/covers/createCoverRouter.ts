@@ -1,0 +1,29 @@
+import { Router } from 'express';
+import { z } from 'zod/v3';
+
+import { COVER_SIZES } from '@mitacho/core/anime';
+
+import { fetchCoverImage } from './fetchCoverImage';
+import { HttpError } from '../api/HttpError';
+import { parseAnimeIdParameter, parseRequest } from '../api/parseRequest';
+import type { CatalogueStore } from '../catalogue/CatalogueStore';
+import { createCatalogueLoader } from '../catalogue/createCatalogueLoader';
+import type { FunctionsConfig } from '../config';
+
+const COVER_MAX_AGE_SECONDS = 30 * 86_400;
+
+const coverQuerySchema = z.object({ size: z.enum(COVER_SIZES).default('small') });
+
+export function createCoverRouter(config: FunctionsConfig, catalogueStore: CatalogueStore): Router {
+  const getSourcesById = createCatalogueLoader(catalogueStore, 'covers', (rows) => new Map(rows));
+
+  return Router().get('/:animeId', async (request, response) => {
+    const animeId = parseAnimeIdParameter(request.params);
+    const { size } = parseRequest(coverQuerySchema, request.query);
+    const sourceUrl = (await getSourcesById()).get(animeId)?.[size];
+    const image = sourceUrl && (await fetchCoverImage(sourceUrl, config));
+    if (!image) throw new HttpError('not-found', 'animeId has no cover');
+    response.set('Cache-Control', `public, max-age=${COVER_MAX_AGE_SECONDS}, immutable`);
+    response.type(image.contentType).send(image.bytes);
+  });
+}

@@ -1,0 +1,34 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { createApp } from './api/createApp';
+import type { BackendContext } from './BackendContext';
+import { createCatalogueIndex } from './catalogue/CatalogueIndex';
+import { createCatalogueLoader } from './catalogue/createCatalogueLoader';
+import { createCatalogueRouter } from './catalogue/createCatalogueRouter';
+import { createFirestoreCatalogueStore } from './catalogue/createFirestoreCatalogueStore';
+import { refreshCatalogue, type RefreshOptions } from './catalogue/refreshCatalogue';
+import type { FunctionsConfig } from './config';
+import { createCoverRouter } from './covers/createCoverRouter';
+import { createJikanClient, createJikanProvider } from './providers/jikan/createJikanProvider';
+
+/** Connects the providers, stores and routers of one process. It performs no I/O. */
+export function createBackend(config: FunctionsConfig, firestore: Firestore) {
+  const catalogueStore = createFirestoreCatalogueStore(firestore);
+  const catalogueClient = createJikanClient(config.providers.catalogue);
+  const context: BackendContext = {
+    config,
+    firestore,
+    catalogueClient,
+    catalogueProvider: createJikanProvider(catalogueClient, config.cataloguePageSize),
+    getCatalogueIndex: createCatalogueLoader(catalogueStore, 'titles', createCatalogueIndex),
+  };
+
+  return {
+    apiApp: createApp([createCatalogueRouter(context)]),
+    coverApp: createApp([createCoverRouter(config, catalogueStore)]),
+    refreshCatalogue: (options?: RefreshOptions) =>
+      refreshCatalogue(context.catalogueProvider, catalogueStore, options),
+  };
+}
+
+export type Backend = ReturnType<typeof createBackend>;
