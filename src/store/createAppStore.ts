@@ -1,17 +1,28 @@
-import { configureStore } from '@reduxjs/toolkit';
+import { configureStore, type Reducer } from '@reduxjs/toolkit';
 
 import type { Services } from '@/services/Services';
 
 import { rootReducer } from './rootReducer';
+import type { Persistence, RootState } from './storeTypes';
 
-export function createAppStore(services: Services) {
+const NO_PERSISTENCE: Persistence = {
+  flushWrites: () => Promise.resolve(),
+  eraseStorage: () => Promise.resolve(),
+};
+
+/** With the default arguments the store is held in memory only. `openAppStore` creates a persisted one. */
+export function createAppStore(
+  services: Services,
+  reducer: Reducer<RootState> = rootReducer,
+  persistence = NO_PERSISTENCE,
+) {
   return configureStore({
-    reducer: rootReducer,
+    reducer,
     devTools: false,
     // Both checks traverse the whole library on every action.
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
-        thunk: { extraArgument: services },
+        thunk: { extraArgument: { ...services, persistence } },
         immutableCheck: false,
         serializableCheck: false,
       }),

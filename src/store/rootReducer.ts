@@ -8,6 +8,8 @@ import { libraryViewReducer } from './library/libraryViewSlice';
 import { metadataRefreshReducer } from './metadata/metadataRefreshSlice';
 import { metadataReducer } from './metadata/metadataSlice';
 import { networkReducer } from './network/networkSlice';
+import { storageStatusReducer } from './persistence/storageStatusSlice';
+import { appStateReset, storedStateMerged } from './rootActions';
 import { scheduleCacheReducer } from './schedule/scheduleCacheSlice';
 import { scheduleFilterReducer } from './schedule/scheduleFilterSlice';
 import { recentSearchesReducer } from './search/recentSearchesSlice';
@@ -15,7 +17,7 @@ import { settingsReducer } from './settings/settingsSlice';
 import { syncProgressReducer } from './sync/syncProgressSlice';
 import { syncStatusReducer } from './sync/syncStatusSlice';
 
-export const rootReducer = combineReducers({
+const slicesReducer = combineReducers({
   // The viewer's data, committed atomically.
   library: combineReducers({
     entries: entriesReducer,
@@ -35,5 +37,15 @@ export const rootReducer = combineReducers({
   entryEditor: entryEditorReducer,
   metadataRefresh: metadataRefreshReducer,
   network: networkReducer,
+  storageStatus: storageStatusReducer,
   syncStatus: syncStatusReducer,
 });
+
+export const rootReducer: typeof slicesReducer = (state, action) => {
+  // Connectivity describes the device and is reported only when it changes, so a reset keeps it.
+  if (appStateReset.match(action)) return slicesReducer({ network: state?.network }, action);
+  if (storedStateMerged.match(action)) return slicesReducer({ ...state, ...action.payload }, action);
+  return slicesReducer(state, action);
+};
+
+export const initialRootState = rootReducer(undefined, appStateReset());

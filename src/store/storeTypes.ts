@@ -4,6 +4,14 @@ import type { Services } from '@/services/Services';
 
 import type { rootReducer } from './rootReducer';
 
+/** The operations behind the thunks of `persistence/storageThunks.ts`. */
+export interface Persistence {
+  flushWrites: () => Promise<void>;
+  eraseStorage: () => Promise<void>;
+}
+
+export type ThunkContext = Services & { persistence: Persistence };
+
 export type RootState = ReturnType<typeof rootReducer>;
-export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
-export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkContext, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkContext, UnknownAction>;

@@ -11,13 +11,10 @@ export interface StorageHooks {
 export function createMemoryStorage(values = new Map<string, string>()) {
   const hooks: StorageHooks = {};
   const storage = createAsyncStorageAdapter({
-    multiGet: (keys) =>
-      Promise.all(
-        keys.map(async (key) => {
-          await hooks.beforeRead?.(key);
-          return [key, values.get(key) ?? null] as const;
-        }),
-      ),
+    async getItem(key) {
+      await hooks.beforeRead?.(key);
+      return values.get(key) ?? null;
+    },
     async multiSet(items) {
       for (const [key, value] of items) {
         await hooks.beforeWrite?.(key, value);

@@ -2,7 +2,7 @@ import type { KeyValueStorage, StorageItem } from './KeyValueStorage';
 
 /** The part of AsyncStorage's API that the app uses. */
 export interface AsyncStorageApi {
-  multiGet: (keys: readonly string[]) => Promise<readonly (readonly [string, string | null])[]>;
+  getItem: (key: string) => Promise<string | null>;
   multiSet: (items: StorageItem[]) => Promise<void>;
   multiRemove: (keys: readonly string[]) => Promise<void>;
   getAllKeys: () => Promise<readonly string[]>;
@@ -10,23 +10,14 @@ export interface AsyncStorageApi {
 
 /** AsyncStorage rejects an empty array of keys or items, so none is passed to it. */
 export function createAsyncStorageAdapter(asyncStorage: AsyncStorageApi): KeyValueStorage {
-  async function getItems(keys: readonly string[]) {
-    const valuesByKey = new Map(keys.length > 0 ? await asyncStorage.multiGet(keys) : []);
-    return keys.map((key) => valuesByKey.get(key) ?? null);
-  }
-
-  async function getItem(key: string) {
-    const [value = null] = await getItems([key]);
-    return value;
-  }
-
   return {
-    getItem,
-    getItems,
+    getItem: (key) => asyncStorage.getItem(key),
+    // multiGet batches concurrent calls and fails them together, so one unreadable cache would fail the library.
+    getItems: (keys) => Promise.all(keys.map((key) => asyncStorage.getItem(key))),
     setItem: (key, value) => asyncStorage.multiSet([[key, value]]),
     // A phone runs one instance of the app, so no other writer can run between these steps.
     async compareAndSet({ key, expectedValue, value, referencedItems }) {
-      if ((await getItem(key)) !== expectedValue) return false;
+      if ((await asyncStorage.getItem(key)) !== expectedValue) return false;
       if (referencedItems.length > 0) await asyncStorage.multiSet(referencedItems);
       await asyncStorage.multiSet([[key, value]]);
       return true;

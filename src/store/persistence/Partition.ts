@@ -1,0 +1,36 @@
+import type { z } from 'zod/v3';
+
+import type { Manifest } from './manifest';
+
+export type Migration = (state: Record<string, unknown>) => Record<string, unknown>;
+
+/** A top-level slice of the state that is read, validated and committed as a unit. */
+export interface Partition<Key extends string = string> {
+  /** The key of the slice in the root state, and of its manifest in storage. */
+  key: Key;
+  /**
+   * A failed read of the `library` stops the launch, whereas the others fall back to their initial state.
+   * A failed write of a `cache` is ignored, whereas the others are reported and retried.
+   */
+  kind: 'library' | 'preference' | 'cache';
+  schema: z.ZodType<object, z.ZodTypeDef, unknown>;
+  /** The tables that are stored in shards. */
+  rowSchemasByPath?: Record<string, z.ZodTypeAny>;
+  /** The migration at index n converts version n + 1 to version n + 2. */
+  migrations?: Migration[];
+}
+
+/** What storage held for a partition when it was last read or written. */
+export interface Commit {
+  state: object;
+  manifest: Manifest | null;
+  manifestText: string | null;
+}
+
+export function getCurrentVersion({ migrations = [] }: Partition): number {
+  return migrations.length + 1;
+}
+
+export function createEmptyCommit(initialState: object): Commit {
+  return { state: initialState, manifest: null, manifestText: null };
+}

@@ -1,0 +1,27 @@
+import { z } from 'zod/v3';
+
+const shardReferenceSchema = z.object({
+  key: z.string(),
+  firstId: z.number().int(),
+  rowCount: z.number().int(),
+});
+
+/** The only part of a manifest that every version of the app has to understand. */
+export const manifestVersionSchema = z.object({ version: z.number().int().min(1) });
+
+export const manifestSchema = manifestVersionSchema.extend({
+  /** The state of the partition, with each table empty. */
+  state: z.record(z.unknown()),
+  shardsByPath: z.record(z.array(shardReferenceSchema)),
+});
+
+export type Manifest = z.infer<typeof manifestSchema>;
+export type ShardReference = z.infer<typeof shardReferenceSchema>;
+
+export function getShardKeyPrefix(partitionKey: string): string {
+  return `${partitionKey}:`;
+}
+
+export function listShardKeys(manifest: Manifest | null): string[] {
+  return Object.values(manifest?.shardsByPath ?? {}).flatMap((shards) => shards.map(({ key }) => key));
+}

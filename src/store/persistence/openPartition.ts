@@ -1,0 +1,63 @@
+import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
+import { findKeysByPrefix } from '@/services/storage/storageKeys';
+
+import { getShardKeyPrefix } from './manifest';
+import { createEmptyCommit } from './Partition';
+import { readCommit } from './readCommit';
+import type { RootPartition } from './rootPartitions';
+import { removeOrphanedShards, writeCommit } from './writeCommit';
+import { initialRootState } from '../rootReducer';
+
+export async function findPartitionKeys(storage: KeyValueStorage, { key }: RootPartition): Promise<string[]> {
+  return [key, ...(await findKeysByPrefix(storage, getShardKeyPrefix(key)))];
+}
+
+export async function removePartition(storage: KeyValueStorage, partition: RootPartition): Promise<void> {
+  await storage.removeItems(await findPartitionKeys(storage, partition));
+}
+
+/**
+ * Reads and validates `partition`, and only then returns the means to write it. Rejects with a
+ * `StorageReadError` when it is the library that cannot be read.
+ */
+export async function openPartition(storage: KeyValueStorage, partition: RootPartition) {
+  const { key, kind } = partition;
+  const emptyCommit = createEmptyCommit(initialRootState[key]);
+
+  async function loadCommit({ canDiscard }: { canDiscard: boolean }) {
+    try {
+      return (await readCommit(storage, partition)) ?? emptyCommit;
+    } catch (error) {
+      if (kind === 'library') throw error;
+      if (canDiscard) await removePartition(storage, partition).catch(() => undefined);
+      return emptyCommit;
+    }
+  }
+
+  // A preference that cannot be read is kept: its next write conflicts with it, and reads it again.
+  let lastCommit = await loadCommit({ canDiscard: kind === 'cache' });
+
+  return {
+    key,
+    kind,
+    getStoredState: () => lastCommit.state,
+    hasCommit: () => lastCommit.manifest !== null,
+    /** Resolves to false when another writer has committed since this one last read or wrote. */
+    async writeState(state: object): Promise<boolean> {
+      const commit = await writeCommit(storage, partition, lastCommit, state);
+      lastCommit = commit ?? lastCommit;
+      return commit !== null;
+    },
+    async reloadState() {
+      lastCommit = await loadCommit({ canDiscard: true });
+    },
+    resetState() {
+      lastCommit = emptyCommit;
+    },
+    async removeOrphanedShards() {
+      if (partition.rowSchemasByPath) await removeOrphanedShards(storage, partition, lastCommit);
+    },
+  };
+}
+
+export type OpenPartition = Awaited<ReturnType<typeof openPartition>>;

@@ -1,0 +1,62 @@
+import { chunk } from 'es-toolkit/array/chunk';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import type { z } from 'zod/v3';
+
+import type { ShardReference } from './manifest';
+import { encodeShard, type Table } from './shardCodec';
+
+const MAX_SHARD_ROW_COUNT = 500;
+/** A UTF-16 code unit takes at most 3 bytes in UTF-8, so a shard stays below 1 MB. */
+const MAX_SHARD_LENGTH = 330_000;
+
+interface ShardPlanInput {
+  table: Table;
+  rowSchema: z.ZodTypeAny;
+  storedTable: Table;
+  storedShards: ShardReference[];
+  /** Receives the text of a shard that has to be written, and returns its new key. */
+  addShard: (text: string) => string;
+}
+
+/**
+ * Each shard holds a range of ids and is split when it grows, so no distribution of ids can exceed the
+ * size limit. Returns the references of all shards; those with unchanged rows keep their key.
+ */
+export function planShards(input: ShardPlanInput): ShardReference[] {
+  const { table, rowSchema, storedTable, storedShards, addShard } = input;
+  if (table === storedTable && storedShards.length > 0) return storedShards;
+
+  function createShards(ids: number[], minShardCount = 1): ShardReference[] {
+    if (ids.length === 0) return [];
+    const shardCount = Math.max(minShardCount, Math.ceil(ids.length / MAX_SHARD_ROW_COUNT));
+    return chunk(ids, Math.ceil(ids.length / shardCount)).flatMap((shardIds) => {
+      const [firstId = 0] = shardIds;
+      const text = encodeShard(table, shardIds);
+      if (text.length <= MAX_SHARD_LENGTH) return { key: addShard(text), firstId, rowCount: shardIds.length };
+      if (shardIds.length === 1) throw new Error(`Row id=${firstId} exceeds length=${MAX_SHARD_LENGTH}`);
+      return createShards(shardIds, 2);
+    });
+  }
+
+  function planRange(ids: number[], storedShard?: ShardReference): ShardReference[] {
+    const changedIds = ids.filter(
+      (id) => table[id] !== storedTable[id] && !isEqual(table[id], storedTable[id]),
+    );
+    // A row that could not be read back must never replace a readable commit.
+    for (const id of changedIds) rowSchema.parse(table[id]);
+    return changedIds.length === 0 && storedShard?.rowCount === ids.length
+      ? [storedShard]
+      : createShards(ids);
+  }
+
+  // Object.keys lists integer keys in ascending order.
+  const allIds = Object.keys(table).map(Number);
+  if (storedShards.length === 0) return planRange(allIds);
+  let endIndex = 0;
+  return storedShards.flatMap((storedShard, shardIndex) => {
+    const startIndex = endIndex;
+    const nextFirstId = storedShards[shardIndex + 1]?.firstId ?? Infinity;
+    while ((allIds[endIndex] ?? Infinity) < nextFirstId) endIndex += 1;
+    return planRange(allIds.slice(startIndex, endIndex), storedShard);
+  });
+}

@@ -1,0 +1,52 @@
+import { z } from 'zod/v3';
+
+import { animeCacheSchema } from '@mitacho/core/anime';
+import { libraryEntrySchema } from '@mitacho/core/libraryEntry';
+import { timestampSchema } from '@mitacho/core/primitives';
+import { settingsSchema } from '@mitacho/core/settings';
+
+import type { Partition } from './Partition';
+import { backupStateSchema } from '../backup/backupSlice';
+import { importSnapshotRecordSchema } from '../backup/importSnapshotSlice';
+import { libraryViewStateSchema } from '../library/libraryViewSlice';
+import { scheduleCacheStateSchema } from '../schedule/scheduleCacheSlice';
+import { scheduleFilterStateSchema } from '../schedule/scheduleFilterSlice';
+import { recentSearchesStateSchema } from '../search/recentSearchesSlice';
+import type { RootState } from '../storeTypes';
+import { syncProgressStateSchema } from '../sync/syncProgressSlice';
+
+export type RootPartition = Partition<keyof RootState>;
+
+export const LIBRARY_PARTITION: RootPartition = {
+  key: 'library',
+  kind: 'library',
+  schema: z.object({
+    entries: z.record(libraryEntrySchema),
+    syncProgress: syncProgressStateSchema,
+    importSnapshot: z.record(importSnapshotRecordSchema),
+  }),
+  rowSchemasByPath: {
+    entries: libraryEntrySchema,
+    importSnapshot: importSnapshotRecordSchema,
+  },
+};
+
+/** Every persisted slice, in the order of writing: the viewer's data gets the remaining disk space first. */
+export const PARTITIONS: RootPartition[] = [
+  LIBRARY_PARTITION,
+  { key: 'settings', kind: 'preference', schema: settingsSchema },
+  { key: 'libraryView', kind: 'preference', schema: libraryViewStateSchema },
+  { key: 'recentSearches', kind: 'preference', schema: recentSearchesStateSchema },
+  { key: 'scheduleFilter', kind: 'preference', schema: scheduleFilterStateSchema },
+  { key: 'backup', kind: 'preference', schema: backupStateSchema },
+  {
+    key: 'metadata',
+    kind: 'cache',
+    schema: z.object({
+      byAnimeId: z.record(animeCacheSchema),
+      notFoundAtByAnimeId: z.record(timestampSchema),
+    }),
+    rowSchemasByPath: { byAnimeId: animeCacheSchema, notFoundAtByAnimeId: timestampSchema },
+  },
+  { key: 'scheduleCache', kind: 'cache', schema: scheduleCacheStateSchema },
+];

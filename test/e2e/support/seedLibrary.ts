@@ -1,0 +1,58 @@
+import type { Page } from '@playwright/test';
+
+import { DATABASE_NAME, OBJECT_STORE_NAME } from '@/services/storage/createIndexedDbStorage';
+
+import { createStoredItems, type LibrarySeed } from '../../fakes/createStoredItems';
+
+const BLANK_PAGE_PATH = '/blank-page-for-seeding';
+const DATABASE = { databaseName: DATABASE_NAME, storeName: OBJECT_STORE_NAME };
+
+/**
+ * Replaces the contents of the app's IndexedDB with `seed`. Call it before `page.goto`. It writes once,
+ * so later edits survive a reload. `origin` is needed only when the context has no `baseURL`.
+ */
+export async function seedLibrary(page: Page, seed: LibrarySeed, origin = ''): Promise<void> {
+  const items = [...(await createStoredItems(seed))];
+  // IndexedDB is reachable only from a document of the app's origin.
+  await page.route(
+    `**${BLANK_PAGE_PATH}`,
+    (route) => route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
+    { times: 1 },
+  );
+  await page.goto(origin + BLANK_PAGE_PATH);
+  await page.evaluate(
+    ({ databaseName, storeName, items }) =>
+      new Promise<void>((resolve, reject) => {
+        const request = indexedDB.open(databaseName);
+        request.onupgradeneeded = () => request.result.createObjectStore(storeName);
+        request.onerror = () => reject(new Error(`Opening IndexedDB failed: ${request.error?.message}`));
+        request.onsuccess = () => {
+          const transaction = request.result.transaction(storeName, 'readwrite');
+          transaction.objectStore(storeName).clear();
+          for (const [key, value] of items) transaction.objectStore(storeName).put(value, key);
+          transaction.oncomplete = () => resolve();
+          transaction.onabort = () => reject(new Error(`Seeding failed: ${transaction.error?.message}`));
+          request.result.close();
+        };
+      }),
+    { ...DATABASE, items },
+  );
+  // Leaves no history entry of the app's origin for a back navigation to reach.
+  await Promise.all([page.waitForURL('about:blank'), page.evaluate(() => location.replace('about:blank'))]);
+}
+
+/** Returns the keys in the IndexedDB of the app that `page` has loaded. */
+export function readStoredKeys(page: Page): Promise<string[]> {
+  return page.evaluate(
+    ({ databaseName, storeName }) =>
+      new Promise<string[]>((resolve) => {
+        const request = indexedDB.open(databaseName);
+        request.onsuccess = () => {
+          const keysRequest = request.result.transaction(storeName).objectStore(storeName).getAllKeys();
+          keysRequest.onsuccess = () => resolve(keysRequest.result as string[]);
+          request.result.close();
+        };
+      }),
+    DATABASE,
+  );
+}

@@ -1,0 +1,46 @@
+import type { AnimeCache } from '@mitacho/core/anime';
+import type { LibraryEntry } from '@mitacho/core/libraryEntry';
+
+import { entriesReconciled } from '@/store/library/entriesSlice';
+import { openAppStore } from '@/store/persistence/openAppStore';
+import { flushStorage } from '@/store/persistence/storageThunks';
+import { storedStateMerged } from '@/store/rootActions';
+import type { RootState } from '@/store/storeTypes';
+
+import { createFakeServices } from './createFakeServices';
+import { createMemoryStorage } from './createMemoryStorage';
+
+type PreferenceKey =
+  'settings' | 'libraryView' | 'recentSearches' | 'scheduleFilter' | 'backup' | 'scheduleCache';
+
+export interface LibrarySeed {
+  entries?: LibraryEntry[];
+  /** Stored with the given `fetchedAt`, and without synopses, as the app stores it. */
+  metadata?: AnimeCache[];
+  /** Fields that replace those of each slice's initial state. */
+  preferences?: { [Key in PreferenceKey]?: Partial<RootState[Key]> };
+}
+
+/** Returns the keys and values that the app's own persistence code writes for `seed`. */
+export async function createStoredItems(seed: LibrarySeed): Promise<Map<string, string>> {
+  const { entries = [], metadata = [], preferences = {} } = seed;
+  const storage = createMemoryStorage();
+  const { dispatch, getState } = await openAppStore(createFakeServices({ storage }));
+
+  dispatch(entriesReconciled({ entries, purgedAnimeIds: [] }));
+  const byAnimeId = Object.fromEntries(
+    metadata.map(({ synopsisSource, ...anime }) => [
+      anime.animeId,
+      { ...anime, synopsisJa: null, synopsisEn: null },
+    ]),
+  );
+  for (const [key, fields] of Object.entries({ ...preferences, metadata: { byAnimeId } })) {
+    dispatch(storedStateMerged({ [key]: { ...getState()[key as keyof RootState], ...fields } }));
+  }
+  await dispatch(flushStorage());
+  // The app ignores a failed write of a cache.
+  if (metadata.length > 0 && !storage.values.has('metadata')) {
+    throw new Error('seed.metadata does not match animeCacheSchema');
+  }
+  return storage.values;
+}
