@@ -1,0 +1,39 @@
+import { type ReactNode, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { Provider } from 'react-redux';
+
+import type { StoreLoader } from '@/store/persistence/StoreLoader';
+
+import { useAutomaticFlush } from '../hooks/useAutomaticFlush';
+import { LoadingScreen } from '../screens/LoadingScreen';
+import { RecoveryScreen } from '../screens/RecoveryScreen';
+
+interface StoreProviderProps {
+  loader: StoreLoader;
+  /** Called once the children or the recovery screen are shown. */
+  onSettled?: () => void;
+  children: ReactNode;
+}
+
+function AutomaticFlush() {
+  useAutomaticFlush();
+  return null;
+}
+
+/** Renders `children` only with a store whose library has been read, so a failed read never looks empty. */
+export function StoreProvider({ loader, onSettled, children }: StoreProviderProps) {
+  const loadState = useSyncExternalStore(loader.subscribe, loader.getState);
+  const isSettled = loadState.phase !== 'loading';
+  const handleSettled = useEffectEvent(() => onSettled?.());
+  useEffect(() => {
+    if (isSettled) handleSettled();
+  }, [isSettled]);
+
+  if (loadState.phase === 'loading') return <LoadingScreen />;
+  if (loadState.phase === 'failed') return <RecoveryScreen loader={loader} reason={loadState.reason} />;
+  return (
+    <Provider store={loadState.store}>
+      <AutomaticFlush />
+      {children}
+    </Provider>
+  );
+}

@@ -1,0 +1,41 @@
+import { useTransition } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Banner } from '@/components/Banner';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectHasWriteFailed } from '@/store/persistence/storageStatusSlice';
+import { tryFlushStorage } from '@/store/persistence/storageThunks';
+import { colors, contentWidths, spacing } from '@/theme';
+
+export function WriteFailureBanner() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { top } = useSafeAreaInsets();
+  const hasWriteFailed = useAppSelector(selectHasWriteFailed);
+  const [isRetrying, startTransition] = useTransition();
+  if (!hasWriteFailed) return null;
+
+  return (
+    <View style={[styles.container, { paddingTop: top + spacing.sm }]}>
+      <Banner
+        tone="danger"
+        icon="warning-outline"
+        title={t('storage.writeFailure.title')}
+        message={t('storage.writeFailure.message')}
+        action={{
+          label: t('common.actions.retry'),
+          isBusy: isRetrying,
+          onPress: () => startTransition(() => dispatch(tryFlushStorage())),
+        }}
+        style={styles.banner}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', paddingHorizontal: spacing.lg, backgroundColor: colors.background },
+  banner: { width: '100%', maxWidth: contentWidths.text, borderColor: colors.danger },
+});

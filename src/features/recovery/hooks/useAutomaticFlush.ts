@@ -1,0 +1,27 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectHasWriteFailed } from '@/store/persistence/storageStatusSlice';
+import { tryFlushStorage } from '@/store/persistence/storageThunks';
+
+const RETRY_INTERVAL_MS = 10_000;
+
+/** Writes when the app leaves or returns to the foreground, and at intervals while a write has failed. */
+export function useAutomaticFlush(): void {
+  const dispatch = useAppDispatch();
+  const hasWriteFailed = useAppSelector(selectHasWriteFailed);
+  const startFlush = useEffectEvent(() => void dispatch(tryFlushStorage()));
+
+  // Timers stop in the background, where the system can end the process.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => startFlush());
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(() => {
+    if (!hasWriteFailed) return;
+    const intervalId = setInterval(() => startFlush(), RETRY_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [hasWriteFailed]);
+}

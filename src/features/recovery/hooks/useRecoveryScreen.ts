@@ -1,0 +1,44 @@
+import { useState } from 'react';
+
+import { useServices } from '@/hooks/useServices';
+import type { StoreLoader } from '@/store/persistence/StoreLoader';
+
+import { createRecoveryFile } from '../utils/createRecoveryFile';
+
+type RecoveryAction = 'retry' | 'save' | 'discard';
+
+export function useRecoveryScreen(loader: StoreLoader) {
+  const { files } = useServices();
+  const [pendingAction, setPendingAction] = useState<RecoveryAction>();
+  const [failedAction, setFailedAction] = useState<RecoveryAction>();
+  const [savedEntryCount, setSavedEntryCount] = useState<number>();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function runAction(action: RecoveryAction, task: () => Promise<unknown>) {
+    setPendingAction(action);
+    setFailedAction(undefined);
+    void task()
+      .catch(() => setFailedAction(action))
+      .finally(() => {
+        setPendingAction(undefined);
+        setIsConfirmingDiscard(false);
+      });
+  }
+
+  async function shareRecoveryFile() {
+    const { file, entryCount } = createRecoveryFile(await loader.readRawLibrary(), Date.now());
+    await files.shareFile(file);
+    setSavedEntryCount(entryCount);
+  }
+
+  return {
+    pendingAction,
+    failedAction,
+    savedEntryCount,
+    isConfirmingDiscard,
+    setIsConfirmingDiscard,
+    retryLoad: () => runAction('retry', loader.retryLoad),
+    saveRawData: () => runAction('save', shareRecoveryFile),
+    discardLibrary: () => runAction('discard', loader.discardLibrary),
+  };
+}

@@ -1,0 +1,2 @@
+export { StoreProvider } from './components/StoreProvider';
+export { WriteFailureBanner } from './components/WriteFailureBanner';
