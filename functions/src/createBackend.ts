@@ -10,6 +10,7 @@ import { refreshCatalogue, type RefreshOptions } from './catalogue/refreshCatalo
 import type { FunctionsConfig } from './config';
 import { createCoverRouter } from './covers/createCoverRouter';
 import { createJikanClient, createJikanProvider } from './providers/jikan/createJikanProvider';
+import { createSearchRouter } from './search/createSearchRouter';
 
 /** Connects the providers, stores and routers of one process. It performs no I/O. */
 export function createBackend(config: FunctionsConfig, firestore: Firestore) {
@@ -24,7 +25,7 @@ export function createBackend(config: FunctionsConfig, firestore: Firestore) {
   };
 
   return {
-    apiApp: createApp([createCatalogueRouter(context)]),
+    apiApp: createApp([createCatalogueRouter(context), createSearchRouter(context)]),
     coverApp: createApp([createCoverRouter(config, catalogueStore)]),
     refreshCatalogue: (options?: RefreshOptions) =>
       refreshCatalogue(context.catalogueProvider, catalogueStore, options),

@@ -19,6 +19,8 @@ export const searchRequestSchema = z.object({
 export const searchResponseSchema = z.object({
   results: z.array(animeCacheSchema).max(MAX_SEARCH_RESULT_COUNT),
   totalCount: z.number().int().min(0),
+  /** True when the search by Japanese reading failed, so `results` holds only the index's matches. */
+  isPartial: z.boolean().optional(),
 });
 
 export const metadataRequestSchema = z.object({
@@ -44,3 +46,13 @@ export type SearchResponse = z.infer<typeof searchResponseSchema>;
 export type MetadataResponse = z.infer<typeof metadataResponseSchema>;
 export type SearchFacets = z.infer<typeof searchFacetsSchema>;
 export type PopularAnime = z.infer<typeof popularAnimeSchema>;
+export type SearchFilters = Omit<SearchRequest, 'keyword'>;
+
+export function hasSearchFilter({ season, year, genreIds, studioId }: SearchFilters): boolean {
+  return Boolean(season ?? year ?? studioId ?? genreIds?.length);
+}
+
+/** A request needs a keyword that is not blank, or a filter. */
+export function hasSearchCriteria(request: SearchRequest): boolean {
+  return Boolean(request.keyword?.trim()) || hasSearchFilter(request);
+}

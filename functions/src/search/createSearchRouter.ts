@@ -1,0 +1,37 @@
+import { Router } from 'express';
+
+import {
+  hasSearchCriteria,
+  MAX_SEARCH_RESULT_COUNT,
+  searchRequestSchema,
+  type SearchResponse,
+} from '@mitacho/core/catalogueApi';
+
+import { type FallbackProvider, searchCatalogue } from './searchCatalogue';
+import { parseRequest } from '../api/parseRequest';
+import type { BackendContext } from '../BackendContext';
+import { convertToAnimeCaches } from '../catalogue/convertToAnimeCache';
+
+// A misspelled filter name is rejected, since ignoring it would return titles outside the filter.
+const requestSchema = searchRequestSchema
+  .strict()
+  .refine(hasSearchCriteria, { path: ['keyword'], message: 'Required when no filter is set' });
+
+export function createSearchRouter(
+  { config, getCatalogueIndex }: Pick<BackendContext, 'config' | 'getCatalogueIndex'>,
+  fallbackProvider?: FallbackProvider,
+): Router {
+  return Router().post('/search', async (request, response) => {
+    const searchRequest = parseRequest(requestSchema, request.body);
+    const { titles, isPartial } = await searchCatalogue(
+      await getCatalogueIndex(),
+      searchRequest,
+      fallbackProvider,
+    );
+    response.json({
+      results: convertToAnimeCaches(titles.slice(0, MAX_SEARCH_RESULT_COUNT), config.coverBaseUrl),
+      totalCount: titles.length,
+      ...(isPartial && { isPartial }),
+    } satisfies SearchResponse);
+  });
+}

@@ -1,0 +1,82 @@
+import { escapeRegExp, once, uniq, without } from 'es-toolkit';
+
+import { splitKeyword } from '@mitacho/core/normalizeText';
+
+import { orderByRank, type SearchDocument, type SearchIndex } from './searchIndex';
+
+const RANKS = { exact: 0, prefix: 1, substring: 2, wordsInAnyOrder: 3 };
+// One edit turns a shorter text into a part of too many unrelated titles.
+const MIN_EXACT_LENGTH = 4;
+const MIN_PARTIAL_LENGTH = 5;
+// The size of the pattern is quadratic in the length of the text.
+const MAX_LENGTH = 64;
+const CANDIDATE_FILTER_LENGTH = 12;
+
+/** Matches `characters` with one of them deleted, replaced or transposed, or with one inserted. */
+function buildOneEditPattern(characters: string[]): string {
+  const escaped = characters.map(escapeRegExp);
+  const alternatives = escaped.map((character, index) => {
+    const [next = '', ...rest] = escaped.slice(index + 1);
+    const edits = `.?${next}|${next}${character}|.${character}${next}`;
+    return `${escaped.slice(0, index).join('')}(?:${edits})${rest.join('')}`;
+  });
+  return `(?:${alternatives.join('|')})`;
+}
+
+/** Returns, for each possible edit of `characters`, the substrings that a matching text contains. */
+function listIntactSubstrings(characters: string[]): string[][] {
+  return characters.flatMap((character, index) => {
+    const prefix = characters.slice(0, index).join('');
+    const [next = '', ...rest] = characters.slice(index + 1);
+    return [[prefix, next + rest.join('')], [prefix + next + character + rest.join('')]];
+  });
+}
+
+function createTypoMatcher(word: string) {
+  const characters = [...word];
+
+  function createTest(minLength: number, start = '', end = '') {
+    const getRegExp = once(() => new RegExp(start + buildOneEditPattern(characters) + end, 'mu'));
+    return (text: string) => characters.length >= minLength && getRegExp().test(text);
+  }
+
+  return {
+    word,
+    substringGroups: listIntactSubstrings(characters.slice(0, CANDIDATE_FILTER_LENGTH)),
+    isExactMatch: createTest(MIN_EXACT_LENGTH, '^', '$'),
+    isPrefixMatch: createTest(MIN_PARTIAL_LENGTH, '^'),
+    isSubstringMatch: createTest(MIN_PARTIAL_LENGTH),
+  };
+}
+
+/** Returns the documents that match `keyword` after one letter of it is corrected, best match first. */
+export function findTypoMatches(searchIndex: SearchIndex, keyword: string): SearchDocument[] {
+  const words = splitKeyword(keyword);
+  const phrase = words.join('');
+  if (phrase.length < MIN_EXACT_LENGTH || phrase.length > MAX_LENGTH) return [];
+  const phraseMatcher = createTypoMatcher(phrase);
+  const wordMatchers = words.length > 1 ? uniq(words).map(createTypoMatcher) : [];
+
+  function hasWordsInAnyOrder(text: string): boolean {
+    const firstMissing = wordMatchers.find(({ word }) => !text.includes(word));
+    if (!firstMissing || firstMissing !== wordMatchers.findLast(({ word }) => !text.includes(word)))
+      return false;
+    return firstMissing.isSubstringMatch(text);
+  }
+
+  const candidates = searchIndex.findCandidates([
+    ...phraseMatcher.substringGroups,
+    ...wordMatchers
+      .filter(({ word }) => word.length >= MIN_PARTIAL_LENGTH)
+      .flatMap(({ word, substringGroups }) =>
+        substringGroups.map((group) => [...group, ...without(words, word).slice(0, 1)]),
+      ),
+  ]);
+  return orderByRank(candidates, ({ normalizedText: text }) => {
+    if (phrase.length < MIN_PARTIAL_LENGTH) return phraseMatcher.isExactMatch(text) ? RANKS.exact : undefined;
+    if (!phraseMatcher.isSubstringMatch(text))
+      return hasWordsInAnyOrder(text) ? RANKS.wordsInAnyOrder : undefined;
+    if (phraseMatcher.isExactMatch(text)) return RANKS.exact;
+    return phraseMatcher.isPrefixMatch(text) ? RANKS.prefix : RANKS.substring;
+  });
+}

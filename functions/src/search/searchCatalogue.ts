@@ -1,0 +1,87 @@
+import { uniq, withTimeout } from 'es-toolkit';
+
+import type { SearchFilters, SearchRequest } from '@mitacho/core/catalogueApi';
+import { hasJapaneseScript, normalizeText } from '@mitacho/core/normalizeText';
+
+import { findKeywordMatches } from './findKeywordMatches';
+import { findTypoMatches } from './findTypoMatches';
+import { getSearchIndex, type SearchDocument } from './searchIndex';
+import type { CatalogueIndex } from '../catalogue/CatalogueIndex';
+import type { CatalogueTitle } from '../catalogue/CatalogueProvider';
+import { logWarning } from '../logger';
+import type { CommunityProvider } from '../providers/CommunityProvider';
+
+const FEW_MATCHES_COUNT = 5;
+export const FALLBACK_TIMEOUT_MS = 1_500;
+
+export type FallbackProvider = Pick<CommunityProvider, 'searchWorks'>;
+
+export interface SearchResult {
+  /** Every match, best first. */
+  titles: CatalogueTitle[];
+  isPartial: boolean;
+}
+
+function matchesFilters(title: CatalogueTitle, { season, year, genreIds, studioId }: SearchFilters): boolean {
+  return (
+    !title.isExplicit &&
+    (!season || title.season === season) &&
+    (!year || title.year === year) &&
+    (!studioId || title.studios.some(({ id }) => id === studioId)) &&
+    (!genreIds || genreIds.every((genreId) => title.genres.some(({ id }) => id === genreId)))
+  );
+}
+
+function isProbableTypo(keyword: string, matches: SearchDocument[]): boolean {
+  if (hasJapaneseScript(keyword)) return matches.length === 0;
+  // A Latin typo can span two words of a few titles by accident, as "narto" does in "Lunar Tower".
+  const prefixPattern = `\n${normalizeText(keyword)}`;
+  return (
+    matches.length < FEW_MATCHES_COUNT &&
+    !matches.some(({ normalizedText }) => normalizedText.includes(prefixPattern))
+  );
+}
+
+/** Resolves with undefined when `provider` fails or is slow. */
+async function findFallbackTitles(index: CatalogueIndex, provider: FallbackProvider, keyword: string) {
+  const controller = new AbortController();
+  try {
+    const works = await withTimeout(
+      () => provider.searchWorks(keyword, controller.signal),
+      FALLBACK_TIMEOUT_MS,
+    );
+    return works.flatMap(({ animeId }) => (animeId === null ? [] : (index.getTitle(animeId) ?? [])));
+  } catch (error) {
+    controller.abort();
+    logWarning('Search fallback failed', error);
+    return undefined;
+  }
+}
+
+/** Lists the index's matches, then the titles that `fallbackProvider` finds by reading, then typo matches. */
+export async function searchCatalogue(
+  index: CatalogueIndex,
+  { keyword, ...filters }: SearchRequest,
+  fallbackProvider?: FallbackProvider,
+): Promise<SearchResult> {
+  const applyFilters = (titles: readonly CatalogueTitle[]) =>
+    titles.filter((title) => matchesFilters(title, filters));
+  if (!keyword) return { titles: applyFilters(index.titles), isPartial: false };
+
+  const searchIndex = getSearchIndex(index);
+  const matches = findKeywordMatches(searchIndex, keyword);
+  const titles = applyFilters(matches.map(({ title }) => title));
+  if (titles.length >= FEW_MATCHES_COUNT) return { titles, isPartial: false };
+
+  const fallbackTitles =
+    fallbackProvider && hasJapaneseScript(keyword)
+      ? await findFallbackTitles(index, fallbackProvider, keyword)
+      : [];
+  const typoMatches =
+    !fallbackTitles?.length && isProbableTypo(keyword, matches) ? findTypoMatches(searchIndex, keyword) : [];
+  const additionalTitles = applyFilters([
+    ...(fallbackTitles ?? []),
+    ...typoMatches.map(({ title }) => title),
+  ]);
+  return { titles: uniq([...titles, ...additionalTitles]), isPartial: !fallbackTitles };
+}
