@@ -1,5 +1,7 @@
 import type { ChannelGroup } from '@mitacho/core/schedule';
 
+import type { ProviderRequestOptions } from './createProviderClient';
+
 /** From `startMs` inclusive to `endMs` exclusive. */
 export interface TimeRange {
   startMs: number;
@@ -10,8 +12,10 @@ export interface TimeRange {
 export interface BroadcastProgram extends TimeRange {
   titleId: number;
   channelId: number;
-  /** Null for a special or a slot of several episodes. Can continue from an earlier season. */
+  /** Null for a special. Can continue from an earlier season. */
   episodeNumber: number | null;
+  /** The number of consecutive episodes from `episodeNumber` on. */
+  episodeCount: number;
   isFirstEpisode: boolean;
   isFinalEpisode: boolean;
   isRerun: boolean;
@@ -38,6 +42,8 @@ export interface BroadcastTitle {
   category: 'airing-anime' | 'ended-anime' | 'other';
   /** The `YYYY-MM` month of the first broadcast. */
   firstMonth: string | null;
+  /** The `YYYY-MM` month in which the first broadcast ended. */
+  lastMonth: string | null;
   songs: BroadcastSong[];
   cast: { character: string | null; name: string }[];
   /** One item for each person of a role. */
@@ -53,8 +59,8 @@ export interface BroadcastTitle {
 /** The source forbids parallel requests, so a process shares one instance. */
 export interface BroadcastProvider {
   /** Returns the airings that start in `range` and are not cancelled, in order of `startMs`. */
-  getPrograms: (range: TimeRange) => Promise<BroadcastProgram[]>;
+  getPrograms: (range: TimeRange, options?: ProviderRequestOptions) => Promise<BroadcastProgram[]>;
   /** An unknown id is absent from the result. */
-  getTitles: (titleIds: number[]) => Promise<BroadcastTitle[]>;
-  getChannels: () => Promise<BroadcastChannel[]>;
+  getTitles: (titleIds: number[], options?: ProviderRequestOptions) => Promise<BroadcastTitle[]>;
+  getChannels: (options?: ProviderRequestOptions) => Promise<BroadcastChannel[]>;
 }

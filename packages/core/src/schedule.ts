@@ -36,6 +36,8 @@ export const scheduleSlotSchema = z.object({
   episodeNumber: z.number().int().min(0).optional(),
   /** The same episode counted from 1 within `animeId`. Absent when the two cannot be reconciled. */
   titleEpisodeNumber: z.number().int().positive().optional(),
+  /** Present when the slot holds several consecutive episodes, of which `episodeNumber` is the first. */
+  episodeCount: z.number().int().min(2).optional(),
   isFirstEpisode: z.boolean().optional(),
   isFinalEpisode: z.boolean().optional(),
 });
@@ -46,9 +48,18 @@ export const airedEpisodeCountSchema = z.object({
   episodeCount: z.number().int().positive(),
 });
 
+/** The catalogue's data for an `animeId` of the slots, sent once and not on each channel's slot. */
+export const scheduledAnimeSchema = z.object({
+  animeId: animeIdSchema,
+  titleRomaji: z.string(),
+  titleEn: z.string().nullable(),
+  hasCover: z.boolean(),
+});
+
 export const scheduleResponseSchema = z.object({
   slots: z.array(scheduleSlotSchema),
   fetchedAt: timestampSchema,
+  anime: z.array(scheduledAnimeSchema).optional(),
   airedEpisodeCounts: z.array(airedEpisodeCountSchema).optional(),
 });
 
@@ -56,4 +67,13 @@ export type Region = (typeof REGIONS)[number];
 export type ChannelGroup = (typeof CHANNEL_GROUPS)[number];
 export type ScheduleSlot = z.infer<typeof scheduleSlotSchema>;
 export type AiredEpisodeCount = z.infer<typeof airedEpisodeCountSchema>;
+export type ScheduledAnime = z.infer<typeof scheduledAnimeSchema>;
 export type ScheduleResponse = z.infer<typeof scheduleResponseSchema>;
+
+/** Returns how many episodes of the title have aired once `slot` has, or null when that is unknown. */
+export function getLastTitleEpisodeNumber({
+  titleEpisodeNumber,
+  episodeCount = 1,
+}: ScheduleSlot): number | null {
+  return titleEpisodeNumber === undefined ? null : titleEpisodeNumber + episodeCount - 1;
+}

@@ -1,0 +1,84 @@
+import { addWeeks, getBroadcastTime } from '@mitacho/core/broadcastTime';
+import { HOUR_MS, MINUTE_MS } from '@mitacho/core/duration';
+import { formatTimestamp } from '@mitacho/core/primitives';
+import type { ScheduleResponse } from '@mitacho/core/schedule';
+
+import { loadScheduleSnapshot, type SnapshotSources } from './loadScheduleSnapshot';
+import { SCHEDULE_CACHE_LOOKUP, type ScheduleSnapshot } from './scheduleSnapshot';
+import { updateAiredRecords } from './updateAiredRecords';
+import { HttpError } from '../api/HttpError';
+import type { CacheEntry } from '../cache/ProviderCache';
+import type { BroadcastProvider } from '../providers/BroadcastProvider';
+
+/** Exceeds the interval of the refresh job, so a request reaches the provider only when that job has failed. */
+const SCHEDULE_MAX_AGE_MS = 4 * HOUR_MS;
+const RETRY_INTERVAL_MS = 10 * MINUTE_MS;
+const FIRST_LOAD_TIMEOUT_MS = 25_000;
+const RELOAD_TIMEOUT_MS = 1_500;
+
+export interface ScheduleDependencies extends Omit<SnapshotSources, 'broadcastProvider'> {
+  /** Undefined when the operator has configured no broadcast calendar. */
+  broadcastProvider: BroadcastProvider | undefined;
+}
+
+export interface ScheduleService {
+  getSchedule: () => Promise<ScheduleResponse>;
+  /** Replaces the stored schedule. A failure rejects and keeps it. */
+  refreshSchedule: () => Promise<void>;
+}
+
+function getCurrentWeekStart(): string {
+  return getBroadcastTime(Date.now()).weekStart;
+}
+
+function createResponse({ value: snapshot, fetchedAtMs }: CacheEntry<ScheduleSnapshot>): ScheduleResponse {
+  // From Monday 05:00 until the next refresh, the snapshot's second week is the newest one known.
+  const weekStart =
+    getCurrentWeekStart() > snapshot.weekStart ? addWeeks(snapshot.weekStart, 1) : snapshot.weekStart;
+  return {
+    slots: snapshot.slots.filter((slot) => slot.weekStart >= weekStart),
+    fetchedAt: formatTimestamp(fetchedAtMs),
+    anime: snapshot.anime,
+    airedEpisodeCounts: updateAiredRecords(snapshot.airedRecords, snapshot.slots, weekStart).map(
+      ({ animeId, episodeCount }) => ({ animeId, episodeCount }),
+    ),
+  };
+}
+
+export function createScheduleService({
+  broadcastProvider,
+  ...otherSources
+}: ScheduleDependencies): ScheduleService {
+  if (!broadcastProvider) {
+    return {
+      getSchedule: () =>
+        Promise.reject(new HttpError('provider-not-configured', 'No broadcast calendar is configured')),
+      refreshSchedule: () => Promise.resolve(),
+    };
+  }
+  const { cache } = otherSources;
+  const loadSnapshot = () =>
+    loadScheduleSnapshot({ ...otherSources, broadcastProvider }, getCurrentWeekStart());
+  let lastEntry: CacheEntry<ScheduleSnapshot> | null = null;
+  let failedAtMs = -Infinity;
+
+  return {
+    async getSchedule() {
+      lastEntry ??= await cache.getStored(SCHEDULE_CACHE_LOOKUP);
+      // During an outage, requests must not each start another attempt.
+      if (lastEntry && Date.now() - failedAtMs < RETRY_INTERVAL_MS) return createResponse(lastEntry);
+      lastEntry = await cache.getOrLoad({
+        ...SCHEDULE_CACHE_LOOKUP,
+        maxAgeMs: SCHEDULE_MAX_AGE_MS,
+        load: () =>
+          loadSnapshot().catch((error: unknown) => {
+            failedAtMs = Date.now();
+            throw error;
+          }),
+        signal: AbortSignal.timeout(lastEntry ? RELOAD_TIMEOUT_MS : FIRST_LOAD_TIMEOUT_MS),
+      });
+      return createResponse(lastEntry);
+    },
+    refreshSchedule: async () => cache.setValue(SCHEDULE_CACHE_LOOKUP.key, await loadSnapshot()),
+  };
+}
