@@ -1,8 +1,28 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod/v3';
 
-export const backupStateSchema = z.object({});
+import { timestampSchema } from '@mitacho/core/primitives';
 
-const initialState: z.infer<typeof backupStateSchema> = {};
+export const backupStateSchema = z.object({
+  /** The time of the last JSON export. A MyAnimeList export omits fields, so it is not a backup. */
+  lastExportAt: timestampSchema.nullable(),
+  isSuggestionDismissed: z.boolean(),
+});
 
-export const backupReducer = createSlice({ name: 'backup', initialState, reducers: {} }).reducer;
+const initialState: z.infer<typeof backupStateSchema> = { lastExportAt: null, isSuggestionDismissed: false };
+
+const backupSlice = createSlice({
+  name: 'backup',
+  initialState,
+  reducers: {
+    backupExported(state, { payload: exportedAt }: PayloadAction<string>) {
+      state.lastExportAt = exportedAt;
+    },
+    backupSuggestionDismissed(state) {
+      state.isSuggestionDismissed = true;
+    },
+  },
+});
+
+export const { backupExported, backupSuggestionDismissed } = backupSlice.actions;
+export const backupReducer = backupSlice.reducer;

@@ -1,0 +1,37 @@
+import { z } from 'zod/v3';
+
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  backupEntrySchema,
+  backupEnvelopeSchema,
+} from '@mitacho/core/backupFile';
+import { type LibraryEntry, MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/libraryEntry';
+
+import { ImportError } from './ImportError';
+import { parseRecord } from './parseRecord';
+
+const newerBackupSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  version: z.number().int().gt(BACKUP_VERSION),
+});
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new ImportError({ code: 'malformedJson' });
+  }
+}
+
+export function parseBackupJson(text: string): LibraryEntry[] {
+  const json = parseJson(text);
+  const newerBackup = newerBackupSchema.safeParse(json);
+  if (newerBackup.success) throw new ImportError({ code: 'newerVersion', version: newerBackup.data.version });
+
+  const { entries } = parseRecord(backupEnvelopeSchema, json, { format: 'json', entryNumber: null });
+  if (entries.length > MAX_LIBRARY_ENTRY_COUNT) throw new ImportError({ code: 'tooManyEntries' });
+  return entries.map((entry, index) =>
+    parseRecord(backupEntrySchema, entry, { format: 'json', entryNumber: index + 1 }),
+  );
+}

@@ -1,0 +1,57 @@
+import { restoreEntry } from '@mitacho/core/entryRules';
+import type { LibraryEntry } from '@mitacho/core/libraryEntry';
+
+import { selectImportUndo } from './backupSelectors';
+import { type ImportSnapshot, importSnapshotReplaced } from './importSnapshotSlice';
+import { type ImportMode, type ImportPlan, type ImportSource, planImport } from './planImport';
+import { entriesEdited } from '../library/entriesSlice';
+import { type EntryChange, undoStepDiscarded } from '../library/entryEditorSlice';
+import type { AppThunk } from '../storeTypes';
+
+function createSnapshot(changes: readonly EntryChange[]): ImportSnapshot {
+  const snapshot: ImportSnapshot = {};
+  for (const { previousEntry, entry } of changes) {
+    snapshot[entry.animeId] = {
+      previousEntry,
+      importedUpdatedAt: entry.updatedAt,
+      ...(entry.deleted ? { wasRemoved: true } : {}),
+    };
+  }
+  return snapshot;
+}
+
+/** Actions dispatched in one synchronous turn are stored in one atomic commit. */
+function commitEntries(entries: LibraryEntry[], snapshot: ImportSnapshot): AppThunk {
+  return (dispatch) => {
+    dispatch(entriesEdited(entries));
+    dispatch(importSnapshotReplaced(snapshot));
+    // The last edit's undo step holds entries from before this commit.
+    dispatch(undoStepDiscarded());
+  };
+}
+
+/**
+ * Plans against the current library, which sync can have changed since the preview.
+ * A plan that is empty or exceeds the entry limit is not applied, so the previous import stays undoable.
+ */
+export function importEntries(source: ImportSource, mode: ImportMode): AppThunk<ImportPlan> {
+  return (dispatch, getState) => {
+    const plan = planImport(getState().library.entries, source, mode, Date.now());
+    if (plan.changes.length > 0 && !plan.exceedsEntryLimit) {
+      const entries = plan.changes.map(({ entry }) => entry);
+      dispatch(commitEntries(entries, createSnapshot(plan.changes)));
+    }
+    return plan;
+  };
+}
+
+/** Reverts the entries that are unchanged since the last import, as new edits. */
+export function undoImport(): AppThunk {
+  return (dispatch, getState) => {
+    const { changes, exceedsEntryLimit } = selectImportUndo(getState());
+    if (exceedsEntryLimit) return;
+    const nowMs = Date.now();
+    const entries = changes.map(({ previousEntry, entry }) => restoreEntry(entry, previousEntry, nowMs));
+    dispatch(commitEntries(entries, {}));
+  };
+}
