@@ -5,6 +5,7 @@ import { getShardKeyPrefix } from './manifest';
 import { createEmptyCommit } from './Partition';
 import { readCommit } from './readCommit';
 import type { RootPartition } from './rootPartitions';
+import { StorageReadError } from './storageErrors';
 import { removeOrphanedShards, writeCommit } from './writeCommit';
 import { initialRootState } from '../rootReducer';
 
@@ -24,18 +25,19 @@ export async function openPartition(storage: KeyValueStorage, partition: RootPar
   const { key, kind } = partition;
   const emptyCommit = createEmptyCommit(initialRootState[key]);
 
-  async function loadCommit({ canDiscard }: { canDiscard: boolean }) {
+  async function loadCommit({ isFirstRead }: { isFirstRead: boolean }) {
     try {
       return (await readCommit(storage, partition)) ?? emptyCommit;
     } catch (error) {
-      if (kind === 'library') throw error;
-      if (canDiscard) await removePartition(storage, partition).catch(() => undefined);
+      if (kind === 'library' || !(error instanceof StorageReadError)) throw error;
+      // Anything but an invalid cache is kept at first: its next write conflicts with it and reads it again.
+      const isInvalidCache = kind === 'cache' && error.reason !== 'unreadable';
+      if (isInvalidCache || !isFirstRead) await removePartition(storage, partition).catch(() => undefined);
       return emptyCommit;
     }
   }
 
-  // A preference that cannot be read is kept: its next write conflicts with it, and reads it again.
-  let lastCommit = await loadCommit({ canDiscard: kind === 'cache' });
+  let lastCommit = await loadCommit({ isFirstRead: true });
 
   return {
     key,
@@ -49,7 +51,7 @@ export async function openPartition(storage: KeyValueStorage, partition: RootPar
       return commit !== null;
     },
     async reloadState() {
-      lastCommit = await loadCommit({ canDiscard: true });
+      lastCommit = await loadCommit({ isFirstRead: false });
     },
     resetState() {
       lastCommit = emptyCommit;
