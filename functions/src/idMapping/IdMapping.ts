@@ -1,17 +1,10 @@
-export interface SourceIds {
-  communityId: number | null;
-  calendarId: number | null;
-  /** False when a source that might supply a null id failed, so the id may exist. */
-  isComplete: boolean;
-}
+import type { AnimeCache } from '@mitacho/core/anime';
 
 export interface CatalogueTitleReference {
   animeId: number;
-  titleJa: string | null;
-  /** The calendar id in the catalogue's external links. */
-  linkedCalendarId: number | null;
-  /** From `getSeasonIndex`. */
-  seasonIndex: number | null;
+  /** These load on demand, so a title in the bundled id table does not wait for the catalogue. */
+  getMetadata: () => Promise<Pick<AnimeCache, 'titleJa' | 'season' | 'year'>>;
+  getLinkedCalendarId: () => Promise<number | null>;
 }
 
 export interface CalendarTitleReference {
@@ -19,13 +12,21 @@ export interface CalendarTitleReference {
   title: string;
 }
 
-/** Maps catalogue ids to and from the ids of the community service and the broadcast calendar. */
+/**
+ * Maps catalogue ids to and from those of the community service and the broadcast calendar. The sources
+ * are, in order: the bundled id table, the community service's season list, the catalogue's external
+ * links and an equal normalized title.
+ */
 export interface IdMapping {
-  /** Never rejects. `signal` ends the wait for the fallback sources. */
-  findSourceIds(title: CatalogueTitleReference, signal?: AbortSignal): Promise<SourceIds>;
+  /** Rejects when no id was found and a source failed. `signal` ends the wait for a source. */
+  findCommunityId(title: CatalogueTitleReference, signal?: AbortSignal): Promise<number | null>;
+  /** Rejects when no id was found and a source failed. */
+  findCalendarId(title: CatalogueTitleReference): Promise<number | null>;
+  /** Whether the calendar's record also covers catalogue titles other than `animeId`. */
+  isCalendarIdShared(calendarId: number, animeId: number): boolean;
   /**
    * Returns the candidate animeIds by calendar id; a calendar title can span several catalogue titles.
-   * An unmapped calendar id is absent. Never rejects: a failed fallback source is skipped.
+   * An unmapped calendar id is absent. Never rejects: a failed source is skipped.
    */
   findAnimeIds(titles: CalendarTitleReference[]): Promise<Map<number, number[]>>;
 }

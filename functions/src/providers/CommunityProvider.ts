@@ -1,6 +1,6 @@
 import type { YearSeason } from '@mitacho/core/season';
 
-import type { CommunityDetail } from './detailRecords';
+import type { JapaneseDetail } from './detailRecords';
 
 export interface CommunityWork {
   communityId: number;
@@ -17,5 +17,5 @@ export interface CommunityProvider {
   searchWorks(keyword: string, signal?: AbortSignal): Promise<CommunityWork[]>;
   listSeasonWorks(season: YearSeason): Promise<CommunityWork[]>;
   /** Resolves to null when no work has `communityId`. */
-  getWorkDetail(communityId: number): Promise<CommunityDetail | null>;
+  getWorkDetail(communityId: number): Promise<JapaneseDetail | null>;
 }

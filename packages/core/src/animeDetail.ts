@@ -8,7 +8,9 @@ export const DETAIL_SECTIONS = ['synopsis', 'episodes', 'cast', 'staff', 'relati
 export const episodeSchema = z.object({
   animeId: animeIdSchema,
   number: z.number().int(),
+  /** "" when no source has a title. */
   title: z.string(),
+  /** A calendar date at midnight UTC: read its UTC fields in every time zone. */
   airedAt: timestampSchema.nullable(),
 });
 
@@ -16,6 +18,7 @@ export const creditSchema = z.object({
   animeId: animeIdSchema,
   kind: z.enum(['cast', 'staff']),
   name: z.string(),
+  /** For cast: "Main" or "Supporting" from the catalogue, and "" from the Japanese sources. */
   role: z.string(),
   character: z.string().nullable(),
 });
@@ -23,8 +26,13 @@ export const creditSchema = z.object({
 export const relationSchema = z.object({
   animeId: animeIdSchema,
   relatedId: animeIdSchema,
+  /** The catalogue's English name of the relation, such as "Sequel". */
   relation: z.string(),
+  /** The romanised title. The fields below are absent when the catalogue index lacks the title. */
   title: z.string(),
+  titleJa: animeCacheSchema.shape.titleJa.optional(),
+  titleEn: animeCacheSchema.shape.titleEn.optional(),
+  imageUrl: animeCacheSchema.shape.imageUrl.optional(),
 });
 
 export const themeSongSchema = z.object({
@@ -45,7 +53,10 @@ export const animeDetailSchema = z.object({
   credits: z.array(creditSchema),
   relations: z.array(relationSchema),
   themeSongs: z.array(themeSongSchema),
+  /** The sections that are empty because a source failed. */
   failedSections: z.array(z.enum(DETAIL_SECTIONS)),
+  /** The sections that have content although a source failed, so a later request can improve them. */
+  degradedSections: z.array(z.enum(DETAIL_SECTIONS)).optional(),
 });
 
 export const previewRequestSchema = themeSongSchema.pick({

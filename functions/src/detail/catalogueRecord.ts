@@ -1,0 +1,44 @@
+import { compact } from 'es-toolkit';
+import { z } from 'zod/v3';
+
+import { type AnimeCache, animeCacheSchema } from '@mitacho/core/anime';
+import { relationSchema } from '@mitacho/core/animeDetail';
+
+import type { CacheLookup } from '../cache/ProviderCache';
+import type { FullCatalogueTitle } from '../catalogue/CatalogueProvider';
+import { songListsSchema, titleLinksSchema } from '../providers/detailRecords';
+import { parseThemeString } from '../providers/jikan/parseThemeString';
+import { parseArticleTitle, parseCalendarId, parseOfficialSiteUrl, parseXUrl } from '../providers/parseLinks';
+
+const ENGLISH_ACCOUNT_PATTERN = /(?:_(?:en|eng|us|usa|global)|[a-z_](?:EN|ENG|En|Eng|USA?|Global))$/;
+
+const catalogueRecordSchema = titleLinksSchema.extend({
+  anime: animeCacheSchema,
+  calendarId: z.number().int().nullable(),
+  relations: z.array(relationSchema),
+  songs: songListsSchema,
+});
+
+/** The catalogue's main record of a title, as it is cached. */
+export type CatalogueRecord = z.infer<typeof catalogueRecordSchema>;
+
+export function getCatalogueRecordLookup(animeId: number): CacheLookup<CatalogueRecord> {
+  return { key: `catalogue-record-${animeId}`, schema: catalogueRecordSchema };
+}
+
+export function createCatalogueRecord(fullTitle: FullCatalogueTitle, metadata: AnimeCache): CatalogueRecord {
+  const { synopsis, relations, openings, endings, externalLinks } = fullTitle;
+  const urls = externalLinks.map(({ url }) => url);
+  const siteUrls = externalLinks.filter(({ name }) => name === 'Official Site').map(({ url }) => url);
+  const xUrls = compact(urls.map(parseXUrl));
+  return {
+    // A "(Source: …)" line stays: it credits the text's author.
+    anime: { ...metadata, synopsisEn: synopsis?.replace('[Written by MAL Rewrite]', '').trim() || null },
+    officialSiteUrl: siteUrls.map(parseOfficialSiteUrl).find(Boolean) ?? null,
+    xUrl: xUrls.find((url) => !ENGLISH_ACCOUNT_PATTERN.test(url)) ?? xUrls[0] ?? null,
+    articleTitle: urls.map(parseArticleTitle).find(Boolean) ?? null,
+    calendarId: urls.map(parseCalendarId).find(Boolean) ?? null,
+    relations,
+    songs: { OP: compact(openings.map(parseThemeString)), ED: compact(endings.map(parseThemeString)) },
+  };
+}

@@ -1,0 +1,128 @@
+import { setMaxListeners } from 'node:events';
+
+import { once } from 'es-toolkit';
+
+import { DAY_MS } from '@mitacho/core/duration';
+import { formatTimestamp } from '@mitacho/core/primitives';
+
+import { HttpError } from '../api/HttpError';
+import { createHashedKey } from '../cache/createHashedKey';
+import type { CacheLookup } from '../cache/ProviderCache';
+import { waitUnlessAborted } from '../cache/waitUnlessAborted';
+import { convertToAnimeCache } from '../catalogue/convertToAnimeCache';
+import type { CatalogueTitleReference } from '../idMapping/IdMapping';
+import {
+  catalogueEpisodeListSchema,
+  creditListSchema,
+  japaneseDetailSchema,
+} from '../providers/detailRecords';
+import { synopsisExcerptSchema } from '../providers/EncyclopediaProvider';
+import { isProviderError } from '../providers/ProviderError';
+import { calendarRecordSchema, createCalendarRecord } from './calendarRecord';
+import { createCatalogueRecord, getCatalogueRecordLookup } from './catalogueRecord';
+import type { DetailContext } from './DetailContext';
+
+const MAX_AGE_MS = 7 * DAY_MS;
+/** Leaves time to send the response within 8 seconds. */
+const SOURCE_TIMEOUT_MS = 7_500;
+
+/**
+ * Returns a loader for each source of one title. Each source has its own cache entry, so a failed one is
+ * requested again by the next request and the others are not. All loaders share one deadline, and
+ * resolve to null when their source is not configured or does not know the title.
+ */
+export function createSourceLoaders(context: DetailContext, animeId: number) {
+  const {
+    cache,
+    idMapping,
+    catalogueDetailProvider,
+    communityProvider,
+    broadcastProvider,
+    encyclopediaProvider,
+  } = context;
+  const signal = AbortSignal.timeout(SOURCE_TIMEOUT_MS);
+  setMaxListeners(0, signal);
+
+  async function loadCached<Value>(lookup: CacheLookup<Value>, load: () => Promise<Value>): Promise<Value> {
+    return (await cache.getOrLoad({ ...lookup, maxAgeMs: MAX_AGE_MS, load, signal })).value;
+  }
+
+  async function fetchCatalogueRecord() {
+    try {
+      const fullTitle = await context.catalogueProvider.getFullTitle(animeId, { priority: 1 });
+      const options = { coverBaseUrl: context.config.coverBaseUrl, fetchedAt: formatTimestamp(Date.now()) };
+      return createCatalogueRecord(fullTitle, convertToAnimeCache(fullTitle.title, options));
+    } catch (error) {
+      throw isProviderError(error, 'not-found')
+        ? new HttpError('not-found', 'animeId: No title has this id')
+        : error;
+    }
+  }
+
+  const loadIndex = once(() => waitUnlessAborted(context.getCatalogueIndex(), signal));
+  const loadCatalogueRecord = once(() => loadCached(getCatalogueRecordLookup(animeId), fetchCatalogueRecord));
+
+  /** Resolves as soon as the index or the catalogue confirms that the title exists. */
+  const loadMetadata = once(async () => {
+    const recordMetadata = loadCatalogueRecord().then(({ anime }) => anime);
+    const indexMetadata = loadIndex().then(async (index) => index.getTitle(animeId) ?? recordMetadata);
+    return Promise.any([indexMetadata, recordMetadata]).catch(() => recordMetadata);
+  });
+
+  const titleReference: CatalogueTitleReference = {
+    animeId,
+    getMetadata: loadMetadata,
+    getLinkedCalendarId: async () => (await loadCatalogueRecord()).calendarId,
+  };
+
+  return {
+    loadIndex,
+    loadMetadata,
+    loadCatalogueRecord,
+
+    loadCatalogueEpisodes: () =>
+      loadCached({ key: `catalogue-episodes-${animeId}`, schema: catalogueEpisodeListSchema }, () =>
+        catalogueDetailProvider.getEpisodes(animeId),
+      ),
+
+    loadCatalogueCast: () =>
+      loadCached({ key: `catalogue-cast-${animeId}`, schema: creditListSchema }, () =>
+        catalogueDetailProvider.getCast(animeId),
+      ),
+
+    loadCatalogueStaff: () =>
+      loadCached({ key: `catalogue-staff-${animeId}`, schema: creditListSchema }, () =>
+        catalogueDetailProvider.getStaff(animeId),
+      ),
+
+    loadCommunityRecord: async () => {
+      const communityId = communityProvider && (await idMapping.findCommunityId(titleReference, signal));
+      if (!communityId) return null;
+      return loadCached(
+        { key: `community-work-${communityId}`, schema: japaneseDetailSchema.nullable() },
+        () => communityProvider.getWorkDetail(communityId),
+      );
+    },
+
+    loadCalendarRecord: async () => {
+      const calendarId =
+        broadcastProvider && (await waitUnlessAborted(idMapping.findCalendarId(titleReference), signal));
+      if (!calendarId) return null;
+      const lookup = { key: `calendar-title-${calendarId}`, schema: calendarRecordSchema.nullable() };
+      const record = await loadCached(lookup, async () => {
+        const [title] = await broadcastProvider.getTitles([calendarId]);
+        return title ? createCalendarRecord(title) : null;
+      });
+      return record && { ...record, isShared: idMapping.isCalendarIdShared(calendarId, animeId) };
+    },
+
+    loadSynopsis: async (articleTitle: string | null | undefined) => {
+      if (!encyclopediaProvider || !articleTitle) return null;
+      const lookup = {
+        key: createHashedKey('synopsis', articleTitle),
+        schema: synopsisExcerptSchema.nullable(),
+      };
+      return loadCached(lookup, () => encyclopediaProvider.getSynopsis(articleTitle));
+    },
+  };
+}

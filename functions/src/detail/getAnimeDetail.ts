@@ -1,0 +1,132 @@
+import { compact } from 'es-toolkit';
+
+import { type AnimeDetail, DETAIL_SECTIONS, type DetailSection } from '@mitacho/core/animeDetail';
+import { formatTimestamp } from '@mitacho/core/primitives';
+
+import { convertToAnimeCache } from '../catalogue/convertToAnimeCache';
+import type { CreditRecord, TitleLinks } from '../providers/detailRecords';
+import { createSourceLoaders } from './createSourceLoaders';
+import type { DetailContext } from './DetailContext';
+import { mergeEpisodes } from './mergeEpisodes';
+import { convertToThemeSong, mergeSongs } from './mergeSongs';
+import { settleSource, type SourceResult } from './SourceResult';
+
+type SectionStates = Record<DetailSection, { hasContent: boolean; sources: SourceResult<unknown>[] }>;
+
+async function loadSources(context: DetailContext, animeId: number) {
+  const loaders = createSourceLoaders(context, animeId);
+  // An unknown id costs one request of the catalogue's quota, not four.
+  await loaders.loadMetadata();
+
+  const record = settleSource(loaders.loadCatalogueRecord());
+  const community = settleSource(loaders.loadCommunityRecord());
+  const calendar = settleSource(loaders.loadCalendarRecord());
+  const episodes = settleSource(loaders.loadCatalogueEpisodes());
+  const cast = settleSource(loaders.loadCatalogueCast());
+  const staff = settleSource(loaders.loadCatalogueStaff());
+  const index = settleSource(loaders.loadIndex());
+  // Each record can name the article, so a slow one delays no other. Equal names share one request.
+  const excerpts = [community, record, calendar].map(async (source: Promise<SourceResult<TitleLinks>>) =>
+    settleSource(loaders.loadSynopsis((await source).value?.articleTitle)),
+  );
+
+  return {
+    record: await record,
+    community: await community,
+    calendar: await calendar,
+    catalogueEpisodes: await episodes,
+    catalogueCast: await cast,
+    catalogueStaff: await staff,
+    index: (await index).value,
+    excerpts: await Promise.all(excerpts),
+  };
+}
+
+/** Selects the first source that has credits. The sources after it cannot affect the section. */
+function selectCredits(sources: SourceResult<CreditRecord[] | undefined>[]) {
+  const index = sources.findIndex(({ value }) => value?.length);
+  return {
+    credits: sources[index]?.value ?? [],
+    hasContent: index >= 0,
+    sources: index < 0 ? sources : sources.slice(0, index),
+  };
+}
+
+function classifySections(states: SectionStates): Pick<AnimeDetail, 'failedSections' | 'degradedSections'> {
+  const affectedSections = DETAIL_SECTIONS.filter((section) =>
+    states[section].sources.some(({ isFailed }) => isFailed),
+  );
+  return {
+    failedSections: affectedSections.filter((section) => !states[section].hasContent),
+    degradedSections: affectedSections.filter((section) => states[section].hasContent),
+  };
+}
+
+/** Combines every source, Japanese first. Rejects only when the catalogue failed and no section has content. */
+export async function getAnimeDetail(context: DetailContext, animeId: number): Promise<AnimeDetail> {
+  const { record, community, calendar, catalogueEpisodes, catalogueCast, catalogueStaff, index, excerpts } =
+    await loadSources(context, animeId);
+
+  const fetchedAt = record.value?.anime.fetchedAt ?? formatTimestamp(Date.now());
+  function getIndexedMetadata(id: number) {
+    const title = index?.getTitle(id);
+    return title && convertToAnimeCache(title, { coverBaseUrl: context.config.coverBaseUrl, fetchedAt });
+  }
+
+  // The index is refreshed daily, so its episode total is more current than a cached record's.
+  const metadata = getIndexedMetadata(animeId) ?? record.value?.anime;
+  if (!metadata) throw record.error;
+
+  const excerpt = excerpts.find(({ value }) => value)?.value;
+  const synopsisEn = record.value?.anime.synopsisEn ?? null;
+  const linkSources = compact([community.value, record.value, calendar.value]);
+  const episodes = mergeEpisodes(
+    catalogueEpisodes.value ?? [],
+    compact([community.value, calendar.value]),
+    metadata.episodesTotal,
+  );
+  const listJapaneseCredits = (kind: CreditRecord['kind']) =>
+    [community, calendar].map((source) => ({ ...source, value: source.value?.[kind] }));
+  const cast = selectCredits([...listJapaneseCredits('cast'), catalogueCast]);
+  const staff = selectCredits([...listJapaneseCredits('staff'), catalogueStaff]);
+  const relations = record.value?.relations ?? [];
+  const songs = mergeSongs(record.value, calendar.value);
+
+  const sectionStates: SectionStates = {
+    synopsis: {
+      hasContent: Boolean(excerpt ?? synopsisEn),
+      sources: excerpt ? [] : [record, community, calendar, ...excerpts],
+    },
+    episodes: { hasContent: episodes.length > 0, sources: [community, calendar, catalogueEpisodes] },
+    cast,
+    staff,
+    relations: { hasContent: relations.length > 0, sources: [record] },
+    themeSongs: { hasContent: songs.length > 0, sources: [calendar, record] },
+  };
+  if (record.isFailed && !Object.values(sectionStates).some(({ hasContent }) => hasContent))
+    throw record.error;
+
+  return {
+    anime: {
+      ...metadata,
+      synopsisJa: excerpt?.text ?? null,
+      synopsisEn,
+      synopsisSource: excerpt ? { title: excerpt.articleTitle, url: excerpt.articleUrl } : undefined,
+      officialSiteUrl: linkSources.find(({ officialSiteUrl }) => officialSiteUrl)?.officialSiteUrl ?? null,
+      xUrl: linkSources.find(({ xUrl }) => xUrl)?.xUrl ?? null,
+    },
+    episodes: episodes.map((episode) => ({ animeId, ...episode })),
+    credits: [...cast.credits, ...staff.credits].map((credit) => ({ animeId, ...credit })),
+    relations: relations.map((relation) => {
+      const related = getIndexedMetadata(relation.relatedId);
+      return {
+        ...relation,
+        titleJa: related?.titleJa,
+        titleEn: related?.titleEn,
+        imageUrl: related?.imageUrl,
+      };
+    }),
+    themeSongs: songs.map((song) => convertToThemeSong(animeId, song)),
+    ...classifySections(sectionStates),
+  };
+}

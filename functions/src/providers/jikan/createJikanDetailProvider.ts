@@ -1,0 +1,72 @@
+import { range, uniqBy } from 'es-toolkit';
+import { z } from 'zod/v3';
+
+import { calendarDateSchema } from '@mitacho/core/primitives';
+
+import type { CatalogueDetailProvider } from '../CatalogueDetailProvider';
+import type { ProviderClient, ProviderRequestOptions } from '../createProviderClient';
+import type { CatalogueEpisode } from '../detailRecords';
+import { optionalTextSchema } from './jikanAnimeSchema';
+import { charactersResponseSchema, mapJikanCast, mapJikanStaff, staffResponseSchema } from './jikanCredits';
+
+/** At 100 episodes a page, this covers the longest series and bounds what one title takes of the quota. */
+const MAX_EPISODE_PAGE_COUNT = 40;
+/** The later pages of a long series let the requests for other titles pass. */
+const LATER_PAGE_OPTIONS = { priority: -1, maxQueueWaitMs: 30_000 };
+
+const episodeSchema = z
+  .object({
+    mal_id: z.number().int(),
+    title: optionalTextSchema,
+    title_japanese: optionalTextSchema,
+    aired: optionalTextSchema,
+  })
+  .transform(({ mal_id, title, title_japanese, aired }): CatalogueEpisode => {
+    // `aired` is a calendar date in the form of a timestamp; applying its offset could change the day.
+    const airedDate = calendarDateSchema.safeParse(aired?.slice(0, 10)).data;
+    return {
+      number: mal_id,
+      titleJa: title_japanese,
+      titleEn: title,
+      airedAt: airedDate ? `${airedDate}T00:00:00.000Z` : null,
+    };
+  });
+
+const episodePageSchema = z.object({
+  data: z.array(episodeSchema),
+  pagination: z.object({ last_visible_page: z.number().int() }),
+});
+
+export function createJikanDetailProvider(client: ProviderClient): CatalogueDetailProvider {
+  function getEpisodePage(animeId: number, page: number, options?: ProviderRequestOptions) {
+    return client.requestJson(
+      { ...options, path: `/anime/${animeId}/episodes`, query: { page } },
+      episodePageSchema,
+    );
+  }
+
+  return {
+    async getEpisodes(animeId) {
+      const firstPage = await getEpisodePage(animeId, 1);
+      const pageCount = Math.min(firstPage.pagination.last_visible_page, MAX_EPISODE_PAGE_COUNT);
+      const laterPages = await Promise.all(
+        range(2, pageCount + 1).map((page) => getEpisodePage(animeId, page, LATER_PAGE_OPTIONS)),
+      );
+      const episodes = [firstPage, ...laterPages].flatMap(({ data }) => data);
+      return uniqBy(episodes, ({ number }) => number);
+    },
+
+    async getCast(animeId) {
+      const { data } = await client.requestJson(
+        { path: `/anime/${animeId}/characters` },
+        charactersResponseSchema,
+      );
+      return mapJikanCast(data);
+    },
+
+    async getStaff(animeId) {
+      const { data } = await client.requestJson({ path: `/anime/${animeId}/staff` }, staffResponseSchema);
+      return mapJikanStaff(data);
+    },
+  };
+}
