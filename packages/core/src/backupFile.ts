@@ -14,12 +14,13 @@ export interface BackupFile {
   entries: LibraryEntry[];
 }
 
-/** Accepts any ISO 8601 instant and returns it in canonical UTC form. */
+/** Accepts an ISO 8601 or RFC 3339 instant with any offset, and returns it in canonical UTC form. */
 const instantSchema = z
   .string()
-  .datetime({ offset: true })
-  // ECMAScript defines only the `+09:00` form of an offset, and zod also accepts `+0900`.
-  .transform((text) => new Date(text.replace(/([+-]\d\d)(\d\d)$/, '$1:$2')).toJSON())
+  // ECMAScript defines parsing only for the `T` separator and the `+09:00` form of an offset.
+  .transform((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(z.string().datetime({ offset: true }))
+  .transform((text) => new Date(text).toJSON())
   .pipe(timestampSchema);
 
 /** Leaves the entries to `backupEntrySchema`, so that a caller can check their count first. */

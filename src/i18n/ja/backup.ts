@@ -1,4 +1,106 @@
 import type { backup as english } from '../en/backup';
 import type { Translation } from '../Translation';
 
-export const backup: Translation<typeof english> = {};
+export const backup: Translation<typeof english> = {
+  sectionTitle: 'データ',
+  export: {
+    json: 'JSONを書き出す',
+    lastExport: '前回：{{time}}',
+    neverExported: 'まだ書き出していません',
+    emptyLibrary: '作品を追加すると使えます',
+    mal: 'MyAnimeList用に書き出す',
+    malDescription: '他のサービスで使えるXMLです。「お気に入り」は「観た」になります。',
+    failedTitle: '書き出せませんでした',
+    failedMessage: '端末の空き容量を確認して、もう一度お試しください。',
+  },
+  suggestion: {
+    title: 'バックアップのおすすめ',
+    message: '記録はこの端末にしかありません。',
+    action: '書き出す',
+  },
+  import: {
+    json: 'JSONを読み込む',
+    jsonDescription: '内容を確認してから復元できます',
+    mal: 'MyAnimeListから読み込む',
+    malDescription: '.xml／.xml.gz。Kitsu、Shikimori、AniList用ツールにも対応',
+    failedTitle: 'ファイルを開けませんでした',
+    failedMessage: 'クラウド上のファイルの場合は、通信環境を確認するか、先にダウンロードしてください。',
+  },
+  preview: {
+    title_other: '{{count, number}}作品が見つかりました',
+    counts: { added: '追加', updated: '更新', removed: '削除' },
+    merge: {
+      title: '今のライブラリと合わせる',
+      json: '作品ごとに新しいほうの記録を残します。',
+      mal: 'ライブラリにない作品だけを追加します。',
+      action: '統合する',
+    },
+    replace: {
+      title: 'このファイルの内容だけにする',
+      json: 'バックアップと同じ状態に戻します。',
+      mal: 'リストと同じ内容にします。「お気に入り」は残りません。',
+      action: '置き換える',
+    },
+    staysRemoved_other: 'あとから削除した{{count, number}}作品は、削除されたままになります。',
+    duplicates_other: '重複している{{count, number}}件は除きます。',
+    missingIds_other: 'MyAnimeListのIDがない{{count, number}}件は除きます。',
+    uncertainIds:
+      'Taiga 2のIDが正しいのは、MyAnimeListと同期している場合だけです。読み込み後に作品名をご確認ください。',
+  },
+  reachesOtherPhones: 'クラウド同期がオンのため、他の端末のライブラリにも反映されます。',
+  exceedsEntryLimit: 'ライブラリの上限（{{limit, number}}作品）を超えるため実行できません。',
+  result: {
+    saving: '保存中…',
+    complete: '読み込みが完了しました',
+    unchanged: '変更はありませんでした',
+    notSaved: 'まだ保存できていません',
+    notSavedMessage:
+      '読み込んだ内容を端末に保存できませんでした。アプリを開いたまま空き容量を増やしてください。保存は自動で再試行されます。',
+    counts: { added: '追加', updated: '更新', removed: '削除' },
+    undoHint: 'この読み込みは、あとから設定で取り消せます。',
+    openLibrary: 'ライブラリを開く',
+  },
+  metadata: {
+    loading: '作品情報を取得中',
+    offline: 'オンラインに戻ると作品情報を取得します',
+    failed: '作品情報を取得できませんでした',
+    progress: '{{loadedCount, number}} / {{totalCount, number}}',
+    notFound_other: '{{count, number}}作品はカタログにありません。記録はIDのままライブラリに残ります。',
+  },
+  undo: {
+    label: '前回の読み込みを取り消す',
+    description_other: '{{count, number}}作品を元に戻します',
+    title: '読み込みを取り消しますか？',
+    message_other: '{{count, number}}作品を読み込み前の状態に戻します。',
+    edited_other: 'その後に変更された{{count, number}}作品はそのままです。',
+    confirm: '読み込みを取り消す',
+  },
+  problem: {
+    titles: {
+      invalidBackup: '有効なバックアップではありません',
+      invalidList: 'MyAnimeListのリストとして読み込めません',
+      mangaList: 'これはマンガのリストです',
+      emptyList: 'リストが空です',
+      tooLarge: 'ファイルが大きすぎます',
+    },
+    causes: {
+      corruptGzip: '圧縮ファイルが壊れているか、途中で切れています。もう一度ダウンロードしてください。',
+      emptyFile: 'ファイルが空です。',
+      emptyList: 'アニメが1件も含まれていません。書き出したアカウントをご確認ください。',
+      malformedJson: 'JSONが壊れているか、途中で切れています。',
+      malformedXml: 'XMLが壊れているか、途中で切れています。もう一度書き出してください。',
+      mangaList: '観た帳で記録できるのはアニメです。アニメのリストを選んで書き出してください。',
+      newerVersion: '新しいバージョンの観た帳で作成されています。アプリを更新してからお試しください。',
+      tooLarge: '上限は展開後のサイズで{{megabytes}} MBです。',
+      tooManyEntries: '上限は{{limit, number}}作品です。',
+      unknownFileType:
+        'UTF-8で保存されたJSONのバックアップか、MyAnimeListのリスト（.xml／.xml.gz）を選んでください。',
+      unrelatedXml: '別の種類のXMLまたはHTMLです。MyAnimeList形式で書き出したリストを選んでください。',
+    },
+    missingField: '「{{field}}」がありません。',
+    invalidField: '「{{field}}」に {{value}} は使えません。',
+    inEntry: '{{entryNumber, number}}件目：{{cause}}',
+    acknowledge: 'OK',
+    libraryUnchanged: 'ライブラリの内容は変わっていません。',
+  },
+};

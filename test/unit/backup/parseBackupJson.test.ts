@@ -27,6 +27,7 @@ test.each([
   ['unknown keys', buildBackupJson([{ ...entry, note: 'private text' }], { writer: 'other' })],
   ['an offset with a colon', buildVariant({ updatedAt: '2026-05-10T21:00:00+09:00' })],
   ['an offset without a colon', buildVariant({ addedAt: '2026-05-10T07:00:00-0500' })],
+  ['a space before the time', buildVariant({ addedAt: '2026-05-10 12:00:00+00:00' })],
   ['microseconds', buildVariant({ addedAt: '2026-05-10T12:00:00.000000Z' })],
   ['a random uuid', buildVariant({ id: '0b9f6c1e-3c1d-4a7e-9b51-7d0c2f4e8a10' })],
   ['null optional fields', buildVariant({ userScore: null, inactiveReason: null })],
@@ -85,11 +86,7 @@ test.each([
 });
 
 test.each([
-  [
-    'a newer version',
-    buildBackupJson([], { version: 2, entries: 'changed' }),
-    { code: 'newerVersion', version: 2 },
-  ],
+  ['a newer version', buildBackupJson([], { version: 2, entries: 'changed' }), { code: 'newerVersion' }],
   ['truncated JSON', cleanJson.slice(0, -20), { code: 'malformedJson' }],
   ['a bare array', JSON.stringify([entry]), { field: 'format', quotedValue: null }],
   ['a null entry', buildBackupJson([null]), { entryNumber: 1, field: 'id' }],

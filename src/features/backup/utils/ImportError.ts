@@ -16,15 +16,15 @@ export interface InvalidFieldProblem {
 
 export type ImportProblem =
   | InvalidFieldProblem
-  | { code: 'newerVersion'; version: number }
+  | { code: 'malformedJson'; parserMessage: string }
   | {
       code:
         | 'corruptGzip'
         | 'emptyFile'
         | 'emptyList'
-        | 'malformedJson'
         | 'malformedXml'
         | 'mangaList'
+        | 'newerVersion'
         | 'tooLarge'
         | 'tooManyEntries'
         | 'unknownFileType'

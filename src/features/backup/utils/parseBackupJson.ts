@@ -19,15 +19,14 @@ const newerBackupSchema = z.object({
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
-  } catch {
-    throw new ImportError({ code: 'malformedJson' });
+  } catch (error) {
+    throw new ImportError({ code: 'malformedJson', parserMessage: String(error) });
   }
 }
 
 export function parseBackupJson(text: string): LibraryEntry[] {
   const json = parseJson(text);
-  const newerBackup = newerBackupSchema.safeParse(json);
-  if (newerBackup.success) throw new ImportError({ code: 'newerVersion', version: newerBackup.data.version });
+  if (newerBackupSchema.safeParse(json).success) throw new ImportError({ code: 'newerVersion' });
 
   const { entries } = parseRecord(backupEnvelopeSchema, json, { format: 'json', entryNumber: null });
   if (entries.length > MAX_LIBRARY_ENTRY_COUNT) throw new ImportError({ code: 'tooManyEntries' });

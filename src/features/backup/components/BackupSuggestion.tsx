@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import type { ViewProps } from 'react-native';
+
+import { Banner } from '@/components/Banner';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectIsBackupSuggested } from '@/store/backup/backupSelectors';
+import { backupSuggestionDismissed } from '@/store/backup/backupSlice';
+
+import { useLibraryExport } from '../hooks/useLibraryExport';
+
+export function BackupSuggestion({ style }: Pick<ViewProps, 'style'>) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isSuggested = useAppSelector(selectIsBackupSuggested);
+  const { exportLibrary, isExporting, hasFailed } = useLibraryExport();
+  if (!isSuggested) return null;
+
+  return (
+    <Banner
+      testID="backup-suggestion"
+      icon={hasFailed ? 'alert-circle-outline' : 'save-outline'}
+      tone={hasFailed ? 'danger' : 'accentText'}
+      title={t(hasFailed ? 'backup.export.failedTitle' : 'backup.suggestion.title')}
+      message={t(hasFailed ? 'backup.export.failedMessage' : 'backup.suggestion.message')}
+      action={{
+        label: t('backup.suggestion.action'),
+        isBusy: isExporting,
+        onPress: () => void exportLibrary('json'),
+      }}
+      onDismiss={() => dispatch(backupSuggestionDismissed())}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Banner } from '@/components/Banner';
+import { SettingsRow } from '@/components/SettingsGroup';
+import { spacing } from '@/theme';
+
+interface DataRowProps extends ComponentProps<typeof SettingsRow> {
+  operation: 'export' | 'import';
+  hasFailed: boolean;
+}
+
+/** A settings row that shows the failure of its operation directly beneath itself. */
+export function DataRow({ operation, hasFailed, ...rowProps }: DataRowProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SettingsRow {...rowProps} />
+      {hasFailed && (
+        <Banner
+          icon="alert-circle-outline"
+          tone="danger"
+          title={t(`backup.${operation}.failedTitle`)}
+          message={t(`backup.${operation}.failedMessage`)}
+          style={styles.failure}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ failure: { margin: spacing.md, marginTop: 0 } });

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SettingsGroup } from '@/components/SettingsGroup';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectLastExportAt } from '@/store/backup/backupSelectors';
+import { spacing } from '@/theme';
+
+import { ExportRow } from './ExportRow';
+import { ImportRow } from './ImportRow';
+import { MetadataProgress } from './MetadataProgress';
+import { UndoImportRow } from './UndoImportRow';
+
+export function DataSection() {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const lastExportAt = useAppSelector(selectLastExportAt);
+  const lastExportText = lastExportAt
+    ? t('backup.export.lastExport', { time: formatDateTime(lastExportAt) })
+    : t('backup.export.neverExported');
+
+  return (
+    <SettingsGroup title={t('backup.sectionTitle')}>
+      <ExportRow format="json" icon="share-outline" description={lastExportText} />
+      <ImportRow format="json" icon="download-outline" />
+      <ImportRow format="mal" icon="enter-outline" />
+      <ExportRow format="mal" icon="exit-outline" description={t('backup.export.malDescription')} />
+      <UndoImportRow />
+      <MetadataProgress style={styles.progress} />
+    </SettingsGroup>
+  );
+}
+
+const styles = StyleSheet.create({ progress: { padding: spacing.lg } });

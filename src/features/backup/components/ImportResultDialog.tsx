@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { BottomSheet } from '@/components/sheet/BottomSheet';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectImportedMetadataCounts } from '@/store/backup/backupSelectors';
+import type { ImportPlan } from '@/store/backup/planImport';
+
+import { ChangeCounts } from './ChangeCounts';
+import { MetadataProgress } from './MetadataProgress';
+import { Note } from './Note';
+import type { ImportOutcome } from '../hooks/useImportCommit';
+
+interface ImportResultDialogProps {
+  plan: ImportPlan;
+  outcome: ImportOutcome;
+  onClose: () => void;
+}
+
+export function ImportResultDialog({ plan, outcome, onClose }: ImportResultDialogProps) {
+  const { t } = useTranslation();
+  const { notFoundCount } = useAppSelector(selectImportedMetadataCounts);
+
+  function openLibrary() {
+    onClose();
+    router.dismissTo('/');
+  }
+
+  const footer = (
+    <>
+      <Button label={t('backup.result.openLibrary')} onPress={openLibrary} />
+      <Button variant="secondary" label={t('common.actions.done')} onPress={onClose} />
+    </>
+  );
+  return (
+    <BottomSheet
+      isDialog
+      testID="import-result"
+      title={t(`backup.result.${outcome}`)}
+      footer={footer}
+      onClose={onClose}
+    >
+      <ChangeCounts plan={plan} stage="result" />
+      {outcome === 'notSaved' && <Note isWarning text={t('backup.result.notSavedMessage')} />}
+      {outcome !== 'unchanged' && (
+        <>
+          <MetadataProgress />
+          {notFoundCount > 0 && <Note text={t('backup.metadata.notFound', { count: notFoundCount })} />}
+          <Note text={t('backup.result.undoHint')} />
+        </>
+      )}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { StatusIcon } from '@/components/StatusIcon';
+import { useFormatters } from '@/hooks/useFormatters';
+import { spacing } from '@/theme';
+import { LIBRARY_STATUSES, type LibraryEntry } from '@mitacho/core/libraryEntry';
+
+export function StatusCounts({ entries }: { entries: readonly LibraryEntry[] }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  return (
+    <View style={styles.statuses}>
+      {LIBRARY_STATUSES.map((status) => (
+        <View key={status} accessible style={styles.status}>
+          <View style={styles.count}>
+            <StatusIcon status={status} size={14} />
+            <AppText testID={`import-status-count-${status}`} variant="heading">
+              {formatNumber(entries.filter((entry) => entry.status === status).length)}
+            </AppText>
+          </View>
+          <AppText variant="caption" color="secondaryText">
+            {t(`common.status.${status}`)}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  statuses: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', gap: spacing.xs },
+  status: { alignItems: 'center' },
+  count: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import type { LibraryFileFormat } from '@/store/backup/planImport';
+import { selectEntries } from '@/store/library/librarySelectors';
+
+import { shareLibraryFile } from '../utils/shareLibraryFile';
+
+export function useLibraryExport() {
+  const dispatch = useAppDispatch();
+  const canExport = useAppSelector((state) => selectEntries(state).length > 0);
+  const [phase, setPhase] = useState<'idle' | 'exporting' | 'failed'>('idle');
+
+  /** Resolves to false on failure, and never rejects. */
+  async function exportLibrary(format: LibraryFileFormat): Promise<boolean> {
+    setPhase('exporting');
+    try {
+      await dispatch(shareLibraryFile(format));
+      setPhase('idle');
+      return true;
+    } catch {
+      setPhase('failed');
+      return false;
+    }
+  }
+
+  return { exportLibrary, canExport, isExporting: phase === 'exporting', hasFailed: phase === 'failed' };
+}

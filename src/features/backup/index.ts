@@ -1,0 +1,3 @@
+export { BackupSuggestion } from './components/BackupSuggestion';
+export { DataSection } from './components/DataSection';
+export { useLibraryExport } from './hooks/useLibraryExport';

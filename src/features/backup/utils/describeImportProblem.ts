@@ -1,0 +1,45 @@
+import type { TFunction } from 'i18next';
+
+import { MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/libraryEntry';
+
+import { type ImportProblem, type InvalidFieldProblem, MAX_IMPORT_MEGABYTES } from './ImportError';
+
+const TITLE_KEYS = {
+  corruptGzip: 'invalidBackup',
+  emptyFile: 'invalidBackup',
+  emptyList: 'emptyList',
+  malformedJson: 'invalidBackup',
+  malformedXml: 'invalidList',
+  mangaList: 'mangaList',
+  newerVersion: 'invalidBackup',
+  tooLarge: 'tooLarge',
+  tooManyEntries: 'tooLarge',
+  unknownFileType: 'invalidBackup',
+  unrelatedXml: 'invalidList',
+} as const;
+
+function describeInvalidField(
+  t: TFunction,
+  { format, entryNumber, field, quotedValue }: InvalidFieldProblem,
+) {
+  const cause =
+    quotedValue === null
+      ? t('backup.problem.missingField', { field })
+      : t('backup.problem.invalidField', { field, value: quotedValue });
+  return {
+    title: t(`backup.problem.titles.${format === 'json' ? 'invalidBackup' : 'invalidList'}`),
+    cause: entryNumber === null ? cause : t('backup.problem.inEntry', { entryNumber, cause }),
+  };
+}
+
+export function describeImportProblem(
+  t: TFunction,
+  problem: ImportProblem,
+): { title: string; cause: string } {
+  if (problem.code === 'invalidField') return describeInvalidField(t, problem);
+  const limits = { megabytes: MAX_IMPORT_MEGABYTES, limit: MAX_LIBRARY_ENTRY_COUNT };
+  return {
+    title: t(`backup.problem.titles.${TITLE_KEYS[problem.code]}`),
+    cause: t(`backup.problem.causes.${problem.code}`, limits),
+  };
+}
