@@ -9,9 +9,10 @@ import { metadataRefreshReducer } from './metadata/metadataRefreshSlice';
 import { metadataReducer } from './metadata/metadataSlice';
 import { networkReducer } from './network/networkSlice';
 import { storageStatusReducer } from './persistence/storageStatusSlice';
-import { appStateReset, storedStateMerged } from './rootActions';
+import { appStateReset, slicesReplaced } from './rootActions';
 import { scheduleCacheReducer } from './schedule/scheduleCacheSlice';
 import { scheduleFilterReducer } from './schedule/scheduleFilterSlice';
+import { scheduleRequestReducer } from './schedule/scheduleRequestSlice';
 import { recentSearchesReducer } from './search/recentSearchesSlice';
 import { settingsReducer } from './settings/settingsSlice';
 import { syncProgressReducer } from './sync/syncProgressSlice';
@@ -37,6 +38,7 @@ const slicesReducer = combineReducers({
   entryEditor: entryEditorReducer,
   metadataRefresh: metadataRefreshReducer,
   network: networkReducer,
+  scheduleRequest: scheduleRequestReducer,
   storageStatus: storageStatusReducer,
   syncStatus: syncStatusReducer,
 });
@@ -44,7 +46,7 @@ const slicesReducer = combineReducers({
 export const rootReducer: typeof slicesReducer = (state, action) => {
   // Connectivity describes the device and is reported only when it changes, so a reset keeps it.
   if (appStateReset.match(action)) return slicesReducer({ network: state?.network }, action);
-  if (storedStateMerged.match(action)) return slicesReducer({ ...state, ...action.payload }, action);
+  if (slicesReplaced.match(action)) return slicesReducer({ ...state, ...action.payload }, action);
   return slicesReducer(state, action);
 };
 

@@ -4,7 +4,7 @@ import type { LibraryEntry } from '@mitacho/core/libraryEntry';
 import { entriesReconciled } from '@/store/library/entriesSlice';
 import { openAppStore } from '@/store/persistence/openAppStore';
 import { flushStorage } from '@/store/persistence/storageThunks';
-import { storedStateMerged } from '@/store/rootActions';
+import { slicesReplaced } from '@/store/rootActions';
 import type { RootState } from '@/store/storeTypes';
 
 import { createFakeServices } from './createFakeServices';
@@ -35,7 +35,7 @@ export async function createStoredItems(seed: LibrarySeed): Promise<Map<string, 
     ]),
   );
   for (const [key, fields] of Object.entries({ ...preferences, metadata: { byAnimeId } })) {
-    dispatch(storedStateMerged({ [key]: { ...getState()[key as keyof RootState], ...fields } }));
+    dispatch(slicesReplaced({ [key]: { ...getState()[key as keyof RootState], ...fields } }));
   }
   await dispatch(flushStorage());
   // The app ignores a failed write of a cache.

@@ -8,7 +8,7 @@ import type { OpenPartition } from './openPartition';
 import { StorageWriteError } from './storageErrors';
 import { selectHasWriteFailed, writeFailureChanged } from './storageStatusSlice';
 import type { AppStore } from '../createAppStore';
-import { appStateReset, storedStateMerged } from '../rootActions';
+import { appStateReset, slicesReplaced } from '../rootActions';
 
 const MAX_CONFLICT_COUNT = 10;
 
@@ -23,7 +23,7 @@ export function createStateWriter(storage: KeyValueStorage, partitions: OpenPart
     if (cause === 'conflict' && !partition.hasCommit()) return;
     const localState = store.getState()[partition.key];
     const mergedState = mergeStates(baseState, localState, partition.getStoredState());
-    if (mergedState !== localState) store.dispatch(storedStateMerged({ [partition.key]: mergedState }));
+    if (mergedState !== localState) store.dispatch(slicesReplaced({ [partition.key]: mergedState }));
   }
 
   async function writePartition(partition: OpenPartition) {

@@ -48,5 +48,14 @@ export const PARTITIONS: RootPartition[] = [
     }),
     rowSchemasByPath: { byAnimeId: animeCacheSchema, notFoundAtByAnimeId: timestampSchema },
   },
-  { key: 'scheduleCache', kind: 'cache', schema: scheduleCacheStateSchema },
+  {
+    key: 'scheduleCache',
+    kind: 'cache',
+    schema: scheduleCacheStateSchema,
+    rowSchemasByPath: {
+      slots: scheduleCacheStateSchema.shape.slots.element,
+      anime: scheduleCacheStateSchema.shape.anime.element,
+      airedEpisodeCounts: scheduleCacheStateSchema.shape.airedEpisodeCounts.element,
+    },
+  },
 ];
