@@ -1,0 +1,24 @@
+import type { Auth } from 'firebase-admin/auth';
+import type { CollectionReference, Firestore, Timestamp } from 'firebase-admin/firestore';
+
+import { LIBRARIES_COLLECTION } from '@mitacho/core/syncProtocol';
+
+export interface SyncContext {
+  auth: Auth;
+  firestore: Firestore;
+}
+
+export interface ActiveLibrary {
+  codeHash: string;
+  /** Starts at 0 and increases with each replacement of the code. */
+  codeVersion: number;
+  /** The session that created the current code. It stays valid, although it predates that code. */
+  issuerSessionId: string;
+}
+
+/** The server-only document `libraries/{uid}`. */
+export type LibraryDocument = ActiveLibrary | { deletedAt: Timestamp };
+
+export function getLibraries(firestore: Firestore) {
+  return firestore.collection(LIBRARIES_COLLECTION) as CollectionReference<LibraryDocument>;
+}

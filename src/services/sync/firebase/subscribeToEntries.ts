@@ -1,0 +1,97 @@
+import {
+  type CollectionReference,
+  limit,
+  onSnapshot,
+  query,
+  type QueryConstraint,
+  type QuerySnapshot,
+} from 'firebase/firestore';
+
+import { convertToSyncError } from './convertToSyncError';
+import {
+  createCursorFilter,
+  getCommittedTime,
+  getServerTime,
+  MAX_COMMIT_DELAY_MS,
+  parseEntryDocument,
+} from './entryDocuments';
+import type { RemoteChanges, SyncCursor } from '../SyncClient';
+
+interface SubscriptionOptions {
+  entries: CollectionReference;
+  readFromServer: (...constraints: QueryConstraint[]) => Promise<QuerySnapshot>;
+  startCursor: SyncCursor;
+  onChanges: (changes: RemoteChanges) => void;
+  onError: (error: unknown) => void;
+}
+
+/** Returns the unsubscribe function. */
+export function subscribeToEntries(options: SubscriptionOptions): () => void {
+  const { entries, readFromServer, startCursor, onChanges, onError } = options;
+  let cursor = startCursor;
+  let newestServerTime = startCursor;
+  let isComplete = false;
+  let isSubscribed = true;
+  let catchUpTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function unsubscribe() {
+    isSubscribed = false;
+    clearTimeout(catchUpTimer);
+    removeListener();
+  }
+
+  function handleError(error: unknown) {
+    if (!isSubscribed) return;
+    unsubscribe();
+    onError(convertToSyncError(error));
+  }
+
+  /** Shares the listener's stream, so it resolves only when the listener is up to date too. */
+  function probeServer() {
+    return readFromServer(createCursorFilter(newestServerTime), limit(1));
+  }
+
+  /** Moves the trailing cursor up to the newest document, so that the next launch reads none. */
+  async function catchUpCursor() {
+    const serverTime = newestServerTime;
+    await probeServer();
+    if (!isSubscribed || !isComplete) return;
+    cursor = Math.max(cursor, serverTime);
+    onChanges({ entries: [], cursor });
+  }
+
+  function handleSnapshot(snapshot: QuerySnapshot) {
+    // A removed document is a purged tombstone. One with pending writes is this phone's own version.
+    const documents = snapshot
+      .docChanges({ includeMetadataChanges: true })
+      .filter(({ type, doc }) => type !== 'removed' && !doc.metadata.hasPendingWrites)
+      .map(({ doc }) => doc);
+    const changedEntries = documents.map(parseEntryDocument);
+    for (const document of documents) newestServerTime = Math.max(newestServerTime, getServerTime(document));
+
+    const { fromCache, hasPendingWrites } = snapshot.metadata;
+    isComplete = !fromCache && !hasPendingWrites;
+    clearTimeout(catchUpTimer);
+    if (isComplete && cursor < newestServerTime) {
+      cursor = Math.max(cursor, getCommittedTime(newestServerTime));
+      catchUpTimer = setTimeout(() => void catchUpCursor().catch(handleError), MAX_COMMIT_DELAY_MS);
+    }
+    // A listener that loses the server reports no error. It only marks its snapshots as cached.
+    if (fromCache) probeServer().catch(handleError);
+    onChanges({ entries: changedEntries, cursor: isComplete ? cursor : null });
+  }
+
+  const removeListener = onSnapshot(
+    query(entries, createCursorFilter(startCursor)),
+    { includeMetadataChanges: true },
+    (snapshot) => {
+      try {
+        handleSnapshot(snapshot);
+      } catch (error) {
+        handleError(error);
+      }
+    },
+    handleError,
+  );
+  return unsubscribe;
+}

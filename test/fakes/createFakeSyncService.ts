@@ -1,0 +1,101 @@
+import type { CloudLibrary, SyncClient } from '@/services/sync/SyncClient';
+
+import { createFakeSyncServer, type FakeSignIn } from './createFakeSyncServer';
+
+export type SyncRequestName = keyof SyncClient | keyof CloudLibrary;
+
+/** A hook throws to fail the request, or returns a promise to delay it. */
+export interface SyncHooks {
+  beforeRequest?: (name: SyncRequestName) => unknown;
+  /** Runs when the server has already handled the request. */
+  beforeResponse?: (name: SyncRequestName) => unknown;
+}
+
+/** One phone's connection to `server`. Its sign-in outlives a store, as it outlives an app restart. */
+export function createFakeSyncService(server = createFakeSyncServer()) {
+  const hooks: SyncHooks = {};
+  const usage = { loadCount: 0, readDocumentCount: 0, requestNames: [] as SyncRequestName[] };
+  let signIn: FakeSignIn | null = null;
+
+  /** As in the SDK, a request on a closed connection is not sent and never settles. */
+  async function sendRequest<Result>(name: SyncRequestName, handle: () => Result, isOpen = () => true) {
+    const waitIfClosed = () => isOpen() || new Promise<never>(() => undefined);
+    usage.requestNames.push(name);
+    await hooks.beforeRequest?.(name);
+    await waitIfClosed();
+    try {
+      return handle();
+    } finally {
+      await hooks.beforeResponse?.(name);
+      await waitIfClosed();
+    }
+  }
+
+  function openLibrary(): CloudLibrary {
+    let isClosed = false;
+    let unsubscribe: (() => void) | undefined;
+    const isOpen = () => !isClosed;
+    function readEntries(cursor: number) {
+      const result = server.readEntries(signIn, cursor);
+      usage.readDocumentCount += result.entries.length;
+      return result;
+    }
+    const findEntry = (entryId: string) =>
+      server.readEntries(signIn, 0).entries.find(({ id }) => id === entryId) ?? null;
+    return {
+      readAllEntries: () => sendRequest('readAllEntries', () => readEntries(0), isOpen),
+      readEntry: (entryId) => sendRequest('readEntry', () => findEntry(entryId), isOpen),
+      writeEntry: (entry) => sendRequest('writeEntry', () => server.writeEntry(signIn, entry), isOpen),
+      subscribe(startCursor, onChanges, onError) {
+        let cursor = startCursor;
+        let delivery = Promise.resolve();
+        // Read and delivered in one step, because the SDK never reports a version older than one it knows.
+        function deliverSnapshot() {
+          if (isClosed) return;
+          const changes = readEntries(cursor);
+          cursor = changes.cursor;
+          onChanges(changes);
+        }
+        function scheduleSnapshot() {
+          delivery = delivery.then(() => sendRequest('subscribe', deliverSnapshot, isOpen)).catch(onError);
+        }
+        unsubscribe = server.subscribe(scheduleSnapshot);
+        scheduleSnapshot();
+      },
+      close() {
+        isClosed = true;
+        unsubscribe?.();
+      },
+    };
+  }
+
+  const client: SyncClient = {
+    getUid: () => Promise.resolve(signIn?.uid ?? null),
+    async createAccount() {
+      const account = await sendRequest('createAccount', () => server.createAccount());
+      signIn = account.signIn;
+      return { uid: signIn.uid, code: account.code };
+    },
+    async redeemSyncCode(code) {
+      signIn = await sendRequest('redeemSyncCode', () => server.redeemSyncCode(code));
+      return signIn.uid;
+    },
+    replaceSyncCode: () => sendRequest('replaceSyncCode', () => server.replaceSyncCode(signIn)),
+    verifySession: () => sendRequest('verifySession', () => server.verifySession(signIn)),
+    deleteCloudData: () => sendRequest('deleteCloudData', () => server.deleteCloudData(signIn)),
+    signOut() {
+      signIn = null;
+      return Promise.resolve();
+    },
+    openLibrary,
+  };
+
+  function loadClient() {
+    usage.loadCount += 1;
+    return Promise.resolve(client);
+  }
+
+  return { loadClient, removeSignIn: client.signOut, server, hooks, usage };
+}
+
+export type FakeSyncService = ReturnType<typeof createFakeSyncService>;
