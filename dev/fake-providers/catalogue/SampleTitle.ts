@@ -1,0 +1,47 @@
+import { z } from 'zod/v3';
+
+import { SEASONS } from '@mitacho/core/season';
+
+export const GENRE_IDS = {
+  Action: 1,
+  Adventure: 2,
+  Comedy: 4,
+  'Avant Garde': 5,
+  Mystery: 7,
+  Drama: 8,
+  Ecchi: 9,
+  Fantasy: 10,
+  Horror: 14,
+  Romance: 22,
+  'Sci-Fi': 24,
+  'Girls Love': 26,
+  Sports: 30,
+  'Slice of Life': 36,
+  Supernatural: 37,
+  Suspense: 41,
+  'Award Winning': 46,
+  Gourmet: 47,
+} as const;
+
+export const sampleTitleSchema = z.object({
+  animeId: z.number().int(),
+  titleJa: z.string(),
+  titleRomaji: z.string(),
+  titleEn: z.string().nullable(),
+  synonyms: z.array(z.string()),
+  type: z.string(),
+  year: z.number().int().nullable(),
+  season: z.enum(SEASONS).nullable(),
+  airedFrom: z.string().date().nullable(),
+  airedTo: z.string().date().nullable(),
+  episodeCount: z.number().int().nullable(),
+  episodeMinutes: z.number().int().nullable(),
+  memberCount: z.number().int(),
+  genres: z.array(z.custom<keyof typeof GENRE_IDS>((name: string) => name in GENRE_IDS)),
+  studios: z.array(z.object({ id: z.number().int(), name: z.string() })),
+  synopsis: z.string().nullable(),
+  officialSiteUrl: z.string().nullable().default(null),
+  isAiring: z.boolean().default(false),
+});
+
+export type SampleTitle = z.infer<typeof sampleTitleSchema>;

@@ -1,0 +1,54 @@
+import dayjs from 'dayjs';
+
+import type { JikanRecord } from './JikanRecord';
+import { GENRE_IDS, type SampleTitle } from './SampleTitle';
+
+export function formatJikanTimestamp(date: string | null): string | null {
+  return date && `${date}T00:00:00+00:00`;
+}
+
+function formatAiredText({ airedFrom, airedTo, episodeCount }: SampleTitle): string {
+  const dates = episodeCount === 1 ? [airedFrom] : [airedFrom, airedTo];
+  return airedFrom
+    ? dates.map((date) => (date ? dayjs(date).format('MMM D, YYYY') : '?')).join(' to ')
+    : 'Not available';
+}
+
+function formatDuration({ episodeMinutes, episodeCount }: SampleTitle): string {
+  if (!episodeMinutes) return 'Unknown';
+  const hourText = episodeMinutes >= 60 ? `${Math.floor(episodeMinutes / 60)} hr ` : '';
+  return `${hourText}${episodeMinutes % 60} min${episodeCount === 1 ? '' : ' per ep'}`;
+}
+
+export function createJikanRecord(title: SampleTitle): JikanRecord {
+  // Jikan gives a season to television series only.
+  const hasSeason = title.type === 'TV';
+  return {
+    mal_id: title.animeId,
+    title: title.titleRomaji,
+    title_english: title.titleEn,
+    title_japanese: title.titleJa,
+    title_synonyms: title.synonyms,
+    type: title.type,
+    episodes: title.episodeCount,
+    status: title.isAiring ? 'Currently Airing' : 'Finished Airing',
+    airing: title.isAiring,
+    aired: {
+      from: formatJikanTimestamp(title.airedFrom),
+      to: title.episodeCount === 1 ? null : formatJikanTimestamp(title.airedTo),
+      string: formatAiredText(title),
+    },
+    duration: formatDuration(title),
+    rating: null,
+    members: title.memberCount,
+    synopsis: title.synopsis,
+    season: hasSeason ? title.season : null,
+    year: hasSeason ? title.year : null,
+    studios: title.studios.map(({ id, name }) => ({ mal_id: id, type: 'anime', name })),
+    genres: title.genres.map((name) => ({ mal_id: GENRE_IDS[name], type: 'anime', name })),
+    explicit_genres: [],
+    relations: [],
+    theme: { openings: [], endings: [] },
+    external: title.officialSiteUrl ? [{ name: 'Official Site', url: title.officialSiteUrl }] : [],
+  };
+}

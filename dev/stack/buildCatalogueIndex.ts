@@ -1,0 +1,26 @@
+import { throttle } from 'es-toolkit';
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { PROJECT_ID } from './addresses';
+import type { FunctionsConfig } from '../../functions/src/config';
+import { createBackend } from '../../functions/src/createBackend';
+
+const PROGRESS_INTERVAL_MS = 5_000;
+
+/** Runs the `refreshCatalogue` job in this process, which can report progress, unless an index exists. */
+export async function buildCatalogueIndex(config: FunctionsConfig): Promise<void> {
+  const app = initializeApp({ projectId: PROJECT_ID }, 'catalogue-index');
+  const firestore = getFirestore(app);
+  const logProgress = throttle(console.log, PROGRESS_INTERVAL_MS, { edges: ['leading'] });
+  try {
+    if ((await firestore.doc('catalogue/manifest').get()).exists)
+      return console.log('Using the catalogue index of the previous run.');
+    await createBackend(config, firestore).refreshCatalogue({
+      onProgress: ({ fetchedPageCount, pageCount }) =>
+        logProgress(`Building the catalogue index: page ${fetchedPageCount} of ${pageCount}…`),
+    });
+  } finally {
+    await deleteApp(app);
+  }
+}

@@ -1,0 +1,47 @@
+import { mkdir } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import express from 'express';
+
+import { getPorts } from './addresses';
+import { DEV_APP_DIRECTORY, getStackDirectory, REPOSITORY_ROOT } from './paths';
+import type { Scope } from './runInScope';
+import { runProcess } from './runProcess';
+import { serveHttp } from './serveHttp';
+import { OperatorError } from '../../functions/src/OperatorError';
+import { EXPORT_ENVIRONMENT } from '../toolEnvironment';
+
+async function exportWebApp(scope: Scope, portOffset: number, outputDirectory: string): Promise<void> {
+  // An export inlines EXPO_PUBLIC_ variables, but they are not part of Metro's cache key. Metro keeps its
+  // cache in the temporary directory, so each offset gets its own.
+  const temporaryDirectory = join(tmpdir(), `mitacho-export-${portOffset}`);
+  await mkdir(temporaryDirectory, { recursive: true });
+  const outputLines: string[] = [];
+  const exitCode = await runProcess(
+    scope,
+    ['expo', 'export', DEV_APP_DIRECTORY, '--platform', 'web', '--output-dir', outputDirectory],
+    {
+      env: {
+        ...EXPORT_ENVIRONMENT,
+        EXPO_PUBLIC_DEV_PORT_OFFSET: String(portOffset),
+        TMPDIR: temporaryDirectory,
+        TEMP: temporaryDirectory,
+      },
+      onOutputLine: (line) => outputLines.push(line),
+    },
+  );
+  if (exitCode !== 0) throw new OperatorError(`The web export failed:\n${outputLines.join('\n')}`);
+}
+
+/** Exports `dev/app` for the web in production mode, and serves the files without compression. */
+export async function serveWebExport(scope: Scope, portOffset: number): Promise<void> {
+  const outputDirectory = join(getStackDirectory(portOffset), 'web');
+  console.log('Exporting the web app…');
+  await exportWebApp(scope, portOffset, outputDirectory);
+  const app = express()
+    .use(express.static(outputDirectory))
+    .use(['/_expo', '/assets'], (_request, response) => response.sendStatus(404))
+    .use((_request, response) => response.sendFile('index.html', { root: outputDirectory }));
+  await serveHttp(scope, app, getPorts(portOffset).app);
+}

@@ -1,0 +1,33 @@
+import { getPorts } from './addresses';
+import { DEV_APP_DIRECTORY, REPOSITORY_ROOT } from './paths';
+import type { Scope } from './runInScope';
+import { runProcess } from './runProcess';
+import { waitUntil } from './waitUntil';
+import { OperatorError } from '../../functions/src/OperatorError';
+
+const START_TIMEOUT_MS = 180_000;
+
+/** Requests the page and its scripts, so that Metro has bundled them before a browser asks. */
+async function requestWebBundle(appUrl: string): Promise<boolean> {
+  const html = await (await fetch(appUrl)).text();
+  for (const [, scriptPath = ''] of html.matchAll(/<script src="(\/[^"]+)"/g))
+    await (await fetch(`${appUrl}${scriptPath}`)).arrayBuffer();
+  return true;
+}
+
+/** Starts the Expo dev server for `dev/app`. */
+export async function startExpo(scope: Scope, portOffset: number, lanHost?: string): Promise<void> {
+  const { app: port } = getPorts(portOffset);
+  void runProcess(
+    scope,
+    ['expo', 'start', DEV_APP_DIRECTORY, '--port', String(port), lanHost ? '--lan' : '--localhost'],
+    {
+      env: { EXPO_PUBLIC_DEV_PORT_OFFSET: String(portOffset), REACT_NATIVE_PACKAGER_HOSTNAME: lanHost },
+    },
+  ).then(() => scope.reportFailure(new OperatorError('The Expo dev server exited.')));
+  await waitUntil(
+    () => requestWebBundle(`http://localhost:${port}`),
+    START_TIMEOUT_MS,
+    'The Expo dev server did not start.',
+  );
+}
