@@ -58,21 +58,23 @@ export function listPeriodCounts(
   });
 }
 
-/** Spans the first finish to `today` for all time, and otherwise `period` and the period before it. */
+/** Starts at the first finish for all time, and otherwise at the period before `period`. Omits an empty future. */
 export function computeTimeline(
   counts: FinishCounts,
   unit: CalendarUnit,
   period: Period,
   today: CalendarDate,
 ): PeriodCount[] {
-  if (period.unit !== 'all') {
-    const [startIndex] = getIndexRange(shiftPeriod(period, -1), unit);
-    const [, endIndex] = getIndexRange(period, unit);
-    return listPeriodCounts(counts, unit, [startIndex, endIndex]);
-  }
   const indexes = [...counts[unit].keys()];
-  const endIndex = Math.max(getPeriodIndex(today, unit), ...indexes) + 1;
-  return listPeriodCounts(counts, unit, [Math.min(endIndex - MIN_TIMELINE_LENGTH, ...indexes), endIndex]);
+  const maxEndIndex = Math.max(getPeriodIndex(today, unit), ...indexes) + 1;
+  if (period.unit === 'all')
+    return listPeriodCounts(counts, unit, [
+      Math.min(maxEndIndex - MIN_TIMELINE_LENGTH, ...indexes),
+      maxEndIndex,
+    ]);
+  const [startIndex] = getIndexRange(shiftPeriod(period, -1), unit);
+  const [, endIndex] = getIndexRange(period, unit);
+  return listPeriodCounts(counts, unit, [startIndex, Math.min(endIndex, maxEndIndex)]);
 }
 
 /** Returns the season of `period` with the most finishes. The latest season wins a tie. */

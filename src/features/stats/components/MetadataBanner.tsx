@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/Banner';
+import { ProgressBar } from '@/components/ProgressBar';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectMetadataRefresh } from '@/store/metadata/metadataSelectors';
+import { refreshMetadata } from '@/store/metadata/refreshMetadata';
+import { selectIsOnline } from '@/store/network/networkSlice';
+import { spacing } from '@/theme';
+
+import { useStatsContext } from '../hooks/useStatsContext';
+import { selectPendingMetadataCount } from '../utils/statsSelectors';
+
+/** Explains why the numbers are incomplete while some titles have no metadata yet. */
+export function MetadataBanner() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isOnline = useAppSelector(selectIsOnline);
+  const { phase, loadedCount, totalCount } = useAppSelector(selectMetadataRefresh);
+  const count = selectPendingMetadataCount(useStatsContext().state);
+  if (count === 0) return null;
+
+  const missingTitle = t('stats.metadata.missing', { count });
+  if (!isOnline)
+    return (
+      <Banner
+        icon="cloud-offline-outline"
+        tone="warning"
+        title={missingTitle}
+        message={t('stats.metadata.offlineMessage')}
+      />
+    );
+  if (phase === 'failed') {
+    return (
+      <Banner
+        icon="alert-circle-outline"
+        tone="danger"
+        title={missingTitle}
+        message={t('stats.metadata.failedMessage')}
+        action={{ label: t('common.actions.retry'), onPress: () => void dispatch(refreshMetadata()) }}
+      />
+    );
+  }
+  return (
+    <View style={styles.loading}>
+      <Banner
+        icon="cloud-download-outline"
+        title={t('stats.metadata.loading', { count })}
+        message={t('stats.metadata.loadingMessage')}
+      />
+      <ProgressBar fraction={phase === 'loading' ? loadedCount / totalCount : 0} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ loading: { gap: spacing.sm } });

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+
+import { TitlesLink } from './TitlesLink';
+import type { Period } from '../utils/period';
+import type { MissingField, TitleScope } from '../utils/titleQuery';
+
+interface MissingDataNoteProps {
+  count: number;
+  field: MissingField;
+  period: Period;
+  scope?: TitleScope;
+  /** Names the set of titles when the surrounding section does not. */
+  scopeLabel?: string;
+}
+
+/** Reports the titles that a number leaves out. Renders nothing when `count` is 0. */
+export function MissingDataNote({
+  count,
+  field,
+  period,
+  scope = 'finished',
+  scopeLabel,
+}: MissingDataNoteProps) {
+  const { t } = useTranslation();
+  if (count === 0) return null;
+  const note = t(`stats.missing.${field}`, { count });
+  return (
+    <TitlesLink query={{ scope, period, missingField: field }} style={styles.note}>
+      <Icon name="information-circle-outline" size={16} />
+      <AppText variant="caption" color="secondaryText" style={styles.text}>
+        {scopeLabel ? t('stats.scopedNote', { scope: scopeLabel, note }) : note}
+      </AppText>
+      <Icon name="chevron-forward" size={14} />
+    </TitlesLink>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.sm,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { SelectField } from '@/components/SelectField';
+import { useLayout } from '@/hooks/useLayout';
+import { colors, spacing } from '@/theme';
+
+import { PeriodSheet } from './PeriodSheet';
+import { useStatsContext } from '../hooks/useStatsContext';
+import { useStatsFormatters } from '../hooks/useStatsFormatters';
+import { getPeriodIndex, type Period, shiftPeriod } from '../utils/period';
+
+export function PeriodBar({ onChange }: { onChange: (period: Period) => void }) {
+  const { t } = useTranslation();
+  const { period, today } = useStatsContext();
+  const { formatPeriod } = useStatsFormatters();
+  const { isWide } = useLayout();
+  const [isSheetOpen, setSheetOpen] = useState(false);
+  return (
+    <View style={styles.bar}>
+      <SelectField
+        testID="stats-period"
+        label={t('stats.period.label')}
+        value={formatPeriod(period)}
+        isActive={period.unit !== 'all'}
+        onPress={() => setSheetOpen(true)}
+        style={[styles.field, isWide && styles.wideField]}
+      />
+      {period.unit !== 'all' && (
+        <>
+          <IconButton
+            variant="outlined"
+            icon="chevron-back"
+            label={t('stats.period.previous')}
+            onPress={() => onChange(shiftPeriod(period, -1))}
+          />
+          <IconButton
+            variant="outlined"
+            icon="chevron-forward"
+            label={t('stats.period.next')}
+            disabled={period.index >= getPeriodIndex(today, period.unit)}
+            onPress={() => onChange(shiftPeriod(period, 1))}
+          />
+        </>
+      )}
+      {isSheetOpen && (
+        <PeriodSheet
+          onSelect={(selectedPeriod) => {
+            setSheetOpen(false);
+            onChange(selectedPeriod);
+          }}
+          onClose={() => setSheetOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+    backgroundColor: colors.background,
+  },
+  field: { flex: 1 },
+  wideField: { maxWidth: 280 },
+});

@@ -1,0 +1,10 @@
+import type { CalendarPeriod } from '../../utils/period';
+
+const RECAP_VARIANTS = {
+  season: { labelKey: 'stats.recap.season', color: 'info' },
+  year: { labelKey: 'stats.recap.year', color: 'favourite' },
+} as const;
+
+export function getRecapVariant({ unit }: CalendarPeriod) {
+  return RECAP_VARIANTS[unit === 'season' ? 'season' : 'year'];
+}

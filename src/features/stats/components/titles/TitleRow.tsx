@@ -1,0 +1,77 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AnimeRow } from '@/components/AnimeRow';
+import { AppText } from '@/components/AppText';
+import { STATUS_ICON_NAMES } from '@/components/StatusIcon';
+import { Tag } from '@/components/Tag';
+import { useOpenDetail } from '@/hooks/useOpenDetail';
+import { useTitleFormatter } from '@/hooks/useTitleFormatter';
+import { spacing, statusColorNames } from '@/theme';
+
+import { useStatsFormatters } from '../../hooks/useStatsFormatters';
+import { getRemainingMinutes, type StatsTitle } from '../../utils/statsTitle';
+import { MINUTES_PER_HOUR } from '../../utils/summary';
+
+export const TitleRow = memo(function TitleRow({ title }: { title: StatsTitle }) {
+  const { t } = useTranslation();
+  const formatTitle = useTitleFormatter();
+  const openDetail = useOpenDetail();
+  const { formatAmount, formatDate } = useStatsFormatters();
+  const { entry, anime, isFinished, finishDate, watchedMinutes } = title;
+  const { animeId, status, inactiveReason, userScore, watchedEpisodes } = entry;
+  const formatMinutes = (minutes: number) =>
+    minutes < MINUTES_PER_HOUR
+      ? t('stats.value.minutes', { value: Math.ceil(minutes) })
+      : formatAmount(minutes / MINUTES_PER_HOUR, 'hours');
+  const progress = t('stats.titles.progress', {
+    watched: watchedEpisodes,
+    total: anime?.episodesTotal ?? '?',
+  });
+
+  function describeCompletion(): string | undefined {
+    if (isFinished)
+      return finishDate
+        ? t('stats.titles.finishedOn', { date: formatDate(finishDate) })
+        : t('stats.titles.unknownDate');
+    const remainingMinutes = inactiveReason === 'dropped' ? null : getRemainingMinutes(title);
+    return remainingMinutes
+      ? t('stats.titles.timeLeft', { time: formatMinutes(remainingMinutes) })
+      : undefined;
+  }
+
+  return (
+    <AnimeRow
+      testID={`stats-title-${animeId}`}
+      anime={anime}
+      title={formatTitle(animeId, anime)}
+      onPress={() => openDetail(animeId)}
+      style={styles.row}
+    >
+      <View style={styles.tags}>
+        <Tag
+          icon={STATUS_ICON_NAMES[status]}
+          color={statusColorNames[status]}
+          label={inactiveReason ? t(`common.inactiveReason.${inactiveReason}`) : t(`common.status.${status}`)}
+        />
+        {userScore !== undefined && (
+          <Tag icon="star" color="warning" label={t('stats.value.score', { score: userScore })} />
+        )}
+      </View>
+      <View>
+        <AppText variant="caption" color="bodyText">
+          {watchedMinutes ? `${progress} · ${formatMinutes(watchedMinutes)}` : progress}
+        </AppText>
+        <AppText variant="caption" color="secondaryText">
+          {describeCompletion()}
+        </AppText>
+      </View>
+    </AnimeRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { marginBottom: spacing.md },
+  tags: { flexDirection: 'row', gap: 6 },
+});

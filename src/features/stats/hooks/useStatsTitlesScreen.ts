@@ -1,0 +1,76 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStatsFormatters } from './useStatsFormatters';
+import { useVisibleState } from './useVisibleState';
+import { getCategories } from '../utils/dimensions';
+import { sortTitles, type TitleOrder } from '../utils/sortTitles';
+import { selectFinishCounts, selectStatsTitles } from '../utils/statsSelectors';
+import { summarizeTitles } from '../utils/summary';
+import { findTitles, type TitleQuery } from '../utils/titleQuery';
+import { parseQueryParams } from '../utils/titleQueryParams';
+
+function useTitleQuery(): TitleQuery | null {
+  const { scope, unit, index, dimension, id, missingField } = useLocalSearchParams();
+  return useMemo(
+    () => parseQueryParams({ scope, unit, index, dimension, id, missingField }),
+    [scope, unit, index, dimension, id, missingField],
+  );
+}
+
+export function useStatsTitlesScreen() {
+  const { t } = useTranslation();
+  const { formatCategory, formatPeriod } = useStatsFormatters();
+  const state = useVisibleState();
+  const query = useTitleQuery();
+  const [order, setOrder] = useState<TitleOrder>(() => {
+    if (query?.scope === 'scored') return 'score';
+    return query?.scope === 'viewed' ? 'time' : 'date';
+  });
+  const titles = useMemo(
+    () => (query ? sortTitles(findTitles(selectStatsTitles(state), query), order) : []),
+    [state, query, order],
+  );
+
+  function describeQuery({
+    scope,
+    period,
+    category,
+    missingField,
+  }: TitleQuery): [heading: string, caption?: string] {
+    if (missingField)
+      return [t('stats.titles.missingData'), t(`stats.missing.${missingField}`, { count: titles.length })];
+    if (category) {
+      const namedCategory =
+        titles[0] && getCategories(titles[0], category.dimension).find(({ id }) => id === category.id);
+      return [
+        formatCategory(category.dimension, namedCategory ?? category),
+        `${t(`stats.dimension.${category.dimension}`)} · ${formatPeriod(period)}`,
+      ];
+    }
+    switch (scope) {
+      case 'finished':
+      case 'scored':
+      case 'started':
+      case 'viewed':
+        return [t(`stats.titles.scope.${scope}`), formatPeriod(period)];
+      case 'inProgress':
+        return [t('common.status.watching'), t('stats.titles.excludesDropped')];
+      default:
+        return [t(`common.status.${scope}`)];
+    }
+  }
+
+  const [heading, caption] = query ? describeQuery(query) : [t('common.tabs.stats')];
+  return {
+    query,
+    heading,
+    caption,
+    titles,
+    summary: summarizeTitles(titles),
+    finishCounts: selectFinishCounts(state),
+    order,
+    setOrder,
+  };
+}

@@ -1,0 +1,78 @@
+import { FlashList } from '@shopify/flash-list';
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { spacing } from '@/theme';
+
+import { DayField } from '../components/titles/DayField';
+import { SummaryCard } from '../components/titles/SummaryCard';
+import { TitleRow } from '../components/titles/TitleRow';
+import { useStatsTitlesScreen } from '../hooks/useStatsTitlesScreen';
+import { TITLE_ORDERS } from '../utils/sortTitles';
+
+/** Lists the titles behind one number of the Stats screen. */
+export default function StatsTitlesScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { bottom } = useSafeAreaInsets();
+  const { query, heading, caption, titles, summary, finishCounts, order, setOrder } = useStatsTitlesScreen();
+  const period = query?.period;
+
+  const header = (
+    <View style={styles.header}>
+      {caption && (
+        <AppText variant="label" color="accentText">
+          {caption}
+        </AppText>
+      )}
+      {titles.length > 0 && <SummaryCard summary={summary} />}
+      {(period?.unit === 'month' || period?.unit === 'day') && (
+        <DayField
+          period={period}
+          finishCounts={finishCounts}
+          onChange={({ unit, index }) => router.setParams({ unit, index })}
+        />
+      )}
+      {titles.length > 1 && (
+        <SegmentedControl
+          label={t('stats.titles.orderLabel')}
+          options={TITLE_ORDERS.map((value) => ({ value, label: t(`stats.titles.order.${value}`) }))}
+          value={order}
+          onChange={setOrder}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen isSubPage title={heading}>
+      <FlashList
+        data={titles}
+        keyExtractor={(title) => title.entry.id}
+        renderItem={({ item }) => <TitleRow title={item} />}
+        // Anchoring would scroll to wherever the first row moves when the order changes.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <EmptyState icon="albums-outline" title={t(query ? 'stats.titles.empty' : 'stats.titles.invalid')}>
+            <Button
+              variant="secondary"
+              label={t('stats.titles.backToStats')}
+              onPress={() => router.dismissTo('/stats')}
+            />
+          </EmptyState>
+        }
+        contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottom + spacing.md }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: spacing.md, paddingBottom: spacing.md } });

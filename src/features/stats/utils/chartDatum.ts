@@ -1,0 +1,24 @@
+import type { Change } from './createStatsFormatters';
+import type { TitleQuery } from './titleQuery';
+
+/** One bar, column or slice. */
+export interface ChartDatum {
+  /** Unique on the screen; also the test id. */
+  key: string;
+  label: string;
+  caption?: string;
+  /** An unknown value is drawn as 0; `valueText` tells the two apart. */
+  value: number;
+  valueText: string;
+  change?: Change;
+  /** The complete text equivalent for screen readers. */
+  description: string;
+  /** True for a column outside the selected period, shown for comparison. */
+  isComparison?: boolean;
+  query: TitleQuery;
+}
+
+/** Never returns 0, so that the result can be a divisor. */
+export function getMaxValue(data: ChartDatum[]): number {
+  return Math.max(0, ...data.map((datum) => datum.value)) || 1;
+}
