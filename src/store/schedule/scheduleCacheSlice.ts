@@ -1,12 +1,31 @@
-import { createSlice } from '@reduxjs/toolkit';
-import { z } from 'zod/v3';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { z } from 'zod/v3';
 
-export const scheduleCacheStateSchema = z.object({});
+import { timestampSchema } from '@mitacho/core/primitives';
+import { type ScheduleResponse, scheduleResponseSchema } from '@mitacho/core/schedule';
 
-const initialState: z.infer<typeof scheduleCacheStateSchema> = {};
+export const scheduleCacheStateSchema = scheduleResponseSchema.required().extend({
+  /** Null until a schedule has been received. */
+  fetchedAt: timestampSchema.nullable(),
+});
 
-export const scheduleCacheReducer = createSlice({
+const initialState: z.infer<typeof scheduleCacheStateSchema> = {
+  slots: [],
+  anime: [],
+  airedEpisodeCounts: [],
+  fetchedAt: null,
+};
+
+const scheduleCacheSlice = createSlice({
   name: 'scheduleCache',
   initialState,
-  reducers: {},
-}).reducer;
+  reducers: {
+    scheduleReceived: (_state, { payload }: PayloadAction<ScheduleResponse>) => ({
+      ...initialState,
+      ...payload,
+    }),
+  },
+});
+
+export const { scheduleReceived } = scheduleCacheSlice.actions;
+export const scheduleCacheReducer = scheduleCacheSlice.reducer;

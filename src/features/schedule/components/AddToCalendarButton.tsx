@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/IconButton';
+import type { Airing } from '@/store/schedule/airings';
+
+interface AddToCalendarButtonProps {
+  airing: Airing;
+  title: string;
+  onAdd: (airing: Airing) => void;
+}
+
+export function AddToCalendarButton({ airing, title, onAdd }: AddToCalendarButtonProps) {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon="alarm-outline"
+      iconSize={20}
+      color="secondaryText"
+      label={t('schedule.calendar.addAiring', { title, channel: airing.channel })}
+      onPress={() => onAdd(airing)}
+    />
+  );
+}

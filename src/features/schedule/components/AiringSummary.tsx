@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { CoverImage } from '@/components/CoverImage';
+import { STATUS_ICON_NAMES } from '@/components/StatusIcon';
+import { Tag } from '@/components/Tag';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectEntry } from '@/store/library/librarySelectors';
+import type { Airing, AiringPhase } from '@/store/schedule/airings';
+import { selectScheduledAnimeById } from '@/store/schedule/scheduleSelectors';
+import { spacing, statusColorNames } from '@/theme';
+import { formatBroadcastTime } from '@mitacho/core/broadcastTime';
+
+import { useScheduleFormatters } from '../hooks/useScheduleFormatters';
+
+interface AiringSummaryProps {
+  airing: Airing;
+  title: string;
+  phase: AiringPhase;
+}
+
+/** The cover and the text of a row. */
+export function AiringSummary({ airing, title, phase }: AiringSummaryProps) {
+  const { t } = useTranslation();
+  const { formatEpisode, formatLocalTime } = useScheduleFormatters();
+  const { animeId } = airing;
+  const anime = useAppSelector((state) =>
+    animeId === null ? undefined : selectScheduledAnimeById(state).get(animeId),
+  );
+  const episodeLabel = formatEpisode(airing);
+  const localTime = formatLocalTime(airing);
+
+  return (
+    <>
+      <CoverImage anime={anime?.hasCover ? anime : undefined} style={styles.cover} />
+      <View style={styles.text}>
+        <View>
+          <View style={styles.timeLine}>
+            <AppText
+              variant="heading"
+              color={phase === 'ended' ? 'secondaryText' : 'accentBright'}
+              style={styles.time}
+            >
+              {formatBroadcastTime(airing.startMinutes)}
+            </AppText>
+            <AppText variant="caption" color="bodyText" numberOfLines={1} style={styles.channel}>
+              {airing.channel}
+            </AppText>
+          </View>
+          {localTime && (
+            <AppText variant="caption" color="secondaryText">
+              {localTime}
+            </AppText>
+          )}
+        </View>
+        <AppText variant="label" numberOfLines={2}>
+          {title}
+        </AppText>
+        <View style={styles.tags}>
+          {phase === 'on-air' && <Tag color="danger" icon="radio" label={t('schedule.badge.onAir')} />}
+          {episodeLabel && <Tag label={episodeLabel} />}
+          {airing.isFirstEpisode && <Tag color="success" label={t('schedule.badge.firstEpisode')} />}
+          {airing.isFinalEpisode && <Tag color="accentBright" label={t('schedule.badge.finalEpisode')} />}
+          {animeId !== null && <LibraryBadge animeId={animeId} />}
+        </View>
+      </View>
+    </>
+  );
+}
+
+function LibraryBadge({ animeId }: { animeId: number }) {
+  const { t } = useTranslation();
+  const entry = useAppSelector((state) => selectEntry(state, animeId));
+  if (!entry) return null;
+  const { status, inactiveReason } = entry;
+  if (inactiveReason)
+    return <Tag color="secondaryText" label={t(`common.inactiveReason.${inactiveReason}`)} />;
+  return (
+    <Tag
+      color={statusColorNames[status]}
+      icon={STATUS_ICON_NAMES[status]}
+      label={t(`common.status.${status}`)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { width: 60 },
+  text: { flex: 1, gap: spacing.xs },
+  timeLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  time: { fontVariant: ['tabular-nums'] },
+  channel: { flexShrink: 1 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: 2 },
+});

@@ -1,0 +1,96 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { RefreshControl, StyleSheet } from 'react-native';
+
+import { useLayout } from '@/hooks/useLayout';
+import { colors, spacing } from '@/theme';
+import type { BroadcastDay } from '@mitacho/core/broadcastTime';
+
+import { DayDivider, DayFooter, DayHeader } from './DayLabels';
+import { EmptyDay } from './EmptyDay';
+import { ScheduleRow } from './ScheduleRow';
+import type { ScheduleActions } from '../hooks/useScheduleScreen';
+import { buildDayItems, type DayItem } from '../utils/buildDayItems';
+import type { EpisodeRow } from '../utils/buildScheduleWeek';
+
+interface DayPageProps extends BroadcastDay {
+  rows: EpisodeRow[];
+  nowMs: number;
+  fetchedAt: string;
+  isToday: boolean;
+  /** Each change scrolls to the now marker. */
+  scrollToNowCount: number;
+  actions: ScheduleActions;
+}
+
+export const DayPage = memo(function DayPage({
+  rows,
+  nowMs,
+  fetchedAt,
+  isToday,
+  scrollToNowCount,
+  actions,
+  ...day
+}: DayPageProps) {
+  const listRef = useRef<FlashListRef<DayItem>>(null);
+  const { listColumnCount } = useLayout();
+  const [hasLoaded, setHasLoaded] = useState(false);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const items = buildDayItems(rows, nowMs, isToday);
+
+  const scrollToNow = useEffectEvent(() => {
+    const index = items.findIndex((item) => item.type === 'now');
+    if (index > 0) void listRef.current?.scrollToIndex({ index, animated: false });
+    else listRef.current?.scrollToTop({ animated: false });
+  });
+  useEffect(() => {
+    if (hasLoaded && isToday) scrollToNow();
+  }, [hasLoaded, isToday, scrollToNowCount]);
+
+  function handleRefresh() {
+    setIsRefreshing(true);
+    void actions.reloadSchedule().then(() => setIsRefreshing(false));
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID={`schedule-list-${day.weekday}`}
+      data={items}
+      numColumns={listColumnCount}
+      keyExtractor={(item) => (item.type === 'row' ? item.row.key : item.type)}
+      getItemType={(item) => item.type}
+      overrideItemLayout={(layout, item) => {
+        layout.span = item.type === 'row' ? 1 : listColumnCount;
+      }}
+      renderItem={({ item }) =>
+        item.type === 'row' ? (
+          <ScheduleRow row={item.row} phase={item.phase} actions={actions} />
+        ) : (
+          <DayDivider type={item.type} nowMs={nowMs} />
+        )
+      }
+      ListHeaderComponent={<DayHeader day={day} isToday={isToday} nowMs={nowMs} />}
+      ListEmptyComponent={<EmptyDay onOpenChannelFilter={actions.openChannelFilter} />}
+      ListFooterComponent={
+        <DayFooter fetchedAt={fetchedAt} isRefreshing={isRefreshing} onRefresh={handleRefresh} />
+      }
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={handleRefresh}
+          tintColor={colors.accentText}
+          colors={[colors.accentText]}
+          progressBackgroundColor={colors.surface}
+        />
+      }
+      onLoad={() => setHasLoaded(true)}
+      contentContainerStyle={styles.content}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  // Each item supplies the rest of the gutter, which also separates two columns.
+  content: { paddingHorizontal: spacing.lg - spacing.md / 2, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { isChannelFilterActive } from '@/store/schedule/channelVisibility';
+import { libraryOnlyToggled } from '@/store/schedule/scheduleFilterSlice';
+import { selectChannelFilter, selectIsLibraryOnly } from '@/store/schedule/scheduleSelectors';
+
+export function EmptyDay({ onOpenChannelFilter }: { onOpenChannelFilter: () => void }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isLibraryOnly = useAppSelector(selectIsLibraryOnly);
+  const hasChannelFilter = isChannelFilterActive(useAppSelector(selectChannelFilter));
+  const channelMessageKey = hasChannelFilter ? 'channelsOnly' : 'unfiltered';
+  return (
+    <EmptyState
+      icon="tv-outline"
+      title={t('schedule.empty.title')}
+      message={t(`schedule.empty.${isLibraryOnly ? 'libraryOnly' : channelMessageKey}`)}
+    >
+      {isLibraryOnly && (
+        <Button label={t('schedule.empty.showAllTitles')} onPress={() => dispatch(libraryOnlyToggled())} />
+      )}
+      {hasChannelFilter && (
+        <Button
+          variant="secondary"
+          label={t('schedule.empty.changeChannels')}
+          onPress={onOpenChannelFilter}
+        />
+      )}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,43 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip, ChipGroup } from '@/components/Chip';
+import { Icon } from '@/components/Icon';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { isChannelFilterActive } from '@/store/schedule/channelVisibility';
+import { libraryOnlyToggled } from '@/store/schedule/scheduleFilterSlice';
+import { selectChannelFilter, selectIsLibraryOnly } from '@/store/schedule/scheduleSelectors';
+
+export const FilterBar = memo(function FilterBar({
+  onOpenChannelFilter,
+}: {
+  onOpenChannelFilter: () => void;
+}) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const channelFilter = useAppSelector(selectChannelFilter);
+  const isLibraryOnly = useAppSelector(selectIsLibraryOnly);
+  const isFiltered = isChannelFilterActive(channelFilter);
+  const channelLabel = channelFilter.region
+    ? t(`schedule.channelGroup.${channelFilter.region}`)
+    : t(isFiltered ? 'schedule.filter.myChannels' : 'schedule.filter.allChannels');
+  return (
+    <ChipGroup>
+      <Chip
+        icon="tv-outline"
+        label={channelLabel}
+        aria-label={`${t('schedule.filter.title')}: ${channelLabel}`}
+        isSelected={isFiltered}
+        trailing={<Icon name="chevron-down" size={14} color={isFiltered ? 'onAccent' : 'bodyText'} />}
+        onPress={onOpenChannelFilter}
+      />
+      <Chip
+        role="checkbox"
+        icon={isLibraryOnly ? 'checkmark-circle' : 'ellipse-outline'}
+        label={t('schedule.filter.libraryOnly')}
+        isSelected={isLibraryOnly}
+        onPress={() => dispatch(libraryOnlyToggled())}
+      />
+    </ChipGroup>
+  );
+});

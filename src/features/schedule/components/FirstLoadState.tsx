@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import { AnimeRowSkeleton } from '@/components/AnimeRow';
+import { Banner } from '@/components/Banner';
+import { EmptyState, RequestErrorState } from '@/components/EmptyState';
+import { ScreenScrollView } from '@/components/Screen';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectIsOnline } from '@/store/network/networkSlice';
+import { selectScheduleRequest } from '@/store/schedule/scheduleSelectors';
+
+/** The body of the screen while no schedule is cached. */
+export function FirstLoadState({ onRetry }: { onRetry: () => void }) {
+  const { t } = useTranslation();
+  const isOnline = useAppSelector(selectIsOnline);
+  const request = useAppSelector(selectScheduleRequest);
+
+  function renderContent() {
+    if (!isOnline)
+      return (
+        <EmptyState
+          icon="cloud-offline-outline"
+          title={t('schedule.status.needsConnection')}
+          message={t('schedule.status.needsConnectionHint')}
+        />
+      );
+    if (request.phase !== 'failed') return <AnimeRowSkeleton rowCount={4} />;
+    if (request.code === 'provider-not-configured')
+      return (
+        <EmptyState
+          icon="tv-outline"
+          title={t('schedule.status.notConfigured')}
+          message={t('schedule.status.notConfiguredHint')}
+        />
+      );
+    return (
+      <RequestErrorState title={t('schedule.status.loadFailed')} code={request.code} onRetry={onRetry} />
+    );
+  }
+
+  return (
+    <ScreenScrollView>
+      {request.phase === 'retrying' && (
+        <Banner tone="warning" icon="hourglass-outline" title={t('schedule.status.retrying')} />
+      )}
+      {renderContent()}
+    </ScreenScrollView>
+  );
+}

@@ -1,0 +1,3 @@
+export { AiringStatus } from './components/AiringStatus';
+export { useNextAiringTimes } from './hooks/useNextAiringTimes';
+export { useScheduleRefresh } from './hooks/useScheduleRefresh';
