@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { type ColorName, colors, japaneseFont, type TextVariant, textVariants } from '@/theme';
+import { hasJapaneseScript } from '@mitacho/core/normalizeText';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  /** Marks the text as a heading for screen readers. */
+  headingLevel?: 1 | 2 | 3;
+}
+
+function containsJapanese(children: ReactNode): boolean {
+  if (Array.isArray(children)) return children.some(containsJapanese);
+  return typeof children === 'string' && hasJapaneseScript(children);
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'primaryText',
+  headingLevel,
+  style,
+  ...props
+}: AppTextProps) {
+  const isJapanese = containsJapanese(props.children);
+  return (
+    <Text
+      {...(isJapanese && { lang: 'ja', accessibilityLanguage: 'ja' })}
+      {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
+      {...props}
+      style={[textVariants[variant], colorStyles[color], isJapanese && japaneseFont, style]}
+    />
+  );
+}
+
+const colorStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

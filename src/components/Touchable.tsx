@@ -1,0 +1,42 @@
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  style?: StyleProp<ViewStyle>;
+  onPress?: () => void;
+}
+
+const SPACE_ACTIVATED_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
+
+/** The base of every control: a button by default, dimmed while pressed or disabled. */
+export function Touchable({ role = 'button', style, onPress, ...props }: TouchableProps) {
+  // react-native-web activates only the button role with the space bar.
+  const keyboardProps = Platform.OS === 'web' &&
+    SPACE_ACTIVATED_ROLES.includes(role) && {
+      onKeyDown: (event: KeyboardEvent) => {
+        if (event.key !== ' ' || props.disabled) return;
+        event.preventDefault();
+        onPress?.();
+      },
+    };
+  return (
+    <Pressable
+      {...keyboardProps}
+      {...props}
+      role={role}
+      onPress={() => onPress?.()}
+      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,84 @@
+import { useIsFocused } from 'expo-router';
+import { type CSSProperties, type UIEvent, useEffect, useLayoutEffect, useRef } from 'react';
+
+import type { PagerProps } from './PagerProps';
+import { useMountedPages } from './useMountedPages';
+
+const PAGE_STEP_BY_KEY: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
+
+/** react-native-pager-view has no web build. CSS scroll snapping handles touch and trackpad input. */
+export function Pager({ pageCount, activeIndex, onPageSelected, renderPage, position, testID }: PagerProps) {
+  const scrollerRef = useRef<HTMLDivElement>(null);
+  const visibleIndexRef = useRef(0);
+  const mountedIndexes = useMountedPages(pageCount, activeIndex);
+  const isFocused = useIsFocused();
+
+  useLayoutEffect(() => {
+    const scroller = scrollerRef.current;
+    if (!scroller || visibleIndexRef.current === activeIndex) return;
+    // A screen that is covered by another has no width to scroll by.
+    const pageWidth = scroller.clientWidth;
+    if (pageWidth === 0) return;
+    visibleIndexRef.current = activeIndex;
+    scroller.scrollTo({ left: activeIndex * pageWidth });
+  }, [activeIndex, isFocused]);
+
+  useEffect(() => {
+    if (!isFocused) return;
+    function handleKeyDown(event: KeyboardEvent) {
+      const step = PAGE_STEP_BY_KEY[event.key];
+      const isHandledElsewhere =
+        event.target instanceof Element && event.target.closest('input, [aria-modal]');
+      if (!step || isHandledElsewhere || event.altKey || event.metaKey || event.ctrlKey) return;
+      event.preventDefault();
+      const nextIndex = activeIndex + step;
+      if (nextIndex >= 0 && nextIndex < pageCount) onPageSelected(nextIndex);
+    }
+    document.addEventListener('keydown', handleKeyDown);
+    return () => document.removeEventListener('keydown', handleKeyDown);
+  }, [activeIndex, isFocused, onPageSelected, pageCount]);
+
+  function handleScroll({ currentTarget: { scrollLeft, clientWidth } }: UIEvent<HTMLDivElement>) {
+    if (clientWidth === 0) return;
+    position?.setValue(scrollLeft / clientWidth);
+    const pageIndex = Math.max(0, Math.min(pageCount - 1, Math.round(scrollLeft / clientWidth)));
+    if (pageIndex === visibleIndexRef.current) return;
+    visibleIndexRef.current = pageIndex;
+    onPageSelected(pageIndex);
+  }
+
+  return (
+    <div ref={scrollerRef} data-testid={testID} tabIndex={0} style={scrollerStyle} onScroll={handleScroll}>
+      {Array.from({ length: pageCount }, (_, pageIndex) => (
+        <div
+          key={pageIndex}
+          inert={pageIndex !== activeIndex}
+          aria-hidden={pageIndex !== activeIndex}
+          style={pageStyle}
+        >
+          {mountedIndexes.includes(pageIndex) && renderPage(pageIndex)}
+        </div>
+      ))}
+    </div>
+  );
+}
+
+const scrollerStyle: CSSProperties = {
+  display: 'flex',
+  flex: 1,
+  minHeight: 0,
+  overflow: 'auto hidden',
+  overscrollBehaviorX: 'contain',
+  scrollSnapType: 'x mandatory',
+  scrollbarWidth: 'none',
+  outlineOffset: -2,
+};
+
+const pageStyle: CSSProperties = {
+  display: 'flex',
+  flex: '0 0 100%',
+  flexDirection: 'column',
+  contain: 'strict',
+  scrollSnapAlign: 'start',
+  scrollSnapStop: 'always',
+};

@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import type { Animated } from 'react-native';
+
+export interface PagerProps {
+  pageCount: number;
+  activeIndex: number;
+  onPageSelected: (pageIndex: number) => void;
+  /** Should return a memoized component, so that a page change does not render every page. */
+  renderPage: (pageIndex: number) => ReactNode;
+  /** Receives the fractional page index during a swipe. */
+  position?: Animated.Value;
+  testID?: string;
+}

@@ -1,0 +1,23 @@
+import { Platform, useWindowDimensions } from 'react-native';
+
+import { breakpoints, contentWidths } from '@/theme';
+
+const MIN_POSTER_CELL_WIDTH = { phone: 118, wide: 170 };
+
+export function useLayout() {
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width >= breakpoints.tablet;
+  const contentWidth = Math.min(width, contentWidths.page);
+  return {
+    isWide,
+    fontScale,
+    /** Includes the gutters. */
+    contentWidth,
+    hasTopNavigation: isWide && Platform.OS === 'web',
+    listColumnCount: width >= breakpoints.desktop ? 2 : 1,
+    posterColumnCount: Math.max(
+      2,
+      Math.floor(contentWidth / MIN_POSTER_CELL_WIDTH[isWide ? 'wide' : 'phone']),
+    ),
+  };
+}

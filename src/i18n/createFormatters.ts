@@ -1,0 +1,42 @@
+import type { TFunction } from 'i18next';
+
+import type { AnimeCache, NamedResource } from '@mitacho/core/anime';
+import { getDatePrecision, type PartialDate } from '@mitacho/core/completionDate';
+
+import { JAPANESE_GENRE_NAMES } from './japaneseGenreNames';
+
+const DATE_FORMATS = {
+  year: { year: 'numeric' },
+  month: { year: 'numeric', month: 'short' },
+  day: { year: 'numeric', month: 'short', day: 'numeric' },
+  minute: { year: 'numeric', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },
+} as const satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export function createFormatters(t: TFunction, language: string) {
+  // Constructing an Intl formatter is slow, so each is created on first use and kept.
+  const dateFormats: Partial<Record<keyof typeof DATE_FORMATS, Intl.DateTimeFormat>> = {};
+  let numberFormat: Intl.NumberFormat | undefined;
+
+  const getDateFormat = (precision: keyof typeof DATE_FORMATS) =>
+    (dateFormats[precision] ??= new Intl.DateTimeFormat(language, DATE_FORMATS[precision]));
+
+  return {
+    formatNumber: (value: number) => (numberFormat ??= new Intl.NumberFormat(language)).format(value),
+    formatDateTime: (instant: string | number) => getDateFormat('minute').format(new Date(instant)),
+    formatDate: (date: PartialDate) =>
+      getDateFormat(getDatePrecision(date)).format(
+        new Date(date.year, (date.month ?? 1) - 1, date.day ?? 1, 12),
+      ),
+    formatGenre: ({ id, name }: NamedResource) =>
+      language === 'ja' ? (JAPANESE_GENRE_NAMES[id] ?? name) : name,
+    /** Returns "" when `year` is unknown. */
+    formatSeason: ({ year, season }: Pick<AnimeCache, 'year' | 'season'>): string => {
+      if (year === null) return '';
+      return season
+        ? t('common.yearSeason', { year, season: t(`common.season.${season}`) })
+        : t('common.year', { year });
+    },
+  };
+}
+
+export type Formatters = ReturnType<typeof createFormatters>;

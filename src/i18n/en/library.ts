@@ -1,0 +1,58 @@
+export const library = {
+  segmentLabel: '{{status}}, {{titleCount}}',
+  filteredCount: '{{matchCount, number}} of {{totalCount, number}}',
+  addEpisode: '+1 episode of {{title}}',
+  pickRandom: 'Pick one for me',
+  search: { open: 'Search in library', close: 'Close library search', label: 'Title in your library' },
+  layout: { list: 'Show as list', grid: 'Show as posters' },
+  sort: {
+    title: 'Sort',
+    button: 'Sort: {{key}}',
+    direction: 'Order',
+    directions: { asc: 'Ascending', desc: 'Descending' },
+    keys: {
+      updated: 'Recently updated',
+      added: 'Date added',
+      title: 'Title',
+      season: 'Season',
+      progress: 'Progress',
+      score: 'Score',
+      completed: 'Finish date',
+      nextAiring: 'Next airing',
+    },
+  },
+  filter: {
+    title: 'Filter',
+    activeButton: 'Filter, {{filterCount}} active',
+    clear: 'Clear filters',
+    apply: 'Show {{titleCount}}',
+    showAll: 'Show all {{optionCount, number}}',
+    facets: { genre: 'Genre', year: 'Year', season: 'Season', mediaType: 'Format', studio: 'Studio' },
+  },
+  selection: {
+    start: 'Select titles',
+    count: '{{selectedCount, number}} selected',
+    selectAll: 'Select all',
+    deselectAll: 'Deselect all',
+    remove: 'Remove',
+  },
+  empty: {
+    title: 'No titles here yet',
+    action: 'Search for a title',
+    messages: {
+      want: 'Save the titles that you plan to watch.',
+      watching: 'Count each episode with one tap.',
+      completed: 'Everything you finish is counted in Stats.',
+      favourite: 'Keep the ones you loved most here.',
+    },
+  },
+  noMatches: {
+    title: 'No matches',
+    message: 'The numbers above show the matches in each status.',
+    action: 'Clear search and filters',
+  },
+  metadata: {
+    loading: 'Loading title details: {{loadedCount, number}} of {{totalCount, number}}',
+    failed: 'Some title details could not be loaded',
+  },
+} as const;

@@ -1,0 +1,21 @@
+import type { settings as english } from '../en/settings';
+import type { Translation } from '../Translation';
+
+export const settings: Translation<typeof english> = {
+  title: '設定',
+  language: {
+    title: '言語',
+    titleLanguage: 'タイトルの表記',
+    titleLanguages: { ja: '日本語', romaji: 'ローマ字', en: '英語' },
+    appLanguage: 'アプリの言語',
+    appLanguages: { system: '自動', ja: '日本語', en: 'English' },
+    systemHint: '端末の言語に合わせます',
+  },
+  about: {
+    title: 'このアプリについて',
+    privacy: 'プライバシー',
+    privacyStatement:
+      '個人情報は収集しません。アカウント登録、アクセス解析、広告、トラッキングもありません。',
+    version: 'バージョン',
+  },
+};
