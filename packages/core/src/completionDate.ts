@@ -1,3 +1,4 @@
+import type { AnimeCache } from './anime';
 import type { DatePrecision, LibraryEntry } from './libraryEntry';
 
 export const MIN_COMPLETION_YEAR = 1900;
@@ -14,6 +15,11 @@ type CompletionFields = Pick<LibraryEntry, 'completedAt' | 'completedAtPrecision
 export function getLocalDate(epochMs: number): Required<PartialDate> {
   const date = new Date(epochMs);
   return { year: date.getFullYear(), month: date.getMonth() + 1, day: date.getDate() };
+}
+
+function getUtcDate(isoText: string): Required<PartialDate> {
+  const date = new Date(isoText);
+  return { year: date.getUTCFullYear(), month: date.getUTCMonth() + 1, day: date.getUTCDate() };
 }
 
 export function getDatePrecision({ month, day }: PartialDate): DatePrecision {
@@ -48,11 +54,7 @@ export function getCompletionDate({
 }: CompletionFields): PartialDate | null {
   if (completedAt === null) return null;
   if (!completedAtPrecision) return getLocalDate(Date.parse(completedAt));
-  const date = new Date(completedAt);
-  return truncateDate(
-    { year: date.getUTCFullYear(), month: date.getUTCMonth() + 1, day: date.getUTCDate() },
-    completedAtPrecision,
-  );
+  return truncateDate(getUtcDate(completedAt), completedAtPrecision);
 }
 
 /** The inverse of `getCompletionDate`. */
@@ -62,4 +64,10 @@ export function createCompletionFields(date: PartialDate | null): CompletionFiel
     completedAt: new Date(getUtcStartMs(date)).toISOString(),
     completedAtPrecision: getDatePrecision(date),
   };
+}
+
+/** Returns the last air date, or the release year alone when that date is unknown. */
+export function getAiredDate({ airedTo, year }: AnimeCache): PartialDate | undefined {
+  if (airedTo) return getUtcDate(airedTo);
+  return year === null ? undefined : { year };
 }

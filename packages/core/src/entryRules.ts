@@ -14,7 +14,7 @@ export type EntryEdit =
   | { type: 'status'; status: LibraryStatus }
   | { type: 'progress'; watchedEpisodes: number }
   | { type: 'score'; userScore: number | null }
-  | { type: 'completionDate'; date: PartialDate | null }
+  | { type: 'completionDate'; date: PartialDate | 'aired' | null }
   | { type: 'inactiveReason'; inactiveReason: InactiveReason | null }
   | { type: 'rewatch' }
   | { type: 'remove' };
@@ -22,6 +22,7 @@ export type EntryEdit =
 export interface EditContext {
   animeId: number;
   episodesTotal: number | null;
+  airedDate?: PartialDate;
   nowMs: number;
 }
 
@@ -90,10 +91,11 @@ function computeEditedEntry(entry: LibraryEntry, edit: EntryEdit, context: EditC
       return edit.userScore === null ? unscoredEntry : { ...entry, userScore: edit.userScore };
     }
     case 'completionDate': {
-      if (!isWatchedStatus(entry.status) || (edit.date && isFutureDate(edit.date, context.nowMs)))
-        return entry;
+      const date = edit.date === 'aired' ? context.airedDate : edit.date;
+      if (!isWatchedStatus(entry.status) || date === undefined) return entry;
+      if (date && isFutureDate(date, context.nowMs)) return entry;
       const { completedAtPrecision, ...otherFields } = entry;
-      return { ...otherFields, ...createCompletionFields(edit.date) };
+      return { ...otherFields, ...createCompletionFields(date) };
     }
     case 'inactiveReason': {
       const activeEntry = setStatus(entry, 'watching', context);

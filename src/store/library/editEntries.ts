@@ -1,4 +1,11 @@
-import { applyEntryEdit, type EntryEdit, isReadyToComplete, restoreEntry } from '@mitacho/core/entryRules';
+import { getAiredDate } from '@mitacho/core/completionDate';
+import {
+  applyEntryEdit,
+  type EditContext,
+  type EntryEdit,
+  isReadyToComplete,
+  restoreEntry,
+} from '@mitacho/core/entryRules';
 import { MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/libraryEntry';
 import { formatTimestamp } from '@mitacho/core/primitives';
 
@@ -15,8 +22,14 @@ import { selectMetadata } from '../metadata/metadataSelectors';
 import { metadataReceived } from '../metadata/metadataSlice';
 import type { AppThunk, RootState } from '../storeTypes';
 
-function getEpisodesTotal(state: RootState, { animeId, anime }: EditTarget): number | null {
-  return (anime ?? selectMetadata(state, animeId))?.episodesTotal ?? null;
+function createEditContext(state: RootState, target: EditTarget, nowMs: number): EditContext {
+  const anime = target.anime ?? selectMetadata(state, target.animeId);
+  return {
+    animeId: target.animeId,
+    episodesTotal: anime?.episodesTotal ?? null,
+    airedDate: anime && getAiredDate(anime),
+    nowMs,
+  };
 }
 
 function exceedsEntryLimit(state: RootState, changes: EntryChange[]): boolean {
@@ -40,8 +53,11 @@ export function editEntries(targets: readonly EditTarget[], edit: EntryEdit): Ap
     const nowMs = Date.now();
     const changes = targets.flatMap((target): EntryChange[] => {
       const { animeId } = target;
-      const episodesTotal = getEpisodesTotal(state, target);
-      const entry = applyEntryEdit(state.library.entries[animeId], edit, { animeId, episodesTotal, nowMs });
+      const entry = applyEntryEdit(
+        state.library.entries[animeId],
+        edit,
+        createEditContext(state, target, nowMs),
+      );
       return entry ? [{ previousEntry: selectEntry(state, animeId) ?? null, entry }] : [];
     });
     if (changes.length === 0) return;
@@ -65,7 +81,8 @@ export function setProgress(target: EditTarget, watchedEpisodes: number): AppThu
     const previousEntry = selectEntry(getState(), target.animeId);
     dispatch(editEntries([target], { type: 'progress', watchedEpisodes }));
     const entry = selectEntry(getState(), target.animeId);
-    if (entry && entry !== previousEntry && isReadyToComplete(entry, getEpisodesTotal(getState(), target))) {
+    const { episodesTotal } = createEditContext(getState(), target, Date.now());
+    if (entry && entry !== previousEntry && isReadyToComplete(entry, episodesTotal)) {
       dispatch(overlayOpened({ type: 'completionPrompt', animeId: target.animeId }));
     }
   };

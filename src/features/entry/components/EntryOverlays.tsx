@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { BottomSheet } from '@/components/sheet/BottomSheet';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { overlayClosed } from '@/store/library/entryEditorSlice';
+import { MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/libraryEntry';
+
+import { CompletionDateSheet } from './CompletionDateSheet';
+import { CompletionPrompt } from './CompletionPrompt';
+import { EntrySheet } from './EntrySheet';
+import { QuickAddSheet } from './StatusSheet';
+import { UndoToast } from './UndoToast';
+
+/** Mounted once above every screen. The toast and its timer wait while a sheet is open. */
+export function EntryOverlays() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { overlay, undoStep } = useAppSelector((state) => state.entryEditor);
+  const closeOverlay = () => void dispatch(overlayClosed());
+
+  if (!overlay) {
+    const firstChange = undoStep?.changes[0];
+    return firstChange && <UndoToast undoStep={undoStep} firstChange={firstChange} />;
+  }
+  switch (overlay.type) {
+    case 'entry':
+      return <EntrySheet target={overlay.target} onClose={closeOverlay} />;
+    case 'status':
+      return <QuickAddSheet target={overlay.target} onClose={closeOverlay} />;
+    case 'completionDate':
+      return <CompletionDateSheet animeIds={overlay.animeIds} onClose={closeOverlay} />;
+    case 'completionPrompt':
+      return <CompletionPrompt animeId={overlay.animeId} onClose={closeOverlay} />;
+    case 'entryLimit':
+      return (
+        <BottomSheet isDialog title={t('entry.limit.title')} onClose={closeOverlay}>
+          <AppText color="bodyText">{t('entry.limit.message', { limit: MAX_LIBRARY_ENTRY_COUNT })}</AppText>
+        </BottomSheet>
+      );
+  }
+}

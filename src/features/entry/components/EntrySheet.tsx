@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { GroupLabel } from '@/components/SectionHeading';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { SelectField } from '@/components/SelectField';
+import { BottomSheet } from '@/components/sheet/BottomSheet';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useAppDispatch } from '@/hooks/useStore';
+import { type EditTarget, overlayOpened } from '@/store/library/entryEditorSlice';
+import { spacing } from '@/theme';
+import { getCompletionDate } from '@mitacho/core/completionDate';
+import type { EntryEdit } from '@mitacho/core/entryRules';
+import { INACTIVE_REASONS, isWatchedStatus } from '@mitacho/core/libraryEntry';
+
+import { useEntryEditor } from '../hooks/useEntryEditor';
+import { ProgressStepper } from './ProgressStepper';
+import { ScorePicker } from './ScorePicker';
+import { StatusSelector } from './StatusSelector';
+
+export function EntrySheet({ target, onClose }: { target: EditTarget; onClose: () => void }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { formatDate } = useFormatters();
+  const { entry, title, applyEdit } = useEntryEditor(target);
+  const completionDate = entry && getCompletionDate(entry);
+
+  // The sheet closes so that the undo toast is visible.
+  function applyAndClose(edit: EntryEdit) {
+    onClose();
+    applyEdit(edit);
+  }
+
+  return (
+    <BottomSheet title={title} onClose={onClose} testID="entry-sheet">
+      <StatusSelector target={target} onSelected={onClose} />
+      {entry?.status === 'watching' && (
+        <SegmentedControl
+          label={t('entry.activity.label')}
+          options={[
+            { value: 'active', label: t('entry.activity.active') },
+            ...INACTIVE_REASONS.map((value) => ({ value, label: t(`common.inactiveReason.${value}`) })),
+          ]}
+          value={entry.inactiveReason ?? 'active'}
+          onChange={(value) =>
+            applyAndClose({ type: 'inactiveReason', inactiveReason: value === 'active' ? null : value })
+          }
+        />
+      )}
+      {entry && isWatchedStatus(entry.status) && (
+        <SelectField
+          label={t('entry.completionDate.label')}
+          value={completionDate ? formatDate(completionDate) : t('entry.completionDate.unknown')}
+          onPress={() => dispatch(overlayOpened({ type: 'completionDate', animeIds: [target.animeId] }))}
+        />
+      )}
+      <View style={styles.group}>
+        <GroupLabel title={t('entry.progress.label')} />
+        <ProgressStepper target={target} />
+      </View>
+      {entry && (
+        <>
+          <ScorePicker
+            userScore={entry.userScore}
+            onChange={(userScore) => applyEdit({ type: 'score', userScore })}
+          />
+          <View style={styles.group}>
+            {isWatchedStatus(entry.status) && (
+              <Button
+                variant="secondary"
+                icon="repeat"
+                label={t('entry.rewatch')}
+                onPress={() => applyAndClose({ type: 'rewatch' })}
+              />
+            )}
+            <Button
+              variant="danger"
+              icon="trash-outline"
+              label={t('entry.remove')}
+              onPress={() => applyAndClose({ type: 'remove' })}
+            />
+          </View>
+        </>
+      )}
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({ group: { gap: spacing.sm } });

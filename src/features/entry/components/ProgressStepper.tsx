@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
+import { TextField } from '@/components/TextField';
+import { useAppDispatch } from '@/hooks/useStore';
+import { stepProgress } from '@/store/library/editEntries';
+import type { EditTarget } from '@/store/library/entryEditorSlice';
+import { spacing } from '@/theme';
+
+import { useEntryEditor } from '../hooks/useEntryEditor';
+import { useProgressInput } from '../hooks/useProgressInput';
+
+/** Progress on a title that is not in the library adds it to Watching. */
+export function ProgressStepper({ target }: { target: EditTarget }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { entry, anime } = useEntryEditor(target);
+  const input = useProgressInput(target, entry);
+  const watchedEpisodes = entry?.watchedEpisodes ?? 0;
+  const episodesTotal = anime?.episodesTotal ?? null;
+
+  function stepBy(delta: 1 | -1) {
+    input.commitDraft();
+    dispatch(stepProgress(target, delta));
+  }
+
+  return (
+    <View style={styles.row}>
+      <IconButton
+        variant="outlined"
+        icon="remove"
+        label={t('entry.progress.decrease')}
+        disabled={watchedEpisodes === 0}
+        onPress={() => stepBy(-1)}
+        style={styles.button}
+      />
+      <TextField
+        isLabelHidden
+        selectTextOnFocus
+        label={t('entry.progress.label')}
+        inputMode="numeric"
+        enterKeyHint="done"
+        maxLength={9}
+        value={input.text}
+        error={input.isInvalid ? t('entry.progress.invalid') : undefined}
+        onChangeText={input.setText}
+        onSubmitEditing={input.commitDraft}
+        onBlur={input.commitDraft}
+        containerStyle={styles.field}
+        style={styles.input}
+        trailing={
+          <AppText variant="subheading" color="secondaryText" numberOfLines={1} style={styles.total}>
+            {`/ ${episodesTotal ?? '?'}`}
+          </AppText>
+        }
+      />
+      <IconButton
+        variant="tinted"
+        icon="add"
+        label={t('entry.progress.increase')}
+        disabled={episodesTotal !== null && watchedEpisodes >= episodesTotal}
+        onPress={() => stepBy(1)}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  button: { width: 56, height: 46 },
+  field: { flex: 1 },
+  input: { paddingRight: 6, fontWeight: '700', textAlign: 'right' },
+  total: { flex: 1, paddingRight: spacing.xl },
+});

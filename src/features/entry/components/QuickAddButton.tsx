@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { STATUS_ICON_NAMES } from '@/components/StatusIcon';
+import { statusColorNames } from '@/theme';
+import type { AnimeCache } from '@mitacho/core/anime';
+
+import { useEntryEditor } from '../hooks/useEntryEditor';
+
+/** Opens the menu of the four statuses, and shows the current one. */
+export function QuickAddButton({ anime }: { anime: AnimeCache }) {
+  const { t } = useTranslation();
+  const { entry, title, openStatusSheet } = useEntryEditor({ animeId: anime.animeId, anime });
+  return (
+    <IconButton
+      testID={`quick-add-${anime.animeId}`}
+      variant={entry ? 'outlined' : 'tinted'}
+      icon={entry ? STATUS_ICON_NAMES[entry.status] : 'add'}
+      color={entry && statusColorNames[entry.status]}
+      label={
+        entry
+          ? t('entry.changeStatus', { title, status: t(`common.status.${entry.status}`) })
+          : t('entry.addAs', { title })
+      }
+      onPress={() => {
+        Keyboard.dismiss();
+        openStatusSheet();
+      }}
+    />
+  );
+}

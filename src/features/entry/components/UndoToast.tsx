@@ -1,0 +1,104 @@
+import type { TFunction } from 'i18next';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { useAppDispatch } from '@/hooks/useStore';
+import { undoLastEdit } from '@/store/library/editEntries';
+import {
+  type EntryChange,
+  overlayOpened,
+  type UndoStep,
+  undoStepDiscarded,
+} from '@/store/library/entryEditorSlice';
+import { colors, contentWidths, radii, shadows, spacing } from '@/theme';
+import type { EntryEdit } from '@mitacho/core/entryRules';
+import { isWatchedStatus } from '@mitacho/core/libraryEntry';
+
+import { useEntryEditor } from '../hooks/useEntryEditor';
+
+const TOAST_DURATION_MS = 10_000;
+const TAB_BAR_CLEARANCE = 72;
+
+function describeEdit(t: TFunction, edit: EntryEdit, { previousEntry, entry }: EntryChange): string {
+  if (edit.type === 'remove') return t('entry.toast.removed');
+  if (edit.type === 'completionDate') return t('entry.toast.completionDate');
+  const status = entry.inactiveReason
+    ? t(`common.inactiveReason.${entry.inactiveReason}`)
+    : t(`common.status.${entry.status}`);
+  return t(previousEntry ? 'entry.toast.moved' : 'entry.toast.added', { status });
+}
+
+export function UndoToast({ undoStep, firstChange }: { undoStep: UndoStep; firstChange: EntryChange }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { bottom } = useSafeAreaInsets();
+  const { edit, changes } = undoStep;
+  const { title } = useEntryEditor({ animeId: firstChange.entry.animeId });
+  const message = describeEdit(t, edit, firstChange);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+    const timer = setTimeout(() => dispatch(undoStepDiscarded()), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, message, undoStep]);
+
+  return (
+    <View style={[styles.container, { bottom: bottom + TAB_BAR_CLEARANCE }]}>
+      <View role="status" testID="undo-toast" style={styles.toast}>
+        <View style={styles.text}>
+          <AppText variant="captionBold">{message}</AppText>
+          <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+            {changes.length === 1 ? title : t('common.titleCount', { count: changes.length })}
+          </AppText>
+        </View>
+        <View style={styles.actions}>
+          {edit.type === 'status' && isWatchedStatus(edit.status) && (
+            <Button
+              variant="text"
+              label={t('entry.toast.changeDate')}
+              onPress={() =>
+                dispatch(
+                  overlayOpened({
+                    type: 'completionDate',
+                    animeIds: changes.map(({ entry }) => entry.animeId),
+                  }),
+                )
+              }
+            />
+          )}
+          <Button variant="text" label={t('common.actions.undo')} onPress={() => dispatch(undoLastEdit())} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: spacing.sm,
+    right: spacing.sm,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: contentWidths.dialog,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    padding: 6,
+    borderWidth: 1,
+    borderColor: colors.accentOutline,
+    borderRadius: radii.card,
+    backgroundColor: colors.inset,
+    boxShadow: shadows.overlay,
+  },
+  text: { flexBasis: 130, flexGrow: 1, flexShrink: 1, paddingLeft: spacing.sm, paddingVertical: spacing.xs },
+  actions: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', justifyContent: 'flex-end' },
+});
