@@ -1,0 +1,34 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { STATUS_ICON_NAMES } from '@/components/StatusIcon';
+import type { LibraryStatus } from '@mitacho/core/libraryEntry';
+
+export function EmptySegment({ status }: { status: LibraryStatus }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <EmptyState
+      icon={`${STATUS_ICON_NAMES[status]}-outline`}
+      title={t('library.empty.title')}
+      message={t(`library.empty.messages.${status}`)}
+    >
+      <Button icon="search" label={t('library.empty.action')} onPress={() => router.navigate('/search')} />
+    </EmptyState>
+  );
+}
+
+export function NoMatches({ onClearQuery }: { onClearQuery: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="search-outline"
+      title={t('library.noMatches.title')}
+      message={t('library.noMatches.message')}
+    >
+      <Button variant="secondary" label={t('library.noMatches.action')} onPress={onClearQuery} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,26 @@
+import { sample } from 'es-toolkit/array';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { useOpenDetail } from '@/hooks/useOpenDetail';
+
+import type { ListItem } from '../utils/buildListItems';
+import { ITEM_MARGIN } from './LibraryItem';
+
+/** Picks among the listed titles, so a filter narrows the choice. */
+export function RandomPickButton({ items }: { items: readonly ListItem[] }) {
+  const { t } = useTranslation();
+  const openDetail = useOpenDetail();
+  return (
+    <Button
+      variant="secondary"
+      icon="dice-outline"
+      label={t('library.pickRandom')}
+      style={styles.button}
+      onPress={() => openDetail(sample(items.filter((item) => typeof item === 'number')))}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ button: { margin: ITEM_MARGIN } });

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { OptionRow } from '@/components/OptionRow';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { BottomSheet } from '@/components/sheet/BottomSheet';
+import { useAppDispatch } from '@/hooks/useStore';
+import { SORT_KEYS, type SortKey, type SortOrder, sortOrderSelected } from '@/store/library/libraryViewSlice';
+import { isWatchedStatus, type LibraryStatus } from '@mitacho/core/libraryEntry';
+
+const DIRECTIONS = ['asc', 'desc'] as const;
+const ASCENDING_BY_DEFAULT: readonly SortKey[] = ['title', 'nextAiring'];
+
+function isSortKeyAvailable(key: SortKey, status: LibraryStatus): boolean {
+  if (key === 'completed') return isWatchedStatus(status);
+  return key !== 'nextAiring' || status === 'watching';
+}
+
+interface SortSheetProps {
+  status: LibraryStatus;
+  sortOrder: SortOrder;
+  onClose: () => void;
+}
+
+export function SortSheet({ status, sortOrder, onClose }: SortSheetProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const selectOrder = (nextOrder: SortOrder) => dispatch(sortOrderSelected({ status, sortOrder: nextOrder }));
+  return (
+    <BottomSheet title={t('library.sort.title')} onClose={onClose}>
+      <View role="radiogroup" aria-label={t('library.sort.title')}>
+        {SORT_KEYS.filter((key) => isSortKeyAvailable(key, status)).map((key) => (
+          <OptionRow
+            key={key}
+            label={t(`library.sort.keys.${key}`)}
+            isSelected={key === sortOrder.key}
+            onPress={() =>
+              selectOrder({ key, direction: ASCENDING_BY_DEFAULT.includes(key) ? 'asc' : 'desc' })
+            }
+          />
+        ))}
+      </View>
+      <SegmentedControl
+        label={t('library.sort.direction')}
+        options={DIRECTIONS.map((value) => ({ value, label: t(`library.sort.directions.${value}`) }))}
+        value={sortOrder.direction}
+        onChange={(direction) => selectOrder({ ...sortOrder, direction })}
+      />
+    </BottomSheet>
+  );
+}

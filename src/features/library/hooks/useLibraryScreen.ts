@@ -1,0 +1,54 @@
+import { mapValues } from 'es-toolkit/object';
+import { useCallback, useMemo, useState } from 'react';
+import { Animated } from 'react-native';
+
+import { useScheduleRefresh } from '@/features/schedule';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectEntriesByStatus } from '@/store/library/librarySelectors';
+import { segmentSelected } from '@/store/library/libraryViewSlice';
+import { LIBRARY_STATUSES } from '@mitacho/core/libraryEntry';
+
+import { useBulkSelection } from './useBulkSelection';
+import { useLibraryQuery } from './useLibraryQuery';
+
+export function useLibraryScreen() {
+  const dispatch = useAppDispatch();
+  const activeStatus = useAppSelector((state) => state.libraryView.activeStatus);
+  const entriesByStatus = useAppSelector(selectEntriesByStatus);
+  const activeIndex = LIBRARY_STATUSES.indexOf(activeStatus);
+  const [pagerPosition] = useState(() => new Animated.Value(activeIndex));
+  const query = useLibraryQuery();
+  const { matchingIds } = query;
+  // Any title enables the request, so that it reveals nothing about statuses.
+  useScheduleRefresh(Object.values(entriesByStatus).some((entries) => entries.length > 0));
+
+  const matchesByStatus = useMemo(
+    () =>
+      matchingIds
+        ? mapValues(entriesByStatus, (entries) => entries.filter(({ animeId }) => matchingIds.has(animeId)))
+        : entriesByStatus,
+    [entriesByStatus, matchingIds],
+  );
+  const selection = useBulkSelection(matchesByStatus[activeStatus]);
+  const { stopSelection } = selection;
+
+  const selectPage = useCallback(
+    (pageIndex: number) => {
+      const status = LIBRARY_STATUSES[pageIndex];
+      if (status) dispatch(segmentSelected(status));
+      stopSelection();
+    },
+    [dispatch, stopSelection],
+  );
+
+  return {
+    activeStatus,
+    activeIndex,
+    pagerPosition,
+    query,
+    selection,
+    matchCounts: mapValues(matchesByStatus, (entries) => entries.length),
+    totalCount: entriesByStatus[activeStatus].length,
+    selectPage,
+  };
+}

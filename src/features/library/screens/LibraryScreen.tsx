@@ -1,0 +1,109 @@
+import { useRouter } from 'expo-router';
+import { useDeferredValue } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { Pager } from '@/components/pager/Pager';
+import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/TextField';
+import { BackupSuggestion } from '@/features/backup';
+import { spacing } from '@/theme';
+import { LIBRARY_STATUSES } from '@mitacho/core/libraryEntry';
+
+import { LibraryToolbar } from '../components/LibraryToolbar';
+import { MetadataBanner } from '../components/MetadataBanner';
+import { SegmentPage } from '../components/SegmentPage';
+import { SelectionToolbar } from '../components/SelectionToolbar';
+import { StatusSegments } from '../components/StatusSegments';
+import { useLibraryScreen } from '../hooks/useLibraryScreen';
+
+export default function LibraryScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { activeStatus, activeIndex, pagerPosition, query, selection, matchCounts, totalCount, selectPage } =
+    useLibraryScreen();
+  // Pages that are off screen follow a keystroke after it has been painted.
+  const deferredMatchingIds = useDeferredValue(query.matchingIds);
+  const deferredQueryKey = useDeferredValue(query.queryKey);
+
+  const pages = LIBRARY_STATUSES.map((status) => {
+    const isActive = status === activeStatus;
+    return (
+      <SegmentPage
+        key={status}
+        status={status}
+        matchingIds={isActive ? query.matchingIds : deferredMatchingIds}
+        queryKey={isActive ? query.queryKey : deferredQueryKey}
+        selectedIds={isActive ? selection.selectedIds : null}
+        onToggleSelection={selection.toggleSelection}
+        onClearQuery={query.clearQuery}
+      />
+    );
+  });
+
+  const headerActions = (
+    <>
+      <IconButton
+        variant={query.isSearchOpen ? 'tinted' : 'outlined'}
+        icon={query.isSearchOpen ? 'close' : 'search'}
+        label={t(query.isSearchOpen ? 'library.search.close' : 'library.search.open')}
+        onPress={query.toggleSearch}
+      />
+      <IconButton
+        variant="outlined"
+        icon="settings-outline"
+        label={t('settings.title')}
+        onPress={() => router.navigate('/settings')}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('common.tabs.library')} headerActions={headerActions}>
+      <View style={styles.header}>
+        {query.isSearchOpen && (
+          <SearchField
+            autoFocus
+            label={t('library.search.label')}
+            value={query.keyword}
+            onChangeText={query.setKeyword}
+          />
+        )}
+        <MetadataBanner />
+        {!query.isSearchOpen && <BackupSuggestion />}
+        <StatusSegments
+          activeStatus={activeStatus}
+          titleCounts={matchCounts}
+          pagerPosition={pagerPosition}
+          onSelect={selectPage}
+        />
+        {selection.selectedIds ? (
+          <SelectionToolbar status={activeStatus} selection={selection} />
+        ) : (
+          <LibraryToolbar
+            status={activeStatus}
+            matchCount={matchCounts[activeStatus]}
+            totalCount={totalCount}
+            hasQuery={query.matchingIds !== null}
+            filter={query.filter}
+            onChangeFilter={query.setFilter}
+            onStartSelection={selection.startSelection}
+          />
+        )}
+      </View>
+      <Pager
+        testID="library-pager"
+        pageCount={pages.length}
+        activeIndex={activeIndex}
+        position={pagerPosition}
+        renderPage={(pageIndex) => pages[pageIndex]}
+        onPageSelected={selectPage}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: 2 },
+});
