@@ -1,3 +1,9 @@
+import { createSyncService, type SyncModuleImporter } from './sync/createSyncService';
+import { deviceSecureStorage } from './secureStorage/deviceSecureStorage';
+import { deviceClipboard } from './clipboard/deviceClipboard';
+import { deviceImageCache } from './images/deviceImageCache';
+import { deviceViewCapture } from './capture/deviceViewCapture';
+import { deviceFiles } from './files/deviceFiles';
 import { createAnimeApi } from './api/createAnimeApi';
 import type { AppConfig } from './appConfig';
 import { deviceHaptics } from './haptics/deviceHaptics';
@@ -7,7 +13,7 @@ import { createNetworkLog } from './network/NetworkLog';
 import type { Services } from './Services';
 import { deviceStorage } from './storage/deviceStorage';
 
-export function createServices(config: AppConfig): Services {
+export function createServices(config: AppConfig, importSyncModule: SyncModuleImporter): Services {
   const networkLog = createNetworkLog();
   return {
     animeApi: createAnimeApi({
@@ -19,6 +25,12 @@ export function createServices(config: AppConfig): Services {
     haptics: deviceHaptics,
     networkLog,
     networkMonitor: deviceNetworkMonitor,
+    files: deviceFiles,
+    viewCapture: deviceViewCapture,
+    imageCache: deviceImageCache,
+    clipboard: deviceClipboard,
+    secureStorage: deviceSecureStorage,
+    sync: createSyncService(importSyncModule, { config, networkLog, storage: deviceStorage }),
     storage: deviceStorage,
   };
 }

@@ -1,6 +1,11 @@
 import { createNetworkLog } from '@/services/network/NetworkLog';
 import type { Services } from '@/services/Services';
 
+import { createFakeSyncService } from './createFakeSyncService';
+import { createFakeSecureStorage } from './createFakeSecureStorage';
+import { createFakeClipboard } from './createFakeClipboard';
+import { createFakeViewCapture } from './createFakeViewCapture';
+import { createFakeFiles } from './createFakeFiles';
 import { createFakeAnimeApi } from './createFakeAnimeApi';
 import { createFakeNetworkMonitor } from './createFakeNetworkMonitor';
 import { createMemoryStorage } from './createMemoryStorage';
@@ -12,6 +17,12 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     haptics: { playImpact: () => undefined },
     networkLog: createNetworkLog(),
     networkMonitor: createFakeNetworkMonitor(),
+    files: createFakeFiles(),
+    viewCapture: createFakeViewCapture(),
+    imageCache: { clearImages: () => Promise.resolve() },
+    clipboard: createFakeClipboard(),
+    secureStorage: createFakeSecureStorage(),
+    sync: createFakeSyncService(),
     storage: createMemoryStorage(),
     ...overrides,
   };

@@ -1,0 +1,12 @@
+import { registerApp } from '@/registerApp';
+import { parseAppConfig } from '@/services/appConfig';
+import { createServices } from '@/services/createServices';
+
+// The bundler inlines a variable only where it is read by its full name.
+const config = parseAppConfig({
+  EXPO_PUBLIC_FUNCTIONS_URL: process.env.EXPO_PUBLIC_FUNCTIONS_URL,
+  EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+  EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+});
+
+registerApp(createServices(config, () => import('@/services/sync/firebase/createSyncClient')));

@@ -1,0 +1,1 @@
+export { StatsTitlesScreen as default } from '@/lazyScreens';

@@ -1,0 +1,22 @@
+import { Tabs } from 'expo-router/js-tabs';
+
+import { useLayout } from '@/hooks/useLayout';
+
+import { InactiveScreenBoundary } from '../components/InactiveScreenBoundary';
+import { TabBar } from '../components/TabBar';
+import { TABS } from '../utils/tabs';
+
+export default function TabLayout() {
+  const { hasTopNavigation } = useLayout();
+  return (
+    <Tabs
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <InactiveScreenBoundary>{children}</InactiveScreenBoundary>}
+      screenOptions={{ headerShown: false, tabBarPosition: hasTopNavigation ? 'top' : 'bottom' }}
+    >
+      {TABS.map(({ routeName }) => (
+        <Tabs.Screen key={routeName} name={routeName} />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,25 @@
+import Constants from 'expo-constants';
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { SettingsGroup, SettingsRow } from '@/components/SettingsGroup';
+
+export function AboutSection() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <SettingsGroup title={t('settings.about.title')}>
+      <SettingsRow
+        icon="shield-checkmark-outline"
+        label={t('settings.about.privacy')}
+        description={t('settings.about.privacyStatement')}
+        onPress={() => router.navigate('/settings/privacy')}
+      />
+      <SettingsRow
+        icon="information-circle-outline"
+        label={t('settings.about.version')}
+        value={Constants.expoConfig?.version}
+      />
+    </SettingsGroup>
+  );
+}

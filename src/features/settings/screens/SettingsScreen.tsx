@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen, ScreenScrollView } from '@/components/Screen';
+import { DataSection } from '@/features/backup';
+
+import { AboutSection } from '../components/AboutSection';
+import { LanguageSection } from '../components/LanguageSection';
+
+export default function SettingsScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen isSubPage title={t('settings.title')}>
+      <ScreenScrollView>
+        <DataSection />
+        <LanguageSection />
+        <AboutSection />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { AppProviders } from '@/features/navigation/components/AppProviders';
+import type { Services } from '@/services/Services';
+import { createStoreLoader } from '@/store/persistence/StoreLoader';
+
+export function registerApp(services: Services): void {
+  void preventAutoHideAsync();
+  const storeLoader = createStoreLoader(services);
+  const routes = require.context('./app');
+
+  function App() {
+    return (
+      <AppProviders services={services} storeLoader={storeLoader}>
+        <ExpoRoot context={routes} />
+      </AppProviders>
+    );
+  }
+  registerRootComponent(App);
+}
