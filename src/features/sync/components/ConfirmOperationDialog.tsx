@@ -1,0 +1,33 @@
+import { ConfirmDialog } from '@/components/sheet/ConfirmDialog';
+import type { AppThunk } from '@/store/storeTypes';
+
+import { ErrorText } from './ErrorText';
+import { useSyncOperation } from '../hooks/useSyncOperation';
+
+interface ConfirmOperationDialogProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  createOperation: () => AppThunk<Promise<void>>;
+  onSuccess: () => void;
+  onCancel: () => void;
+}
+
+/** Confirms an account operation that cannot be undone, and stays open when it fails. */
+export function ConfirmOperationDialog({
+  createOperation,
+  onSuccess,
+  ...props
+}: ConfirmOperationDialogProps) {
+  const { isBusy, errorMessage, startOperation } = useSyncOperation({ onSuccess });
+  return (
+    <ConfirmDialog
+      {...props}
+      isDestructive
+      isBusy={isBusy}
+      onConfirm={() => startOperation(createOperation())}
+    >
+      <ErrorText message={errorMessage} />
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { BottomSheet } from '@/components/sheet/BottomSheet';
+import { TextField } from '@/components/TextField';
+
+import { useJoinForm } from '../hooks/useJoinForm';
+
+/** Latin letters and digits, without suggestions that would add the code to the keyboard's dictionary. */
+const KEYBOARD_TYPE = Platform.select({ ios: 'ascii-capable', android: 'visible-password' } as const);
+
+interface JoinSheetProps {
+  leavesCloudCopy: boolean;
+  onClose: () => void;
+}
+
+export function JoinSheet({ leavesCloudCopy, onClose }: JoinSheetProps) {
+  const { t } = useTranslation();
+  const { text, isBusy, errorMessage, changeText, submitCode } = useJoinForm(onClose);
+  // A dialog, so that a tap outside it cannot discard a half-typed code.
+  return (
+    <BottomSheet
+      isDialog
+      title={t('sync.join.title')}
+      onClose={onClose}
+      footer={<Button label={t('sync.join.action')} isBusy={isBusy} onPress={submitCode} />}
+    >
+      <TextField
+        testID="sync-code-input"
+        label={t('sync.code.title')}
+        placeholder="XXXX-XXXX-XXXX-XXXX-XXXX"
+        autoFocus
+        autoCapitalize="characters"
+        spellCheck={false}
+        keyboardType={KEYBOARD_TYPE}
+        enterKeyHint="go"
+        blurOnSubmit={false}
+        value={text}
+        error={errorMessage}
+        onChangeText={changeText}
+        onSubmitEditing={submitCode}
+      />
+      <AppText color="bodyText">{t('sync.join.message')}</AppText>
+      {leavesCloudCopy && (
+        <Banner
+          icon="warning-outline"
+          tone="warning"
+          title={t('sync.join.leavesCloudCopy')}
+          message={t('sync.join.leavesCloudCopyHint')}
+        />
+      )}
+    </BottomSheet>
+  );
+}

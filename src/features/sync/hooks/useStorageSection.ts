@@ -1,0 +1,33 @@
+import { useState } from 'react';
+
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { pauseSync, resumeSync } from '@/store/sync/syncAccount';
+import { selectHasCloudCopy, selectIsCloudMode, selectSyncStatus } from '@/store/sync/syncSelectors';
+import type { Settings } from '@mitacho/core/settings';
+
+export type SyncSheetName =
+  'setup' | 'reconnect' | 'join' | 'switchLibrary' | 'code' | 'replaceCode' | 'deletion' | 'deletionDone';
+
+export function useStorageSection() {
+  const dispatch = useAppDispatch();
+  const isCloudMode = useAppSelector(selectIsCloudMode);
+  const hasCloudCopy = useAppSelector(selectHasCloudCopy);
+  const isSignedOut = useAppSelector((state) => selectSyncStatus(state).type === 'signedOut');
+  const [sheetName, setSheetName] = useState<SyncSheetName | null>(null);
+
+  function selectMode(mode: Settings['storageMode']) {
+    if (mode === 'local') dispatch(pauseSync());
+    else if (isCloudMode) return;
+    else if (hasCloudCopy) dispatch(resumeSync());
+    else setSheetName('setup');
+  }
+
+  return {
+    isCloudMode,
+    isSyncing: isCloudMode && !isSignedOut,
+    canDeleteCloudData: hasCloudCopy && !isSignedOut,
+    sheetName,
+    setSheetName,
+    selectMode,
+  };
+}
