@@ -2,6 +2,8 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import { createApp } from './api/createApp';
 import type { BackendContext } from './BackendContext';
+import { createFirestoreCacheStore } from './cache/createFirestoreCacheStore';
+import { createProviderCache } from './cache/createProviderCache';
 import { createCatalogueIndex } from './catalogue/CatalogueIndex';
 import { createCatalogueLoader } from './catalogue/createCatalogueLoader';
 import { createCatalogueRouter } from './catalogue/createCatalogueRouter';
@@ -9,7 +11,12 @@ import { createFirestoreCatalogueStore } from './catalogue/createFirestoreCatalo
 import { refreshCatalogue, type RefreshOptions } from './catalogue/refreshCatalogue';
 import type { FunctionsConfig } from './config';
 import { createCoverRouter } from './covers/createCoverRouter';
+import { createTitleSources } from './createTitleSources';
+import { createDetailRouter } from './detail/createDetailRouter';
+import { createPreviewRouter } from './preview/createPreviewRouter';
 import { createJikanClient, createJikanProvider } from './providers/jikan/createJikanProvider';
+import { createScheduleRouter } from './schedule/createScheduleRouter';
+import { createScheduleService } from './schedule/createScheduleService';
 import { createSearchRouter } from './search/createSearchRouter';
 
 /** Connects the providers, stores and routers of one process. It performs no I/O. */
@@ -23,10 +30,22 @@ export function createBackend(config: FunctionsConfig, firestore: Firestore) {
     catalogueProvider: createJikanProvider(catalogueClient, config.cataloguePageSize),
     getCatalogueIndex: createCatalogueLoader(catalogueStore, 'titles', createCatalogueIndex),
   };
+  const sources = {
+    ...context,
+    ...createTitleSources(context, createProviderCache(createFirestoreCacheStore(firestore))),
+  };
+  const scheduleService = createScheduleService(sources);
 
   return {
-    apiApp: createApp([createCatalogueRouter(context), createSearchRouter(context)]),
+    apiApp: createApp([
+      createCatalogueRouter(context),
+      createSearchRouter(context, sources.communityProvider),
+      createDetailRouter(sources),
+      createPreviewRouter(sources),
+      createScheduleRouter(scheduleService),
+    ]),
     coverApp: createApp([createCoverRouter(config, catalogueStore)]),
+    refreshSchedule: scheduleService.refreshSchedule,
     refreshCatalogue: (options?: RefreshOptions) =>
       refreshCatalogue(context.catalogueProvider, catalogueStore, options),
   };

@@ -9,6 +9,8 @@ import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { type Environment, FUNCTIONS_REGION, loadConfig } from './config';
 import { createBackend } from './createBackend';
 import { runLoggedJob } from './logger';
+import { createScheduleJob } from './schedule/createScheduleJob';
+import { createSyncFunctions } from './sync/createSyncFunctions';
 
 interface FunctionsOptions {
   /** Read when an instance starts, not at import: the CLI imports the code without the variables. */
@@ -47,5 +49,7 @@ export function createFunctions({ environment, secretNames = [] }: FunctionsOpti
       },
       () => runLoggedJob('Catalogue refresh failed', () => getBackend().refreshCatalogue()),
     ),
+    refreshSchedule: createScheduleJob(() => getBackend().refreshSchedule()),
+    ...createSyncFunctions(),
   };
 }

@@ -1,3 +1,4 @@
+import compression from 'compression';
 import cors from 'cors';
 import express, { type Express, type RequestHandler, type Router } from 'express';
 
@@ -37,6 +38,7 @@ export function createApp(routers: Router[]): Express {
       exposedHeaders: ['Retry-After'],
       maxAge: PREFLIGHT_MAX_AGE_SECONDS,
     }),
+    compression(),
     setDefaultHeaders,
     limitParsedBodySize,
     express.json({ limit: MAX_BODY_BYTES }),

@@ -17,8 +17,6 @@ const PAGES_PER_LOG_ENTRY = 25;
 
 export interface RefreshOptions {
   onProgress?: (progress: { fetchedPageCount: number; pageCount: number; titleCount: number }) => void;
-  /** The delay before the first retry of a page, which doubles with each further one. */
-  retryDelayMs?: number;
 }
 
 /** A 4xx status other than 429 is permanent, or for 403 a block that further requests prolong. */
@@ -28,7 +26,7 @@ function isTransientError(error: unknown): error is ProviderError {
   return error.status === undefined || error.status === 429 || error.status >= 500;
 }
 
-function fetchPage(provider: CatalogueProvider, pageNumber: number, retryDelayMs: number) {
+function fetchPage(provider: CatalogueProvider, pageNumber: number) {
   return pRetry(
     async () => {
       const page = await provider.getTitlePage(pageNumber, PAGE_REQUEST_OPTIONS);
@@ -38,7 +36,6 @@ function fetchPage(provider: CatalogueProvider, pageNumber: number, retryDelayMs
     },
     {
       retries: PAGE_RETRY_COUNT,
-      minTimeout: retryDelayMs,
       async shouldRetry({ error }) {
         if (!isTransientError(error)) return false;
         if (error.retryAfterSeconds) await delay(error.retryAfterSeconds * 1_000);
@@ -52,13 +49,13 @@ function fetchPage(provider: CatalogueProvider, pageNumber: number, retryDelayMs
 export async function refreshCatalogue(
   provider: CatalogueProvider,
   store: CatalogueStore,
-  { onProgress, retryDelayMs = 1_000 }: RefreshOptions = {},
+  { onProgress }: RefreshOptions = {},
 ): Promise<void> {
   // The catalogue repeats ids, even within one page.
   const titlesById = new Map<number, CatalogueTitle>();
   let invalidRecordCount = 0;
   for (let pageNumber = 1, pageCount = 1; pageNumber <= pageCount; pageNumber += 1) {
-    const page = await fetchPage(provider, pageNumber, retryDelayMs);
+    const page = await fetchPage(provider, pageNumber);
     for (const title of page.titles) titlesById.set(title.animeId, title);
     invalidRecordCount += page.invalidRecordCount;
     pageCount = page.pageCount;

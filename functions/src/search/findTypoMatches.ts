@@ -10,7 +10,6 @@ const MIN_EXACT_LENGTH = 4;
 const MIN_PARTIAL_LENGTH = 5;
 // The size of the pattern is quadratic in the length of the text.
 const MAX_LENGTH = 64;
-const CANDIDATE_FILTER_LENGTH = 12;
 
 /** Matches `characters` with one of them deleted, replaced or transposed, or with one inserted. */
 function buildOneEditPattern(characters: string[]): string {
@@ -23,17 +22,9 @@ function buildOneEditPattern(characters: string[]): string {
   return `(?:${alternatives.join('|')})`;
 }
 
-/** Returns, for each possible edit of `characters`, the substrings that a matching text contains. */
-function listIntactSubstrings(characters: string[]): string[][] {
-  return characters.flatMap((character, index) => {
-    const prefix = characters.slice(0, index).join('');
-    const [next = '', ...rest] = characters.slice(index + 1);
-    return [[prefix, next + rest.join('')], [prefix + next + character + rest.join('')]];
-  });
-}
-
 function createTypoMatcher(word: string) {
   const characters = [...word];
+  const middleIndex = Math.floor(characters.length / 2);
 
   function createTest(minLength: number, start = '', end = '') {
     const getRegExp = once(() => new RegExp(start + buildOneEditPattern(characters) + end, 'mu'));
@@ -42,7 +33,8 @@ function createTypoMatcher(word: string) {
 
   return {
     word,
-    substringGroups: listIntactSubstrings(characters.slice(0, CANDIDATE_FILTER_LENGTH)),
+    /** One edit leaves at least one half intact. */
+    halves: [characters.slice(0, middleIndex).join(''), characters.slice(middleIndex + 1).join('')],
     isExactMatch: createTest(MIN_EXACT_LENGTH, '^', '$'),
     isPrefixMatch: createTest(MIN_PARTIAL_LENGTH, '^'),
     isSubstringMatch: createTest(MIN_PARTIAL_LENGTH),
@@ -65,12 +57,10 @@ export function findTypoMatches(searchIndex: SearchIndex, keyword: string): Sear
   }
 
   const candidates = searchIndex.findCandidates([
-    ...phraseMatcher.substringGroups,
+    ...phraseMatcher.halves.map((half) => [half]),
     ...wordMatchers
       .filter(({ word }) => word.length >= MIN_PARTIAL_LENGTH)
-      .flatMap(({ word, substringGroups }) =>
-        substringGroups.map((group) => [...group, ...without(words, word).slice(0, 1)]),
-      ),
+      .flatMap(({ word, halves }) => halves.map((half) => [half, ...without(words, word)])),
   ]);
   return orderByRank(candidates, ({ normalizedText: text }) => {
     if (phrase.length < MIN_PARTIAL_LENGTH) return phraseMatcher.isExactMatch(text) ? RANKS.exact : undefined;
