@@ -4,6 +4,8 @@ const shardReferenceSchema = z.object({
   key: z.string(),
   firstId: z.number().int(),
   rowCount: z.number().int(),
+  /** The CRC-32 of the shard's UTF-8 text, as a signed integer. */
+  checksum: z.number().int(),
 });
 
 /** The only part of a manifest that every version of the app has to understand. */

@@ -4,6 +4,8 @@ import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 import type { LibraryEntry } from '@mitacho/core/libraryEntry';
 import { mergeEntries } from '@mitacho/core/mergeEntries';
 
+import type { RootState } from '../storeTypes';
+
 type Properties = Record<string, unknown>;
 
 function isLibraryEntry(value: object): value is LibraryEntry {
@@ -15,7 +17,7 @@ function isLibraryEntry(value: object): value is LibraryEntry {
  * `base`. Where both changed one value, the newer entry wins, then an edit over a removal, then `local`.
  * Unchanged parts of `local` keep their identity, so their rows do not render again.
  */
-export function mergeStates(base: unknown, local: unknown, stored: unknown): unknown {
+function mergeValues(base: unknown, local: unknown, stored: unknown): unknown {
   if (isEqual(base, stored)) return local;
   if (!isPlainObject(local) || !isPlainObject(stored)) {
     return local === undefined || isEqual(base, local) ? stored : local;
@@ -29,8 +31,27 @@ export function mergeStates(base: unknown, local: unknown, stored: unknown): unk
 function mergeProperties(base: Properties, local: Properties, stored: Properties): Properties {
   const merged: Properties = {};
   for (const name of Object.keys({ ...local, ...stored })) {
-    const value = mergeStates(base[name], local[name], stored[name]);
+    const value = mergeValues(base[name], local[name], stored[name]);
     if (value !== undefined) merged[name] = value;
   }
   return merged;
+}
+
+/** An acknowledgement clears only the version that was sent, which is that of the merged entry. */
+function alignPendingVersions(library: RootState['library']): RootState['library'] {
+  const pendingVersions = Object.fromEntries(
+    Object.keys(library.syncProgress.pendingVersions).flatMap((animeId) => {
+      const entry = library.entries[Number(animeId)];
+      return entry ? [[animeId, entry.updatedAt]] : [];
+    }),
+  );
+  return { ...library, syncProgress: { ...library.syncProgress, pendingVersions } };
+}
+
+/** Returns `local` itself when `stored` holds no change to the slice at `key`. */
+export function mergeStates(key: keyof RootState, base: object, local: object, stored: object): unknown {
+  const merged = mergeValues(base, local, stored);
+  return key === 'library' && merged !== local
+    ? alignPendingVersions(merged as RootState['library'])
+    : merged;
 }

@@ -1,3 +1,4 @@
+import { str as computeChecksum } from 'crc-32';
 import { chunk } from 'es-toolkit/array/chunk';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { z } from 'zod/v3';
@@ -32,7 +33,9 @@ export function planShards(input: ShardPlanInput): ShardReference[] {
     return chunk(ids, Math.ceil(ids.length / shardCount)).flatMap((shardIds) => {
       const [firstId = 0] = shardIds;
       const text = encodeShard(table, shardIds);
-      if (text.length <= MAX_SHARD_LENGTH) return { key: addShard(text), firstId, rowCount: shardIds.length };
+      if (text.length <= MAX_SHARD_LENGTH) {
+        return { key: addShard(text), firstId, rowCount: shardIds.length, checksum: computeChecksum(text) };
+      }
       if (shardIds.length === 1) throw new Error(`Row id=${firstId} exceeds length=${MAX_SHARD_LENGTH}`);
       return createShards(shardIds, 2);
     });
@@ -42,7 +45,7 @@ export function planShards(input: ShardPlanInput): ShardReference[] {
     const changedIds = ids.filter(
       (id) => table[id] !== storedTable[id] && !isEqual(table[id], storedTable[id]),
     );
-    // A row that could not be read back must never replace a readable commit.
+    // Rows are validated here, once, so that a launch has to verify only the checksum.
     for (const id of changedIds) rowSchema.parse(table[id]);
     return changedIds.length === 0 && storedShard?.rowCount === ids.length
       ? [storedShard]

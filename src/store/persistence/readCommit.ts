@@ -1,3 +1,5 @@
+import { str as computeChecksum } from 'crc-32';
+
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 import { findKeysByPrefix } from '@/services/storage/storageKeys';
 
@@ -11,38 +13,41 @@ import {
 import { type Commit, getCurrentVersion, type Partition } from './Partition';
 import { decodeShard } from './shardCodec';
 import { StorageReadError } from './storageErrors';
-import { getTable } from './tablePaths';
+import { clearTables, getTable } from './tablePaths';
 
 function parseManifest(partition: Partition, text: string): Manifest {
   const json: unknown = JSON.parse(text);
   if (manifestVersionSchema.parse(json).version > getCurrentVersion(partition)) {
     throw new StorageReadError('newerVersion', partition.key);
   }
-  return manifestSchema.parse(json);
+  const manifest = manifestSchema.parse(json);
+  const missingPath = Object.keys(partition.rowSchemasByPath ?? {}).find(
+    (path) => !manifest.shardsByPath[path],
+  );
+  if (missingPath && manifest.version === getCurrentVersion(partition)) {
+    throw new Error(`Table path=${missingPath} is missing`);
+  }
+  return manifest;
 }
 
 function decodeState(partition: Partition, manifest: Manifest, shardTexts: (string | null)[]): object {
-  const { schema, rowSchemasByPath = {}, migrations = [] } = partition;
+  const { schema, migrations = [] } = partition;
+  const tables = Object.entries(manifest.shardsByPath);
   const pendingMigrations = migrations.slice(manifest.version - 1);
-  const isCurrent = pendingMigrations.length === 0;
-  const state = isCurrent ? schema.parse(manifest.state) : manifest.state;
+  const baseState = pendingMigrations.length === 0 ? schema.parse(manifest.state) : manifest.state;
+  const state = clearTables(baseState, Object.keys(manifest.shardsByPath));
   const textByKey = new Map(listShardKeys(manifest).map((key, index) => [key, shardTexts[index]]));
 
-  for (const path of Object.keys(isCurrent ? rowSchemasByPath : manifest.shardsByPath)) {
-    const shards = manifest.shardsByPath[path];
-    if (!shards) throw new Error(`Table path=${path} is missing`);
-    const table = getTable(state, path);
-    for (const { key } of shards) {
+  for (const [path, shards] of tables) {
+    for (const { key, checksum } of shards) {
       const text = textByKey.get(key);
-      if (!text) throw new Error(`Shard key=${key} is missing`);
-      decodeShard(text, table, isCurrent ? rowSchemasByPath[path] : undefined);
+      if (!text || computeChecksum(text) !== checksum)
+        throw new Error(`Shard key=${key} does not match checksum=${checksum}`);
+      decodeShard(text, getTable(state, path));
     }
-    const rowCount = shards.reduce((sum, shard) => sum + shard.rowCount, 0);
-    if (Object.keys(table).length !== rowCount)
-      throw new Error(`Table path=${path} lacks rowCount=${rowCount}`);
   }
-  if (isCurrent) return state;
-  return schema.parse(pendingMigrations.reduce((oldState, migrate) => migrate(oldState), manifest.state));
+  if (pendingMigrations.length === 0) return state;
+  return schema.parse(pendingMigrations.reduce((oldState, migrate) => migrate(oldState), state));
 }
 
 /** Resolves to null when nothing is stored. Rejects with a `StorageReadError`, and never writes. */

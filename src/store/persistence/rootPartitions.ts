@@ -27,6 +27,7 @@ export const LIBRARY_PARTITION: RootPartition = {
   }),
   rowSchemasByPath: {
     entries: libraryEntrySchema,
+    'syncProgress.pendingVersions': syncProgressStateSchema.shape.pendingVersions.valueSchema,
     importSnapshot: importSnapshotRecordSchema,
   },
 };

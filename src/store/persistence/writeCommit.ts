@@ -7,23 +7,23 @@ import { findKeysByPrefix } from '@/services/storage/storageKeys';
 import { getShardKeyPrefix, listShardKeys, type Manifest } from './manifest';
 import { type Commit, getCurrentVersion, type Partition } from './Partition';
 import { planShards } from './planShards';
-import { clearTable, getTable } from './tablePaths';
+import { clearTables, getTable } from './tablePaths';
 
 const SHARD_ID_LENGTH = 12;
 
 function planCommit(partition: Partition, lastCommit: Commit, state: object) {
-  const tables = Object.entries(partition.rowSchemasByPath ?? {});
+  const { rowSchemasByPath = {} } = partition;
   const newShards: StorageItem[] = [];
   const manifest: Manifest = {
     version: getCurrentVersion(partition),
-    state: tables.reduce((rest, [path]) => clearTable(rest, path), { ...state }),
+    state: clearTables(state, Object.keys(rowSchemasByPath)),
     shardsByPath: {},
   };
   partition.schema.parse(manifest.state);
   // The shards of an older version hold rows that were migrated in memory only.
   const reusableManifest = lastCommit.manifest?.version === manifest.version ? lastCommit.manifest : null;
 
-  for (const [path, rowSchema] of tables) {
+  for (const [path, rowSchema] of Object.entries(rowSchemasByPath)) {
     manifest.shardsByPath[path] = planShards({
       table: getTable(state, path),
       rowSchema,

@@ -5,6 +5,7 @@ import type { AppStore } from '@/store/createAppStore';
 import { entriesReconciled } from '@/store/library/entriesSlice';
 import { eraseStorage, flushStorage } from '@/store/persistence/storageThunks';
 import { settingsChanged } from '@/store/settings/settingsSlice';
+import { accountLinked } from '@/store/sync/syncProgressSlice';
 
 import { buildEntries, getEntries, LATER_TIMESTAMP, openStore, saveEntries } from './support';
 import { buildEntry } from '../../fakes/builders';
@@ -87,4 +88,20 @@ test('erasing in one tab empties the other', async () => {
   await waitForEntryCount(secondTab, 0);
   await secondTab.dispatch(flushStorage());
   expect(await secondTab.storage.getAllKeys()).toEqual([]);
+});
+
+test('the pending edits of both tabs stay pending, each with the version that won', async () => {
+  const firstTab = await openTab();
+  firstTab.dispatch(accountLinked({ uid: 'uid', entries: [] }));
+  await firstTab.dispatch(flushStorage());
+  const secondTab = await openTab();
+
+  await saveEntries(firstTab, [buildEntry(1, { updatedAt: LATER_TIMESTAMP }), buildEntry(2)]);
+  await saveEntries(secondTab, [buildEntry(1), buildEntry(3)]);
+  const { updatedAt } = buildEntry(2);
+  expect((await openTab()).getState().library.syncProgress.pendingVersions).toEqual({
+    1: LATER_TIMESTAMP,
+    2: updatedAt,
+    3: updatedAt,
+  });
 });

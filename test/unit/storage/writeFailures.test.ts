@@ -61,7 +61,7 @@ test('a failed write of a cache is not reported and does not block the library',
   expect(getEntries(await restartStore(storage))).toEqual([buildEntry(1)]);
 });
 
-test('an entry that could not be read back never replaces a readable commit', async () => {
+test('an invalid entry never replaces a valid commit', async () => {
   const storage = await createSeededStorage({ entries });
   const store = await openStore(storage);
   await expect(saveEntries(store, [buildEntry(1, { watchedEpisodes: NaN })])).rejects.toBeInstanceOf(

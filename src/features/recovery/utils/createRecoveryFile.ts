@@ -1,17 +1,17 @@
+import { createBackupFile } from '@mitacho/core/backupFile';
 import { type LibraryEntry, libraryEntrySchema } from '@mitacho/core/libraryEntry';
 import { mergeEntries } from '@mitacho/core/mergeEntries';
-import { formatTimestamp } from '@mitacho/core/primitives';
 
 import type { OutputFile } from '@/services/files/FileService';
 import type { EntriesByAnimeId } from '@/store/library/entriesSlice';
-import { decodeShard } from '@/store/persistence/shardCodec';
+import { decodeShard, type Table } from '@/store/persistence/shardCodec';
 
-/** Returns no entries for a damaged shard, and for a value that is not a shard of entries. */
+/** Returns the rows of `text` that are valid entries. `text` can be any stored value, or a damaged one. */
 function decodeEntries(text: string | null): LibraryEntry[] {
-  const entries: EntriesByAnimeId = {};
+  const rows: Table = {};
   try {
-    decodeShard(text ?? '', entries, libraryEntrySchema);
-    return Object.values(entries);
+    decodeShard(text ?? '', rows);
+    return Object.values(rows).flatMap((row) => libraryEntrySchema.safeParse(row).data ?? []);
   } catch {
     return [];
   }
@@ -27,13 +27,7 @@ export function createRecoveryFile(storedItems: Record<string, string | null>, n
   const file: OutputFile = {
     name: 'mitacho-recovery.json',
     mimeType: 'application/json',
-    contents: JSON.stringify({
-      format: 'anime-library',
-      version: 1,
-      exportedAt: formatTimestamp(nowMs),
-      entries,
-      storedItems,
-    }),
+    contents: JSON.stringify({ ...createBackupFile(entries, nowMs), storedItems }),
   };
   return { file, entryCount: entries.length };
 }

@@ -1,0 +1,161 @@
+import { isEqual, range } from 'es-toolkit';
+import fc from 'fast-check';
+
+import { MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/libraryEntry';
+import { formatTimestamp } from '@mitacho/core/primitives';
+
+import { importSnapshotReplaced } from '@/store/backup/importSnapshotSlice';
+import { entriesEdited, entriesReconciled } from '@/store/library/entriesSlice';
+import { metadataReceived } from '@/store/metadata/metadataSlice';
+import { eraseStorage, flushStorage } from '@/store/persistence/storageThunks';
+import { initialRootState } from '@/store/rootReducer';
+import { scheduleReceived } from '@/store/schedule/scheduleCacheSlice';
+import { accountLinked } from '@/store/sync/syncProgressSlice';
+
+import storedVersion1 from './storedVersion1.json';
+import {
+  buildEntries,
+  createSeededStorage,
+  getEntries,
+  LATER_TIMESTAMP,
+  openStore,
+  restartStore,
+  saveEntries,
+} from './support';
+import { buildAnime, buildEntry } from '../../fakes/builders';
+import { createMemoryStorage } from '../../fakes/createMemoryStorage';
+
+test('a launch without an edit writes nothing', async () => {
+  const storage = createMemoryStorage();
+  await (await openStore(storage)).dispatch(flushStorage());
+  expect(storage.values.size).toBe(0);
+});
+
+test('an edit is written without a flush', async () => {
+  jest.useFakeTimers();
+  const storage = createMemoryStorage();
+  (await openStore(storage)).dispatch(entriesEdited([buildEntry(1)]));
+  await jest.runAllTimersAsync();
+  jest.useRealTimers();
+  expect(getEntries(await restartStore(storage))).toEqual([buildEntry(1)]);
+});
+
+test('one edit in a library of 10,000 entries writes one shard and the manifest', async () => {
+  const storage = await createSeededStorage({ entries: buildEntries(10_000) });
+  const keyCount = storage.values.size;
+  const store = await openStore(storage);
+  const writtenKeys: string[] = [];
+  storage.hooks.beforeWrite = (key) => writtenKeys.push(key);
+
+  await saveEntries(store, [buildEntry(4_321, { watchedEpisodes: 1 })]);
+  expect(writtenKeys).toEqual([expect.stringMatching(/^library:/), 'library']);
+  expect([keyCount, storage.values.size]).toEqual([21, 21]);
+});
+
+test('a full library survives a storage that cannot read a value over 2 MB, and none exceeds 1 MB', async () => {
+  const storage = createMemoryStorage();
+  const getByteCount = (key: string) => Buffer.byteLength(storage.values.get(key) ?? '');
+  storage.hooks.beforeRead = (key) =>
+    getByteCount(key) > 2_000_000 && Promise.reject(new Error('Row too big to fit into CursorWindow'));
+  // Multiples of a power of two would all fall into one shard if shards were chosen by remainder.
+  const entries = range(1, MAX_LIBRARY_ENTRY_COUNT + 1).map((index) =>
+    buildEntry(index * 1_024, { updatedAt: formatTimestamp(index) }),
+  );
+  const createLongTitle = (index: number) => `${'長'.repeat(index % 40 === 0 ? 20_000 : 20)}${index}`;
+
+  const { dispatch, getState } = await openStore(storage);
+  dispatch(entriesEdited(entries));
+  dispatch(accountLinked({ uid: 'uid', entries }));
+  dispatch(
+    importSnapshotReplaced(
+      Object.fromEntries(
+        entries.map((entry) => [entry.animeId, { previousEntry: entry, importedUpdatedAt: LATER_TIMESTAMP }]),
+      ),
+    ),
+  );
+  const results = range(1, 1_001).map((animeId) =>
+    buildAnime(animeId, { titleJa: createLongTitle(animeId), titleEn: createLongTitle(animeId) }),
+  );
+  dispatch(metadataReceived({ results, receivedAt: LATER_TIMESTAMP }));
+  const slots = range(5_000).map((index) => ({
+    animeId: null,
+    title: `${'番'.repeat(150)}${index}`,
+    weekday: index % 7,
+    startMinutes: index % 1_800,
+    channel: 'TOKYO MX',
+    weekStart: '2026-06-01',
+  }));
+  dispatch(scheduleReceived({ slots, fetchedAt: LATER_TIMESTAMP }));
+  await dispatch(flushStorage());
+
+  expect(Math.max(...[...storage.values.keys()].map(getByteCount))).toBeLessThan(1_000_000);
+  const restartedState = (await openStore(storage)).getState();
+  expect(Object.keys(restartedState.library.syncProgress.pendingVersions)).toHaveLength(20_000);
+  // Jest's own comparison takes seconds at this size.
+  expect(isEqual(restartedState, getState())).toBe(true);
+});
+
+test('any sequence of additions, edits and removals is read back as it was written', async () => {
+  const idRangeArbitrary = fc
+    .tuple(fc.integer({ min: 1, max: 2_000 }), fc.nat(900))
+    .map(([start, length]) => range(start, start + length));
+  const stepArbitrary = fc.record({
+    editedIds: idRangeArbitrary,
+    purgedAnimeIds: idRangeArbitrary,
+    fields: fc.record(
+      { userScore: fc.integer({ min: 1, max: 10 }), deleted: fc.boolean() },
+      { requiredKeys: [] },
+    ),
+    titleJa: fc.option(fc.string({ unit: 'binary' })),
+  });
+  const entries = buildEntries(3_000);
+  await fc.assert(
+    fc.asyncProperty(fc.array(stepArbitrary, { minLength: 2, maxLength: 5 }), async (steps) => {
+      const storage = createMemoryStorage();
+      const { dispatch, getState } = await openStore(storage);
+      for (const [index, { editedIds, purgedAnimeIds, fields, titleJa }] of steps.entries()) {
+        dispatch(
+          entriesReconciled({
+            entries: editedIds.map((id) => ({ ...entries[id - 1]!, ...fields })),
+            purgedAnimeIds,
+          }),
+        );
+        dispatch(
+          metadataReceived({ results: [buildAnime(index + 1, { titleJa })], receivedAt: LATER_TIMESTAMP }),
+        );
+        await dispatch(flushStorage());
+      }
+      expect((await restartStore(storage)).getState()).toEqual(getState());
+    }),
+    { numRuns: 15 },
+  );
+});
+
+test('erasing removes every key, and an edit that was not yet written does not return', async () => {
+  const storage = await createSeededStorage({ entries: buildEntries(3), metadata: [buildAnime(1)] });
+  storage.values.set('detail:1', '{}');
+  const store = await openStore(storage);
+  store.dispatch(entriesEdited([buildEntry(4)]));
+  await store.dispatch(eraseStorage());
+  await store.dispatch(flushStorage());
+  expect(storage.values.size).toBe(0);
+  expect(store.getState()).toEqual(expect.objectContaining(initialRootState));
+});
+
+test('data as version 1 stored it is still read', async () => {
+  const { getState } = await restartStore({ values: new Map(Object.entries(storedVersion1)) });
+  expect(getState().settings.titleLang).toBe('en');
+  expect(getState().library).toEqual({
+    entries: {
+      1: buildEntry(1),
+      52991: buildEntry(52991, { status: 'watching', watchedEpisodes: 7, userScore: 9 }),
+    },
+    syncProgress: {
+      uid: 'uid',
+      pendingVersions: { 1: '2026-05-10T12:00:00.000Z' },
+      cursor: 0,
+      lastReadAt: null,
+    },
+    importSnapshot: {},
+  });
+});
