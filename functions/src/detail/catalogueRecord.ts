@@ -10,7 +10,8 @@ import { songListsSchema, titleLinksSchema } from '../providers/detailRecords';
 import { parseThemeString } from '../providers/jikan/parseThemeString';
 import { parseArticleTitle, parseCalendarId, parseOfficialSiteUrl, parseXUrl } from '../providers/parseLinks';
 
-const ENGLISH_ACCOUNT_PATTERN = /(?:_(?:en|eng|us|usa|global)|[a-z_](?:EN|ENG|En|Eng|USA?|Global))$/;
+/** A title can have an account for each language, and the Japanese one is not always listed first. */
+const OVERSEAS_ACCOUNT_PATTERN = /_(?:en|En|EN)(?:_|$)|(?:[A-Z]en|[a-z]E[nN]|cn|_eng|_usa?|[gG]lobal)$/;
 
 const catalogueRecordSchema = titleLinksSchema.extend({
   anime: animeCacheSchema,
@@ -35,7 +36,7 @@ export function createCatalogueRecord(fullTitle: FullCatalogueTitle, metadata: A
     // A "(Source: …)" line stays: it credits the text's author.
     anime: { ...metadata, synopsisEn: synopsis?.replace('[Written by MAL Rewrite]', '').trim() || null },
     officialSiteUrl: siteUrls.map(parseOfficialSiteUrl).find(Boolean) ?? null,
-    xUrl: xUrls.find((url) => !ENGLISH_ACCOUNT_PATTERN.test(url)) ?? xUrls[0] ?? null,
+    xUrl: xUrls.find((url) => !OVERSEAS_ACCOUNT_PATTERN.test(url)) ?? xUrls[0] ?? null,
     articleTitle: urls.map(parseArticleTitle).find(Boolean) ?? null,
     calendarId: urls.map(parseCalendarId).find(Boolean) ?? null,
     relations,

@@ -1,6 +1,6 @@
 import { setMaxListeners } from 'node:events';
 
-import { once } from 'es-toolkit';
+import { memoize, once } from 'es-toolkit';
 
 import { DAY_MS } from '@mitacho/core/duration';
 import { formatTimestamp } from '@mitacho/core/primitives';
@@ -116,13 +116,13 @@ export function createSourceLoaders(context: DetailContext, animeId: number) {
       return record && { ...record, isShared: idMapping.isCalendarIdShared(calendarId, animeId) };
     },
 
-    loadSynopsis: async (articleTitle: string | null | undefined) => {
+    loadSynopsis: memoize(async (articleTitle: string | null | undefined) => {
       if (!encyclopediaProvider || !articleTitle) return null;
       const lookup = {
         key: createHashedKey('synopsis', articleTitle),
         schema: synopsisExcerptSchema.nullable(),
       };
       return loadCached(lookup, () => encyclopediaProvider.getSynopsis(articleTitle));
-    },
+    }),
   };
 }

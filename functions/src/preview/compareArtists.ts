@@ -7,7 +7,7 @@ export type ArtistMatch = 'same' | 'unknown' | 'different';
 
 // "with", "and" and "x" separate names only in lower case, unlike in "MAN WITH A MISSION".
 const SEPARATOR_PATTERN =
-  /[、,/×&;]|\s(?:[Ff]eat\.|[Ff]eat\s|featuring\s|starring\s|performed by\s|with\s|and\s|as\s|x\s)/;
+  /[、,/×&;]|\s(?:[Ff](?:ea)?t[.\s]|featuring\s|starring\s|performed by\s|with\s|and\s|as\s|x\s)/;
 const VOICE_ACTOR_PREFIX_PATTERN = /\b(?:C\.?V|Vo)\b[.:]*/gi;
 const INNERMOST_PARENTHESES_PATTERN = /\([^()]*\)|\[[^[\]]*\]/g;
 /** Karaoke and music-box publishers release tracks under the song's exact title. */

@@ -1,15 +1,16 @@
 import { uniq } from 'es-toolkit';
 
-import { foldWidthAndCase } from '@mitacho/core/normalizeText';
+import { foldWidthAndCase, normalizeText } from '@mitacho/core/normalizeText';
 
-/** From the most to the least preferred. */
-export const TRACK_VERSIONS = ['exact', 'full', 'short', 'alternative', 'live'] as const;
+/** From the most to the least preferred. A `respelled` title differs in punctuation, accents or kana. */
+export const TRACK_VERSIONS = ['exact', 'full', 'respelled', 'short', 'alternative', 'live'] as const;
 export type TrackVersion = (typeof TRACK_VERSIONS)[number];
 
 // These patterns apply to what follows the song's title, without spaces: a title itself can contain any word.
 const SUFFIX_START_PATTERN = /^(?:[([【<~-]|feat\.|tv-?(?:size|サイズ|ver|edit))/;
 const REJECTED_SUFFIX_PATTERN =
-  /instrumental|inst(?:ver|\b)|インスト|karaoke|カラオケ|off-?vo|オフ・?(?:ボ|ヴォ)|vocalless|(?:less|no)vocal|without|backingtrack|オルゴール|musicbox|orgel|原曲歌手|originallyperformed|(?<!under|dis|re)cover|カバー/;
+  /instrumental|(?<!aga)inst(?:ver|\b)|インスト|karaoke|カラオケ|off-?vo|オフ・?(?:ボ|ヴォ)|vocalless|(?:less|no)vocal|without(?!you|me\b)|backingtrack|オルゴール|musicbox|orgel|原曲歌手|originallyperformed|(?<!under|dis|re)cover|カバー/;
+const TRACK_SUFFIX_PATTERN = /(?<=.)(?:[([【<~-].*|inst(?:rumental|\.)$)/;
 const VERSION_PATTERNS: [TrackVersion, RegExp][] = [
   ['live', /live|ライ[ブヴ]|firsttake|tour|concert/],
   ['alternative', /mix|acoustic|english|engver|korean/],
@@ -50,7 +51,12 @@ export function compareTitles(songTitles: string[], trackTitle: string): TrackVe
   const suffixes = uniq([...songTitles, ...songTitles.map(removeVersionNote)].map(foldTitle))
     .filter((title) => foldedTrackTitle.startsWith(title))
     .map((title) => foldedTrackTitle.slice(title.length));
-  if (suffixes.some((suffix) => REJECTED_SUFFIX_PATTERN.test(suffix))) return undefined;
+  // The track's own suffix counts too, since a catalogue can list an instrumental version as the song.
+  const trackSuffix = TRACK_SUFFIX_PATTERN.exec(foldedTrackTitle)?.[0] ?? '';
+  if ([trackSuffix, ...suffixes].some((suffix) => REJECTED_SUFFIX_PATTERN.test(suffix))) return undefined;
   const versions = suffixes.map(getSuffixVersion);
+  const normalizedTrackTitle = normalizeText(trackTitle);
+  if (normalizedTrackTitle && songTitles.map(normalizeText).includes(normalizedTrackTitle))
+    versions.push('respelled');
   return TRACK_VERSIONS.find((version) => versions.includes(version));
 }

@@ -14,8 +14,9 @@ export function selectTrack({ titles, artists }: SongNames, tracks: MusicTrack[]
     const version = compareTitles(titles, track.title);
     if (!version) return [];
     const artistMatch = compareArtists(artists, track.artist);
-    // An unrecognised suffix can be the subtitle of another song, which only the artist rules out.
-    if (artistMatch === 'different' || (artistMatch === 'unknown' && version === 'alternative')) return [];
+    // Another spelling or an unrecognised suffix can name another song, which only the artist rules out.
+    const isTitleUncertain = version === 'respelled' || version === 'alternative';
+    if (artistMatch === 'different' || (artistMatch === 'unknown' && isTitleUncertain)) return [];
     return [
       { track, artistRank: Number(artistMatch !== 'same'), versionRank: TRACK_VERSIONS.indexOf(version) },
     ];

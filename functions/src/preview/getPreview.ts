@@ -8,7 +8,7 @@ import { HttpError } from '../api/HttpError';
 import { createHashedKey } from '../cache/createHashedKey';
 import { createSourceLoaders } from '../detail/createSourceLoaders';
 import type { DetailContext } from '../detail/DetailContext';
-import { convertToThemeSong, mergeSongs, type TitleSong } from '../detail/mergeSongs';
+import { convertToThemeSong, mergeSongs } from '../detail/mergeSongs';
 import { settleSource } from '../detail/SourceResult';
 import type { MusicProvider } from '../providers/MusicProvider';
 import { findTrack } from './findTrack';
@@ -24,7 +24,7 @@ const MISS_MAX_AGE_MS = DAY_MS;
 const matchSchema = z.object({ previewUrl: httpUrlSchema, musicStoreUrl: httpUrlSchema }).nullable();
 
 /** Finds the song among the title's own, so that no text of a request reaches the music catalogue or the cache. */
-async function findRequestedSong(context: DetailContext, request: PreviewRequest): Promise<TitleSong> {
+async function findRequestedSong(context: DetailContext, request: PreviewRequest) {
   const loaders = createSourceLoaders(context, request.animeId);
   const [record, calendar] = await Promise.all([
     settleSource(loaders.loadCatalogueRecord()),
@@ -39,8 +39,8 @@ async function findRequestedSong(context: DetailContext, request: PreviewRequest
     ({ kind, order, titles }) =>
       kind === request.kind && order === request.order && titles.includes(request.song),
   );
-  if (song) return song;
   const failedSource = [record, calendar].find(({ isFailed }) => isFailed);
+  if (song) return { song, failedSource };
   if (failedSource) throw failedSource.error;
   throw new HttpError('not-found', 'song: The title has no song with this kind, order and name');
 }
@@ -50,7 +50,7 @@ export async function getPreview(context: PreviewContext, request: PreviewReques
   const { cache, musicProvider } = context;
   if (!musicProvider) throw new HttpError('provider-not-configured', 'The music provider is not configured');
 
-  const song = await findRequestedSong(context, request);
+  const { song, failedSource } = await findRequestedSong(context, request);
   const { value: match, fetchedAtMs } = await cache.getOrLoad({
     key: createHashedKey('preview', [song.titles, song.artists]),
     schema: matchSchema,
@@ -60,6 +60,8 @@ export async function getPreview(context: PreviewContext, request: PreviewReques
       return track && { previewUrl: track.previewUrl, musicStoreUrl: track.storeUrl };
     },
   });
+  // The failed source may have the spelling that the store uses, so this is not yet a real miss.
+  if (!match && failedSource) throw failedSource.error;
   return {
     ...convertToThemeSong(request.animeId, song),
     ...match,

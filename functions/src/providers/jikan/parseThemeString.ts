@@ -7,7 +7,9 @@ import type { SongNames } from '../detailRecords';
 const MAX_THEME_LENGTH = 1_000;
 const INDEX_PATTERN = /^#?[A-Z]{0,2}\d+[a-z]? ?(?::|\.?(?= ?"))\s*/;
 const EPISODE_RANGE_PATTERN = / ?(?:[([](?:eps?|episodes?)(?![a-z]).*|\(\d[\d ,-]*\))$/i;
-const PERFORMER_SEPARATOR_PATTERN = /(, | & | (?:feat\.?|featuring|and|with|x|×) )(?![^()]*\))/;
+const PERFORMER_SEPARATOR_PATTERN = /(, | & | (?:feat\.?|featuring|and|with|x|×) )(?![^()]*\)|[^[]*\])/;
+/** An entry that says "None", or that continues the previous entry's list of performers. */
+const NOT_A_SONG_PATTERN = /^(?:"?(?:none|n\/a)"?|cont\. .*|\[[^"]*\]|\([^"()]*\)|[^"(]*\)[^"]*)$/i;
 
 /** Each captures the title and the artist. "by" also occurs inside both, so the quoted forms come first. */
 const TITLE_AND_ARTIST_PATTERNS = [
@@ -88,8 +90,7 @@ export function parseThemeString(themeString: string): SongNames | null {
     .trim()
     .replace(INDEX_PATTERN, '')
     .replace(EPISODE_RANGE_PATTERN, '');
-  // A long list of performers continues in an entry of its own.
-  if (/^(?:cont\. |\[[^"]*\]$|"?(?:none|n\/a)"?$)/i.test(text)) return null;
+  if (NOT_A_SONG_PATTERN.test(text)) return null;
 
   const [, titleText = text, artistText = ''] =
     TITLE_AND_ARTIST_PATTERNS.map((pattern) => pattern.exec(text)).find(Boolean) ?? [];
