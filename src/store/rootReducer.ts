@@ -7,6 +7,7 @@ import { entryEditorReducer } from './library/entryEditorSlice';
 import { libraryViewReducer } from './library/libraryViewSlice';
 import { metadataRefreshReducer } from './metadata/metadataRefreshSlice';
 import { metadataReducer } from './metadata/metadataSlice';
+import { openedAnimeReducer } from './metadata/openedAnimeSlice';
 import { networkReducer } from './network/networkSlice';
 import { storageStatusReducer } from './persistence/storageStatusSlice';
 import { appStateReset, slicesReplaced } from './rootActions';
@@ -38,6 +39,7 @@ const slicesReducer = combineReducers({
   entryEditor: entryEditorReducer,
   metadataRefresh: metadataRefreshReducer,
   network: networkReducer,
+  openedAnime: openedAnimeReducer,
   scheduleRequest: scheduleRequestReducer,
   storageStatus: storageStatusReducer,
   syncStatus: syncStatusReducer,

@@ -1,4 +1,114 @@
 import type { privacy as english } from '../en/privacy';
 import type { Translation } from '../Translation';
 
-export const privacy: Translation<typeof english> = {};
+export const privacy: Translation<typeof english> = {
+  title: 'プライバシー',
+  summary: {
+    title: '個人情報は収集しません',
+    message: '観た帳が何を保存し、何を送信しているかを、このページでご自身で確かめられます。',
+    noAccount: '登録不要',
+    noAds: '広告なし',
+    noAnalytics: '利用解析なし',
+    noTracking: '追跡なし',
+  },
+  stored: {
+    title: 'この端末のデータ',
+    library: 'ライブラリ',
+    metadata: '作品名・ジャンル',
+    details: '保存済みの作品詳細',
+    schedule: '番組表',
+    preferences: '設定・履歴',
+    broadcastCount_other: '放送{{count, number}}件',
+    searchCount_other: '検索履歴{{count, number}}件',
+    importSnapshot: '{{titles}}と、読み込みの取り消し用コピー',
+    covers: '作品画像は画像キャッシュに保存され、この容量には含まれません。',
+    coversOnWeb: '作品画像はブラウザのキャッシュに保存されます。削除はブラウザの設定から行えます。',
+    failed: '容量を計算できませんでした',
+  },
+  sent: {
+    title: '送信されるデータ',
+    local: 'この端末のみ',
+    cloud: 'クラウド同期',
+    server: {
+      name: '観た帳のサーバー',
+      when: '検索や閲覧をしたとき',
+      data: '検索語、絞り込み条件、作品番号を送ります。作品名の更新時にはライブラリの作品番号も送ります。ステータス、進捗、評価や、あなたを特定する情報は送りません。',
+    },
+    music: {
+      name: '音楽配信サービス',
+      when: '再生をタップしたときだけ',
+      data: 'その曲の30秒の試聴データを取得します。',
+    },
+    links: {
+      name: 'リンク先のサイト',
+      when: 'リンクをタップしたときだけ',
+      data: '通常のアクセスと同じです。あなたの情報をリンクに付け加えることはありません。',
+    },
+    syncOff: {
+      name: 'クラウド（Google Firebase）',
+      when: '同期はオフです',
+      data: '同期がオフの間は接続せず、何も送りません。',
+    },
+    syncOn: {
+      name: 'クラウド（Google Firebase）',
+      when: '同期はオンです',
+      data: 'ランダムなIDと、各作品の番号、ステータス、進捗、評価、日時を保存します。氏名、メールアドレス、入力した文章は含みません。',
+    },
+    ipAddress:
+      '通信の仕組み上、接続先にはIPアドレスが伝わります。観た帳のサーバーは、IPアドレスも検索や閲覧の内容も記録しません。',
+    browserHeaders: 'また、ブラウザはどのサイトにもバージョンと言語設定を伝えます。',
+  },
+  activity: {
+    title: '通信履歴',
+    description:
+      '最近の通信を新しい順に表示します。この履歴は保存されません。キャッシュから表示した画像も含みます。',
+    emptyTitle: 'まだ何も送信していません',
+    emptyMessage: '作品を検索してから戻ると、送信した内容をそのまま確認できます。',
+    requestCount_other: '{{count, number}}件',
+    showMore: '以前の通信を表示',
+    purpose: {
+      search: '検索',
+      searchFacets: '絞り込みの選択肢',
+      popularAnime: '人気作品',
+      metadata: '作品名・ジャンル',
+      cover: '作品画像',
+      detail: '作品詳細',
+      previewLookup: '試聴の検索',
+      previewAudio: '試聴の再生',
+      schedule: '番組表',
+      link: '開いたリンク',
+      syncSignIn: '同期の認証',
+      syncRead: '同期（受信）',
+      syncWrite: '同期（送信）',
+      syncCode: '同期コード',
+      syncDeletion: 'クラウドのデータ削除',
+    },
+    hiddenCredentials:
+      '同期の通信には、ランダムなIDと認証トークン、または同期コードも含まれます。秘密の情報のため表示していません。',
+  },
+  manage: { title: 'データの管理' },
+  clear: {
+    label: 'キャッシュを削除',
+    description: '保存済みの作品詳細、番組表、画像を削除します。ライブラリは残ります。',
+    descriptionOnWeb: '保存済みの作品詳細と番組表を削除します。ライブラリは残ります。',
+    done: 'キャッシュを削除しました',
+    failed: '一部のキャッシュを削除できませんでした',
+  },
+  erase: {
+    label: 'すべて消去',
+    description: 'インストール直後の状態に戻します。',
+    confirmTitle: 'すべて消去しますか？',
+    confirmMessage: 'ライブラリ、設定、検索履歴、キャッシュをこの端末から消去します。元には戻せません。',
+    exportFirst: '先にバックアップする',
+    cloudQuestion: 'クラウドのデータはどうしますか？',
+    keepCloud: 'クラウドには残す',
+    keepCloudDescription:
+      'ほかの端末は同期を続けます。同期コードはこの端末から消えるため、先に控えてください。',
+    deleteCloud: 'クラウドからも削除する',
+    deleteCloudDescription: 'ほかの端末は同期が止まり、それぞれのライブラリは残ります。',
+    confirm: '消去する',
+    done: 'すべて消去しました',
+    failed: '消去できなかったデータがあります。もう一度お試しください。',
+    cloudFailed: 'クラウドのデータを削除できなかったため、この端末でも消去していません',
+  },
+};

@@ -13,7 +13,7 @@ export const storage: Translation<typeof english> = {
     unchanged: 'データの削除や上書きはしていません。',
     saveRawData: '元データを保存',
     saved: 'ファイルを作成しました',
-    savedEntries_other: '読み取れた{{count, number}}作品は、設定でこのファイルを読み込むと復元できます。',
+    savedEntries_other: '読み取れた{{count, number}}作品は、設定の「JSONを読み込む」で復元できます。',
     savedWithoutEntries:
       '保存データをそのまま書き出しました。このバージョンで読み取れる作品はありませんでした。',
     saveFailed: '元データを保存できませんでした',

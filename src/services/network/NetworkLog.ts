@@ -1,4 +1,5 @@
-export const MAX_NETWORK_LOG_LENGTH = 200;
+/** The limit is per purpose, so that scrolling past covers does not push the searches out of the log. */
+export const MAX_RECORD_COUNT_PER_PURPOSE = 100;
 
 export type RequestPurpose =
   | 'search'
@@ -50,9 +51,11 @@ export function createNetworkLog(): NetworkLog {
   return {
     recordRequest(request) {
       lastId += 1;
-      setRecords(
-        [{ ...request, id: lastId, sentAtMs: Date.now() }, ...records].slice(0, MAX_NETWORK_LOG_LENGTH),
-      );
+      const oldestRecord = records.filter(({ purpose }) => purpose === request.purpose)[
+        MAX_RECORD_COUNT_PER_PURPOSE - 1
+      ];
+      const keptRecords = records.filter((record) => record !== oldestRecord);
+      setRecords([{ ...request, id: lastId, sentAtMs: Date.now() }, ...keptRecords]);
     },
     getRecords: () => records,
     clearRecords: () => setRecords([]),

@@ -1,10 +1,9 @@
-import { str as computeChecksum } from 'crc-32';
 import { chunk } from 'es-toolkit/array/chunk';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { z } from 'zod/v3';
 
 import type { ShardReference } from './manifest';
-import { encodeShard, type Table } from './shardCodec';
+import { computeChecksum, encodeShard, type Table } from './shardCodec';
 
 const MAX_SHARD_ROW_COUNT = 500;
 /** A UTF-16 code unit takes at most 3 bytes in UTF-8, so a shard stays below 1 MB. */

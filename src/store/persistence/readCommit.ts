@@ -1,5 +1,3 @@
-import { str as computeChecksum } from 'crc-32';
-
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 import { findKeysByPrefix } from '@/services/storage/storageKeys';
 
@@ -11,7 +9,7 @@ import {
   manifestVersionSchema,
 } from './manifest';
 import { type Commit, getCurrentVersion, type Partition } from './Partition';
-import { decodeShard } from './shardCodec';
+import { computeChecksum, decodeShard } from './shardCodec';
 import { StorageReadError } from './storageErrors';
 import { clearTables, getTable } from './tablePaths';
 

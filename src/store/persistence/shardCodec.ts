@@ -1,3 +1,5 @@
+import { buf as computeCrc32 } from 'crc-32';
+
 /** A record by `animeId`, or an array. */
 export type Table = Record<number, unknown>;
 
@@ -62,4 +64,8 @@ export function decodeShard(text: string, table: Table): void {
   ids.forEach((id, rowIndex) => {
     table[id] = isScalar ? rows[rowIndex]?.[SCALAR_COLUMN] : Object.freeze(rows[rowIndex]);
   });
+}
+
+export function computeChecksum(text: string): number {
+  return computeCrc32(new TextEncoder().encode(text));
 }

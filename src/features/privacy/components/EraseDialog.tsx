@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { OptionRow } from '@/components/OptionRow';
+import { BottomSheet } from '@/components/sheet/BottomSheet';
+import { useLibraryExport } from '@/features/backup';
+import { spacing } from '@/theme';
+
+import { useEraseDialog } from '../hooks/useEraseDialog';
+
+export function EraseDialog({ onErased, onCancel }: { onErased: () => void; onCancel: () => void }) {
+  const { t } = useTranslation();
+  const { hasCloudCopy, deleteCloudCopy, setDeleteCloudCopy, isErasing, failure, confirmErasure } =
+    useEraseDialog(onErased);
+  const { exportLibrary, canExport, isExporting, hasFailed: hasExportFailed } = useLibraryExport();
+
+  // Failures are in the footer, which stays visible when the content scrolls on a small phone.
+  const footer = (
+    <>
+      {hasExportFailed && !failure && (
+        <Banner tone="danger" icon="alert-circle-outline" title={t('backup.export.failedTitle')} />
+      )}
+      {failure && <Banner tone="danger" icon="alert-circle-outline" {...failure} />}
+      <Button
+        variant="danger"
+        label={t('privacy.erase.confirm')}
+        isBusy={isErasing}
+        disabled={isExporting}
+        onPress={() => void confirmErasure()}
+      />
+      <Button
+        variant="secondary"
+        label={t('common.actions.cancel')}
+        disabled={isErasing}
+        onPress={onCancel}
+      />
+    </>
+  );
+
+  return (
+    <BottomSheet
+      isDialog
+      title={t('privacy.erase.confirmTitle')}
+      footer={footer}
+      onClose={() => !isErasing && onCancel()}
+    >
+      <AppText color="bodyText">{t('privacy.erase.confirmMessage')}</AppText>
+      {canExport && (
+        <Button
+          variant="secondary"
+          icon="share-outline"
+          label={t('privacy.erase.exportFirst')}
+          isBusy={isExporting}
+          disabled={isErasing}
+          onPress={() => void exportLibrary('json')}
+        />
+      )}
+      {hasCloudCopy && (
+        <View role="radiogroup" aria-label={t('privacy.erase.cloudQuestion')} style={styles.cloudChoice}>
+          <AppText variant="label">{t('privacy.erase.cloudQuestion')}</AppText>
+          {(['keepCloud', 'deleteCloud'] as const).map((choice) => (
+            <OptionRow
+              key={choice}
+              label={t(`privacy.erase.${choice}`)}
+              description={t(`privacy.erase.${choice}Description`)}
+              isSelected={deleteCloudCopy === (choice === 'deleteCloud')}
+              disabled={isErasing}
+              onPress={() => setDeleteCloudCopy(choice === 'deleteCloud')}
+            />
+          ))}
+        </View>
+      )}
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({ cloudChoice: { gap: spacing.sm } });

@@ -1,0 +1,63 @@
+import { Fragment, useState, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { SettingsRow } from '@/components/SettingsGroup';
+import { useServices } from '@/hooks/useServices';
+
+import { Divider, PrivacySection } from './PrivacySection';
+import { RequestGroupRow } from './RequestGroupRow';
+import { groupRequests } from '../utils/groupRequests';
+
+const INITIAL_GROUP_COUNT = 6;
+const GROUP_PAGE_SIZE = 30;
+
+export function NetworkActivitySection() {
+  const { t } = useTranslation();
+  const { networkLog } = useServices();
+  const records = useSyncExternalStore(networkLog.subscribe, networkLog.getRecords);
+  const [visibleGroupCount, setVisibleGroupCount] = useState(INITIAL_GROUP_COUNT);
+  const groups = groupRequests(records);
+
+  return (
+    <PrivacySection
+      testID="network-activity"
+      title={t('privacy.activity.title')}
+      trailing={
+        <AppText variant="label" color="accentText">
+          {t('privacy.activity.requestCount', { count: records.length })}
+        </AppText>
+      }
+      footer={
+        <AppText variant="caption" color="secondaryText">
+          {t('privacy.activity.description')}
+        </AppText>
+      }
+    >
+      {groups.length === 0 && (
+        <SettingsRow
+          icon="pulse-outline"
+          label={t('privacy.activity.emptyTitle')}
+          description={t('privacy.activity.emptyMessage')}
+        />
+      )}
+      {groups.slice(0, visibleGroupCount).map((group, index) => (
+        <Fragment key={group.id}>
+          {index > 0 && <Divider />}
+          <RequestGroupRow group={group} />
+        </Fragment>
+      ))}
+      {groups.length > visibleGroupCount && (
+        <>
+          <Divider />
+          <Button
+            variant="text"
+            label={t('privacy.activity.showMore')}
+            onPress={() => setVisibleGroupCount(visibleGroupCount + GROUP_PAGE_SIZE)}
+          />
+        </>
+      )}
+    </PrivacySection>
+  );
+}

@@ -1,0 +1,73 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon, type IconName } from '@/components/Icon';
+import { SettingsRow } from '@/components/SettingsGroup';
+import { Tag } from '@/components/Tag';
+import { useAppSelector } from '@/hooks/useStore';
+import { colors, spacing } from '@/theme';
+
+import { Divider, PrivacySection } from './PrivacySection';
+
+const RECIPIENT_ICONS = {
+  server: 'server-outline',
+  music: 'musical-notes-outline',
+  links: 'open-outline',
+  syncOff: 'cloud-offline-outline',
+  syncOn: 'cloud-done-outline',
+} as const satisfies Record<string, IconName>;
+
+export function RecipientsSection() {
+  const { t } = useTranslation();
+  const storageMode = useAppSelector((state) => state.settings.storageMode);
+  const isSyncOn = storageMode === 'cloud';
+  const recipients = ['server', 'music', 'links', isSyncOn ? 'syncOn' : 'syncOff'] as const;
+
+  return (
+    <PrivacySection
+      title={t('privacy.sent.title')}
+      trailing={
+        <Tag
+          icon={isSyncOn ? 'cloud' : 'phone-portrait-outline'}
+          color={isSyncOn ? 'info' : 'success'}
+          label={t(`privacy.sent.${storageMode}`)}
+        />
+      }
+    >
+      {recipients.map((recipient) => (
+        <Fragment key={recipient}>
+          <SettingsRow
+            icon={RECIPIENT_ICONS[recipient]}
+            label={t(`privacy.sent.${recipient}.name`)}
+            description={t(`privacy.sent.${recipient}.when`)}
+          />
+          <AppText color="bodyText" style={styles.data}>
+            {t(`privacy.sent.${recipient}.data`)}
+          </AppText>
+          <Divider />
+        </Fragment>
+      ))}
+      <View style={styles.note}>
+        <Icon name="information-circle-outline" size={18} />
+        <View style={styles.noteText}>
+          <AppText variant="caption" color="secondaryText">
+            {t('privacy.sent.ipAddress')}
+          </AppText>
+          {Platform.OS === 'web' && (
+            <AppText variant="caption" color="secondaryText">
+              {t('privacy.sent.browserHeaders')}
+            </AppText>
+          )}
+        </View>
+      </View>
+    </PrivacySection>
+  );
+}
+
+const styles = StyleSheet.create({
+  data: { marginTop: -spacing.xs, paddingHorizontal: 14, paddingBottom: 14 },
+  note: { flexDirection: 'row', gap: spacing.sm, padding: 14, backgroundColor: colors.inset },
+  noteText: { flex: 1, gap: spacing.xs },
+});

@@ -1,0 +1,29 @@
+import { useEffect, useReducer, useState } from 'react';
+
+import { useServices } from '@/hooks/useServices';
+import { useAppDispatch } from '@/hooks/useStore';
+import { tryFlushStorage } from '@/store/persistence/storageThunks';
+
+import { measureStorage, type StorageUsage } from '../utils/measureStorage';
+
+export type UsageState = StorageUsage | 'loading' | 'failed';
+
+export function useStorageUsage() {
+  const dispatch = useAppDispatch();
+  const { storage } = useServices();
+  const [usage, setUsage] = useState<UsageState>('loading');
+  const [measurementCount, measureUsage] = useReducer((count: number) => count + 1, 0);
+
+  useEffect(() => {
+    let isCurrent = true;
+    void dispatch(tryFlushStorage())
+      .then(() => measureStorage(storage))
+      .catch(() => 'failed' as const)
+      .then((result) => isCurrent && setUsage(result));
+    return () => {
+      isCurrent = false;
+    };
+  }, [dispatch, storage, measurementCount]);
+
+  return { usage, measureUsage };
+}

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAppSelector } from '@/hooks/useStore';
+import { selectEntries } from '@/store/library/librarySelectors';
+
+import type { StorageCategory } from '../utils/measureStorage';
+
+/** `detailCount` is undefined until storage has been measured. */
+export function useStoredCountLabels(detailCount: number | undefined): Record<StorageCategory, string> {
+  const { t } = useTranslation();
+  const entryCount = useAppSelector((state) => selectEntries(state).length);
+  const importSnapshot = useAppSelector((state) => state.library.importSnapshot);
+  const metadataByAnimeId = useAppSelector((state) => state.metadata.byAnimeId);
+  const slotCount = useAppSelector((state) => state.scheduleCache.slots.length);
+  const searchCount = useAppSelector((state) => state.recentSearches.keywords.length);
+
+  const titles = t('common.titleCount', { count: entryCount });
+  return {
+    library: Object.keys(importSnapshot).length > 0 ? t('privacy.stored.importSnapshot', { titles }) : titles,
+    metadata: t('common.titleCount', { count: Object.keys(metadataByAnimeId).length }),
+    details: detailCount === undefined ? '–' : t('common.titleCount', { count: detailCount }),
+    schedule: t('privacy.stored.broadcastCount', { count: slotCount }),
+    preferences: t('privacy.stored.searchCount', { count: searchCount }),
+  };
+}
