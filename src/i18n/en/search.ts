@@ -1,1 +1,47 @@
-export const search = {} as const;
+export const search = {
+  keyword: {
+    label: 'Search anime',
+    placeholder: 'Japanese, romaji or English',
+    tooLong: 'A keyword can have up to {{limit}} characters.',
+  },
+  filter: {
+    season: 'Season',
+    genre: 'Genre',
+    studio: 'Studio',
+    year: 'Year',
+    any: 'Any',
+    selection: '{{name}}: {{value}}',
+    clearAll: 'Clear filters',
+    genreHint: 'Titles must have every genre you select.',
+    studioKeyword: 'Find a studio',
+    noStudio: 'No studio has this name',
+    noStudioHint: 'Studio names are written in Latin letters, such as Kyoto Animation.',
+    loadFailed: 'The filters could not be loaded',
+  },
+  results: {
+    truncatedCount: '{{shownCount, number}} of {{totalCount, number}}',
+    truncatedHint: 'Add a filter to narrow it down',
+    partial: 'Some titles may be missing',
+    partialHint: 'Search by Japanese reading is limited right now.',
+  },
+  noMatches: {
+    title: 'No matches',
+    keywordHint: 'Try a shorter keyword, or the title in another language.',
+    filterHint: 'No title fits all of this. Try fewer filters.',
+  },
+  offline: {
+    title: 'Search needs a connection',
+    emptyTitle: 'You’re offline',
+    message: 'Your library and stats still work. Search continues when you’re back online.',
+  },
+  rateLimited: 'Busy, retrying…',
+  failed: 'Search failed',
+  recent: { title: 'Recent searches', clear: 'Clear recent searches' },
+  popular: {
+    thisSeason: 'Popular this season',
+    allTime: 'All-time popular',
+    showMore: 'More',
+    showLess: 'Less',
+    loadFailed: 'Popular titles could not be loaded',
+  },
+} as const;

@@ -1,0 +1,83 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { PosterCard } from '@/components/PosterCard';
+import { SectionHeading } from '@/components/SectionHeading';
+import { QuickAddButton } from '@/features/entry';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useLayout } from '@/hooks/useLayout';
+import { useOpenDetail } from '@/hooks/useOpenDetail';
+import { useTitleFormatter } from '@/hooks/useTitleFormatter';
+import { colors, radii, spacing } from '@/theme';
+import type { AnimeCache } from '@mitacho/core/anime';
+import type { PopularAnime } from '@mitacho/core/catalogueApi';
+
+import { PosterGrid } from './PosterGrid';
+
+const MIN_COLLAPSED_POSTER_COUNT = 6;
+
+interface PopularSectionProps {
+  period: keyof PopularAnime;
+  titles: AnimeCache[];
+}
+
+export const PopularSection = memo(function PopularSection({ period, titles }: PopularSectionProps) {
+  const { t } = useTranslation();
+  const { posterColumnCount } = useLayout();
+  const { formatSeason } = useFormatters();
+  const formatTitle = useTitleFormatter();
+  const openDetail = useOpenDetail();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (titles.length === 0) return null;
+
+  const collapsedCount = Math.ceil(MIN_COLLAPSED_POSTER_COUNT / posterColumnCount) * posterColumnCount;
+  const expandButton = titles.length > collapsedCount && (
+    <Button
+      variant="text"
+      label={t(isExpanded ? 'search.popular.showLess' : 'search.popular.showMore')}
+      aria-expanded={isExpanded}
+      onPress={() => setIsExpanded(!isExpanded)}
+    />
+  );
+
+  return (
+    <View testID={`search-popular-${period}`} style={styles.section}>
+      <SectionHeading title={t(`search.popular.${period}`)} trailing={expandButton} />
+      <PosterGrid>
+        {(isExpanded ? titles : titles.slice(0, collapsedCount)).map((anime) => (
+          <View key={anime.animeId} style={styles.poster}>
+            <PosterCard
+              testID={`search-poster-${anime.animeId}`}
+              anime={anime}
+              title={formatTitle(anime.animeId, anime)}
+              style={styles.poster}
+              onPress={() => openDetail(anime.animeId, anime)}
+            >
+              <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+                {formatSeason(anime)}
+              </AppText>
+            </PosterCard>
+            <View style={styles.quickAdd}>
+              <QuickAddButton anime={anime} />
+            </View>
+          </View>
+        ))}
+      </PosterGrid>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.xs },
+  poster: { flexGrow: 1 },
+  quickAdd: {
+    position: 'absolute',
+    top: spacing.xs,
+    right: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.imageBadge,
+  },
+});

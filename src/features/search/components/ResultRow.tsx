@@ -1,0 +1,76 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AnimeRow } from '@/components/AnimeRow';
+import { AppText } from '@/components/AppText';
+import { Tag } from '@/components/Tag';
+import { LibraryStatusTag, QuickAddButton } from '@/features/entry';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useOpenDetail } from '@/hooks/useOpenDetail';
+import { useAppDispatch } from '@/hooks/useStore';
+import { useTitleFormatter } from '@/hooks/useTitleFormatter';
+import { searchRecorded } from '@/store/search/recentSearchesSlice';
+import { spacing } from '@/theme';
+import type { AnimeCache } from '@mitacho/core/anime';
+
+import { selectRowGenres } from '../utils/selectRowGenres';
+
+export const ROW_MARGIN = spacing.md / 2;
+
+interface ResultRowProps {
+  anime: AnimeCache;
+  /** Becomes a recent search when the viewer opens or adds the title. */
+  keyword: string;
+  filteredGenreIds: number[] | undefined;
+}
+
+export const ResultRow = memo(function ResultRow({ anime, keyword, filteredGenreIds }: ResultRowProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { formatGenre, formatSeason } = useFormatters();
+  const formatTitle = useTitleFormatter();
+  const openDetail = useOpenDetail();
+  const { animeId, mediaType, episodesTotal } = anime;
+  const facts = [
+    formatSeason(anime),
+    mediaType && t(`common.mediaType.${mediaType}`),
+    episodesTotal && episodesTotal > 1 && t('common.episodeCount', { count: episodesTotal }),
+  ].filter(Boolean);
+  const recordSearch = () => dispatch(searchRecorded(keyword));
+
+  return (
+    <AnimeRow
+      testID={`search-result-${animeId}`}
+      anime={anime}
+      title={formatTitle(animeId, anime)}
+      actions={<QuickAddButton anime={anime} onOpen={recordSearch} />}
+      style={styles.row}
+      onPress={() => {
+        recordSearch();
+        openDetail(animeId, anime);
+      }}
+    >
+      {facts.length > 0 && (
+        <AppText variant="caption" color="secondaryText">
+          {facts.join(' · ')}
+        </AppText>
+      )}
+      <View style={styles.tags}>
+        <LibraryStatusTag animeId={animeId} />
+        {selectRowGenres(anime.genres, filteredGenreIds).map((genre) => (
+          <Tag
+            key={genre.id}
+            label={formatGenre(genre)}
+            color={filteredGenreIds?.includes(genre.id) ? 'accentBright' : undefined}
+          />
+        ))}
+      </View>
+    </AnimeRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 1, margin: ROW_MARGIN },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+});

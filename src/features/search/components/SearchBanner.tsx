@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Banner } from '@/components/Banner';
+import { spacing } from '@/theme';
+
+import type { ApiRequest } from '../hooks/useApiRequest';
+
+interface SearchBannerProps {
+  isOnline: boolean;
+  /** The request whose data the screen shows. */
+  request: ApiRequest<unknown>;
+  isPartial: boolean;
+}
+
+export function SearchBanner({ isOnline, request: { state, retry }, isPartial }: SearchBannerProps) {
+  const { t } = useTranslation();
+  const props = { tone: 'warning', style: styles.banner } as const;
+  if (!isOnline) return <Banner {...props} icon="cloud-offline-outline" title={t('search.offline.title')} />;
+  if (state.type === 'loading' && state.isRateLimited)
+    return <Banner {...props} icon="hourglass-outline" title={t('search.rateLimited')} />;
+  if (!isPartial) return null;
+  return (
+    <Banner
+      {...props}
+      icon="alert-circle-outline"
+      title={t('search.results.partial')}
+      message={t('search.results.partialHint')}
+      action={{ label: t('common.actions.retry'), onPress: retry }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ banner: { marginHorizontal: spacing.lg, marginVertical: spacing.xs } });

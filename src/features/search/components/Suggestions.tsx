@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { KEYBOARD_DISMISS_MODE } from '@/components/keyboard';
+import { ScreenScrollView } from '@/components/Screen';
+import { spacing } from '@/theme';
+import type { PopularAnime } from '@mitacho/core/catalogueApi';
+
+import { PopularSection } from './PopularSection';
+import { PosterGridSkeleton } from './PosterGrid';
+import { RecentSearches } from './RecentSearches';
+import { RequestPlaceholder } from './RequestPlaceholder';
+import type { ApiRequest } from '../hooks/useApiRequest';
+
+const PERIODS = ['thisSeason', 'allTime'] as const;
+
+interface SuggestionsProps {
+  popularRequest: ApiRequest<PopularAnime>;
+  onSelectKeyword: (keyword: string) => void;
+}
+
+/** The content of the screen while there is no keyword and no filter. */
+export function Suggestions({ popularRequest, onSelectKeyword }: SuggestionsProps) {
+  const { t } = useTranslation();
+  const { state } = popularRequest;
+  return (
+    <ScreenScrollView
+      scrollEnabled={state.type !== 'loading'}
+      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
+      contentContainerStyle={styles.content}
+    >
+      <RecentSearches onSelect={onSelectKeyword} />
+      {state.type === 'loaded' ? (
+        PERIODS.map((period) => <PopularSection key={period} period={period} titles={state.data[period]} />)
+      ) : (
+        <RequestPlaceholder
+          request={popularRequest}
+          errorTitle={t('search.popular.loadFailed')}
+          skeleton={<PosterGridSkeleton />}
+        />
+      )}
+    </ScreenScrollView>
+  );
+}
+
+// The buttons in the section headings already add vertical space.
+const styles = StyleSheet.create({ content: { gap: spacing.sm, paddingTop: 0 } });

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useServices } from '@/hooks/useServices';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectIsOnline } from '@/store/network/networkSlice';
+import { searchRecorded } from '@/store/search/recentSearchesSlice';
+import type { SearchFilters } from '@mitacho/core/catalogueApi';
+
+import { useApiRequest } from './useApiRequest';
+import { useSearchResults } from './useSearchResults';
+import type { FilterName } from '../utils/searchFilters';
+
+export function useSearchScreen() {
+  const dispatch = useAppDispatch();
+  const { animeApi } = useServices();
+  const isOnline = useAppSelector(selectIsOnline);
+  // Kept exactly as typed: rewriting the value of an input ends an IME composition.
+  const [inputText, setInputText] = useState('');
+  const [filters, setFilters] = useState<SearchFilters>({});
+  const [openFilterName, setOpenFilterName] = useState<FilterName>();
+  const { skipDebounce, ...search } = useSearchResults(inputText.trim(), filters);
+
+  return {
+    isOnline,
+    inputText,
+    setInputText,
+    filters,
+    openFilterName,
+    search,
+    facetsRequest: useApiRequest(animeApi.getSearchFacets),
+    popularRequest: useApiRequest(animeApi.getPopularAnime),
+    submitKeyword: (text: string) => {
+      Keyboard.dismiss();
+      setInputText(text);
+      skipDebounce(text.trim());
+      if (search.request.state.type === 'failed') search.request.retry();
+      dispatch(searchRecorded(text));
+    },
+    changeFilters: (changes: SearchFilters) => setFilters((current) => ({ ...current, ...changes })),
+    clearFilters: () => setFilters({}),
+    openFilter: (filterName: FilterName) => {
+      Keyboard.dismiss();
+      setOpenFilterName(filterName);
+    },
+    closeFilter: () => setOpenFilterName(undefined),
+  };
+}

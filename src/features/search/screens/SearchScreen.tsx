@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/TextField';
+import { spacing } from '@/theme';
+import { MAX_KEYWORD_LENGTH } from '@mitacho/core/catalogueApi';
+
+import { FilterBar } from '../components/FilterBar';
+import { FilterSheet } from '../components/FilterSheet';
+import { ResultsSection } from '../components/ResultsSection';
+import { SearchBanner } from '../components/SearchBanner';
+import { Suggestions } from '../components/Suggestions';
+import { useSearchScreen } from '../hooks/useSearchScreen';
+
+export default function SearchScreen() {
+  const { t } = useTranslation();
+  const { search, filters, facetsRequest, popularRequest, ...screen } = useSearchScreen();
+
+  return (
+    <Screen title={t('common.tabs.search')}>
+      <SearchField
+        testID="search-input"
+        label={t('search.keyword.label')}
+        placeholder={t('search.keyword.placeholder')}
+        error={
+          search.isKeywordTooLong ? t('search.keyword.tooLong', { limit: MAX_KEYWORD_LENGTH }) : undefined
+        }
+        value={screen.inputText}
+        containerStyle={styles.field}
+        onChangeText={screen.setInputText}
+        onSubmitEditing={() => screen.submitKeyword(screen.inputText)}
+      />
+      <FilterBar
+        filters={filters}
+        facets={facetsRequest.state.type === 'loaded' ? facetsRequest.state.data : undefined}
+        onOpen={screen.openFilter}
+        onClear={screen.clearFilters}
+      />
+      <SearchBanner
+        isOnline={screen.isOnline}
+        request={search.hasCriteria ? search.request : popularRequest}
+        isPartial={Boolean(search.results?.isPartial)}
+      />
+      {!search.hasCriteria && (
+        <Suggestions popularRequest={popularRequest} onSelectKeyword={screen.submitKeyword} />
+      )}
+      {search.hasCriteria && !search.isKeywordTooLong && (
+        <ResultsSection
+          request={search.request}
+          results={search.results}
+          onClearFilters={screen.clearFilters}
+        />
+      )}
+      {screen.openFilterName && (
+        <FilterSheet
+          filterName={screen.openFilterName}
+          facetsRequest={facetsRequest}
+          filters={filters}
+          onChange={screen.changeFilters}
+          onClose={screen.closeFilter}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ field: { marginHorizontal: spacing.lg, marginBottom: spacing.xs } });
