@@ -1,16 +1,74 @@
-const message = 'Network access belongs in src/services.';
+const { defineConfig } = require('eslint/config');
 
-module.exports = {
-  files: ['src/**', 'packages/**'],
-  ignores: ['src/services/**'],
-  rules: {
-    'no-restricted-globals': [
-      'error',
-      ...['fetch', 'XMLHttpRequest', 'WebSocket'].map((name) => ({ name, message })),
-    ],
-    'no-restricted-imports': [
-      'error',
-      { patterns: [{ group: ['axios', 'firebase', 'firebase/*'], message }] },
-    ],
+const message = 'Network access belongs in src/services, which records each request.';
+
+const NETWORK_GLOBALS = [
+  'fetch',
+  'XMLHttpRequest',
+  'WebSocket',
+  'WebTransport',
+  'EventSource',
+  'RTCPeerConnection',
+  'Image',
+  'Audio',
+];
+
+const NETWORK_PACKAGE_PATTERN =
+  /^(axios|axios-retry|@?firebase|expo\/fetch|expo-audio|expo-file-system|expo-linking)(\/|$)/;
+
+/** `no-restricted-imports` checks neither `import()` nor `require()`. */
+const noDynamicNetworkImport = {
+  meta: { type: 'problem', schema: [] },
+  create(context) {
+    function checkSource(node) {
+      if (NETWORK_PACKAGE_PATTERN.test(node?.value)) context.report({ node, message });
+    }
+    return {
+      ImportExpression: (node) => checkSource(node.source),
+      'CallExpression[callee.name="require"]': (node) => checkSource(node.arguments[0]),
+    };
   },
 };
+
+function restrictImports(extraPaths) {
+  const reactNativePath = {
+    name: 'react-native',
+    importNames: ['Image', 'ImageBackground', 'Linking', 'Networking'],
+    message,
+  };
+  return [
+    'error',
+    {
+      paths: [reactNativePath, ...extraPaths],
+      patterns: [{ regex: NETWORK_PACKAGE_PATTERN.source, message }],
+    },
+  ];
+}
+
+module.exports = defineConfig([
+  {
+    files: ['index.ts', 'src/**', 'packages/**'],
+    ignores: ['src/services/**'],
+    plugins: { privacy: { rules: { 'no-dynamic-network-import': noDynamicNetworkImport } } },
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        {
+          globals: NETWORK_GLOBALS.map((name) => ({ name, message })),
+          checkGlobalObject: true,
+          globalObjects: ['global'],
+        },
+      ],
+      'no-restricted-properties': [
+        'error',
+        { property: 'sendBeacon', message },
+        { object: 'window', property: 'open', message },
+      ],
+      'no-restricted-imports': restrictImports([
+        { name: 'expo-image', message: 'Use CoverImage, which records its request.' },
+      ]),
+      'privacy/no-dynamic-network-import': 'error',
+    },
+  },
+  { files: ['src/components/CoverImage.tsx'], rules: { 'no-restricted-imports': restrictImports([]) } },
+]);

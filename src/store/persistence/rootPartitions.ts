@@ -15,7 +15,11 @@ import { recentSearchesStateSchema } from '../search/recentSearchesSlice';
 import type { RootState } from '../storeTypes';
 import { syncProgressStateSchema } from '../sync/syncProgressSlice';
 
-export type RootPartition = Partition<keyof RootState>;
+type ObjectSliceKey = {
+  [Key in keyof RootState]: RootState[Key] extends object ? Key : never;
+}[keyof RootState];
+
+export type RootPartition = Partition<ObjectSliceKey>;
 
 export const LIBRARY_PARTITION: RootPartition = {
   key: 'library',

@@ -11,8 +11,13 @@ export interface RequestGroup {
 
 /** A link to another app has no server, so it is named by its scheme. */
 function getHost(url: string): string {
-  const { protocol, host } = new URL(url);
-  return protocol.startsWith('http') ? host : protocol;
+  try {
+    const { protocol, host } = new URL(url);
+    return protocol.startsWith('http') ? host : protocol;
+  } catch {
+    // The catalogue's links are not always well-formed.
+    return url;
+  }
 }
 
 /** Joins consecutive `records` (newest first) that have the same purpose and host. */
