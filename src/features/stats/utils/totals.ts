@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { ALL_TIME, type Period } from './period';
 import { getRemainingEpisodeCount, getRemainingMinutes, type StatsTitle } from './statsTitle';
