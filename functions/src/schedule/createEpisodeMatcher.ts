@@ -29,14 +29,14 @@ function getEarliestPremiereMs({ airedFrom, year, season }: SeasonTitle): number
   return (airedFrom ? Date.parse(airedFrom) : quarterStartMs) - EARLY_PREMIERE_MS;
 }
 
-/** Returns the broadcaster's number of the first episode of `title`, or 1 without evidence of another. */
-function getFirstEpisodeNumber(title: BroadcastTitle, programs: BroadcastProgram[]): number {
+/** Returns the broadcaster's number of the first episode of `title`, or null when it is unknown. */
+function getFirstEpisodeNumber(title: BroadcastTitle, programs: BroadcastProgram[]): number | null {
   const hasEvidence = title.episodes.length > 0 || programs.some((program) => program.isFirstEpisode);
   const numbers = [
     ...title.episodes.map(({ number }) => number),
     ...programs.flatMap(({ episodeNumber }) => episodeNumber ?? []),
   ];
-  return hasEvidence && numbers.length > 0 ? Math.max(1, Math.min(...numbers)) : 1;
+  return hasEvidence && numbers.length > 0 ? Math.max(1, Math.min(...numbers)) : null;
 }
 
 /**
@@ -64,10 +64,12 @@ export function createEpisodeMatcher(
     const elapsedMs = program.startMs - premiereMs;
     const earlierSeasons = seasons.slice(0, seasons.indexOf(season));
     const offset =
-      firstEpisodeNumber - 1 + sumBy(earlierSeasons, (earlier) => earlier.episodesTotal ?? Infinity);
+      (firstEpisodeNumber ?? 1) - 1 + sumBy(earlierSeasons, (earlier) => earlier.episodesTotal ?? Infinity);
     // When both sources count from 1 at the same premiere, any pace is valid, such as five episodes a week.
     const hasSameOrigin =
-      offset === 0 && Math.abs(Date.parse(title.firstMonth ?? '') - premiereMs) < QUARTER_MS / 2;
+      firstEpisodeNumber === 1 &&
+      offset === 0 &&
+      Math.abs(Date.parse(title.firstMonth ?? '') - premiereMs) < QUARTER_MS / 2;
     const maxWeeklyNumber = hasSameOrigin ? Infinity : elapsedMs / WEEK_MS + MAX_PREMIERE_EPISODE_COUNT;
 
     const possibleNumbers = uniq([program.episodeNumber, program.episodeNumber - offset]).filter((number) => {

@@ -13,7 +13,7 @@ import type { BroadcastProvider } from '../providers/BroadcastProvider';
 /** Exceeds the interval of the refresh job, so a request reaches the provider only when that job has failed. */
 const SCHEDULE_MAX_AGE_MS = 4 * HOUR_MS;
 const RETRY_INTERVAL_MS = 10 * MINUTE_MS;
-const FIRST_LOAD_TIMEOUT_MS = 25_000;
+const FIRST_LOAD_TIMEOUT_MS = 18_000;
 const RELOAD_TIMEOUT_MS = 1_500;
 
 export interface ScheduleDependencies extends Omit<SnapshotSources, 'broadcastProvider'> {

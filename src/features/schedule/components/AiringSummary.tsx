@@ -3,13 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { CoverImage } from '@/components/CoverImage';
-import { STATUS_ICON_NAMES } from '@/components/StatusIcon';
 import { Tag } from '@/components/Tag';
+import { LibraryStatusTag } from '@/features/entry';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectEntry } from '@/store/library/librarySelectors';
 import type { Airing, AiringPhase } from '@/store/schedule/airings';
 import { selectScheduledAnimeById } from '@/store/schedule/scheduleSelectors';
-import { spacing, statusColorNames } from '@/theme';
+import { spacing } from '@/theme';
 import { formatBroadcastTime } from '@mitacho/core/broadcastTime';
 
 import { useScheduleFormatters } from '../hooks/useScheduleFormatters';
@@ -62,26 +61,10 @@ export function AiringSummary({ airing, title, phase }: AiringSummaryProps) {
           {episodeLabel && <Tag label={episodeLabel} />}
           {airing.isFirstEpisode && <Tag color="success" label={t('schedule.badge.firstEpisode')} />}
           {airing.isFinalEpisode && <Tag color="accentBright" label={t('schedule.badge.finalEpisode')} />}
-          {animeId !== null && <LibraryBadge animeId={animeId} />}
+          {animeId !== null && <LibraryStatusTag animeId={animeId} />}
         </View>
       </View>
     </>
-  );
-}
-
-function LibraryBadge({ animeId }: { animeId: number }) {
-  const { t } = useTranslation();
-  const entry = useAppSelector((state) => selectEntry(state, animeId));
-  if (!entry) return null;
-  const { status, inactiveReason } = entry;
-  if (inactiveReason)
-    return <Tag color="secondaryText" label={t(`common.inactiveReason.${inactiveReason}`)} />;
-  return (
-    <Tag
-      color={statusColorNames[status]}
-      icon={STATUS_ICON_NAMES[status]}
-      label={t(`common.status.${status}`)}
-    />
   );
 }
 

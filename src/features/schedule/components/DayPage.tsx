@@ -3,6 +3,7 @@ import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 
 import { useLayout } from '@/hooks/useLayout';
+import { useAppSelector } from '@/hooks/useStore';
 import { colors, spacing } from '@/theme';
 import type { BroadcastDay } from '@mitacho/core/broadcastTime';
 
@@ -34,6 +35,7 @@ export const DayPage = memo(function DayPage({
 }: DayPageProps) {
   const listRef = useRef<FlashListRef<DayItem>>(null);
   const { listColumnCount } = useLayout();
+  const filter = useAppSelector((state) => state.scheduleFilter);
   const [hasLoaded, setHasLoaded] = useState(false);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const items = buildDayItems(rows, nowMs, isToday);
@@ -43,9 +45,10 @@ export const DayPage = memo(function DayPage({
     if (index > 0) void listRef.current?.scrollToIndex({ index, animated: false });
     else listRef.current?.scrollToTop({ animated: false });
   });
+  // Another filter gives another list, in which the previous offset means nothing.
   useEffect(() => {
-    if (hasLoaded && isToday) scrollToNow();
-  }, [hasLoaded, isToday, scrollToNowCount]);
+    if (hasLoaded) scrollToNow();
+  }, [hasLoaded, isToday, scrollToNowCount, filter]);
 
   function handleRefresh() {
     setIsRefreshing(true);
@@ -84,6 +87,7 @@ export const DayPage = memo(function DayPage({
           progressBackgroundColor={colors.surface}
         />
       }
+      maintainVisibleContentPosition={{ disabled: true }}
       onLoad={() => setHasLoaded(true)}
       contentContainerStyle={styles.content}
     />

@@ -32,7 +32,7 @@ export const FilterBar = memo(function FilterBar({
         onPress={onOpenChannelFilter}
       />
       <Chip
-        role="checkbox"
+        role="switch"
         icon={isLibraryOnly ? 'checkmark-circle' : 'ellipse-outline'}
         label={t('schedule.filter.libraryOnly')}
         isSelected={isLibraryOnly}
