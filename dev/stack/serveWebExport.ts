@@ -20,8 +20,9 @@ async function exportWebApp(scope: Scope, portOffset: number, outputDirectory: s
   const outputLines: string[] = [];
   const exitCode = await runProcess(
     scope,
-    ['expo', 'export', DEV_APP_DIRECTORY, '--platform', 'web', '--output-dir', outputDirectory],
+    ['expo', 'export', '--platform', 'web', '--output-dir', outputDirectory],
     {
+      cwd: DEV_APP_DIRECTORY,
       env: {
         ...EXPORT_ENVIRONMENT,
         EXPO_PUBLIC_DEV_PORT_OFFSET: String(portOffset),

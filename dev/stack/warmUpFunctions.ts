@@ -31,4 +31,6 @@ export async function warmUpFunctions({ apiUrl, coverUrl, portOffset }: StackAdd
     SEARCH_TIMEOUT_MS,
     `The search endpoint does not answer. See ${getEmulatorLogPath(portOffset)}.`,
   );
+  // No scheduled job runs in the emulator. The endpoint loads and stores the week on its first request.
+  await (await fetch(`${apiUrl}/schedule`)).arrayBuffer();
 }

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
 import type { JikanRecord } from './JikanRecord';
-import { GENRE_IDS, type SampleTitle } from './SampleTitle';
+import { GENRE_IDS, type SampleTitle } from '../samples/SampleTitle';
 
 export function formatJikanTimestamp(date: string | null): string | null {
   return date && `${date}T00:00:00+00:00`;
@@ -20,6 +20,7 @@ function formatDuration({ episodeMinutes, episodeCount }: SampleTitle): string {
   return `${hourText}${episodeMinutes % 60} min${episodeCount === 1 ? '' : ' per ep'}`;
 }
 
+/** Returns the record of `title` in the `/anime` list. */
 export function createJikanRecord(title: SampleTitle): JikanRecord {
   // Jikan gives a season to television series only.
   const hasSeason = title.type === 'TV';
@@ -47,8 +48,5 @@ export function createJikanRecord(title: SampleTitle): JikanRecord {
     studios: title.studios.map(({ id, name }) => ({ mal_id: id, type: 'anime', name })),
     genres: title.genres.map((name) => ({ mal_id: GENRE_IDS[name], type: 'anime', name })),
     explicit_genres: [],
-    relations: [],
-    theme: { openings: [], endings: [] },
-    external: title.officialSiteUrl ? [{ name: 'Official Site', url: title.officialSiteUrl }] : [],
   };
 }

@@ -2,9 +2,13 @@ import { omit, sortBy } from 'es-toolkit';
 import { Router, type Request, type Response } from 'express';
 import { z } from 'zod/v3';
 
+import { createPage, createResourceBody } from './createResourceBody';
 import type { JikanRecord } from './JikanRecord';
 import { getCoverImages } from '../covers/createCoverRouter';
 import { getRequestOrigin } from '../getRequestOrigin';
+import type { SampleWork } from '../samples/loadSampleData';
+
+const FULL_RECORD_FIELDS = ['relations', 'theme', 'external', 'streaming'];
 
 const pageQuerySchema = z.object({
   page: z.coerce.number().int().min(1).default(1),
@@ -20,35 +24,30 @@ function addImages(record: JikanRecord, request: Request): JikanRecord {
   return { ...record, images: getCoverImages(getRequestOrigin(request), record.mal_id) };
 }
 
-export function createJikanRouter(recordsById: Map<number, JikanRecord>): Router {
+export function createJikanRouter(recordsById: Map<number, JikanRecord>, works: SampleWork[]): Router {
   const sortedRecords = sortBy([...recordsById.values()], ['mal_id']);
-  const router = Router();
+  const worksById = new Map(works.map((work) => [work.animeId, work]));
 
-  router.get('/anime', (request, response) => {
+  return Router().get('/anime{/:animeId/:resource}', (request, response) => {
     const { data: query } = pageQuerySchema.safeParse(request.query);
     if (!query) return sendError(response, 400, 'ValidationException', 'Invalid page or limit');
-    const { page, limit } = query;
-    const records = sortedRecords.slice((page - 1) * limit, page * limit);
-    const pageCount = Math.ceil(sortedRecords.length / limit);
-    response.json({
-      pagination: {
-        last_visible_page: pageCount,
-        has_next_page: page < pageCount,
-        current_page: page,
-        items: { count: records.length, total: sortedRecords.length, per_page: limit },
-      },
-      data: records.map((record) =>
-        omit(addImages(record, request), ['relations', 'theme', 'external', 'streaming']),
-      ),
-    });
-  });
+    const { animeId, resource } = request.params;
 
-  router.get('/anime/:animeId/:resource', (request, response) => {
-    const record = recordsById.get(Number(request.params.animeId));
-    if (!record) return sendError(response, 404, 'ResourceNotFoundException', 'Resource does not exist');
-    if (request.params.resource === 'full') response.json({ data: addImages(record, request) });
-    else response.json({ data: [], pagination: { last_visible_page: 1, has_next_page: false } });
-  });
+    if (!resource) {
+      const { pagination, data } = createPage(sortedRecords, query.page, query.limit);
+      return void response.json({
+        pagination,
+        data: data.map((record) => omit(addImages(record, request), FULL_RECORD_FIELDS)),
+      });
+    }
 
-  return router;
+    const record = recordsById.get(Number(animeId));
+    const body =
+      record &&
+      (resource === 'full'
+        ? { data: addImages(record, request) }
+        : createResourceBody(resource, worksById.get(record.mal_id), query.page));
+    if (!body) return sendError(response, 404, 'ResourceNotFoundException', 'Resource does not exist');
+    response.json(body);
+  });
 }

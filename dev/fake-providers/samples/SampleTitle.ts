@@ -39,6 +39,8 @@ export const sampleTitleSchema = z.object({
   memberCount: z.number().int(),
   genres: z.array(z.custom<keyof typeof GENRE_IDS>((name: string) => name in GENRE_IDS)),
   studios: z.array(z.object({ id: z.number().int(), name: z.string() })),
+  /** The ids of related titles by the catalogue's name of the relation. */
+  relations: z.record(z.array(z.number().int())).default({}),
   synopsis: z.string().nullable(),
   officialSiteUrl: z.string().nullable().default(null),
   isAiring: z.boolean().default(false),

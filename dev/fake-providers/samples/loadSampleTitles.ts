@@ -1,23 +1,24 @@
 import { items, type Item } from 'bangumi-data';
 import { uniqBy } from 'es-toolkit';
 
-import { getSeasonOfMonth } from '@mitacho/core/season';
+import { getSeasonOfMonth, type YearSeason } from '@mitacho/core/season';
 
 import { sampleTitleSchema, type SampleTitle } from './SampleTitle';
+import { formatJapanDate } from '../formatJapanTime';
 import { readDataFile } from '../readDataFile';
 
-const JAPAN_UTC_OFFSET_MS = 9 * 3_600_000;
 const TYPE_NAMES: Record<Item['type'], string> = { tv: 'TV', web: 'ONA', movie: 'Movie', ova: 'OVA' };
 
-function getJapanDate(timestamp: string): string | null {
-  return timestamp ? new Date(Date.parse(timestamp) + JAPAN_UTC_OFFSET_MS).toISOString().slice(0, 10) : null;
+/** @param date `YYYY-MM-DD`. */
+export function getYearSeason(date: string): YearSeason {
+  return { year: Number(date.slice(0, 4)), season: getSeasonOfMonth(Number(date.slice(5, 7))) };
 }
 
 function convertBangumiItem(item: Item): SampleTitle | undefined {
   const animeId = Number(item.sites.find(({ site }) => site === 'mal')?.id);
   if (!Number.isInteger(animeId) || animeId <= 0) return undefined;
   const [titleEn = null, ...synonyms] = item.titleTranslate.en ?? [];
-  const airedFrom = getJapanDate(item.begin);
+  const airedFrom = item.begin ? formatJapanDate(Date.parse(item.begin)) : null;
   return {
     animeId,
     titleJa: item.title,
@@ -26,15 +27,15 @@ function convertBangumiItem(item: Item): SampleTitle | undefined {
     titleEn,
     synonyms,
     type: TYPE_NAMES[item.type],
-    year: airedFrom ? Number(airedFrom.slice(0, 4)) : null,
-    season: airedFrom ? getSeasonOfMonth(Number(airedFrom.slice(5, 7))) : null,
+    ...(airedFrom ? getYearSeason(airedFrom) : { year: null, season: null }),
     airedFrom,
-    airedTo: getJapanDate(item.end),
+    airedTo: item.end ? formatJapanDate(Date.parse(item.end)) : null,
     episodeCount: item.type === 'movie' ? 1 : null,
     episodeMinutes: null,
     memberCount: 0,
     genres: [],
     studios: [],
+    relations: {},
     synopsis: null,
     officialSiteUrl: item.officialSite || null,
     isAiring: false,

@@ -1,0 +1,54 @@
+import type { CalendarTitle } from './CalendarTitle';
+import { formatJapanDate } from '../formatJapanTime';
+import { listEpisodes } from '../samples/listEpisodes';
+import type { SampleWork } from '../samples/loadSampleData';
+
+const AIRING_ANIME_CATEGORY = 1;
+const ENDED_ANIME_CATEGORY = 10;
+const SONG_HEADINGS = { OP: 'オープニングテーマ', ED: 'エンディングテーマ' };
+
+/** Returns the calendar's wiki markup. */
+function formatComment({ officialSiteUrl, staff, songs, cast }: SampleWork): string {
+  const formatRow = ([key, value]: [string, string]) => `:${key}:${value}`;
+  const songLines = Object.entries(SONG_HEADINGS).flatMap(([kind, heading]) =>
+    songs
+      .filter((song) => song.kind === kind)
+      .flatMap(({ title, artist }, index) => [
+        `*${heading}${index + 1}「${title}」`,
+        formatRow(['歌', artist]),
+      ]),
+  );
+  const linkLines = officialSiteUrl ? ['*リンク', `-[[公式 ${officialSiteUrl}]]`] : [];
+  return [
+    ...linkLines,
+    '*スタッフ',
+    ...staff.map(formatRow),
+    ...songLines,
+    '*キャスト',
+    ...cast.map(formatRow),
+  ].join('\r\n');
+}
+
+function formatSubtitles(work: SampleWork): string {
+  return listEpisodes(work)
+    .flatMap(({ number, titleJa }) => (titleJa ? `*${String(number).padStart(2, '0')}*${titleJa}` : []))
+    .join('\r\n');
+}
+
+export function createTitleItem({ calendarId, show, work }: CalendarTitle) {
+  const [firstYear, firstMonth] =
+    (work?.airedFrom ?? (show && formatJapanDate(show.premiereMs)))?.split('-').map(Number) ?? [];
+  const [lastYear, lastMonth] = work?.airedTo?.split('-').map(Number) ?? [];
+  return {
+    TID: calendarId,
+    Title: work?.titleJa ?? show?.title,
+    Comment: work && formatComment(work),
+    Cat: show?.category ?? (show && !show.isRerun ? AIRING_ANIME_CATEGORY : ENDED_ANIME_CATEGORY),
+    FirstYear: firstYear,
+    FirstMonth: firstMonth,
+    FirstEndYear: lastYear,
+    FirstEndMonth: lastMonth,
+    Keywords: '',
+    SubTitles: work && formatSubtitles(work),
+  };
+}

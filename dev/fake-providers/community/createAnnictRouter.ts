@@ -1,0 +1,84 @@
+import { Router } from 'express';
+import { z } from 'zod/v3';
+
+import { getArticleUrl } from '../encyclopedia/createMediaWikiRouter';
+import { FAKE_COMMUNITY_TOKEN } from '../getFakeProviderEnvironment';
+import { listEpisodes } from '../samples/listEpisodes';
+import type { SampleWork } from '../samples/loadSampleData';
+
+const PAGE_SIZES = { SearchWorks: 50, SeasonWorks: 200, WorkDetail: 1 };
+const STANDARD_ROLES = ['原作', '総監督', '監督', 'シリーズ構成', '脚本', 'キャラクターデザイン', '音楽'];
+
+// The fake does not parse GraphQL; it recognizes the adapter's operations by name.
+const operationSchema = z.object({
+  operationName: z.enum(['SearchWorks', 'SeasonWorks', 'WorkDetail']),
+  variables: z.object({
+    titles: z.array(z.string()).optional(),
+    seasons: z.array(z.string().regex(/^\d{4}-(winter|spring|summer|autumn)$/)).optional(),
+    annictIds: z.array(z.number()).optional(),
+    after: z.coerce.number().int().min(0).default(0),
+  }),
+});
+
+type Variables = z.infer<typeof operationSchema>['variables'];
+
+/** Like the real service, this ignores case but folds neither width nor kana, and reads no romanised title. */
+function matchesVariables(work: SampleWork, { titles, seasons, annictIds }: Variables): boolean {
+  const matchesTitle = (title: string) =>
+    work.titleJa.toLowerCase().includes(title.toLowerCase()) || work.reading.includes(title);
+  return (
+    (titles?.some(matchesTitle) ?? true) &&
+    (seasons?.includes(`${work.year}-${work.season === 'fall' ? 'autumn' : work.season}`) ?? true) &&
+    (annictIds?.includes(work.communityId) ?? true)
+  );
+}
+
+function createWorkNode(work: SampleWork) {
+  return {
+    annictId: work.communityId,
+    title: work.titleJa,
+    malAnimeId: String(work.animeId),
+    syobocalTid: work.calendarId,
+  };
+}
+
+function createDetailNode(work: SampleWork) {
+  const episodes = listEpisodes(work).map(({ number, titleJa }) => ({
+    number,
+    numberText: `第${number}話`,
+    title: titleJa,
+  }));
+  const staff = work.staff.map(([role, name]) =>
+    STANDARD_ROLES.includes(role)
+      ? { name, roleText: role, roleOther: '' }
+      : { name, roleText: 'その他', roleOther: role },
+  );
+  return {
+    ...createWorkNode(work),
+    officialSiteUrl: work.officialSiteUrl ?? '',
+    twitterUsername: work.xHandle ?? null,
+    wikipediaUrl: getArticleUrl(work) ?? '',
+    episodes: { nodes: episodes },
+    casts: { nodes: work.cast.map(([character, name]) => ({ name, character: { name: character } })) },
+    staffs: { nodes: staff },
+  };
+}
+
+export function createAnnictRouter(works: SampleWork[]): Router {
+  return Router().post('/graphql', (request, response) => {
+    if (request.get('Authorization') !== `Bearer ${FAKE_COMMUNITY_TOKEN}`)
+      return void response.status(401).json({ message: 'Bad credentials' });
+    const { data: operation, error } = operationSchema.safeParse(request.body);
+    // GraphQL reports an invalid operation under HTTP 200.
+    if (!operation) return void response.json({ errors: error.issues });
+
+    const { operationName, variables } = operation;
+    const matches = works.filter((work) => matchesVariables(work, variables));
+    const endIndex = variables.after + PAGE_SIZES[operationName];
+    const nodes = matches
+      .slice(variables.after, endIndex)
+      .map(operationName === 'WorkDetail' ? createDetailNode : createWorkNode);
+    const pageInfo = { hasNextPage: endIndex < matches.length, endCursor: String(endIndex) };
+    response.json({ data: { searchWorks: { nodes, pageInfo } } });
+  });
+}

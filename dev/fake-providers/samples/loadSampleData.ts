@@ -1,0 +1,61 @@
+import { arm } from '@kawaiioverflow/arm';
+
+import { extendLargeDetail, LARGE_TITLE_ID } from './extendLargeDetail';
+import { loadSampleShows, type SampleShow } from './loadSampleShows';
+import { getYearSeason, loadSampleTitles } from './loadSampleTitles';
+import { sampleDetailSchema, type SampleDetail } from './SampleDetail';
+import type { SampleTitle } from './SampleTitle';
+import { formatJapanDate } from '../formatJapanTime';
+import { readDataFile } from '../readDataFile';
+
+/** Gives a title that is newer than the mapping package ids above the package's range. */
+const UNMAPPED_ID_OFFSET = 100_000;
+
+/** Everything that the five providers know about one title. */
+export interface SampleWork extends SampleTitle, SampleDetail {
+  communityId: number;
+  calendarId: number;
+  show: SampleShow | undefined;
+}
+
+export interface SampleData {
+  /** Sorted by descending popularity. */
+  works: SampleWork[];
+  unmatchedShows: SampleShow[];
+}
+
+/** Moves the title of a first-run show into the current season, so that the providers agree. */
+function applyShowDates(title: SampleTitle, show: SampleShow | undefined, nowMs: number): SampleTitle {
+  if (!show || show.isRerun) return title;
+  const airingTitle = { ...title, isAiring: true, airedTo: null };
+  const isLongRunning = show.currentEpisode > 100;
+  if (isLongRunning) return airingTitle;
+  return {
+    ...airingTitle,
+    ...getYearSeason(formatJapanDate(nowMs)),
+    airedFrom: formatJapanDate(show.premiereMs),
+  };
+}
+
+export function loadSampleData(nowMs: number): SampleData {
+  const shows = loadSampleShows(nowMs);
+  const showsById = new Map(shows.map((show) => [show.animeId, show]));
+  const mappedIdsById = new Map(arm.map((row) => [row.mal_id, row]));
+  const detailsById = new Map(
+    readDataFile('details.jsonl', sampleDetailSchema).map((detail) => [detail.animeId, detail]),
+  );
+
+  const works = loadSampleTitles().map((title) => {
+    const { animeId } = title;
+    const show = showsById.get(animeId);
+    const detail = detailsById.get(animeId) ?? sampleDetailSchema.parse({ animeId });
+    return {
+      ...applyShowDates(title, show, nowMs),
+      ...(animeId === LARGE_TITLE_ID ? extendLargeDetail(detail) : detail),
+      communityId: mappedIdsById.get(animeId)?.annict_id ?? UNMAPPED_ID_OFFSET + animeId,
+      calendarId: mappedIdsById.get(animeId)?.syobocal_tid ?? UNMAPPED_ID_OFFSET + animeId,
+      show,
+    };
+  });
+  return { works, unmatchedShows: shows.filter(({ animeId }) => animeId === undefined) };
+}
