@@ -12,7 +12,14 @@ const DATABASE = { databaseName: DATABASE_NAME, storeName: OBJECT_STORE_NAME };
  * so later edits survive a reload. `origin` is needed only when the context has no `baseURL`.
  */
 export async function seedLibrary(page: Page, seed: LibrarySeed, origin = ''): Promise<void> {
-  const items = [...(await createStoredItems(seed))];
+  await seedStoredItems(page, await createStoredItems(seed), origin);
+}
+
+export async function seedStoredItems(
+  page: Page,
+  valuesByKey: Map<string, string>,
+  origin = '',
+): Promise<void> {
   // IndexedDB is reachable only from a document of the app's origin.
   await page.route(
     `**${BLANK_PAGE_PATH}`,
@@ -35,7 +42,7 @@ export async function seedLibrary(page: Page, seed: LibrarySeed, origin = ''): P
           request.result.close();
         };
       }),
-    { ...DATABASE, items },
+    { ...DATABASE, items: [...valuesByKey] },
   );
   // Leaves no history entry of the app's origin for a back navigation to reach.
   await Promise.all([page.waitForURL('about:blank'), page.evaluate(() => location.replace('about:blank'))]);
