@@ -1,8 +1,15 @@
+const { join } = require('node:path');
+
+const { escapeRegExp } = require('es-toolkit');
 const { getDefaultConfig } = require('expo/metro-config');
 
 /** Shared by the production project and the dev project, so that both bundle alike. */
 module.exports = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
+  config.resolver.blockList = [
+    config.resolver.blockList,
+    new RegExp(`^${escapeRegExp(join(__dirname, '.cache'))}`),
+  ].flat();
   // Inline requires evaluate a module on first use instead of at launch.
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },

@@ -1,6 +1,8 @@
 import { registerApp } from '@/registerApp';
 import { parseAppConfig } from '@/services/appConfig';
 import { createServices } from '@/services/createServices';
+import { applyConnectionPolicy } from '@/services/network/applyConnectionPolicy';
+import { DEFAULT_CONNECTION } from '@/services/sync/firebase/FirebaseConnection';
 
 // The bundler inlines a variable only where it is read by its full name.
 const config = parseAppConfig({
@@ -9,4 +11,5 @@ const config = parseAppConfig({
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
 });
 
+applyConnectionPolicy(config.functionsUrl, DEFAULT_CONNECTION);
 registerApp(createServices(config, () => import('@/services/sync/firebase/createSyncClient')));
