@@ -11,7 +11,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface ChipProps extends Omit<TouchableProps, 'children' | 'role'> {
   label: string;
   isSelected?: boolean;
-  role?: 'button' | 'checkbox' | 'radio' | 'tab';
+  role?: 'button' | 'checkbox' | 'radio' | 'switch' | 'tab';
   icon?: IconName;
   /** Drawn after the label, such as a count or a chevron. */
   trailing?: ReactNode;
@@ -32,7 +32,7 @@ export function Chip({
     <Touchable
       role={role}
       aria-label={label}
-      aria-checked={role === 'checkbox' || role === 'radio' ? isSelected : undefined}
+      aria-checked={role === 'button' || role === 'tab' ? undefined : isSelected}
       aria-selected={role === 'tab' ? isSelected : undefined}
       {...props}
       style={[styles.target, style]}

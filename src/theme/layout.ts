@@ -10,3 +10,6 @@ export const MIN_TOUCH_SIZE = 44;
 
 /** Width divided by height. */
 export const COVER_ASPECT_RATIO = 2 / 3;
+
+/** The bottom padding that lets a list's last row scroll clear of the undo toast. */
+export const TOAST_CLEARANCE = 72;

@@ -10,6 +10,7 @@ import { AppText } from '../AppText';
 import { createLazyModule } from '../createLazyModule';
 import { IconButton } from '../IconButton';
 import { SheetSurface } from './SheetSurface';
+import { TapGuard } from './TapGuard';
 
 /** The gesture and animation libraries are too large for the first screen, and a sheet works without them. */
 export const draggableSheetModule = createLazyModule(() => import('./DraggableSheetSurface'));
@@ -96,8 +97,9 @@ export function BottomSheet({
             )}
             {footer && <View style={styles.footer}>{footer}</View>}
           </Surface>
-          {/* A dialog can open during repeated taps, which must not dismiss it. */}
-          {!isDialog && (
+          {isDialog ? (
+            <TapGuard />
+          ) : (
             <Pressable
               aria-hidden
               accessible={false}

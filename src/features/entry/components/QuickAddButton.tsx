@@ -9,7 +9,7 @@ import type { AnimeCache } from '@mitacho/core/anime';
 import { useEntryEditor } from '../hooks/useEntryEditor';
 
 /** Opens the menu of the four statuses, and shows the current one. */
-export function QuickAddButton({ anime }: { anime: AnimeCache }) {
+export function QuickAddButton({ anime, onOpen }: { anime: AnimeCache; onOpen?: () => void }) {
   const { t } = useTranslation();
   const { entry, title, openStatusSheet } = useEntryEditor({ animeId: anime.animeId, anime });
   return (
@@ -26,6 +26,7 @@ export function QuickAddButton({ anime }: { anime: AnimeCache }) {
       onPress={() => {
         Keyboard.dismiss();
         openStatusSheet();
+        onOpen?.();
       }}
     />
   );

@@ -7,7 +7,7 @@ import { KEYBOARD_DISMISS_MODE } from '@/components/keyboard';
 import { SectionHeading } from '@/components/SectionHeading';
 import { useLayout } from '@/hooks/useLayout';
 import { useAppSelector } from '@/hooks/useStore';
-import { spacing } from '@/theme';
+import { spacing, TOAST_CLEARANCE } from '@/theme';
 import type { LibraryEntry, LibraryStatus } from '@mitacho/core/libraryEntry';
 
 import type { MatchingIds } from '../hooks/useLibraryQuery';
@@ -17,8 +17,6 @@ import { EmptySegment, NoMatches } from './EmptySegment';
 import { ITEM_MARGIN, LibraryItem } from './LibraryItem';
 import { RandomPickButton } from './RandomPickButton';
 
-/** Lets the last row scroll clear of the undo toast. */
-const BOTTOM_PADDING = 72;
 const POSITION_ANCHORING = { disabled: true };
 
 const getItemType = (item: ListItem) => typeof item;
@@ -117,6 +115,6 @@ export const SegmentPage = memo(function SegmentPage({
 });
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg - ITEM_MARGIN, paddingBottom: BOTTOM_PADDING },
+  content: { paddingHorizontal: spacing.lg - ITEM_MARGIN, paddingBottom: TOAST_CLEARANCE },
   heading: { padding: ITEM_MARGIN, paddingTop: spacing.lg },
 });

@@ -67,7 +67,7 @@ export function StatusSegments({ activeStatus, titleCounts, pagerPosition, onSel
   return (
     <View style={[cardStyles.surface, styles.track]}>
       <View role="tablist" aria-label={t('entry.status')} style={styles.segments}>
-        <Animated.View testID="library-segment-indicator" style={indicatorStyle} />
+        <Animated.View testID="library-pager-indicator" style={indicatorStyle} />
         {LIBRARY_STATUSES.map((status) => (
           <Segment
             key={status}

@@ -1,13 +1,9 @@
-import { isKana, toRomaji } from 'wanakana';
-
 import type { AnimeCache } from '@mitacho/core/anime';
 import { foldWidthAndCase, normalizeText, splitKeyword } from '@mitacho/core/normalizeText';
+import { romanizeKana } from '@mitacho/core/romanizeKana';
 
 /** A private-use character survives normalization, so no match spans two titles. */
 const TITLE_SEPARATOR = '\ue000';
-
-/** A shorter reading, such as "ai", occurs in too many unrelated titles. */
-const MIN_READING_LENGTH = 4;
 
 const searchTexts = new WeakMap<AnimeCache, string>();
 
@@ -26,8 +22,8 @@ export function getSearchText(anime: AnimeCache): string {
 
 /** A kana word also matches its romanized form, which finds a kanji title by its reading. */
 function getSpellings(word: string): string[] {
-  const reading = isKana(word) ? normalizeText(toRomaji(word)) : '';
-  return reading.length >= MIN_READING_LENGTH ? [word, reading] : [word];
+  const reading = romanizeKana(word);
+  return reading ? [word, reading] : [word];
 }
 
 /** Every word must occur, in any order. A keyword made only of punctuation matches literally. */

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { DataSection } from '@/features/backup';
+import { StorageSection } from '@/features/sync';
 
 import { AboutSection } from '../components/AboutSection';
 import { LanguageSection } from '../components/LanguageSection';
@@ -11,6 +12,7 @@ export default function SettingsScreen() {
   return (
     <Screen isSubPage title={t('settings.title')}>
       <ScreenScrollView>
+        <StorageSection />
         <DataSection />
         <LanguageSection />
         <AboutSection />
