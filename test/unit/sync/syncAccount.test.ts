@@ -1,0 +1,158 @@
+import { SyncError } from '@/services/sync/SyncError';
+import { eraseStorage } from '@/store/persistence/storageThunks';
+import {
+  deleteCloudData,
+  eraseSyncData,
+  joinWithCode,
+  pauseSync,
+  reconnectAccount,
+  replaceSyncCode,
+  startSyncing,
+} from '@/store/sync/syncAccount';
+import { conflictChoiceChanged } from '@/store/sync/syncStatusSlice';
+
+import { advanceTime, installFakeClock, startLinkedPhones, startPhone } from './syncHelpers';
+import { buildEntry } from '../../fakes/builders';
+
+const FUTURE_TIMESTAMP = '2026-06-02T00:00:00.000Z';
+
+installFakeClock();
+
+describe('joining', () => {
+  async function joinWithConflicts() {
+    const { server, phoneA } = await startLinkedPhones([
+      buildEntry(1, { status: 'completed' }),
+      buildEntry(2, { status: 'favourite', updatedAt: FUTURE_TIMESTAMP }),
+      buildEntry(3),
+      buildEntry(4),
+    ]);
+    const newPhone = await startPhone(server);
+    for (const animeId of [1, 2, 3, 4, 5]) newPhone.setStatus(animeId, 'want');
+    newPhone.editEntry(4, { type: 'remove' });
+    await newPhone.dispatch(joinWithCode(await phoneA.getCode()));
+    await advanceTime();
+    return { phoneA, newPhone };
+  }
+
+  it('changes neither side until the viewer chooses, also after a restart', async () => {
+    const { phoneA, newPhone } = await joinWithConflicts();
+    await newPhone.restartApp();
+    await advanceTime();
+    expect(newPhone.getStatus()).toEqual({ type: 'conflict', conflictCount: 2 });
+    expect(newPhone.getLibrary()).toEqual({ 1: 'want', 2: 'want', 3: 'want', 5: 'want' });
+    expect(phoneA.getLibrary()).toEqual({ 1: 'completed', 2: 'favourite', 3: 'want', 4: 'want' });
+  });
+
+  it.each([
+    ['cloud', { 1: 'completed', 2: 'favourite' }],
+    ['phone', { 1: 'want', 2: 'want' }],
+  ] as const)(
+    'keeps the %s versions whatever their time, and every other title',
+    async (choice, expected) => {
+      const { phoneA, newPhone } = await joinWithConflicts();
+      newPhone.dispatch(conflictChoiceChanged(choice));
+      await advanceTime();
+      expect(phoneA.getLibrary()).toEqual({ ...expected, 3: 'want', 4: 'want', 5: 'want' });
+      expect(newPhone.getEntries()).toEqual(phoneA.getEntries());
+    },
+  );
+
+  it('keeps syncing with the current account after an unknown code', async () => {
+    const { phoneA, phoneB } = await startLinkedPhones();
+    await expect(phoneB.dispatch(joinWithCode('0'.repeat(20)))).rejects.toMatchObject({
+      code: 'unknownCode',
+    });
+    phoneB.setStatus(1, 'want');
+    await advanceTime();
+    expect(phoneA.getLibrary()).toEqual({ 1: 'want' });
+  });
+
+  it('moves its whole library to another account, and leaves the first account unchanged', async () => {
+    const { server, phoneA, phoneB } = await startLinkedPhones([buildEntry(1)]);
+    const otherPhone = await startPhone(server, [buildEntry(2)]);
+    await otherPhone.dispatch(startSyncing());
+    await phoneB.dispatch(joinWithCode(await otherPhone.getCode()));
+    await advanceTime();
+    expect(otherPhone.getLibrary()).toEqual({ 1: 'want', 2: 'want' });
+    expect(phoneA.getLibrary()).toEqual({ 1: 'want' });
+  });
+});
+
+describe('a lost sign-in', () => {
+  it('starts no new account, and resumes with the stored code', async () => {
+    const { server, phoneA, phoneB } = await startLinkedPhones([buildEntry(1), buildEntry(2)]);
+    await phoneB.sync.removeSignIn();
+    phoneB.editEntry(1, { type: 'remove' });
+    await advanceTime(10_000);
+    expect(phoneB.getStatus()).toEqual({ type: 'signedOut' });
+    expect(server.accounts.size).toBe(1);
+
+    await phoneB.dispatch(reconnectAccount());
+    await advanceTime();
+    expect(phoneA.getLibrary()).toEqual({ 2: 'want' });
+  });
+
+  it('needs the new code after a replacement, and then only resumes', async () => {
+    const { phoneA, phoneB } = await startLinkedPhones([buildEntry(1)]);
+    await phoneA.dispatch(replaceSyncCode());
+    phoneB.setStatus(1, 'watching');
+    await advanceTime();
+    expect([phoneA.getStatus().type, phoneB.getStatus().type]).toEqual(['synced', 'signedOut']);
+    await expect(phoneB.dispatch(reconnectAccount())).rejects.toMatchObject({ code: 'signedOut' });
+
+    await phoneB.dispatch(joinWithCode(await phoneA.getCode()));
+    await advanceTime();
+    expect(phoneA.getLibrary()).toEqual({ 1: 'watching' });
+  });
+
+  it('does not follow from a lost response to a replacement, and the revoked code is not kept', async () => {
+    const { phoneA } = await startLinkedPhones();
+    phoneA.sync.hooks.beforeResponse = (name) =>
+      name === 'replaceSyncCode' && Promise.reject(new SyncError('unreachable'));
+    await expect(phoneA.dispatch(replaceSyncCode())).rejects.toMatchObject({ code: 'unreachable' });
+    await advanceTime();
+    expect(phoneA.getStatus()).toEqual({ type: 'synced' });
+    expect(await phoneA.getCode()).toBe('');
+  });
+});
+
+describe('deletion', () => {
+  it('works in local mode, and a later start uploads the whole library again', async () => {
+    const { server, phoneA } = await startLinkedPhones([buildEntry(1)]);
+    phoneA.dispatch(pauseSync());
+    await phoneA.dispatch(deleteCloudData());
+    expect(server.accounts.size).toBe(0);
+
+    await phoneA.dispatch(startSyncing());
+    await advanceTime();
+    expect(server.getEntries(phoneA.getUid())).toEqual([buildEntry(1)]);
+  });
+
+  it.each([
+    [false, 1],
+    [true, 0],
+  ])('erases a phone with deleteCloudCopy=%s and sends no removal', async (deleteCloudCopy, accountCount) => {
+    const { server, phoneA, phoneB } = await startLinkedPhones([buildEntry(1)]);
+    phoneA.sync.usage.requestNames = [];
+    await phoneA.dispatch(eraseSyncData({ deleteCloudCopy }));
+    await phoneA.dispatch(eraseStorage());
+    await advanceTime();
+
+    expect(phoneA.sync.usage.requestNames).toEqual(deleteCloudCopy ? ['deleteCloudData'] : []);
+    expect(await phoneA.getCode()).toBe('');
+    expect(await (await phoneA.sync.loadClient()).getUid()).toBeNull();
+    expect(phoneA.getLibrary()).toEqual({});
+    expect(server.accounts.size).toBe(accountCount);
+    expect(phoneB.getLibrary()).toEqual({ 1: 'want' });
+  });
+
+  it('keeps the code when the cloud copy cannot be deleted', async () => {
+    const { phoneA, phoneB } = await startLinkedPhones();
+    phoneA.setOnline(false);
+    await expect(phoneA.dispatch(eraseSyncData({ deleteCloudCopy: true }))).rejects.toMatchObject({
+      code: 'offline',
+    });
+    expect(await phoneA.getCode()).toBe(await phoneB.getCode());
+    expect(phoneA.getUid()).toBe(phoneB.getUid());
+  });
+});

@@ -1,0 +1,44 @@
+import { setImmediate } from 'node:timers/promises';
+
+import { joinWithCode, startSyncing } from '@/store/sync/syncAccount';
+import type { LibraryEntry } from '@mitacho/core/libraryEntry';
+
+import { createFakeSyncServer, type FakeSyncServer } from '../../fakes/createFakeSyncServer';
+import { createFakeSyncService } from '../../fakes/createFakeSyncService';
+import { startSyncPhone } from '../../fakes/startSyncPhone';
+
+const TIME_STEP_MS = 100;
+
+export const START_TIME_MS = Date.parse('2026-06-01T00:00:00.000Z');
+
+export function installFakeClock(): void {
+  beforeEach(() => jest.useFakeTimers({ now: START_TIME_MS, doNotFake: ['nextTick', 'queueMicrotask'] }));
+  afterEach(() => jest.useRealTimers());
+}
+
+/** Unlike `advanceTimersByTimeAsync`, this does not wait a real millisecond for every timer. */
+export async function advanceTime(durationMs = 900): Promise<void> {
+  await setImmediate();
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += TIME_STEP_MS) {
+    jest.advanceTimersByTime(TIME_STEP_MS);
+    await setImmediate();
+  }
+}
+
+export async function startPhone(server: FakeSyncServer, entries: LibraryEntry[] = []) {
+  const sync = createFakeSyncService(server);
+  return Object.assign(await startSyncPhone({ sync }, entries), { sync });
+}
+
+export type FakePhone = Awaited<ReturnType<typeof startPhone>>;
+
+/** Returns two phones that have synced `entries`. */
+export async function startLinkedPhones(entries: LibraryEntry[] = []) {
+  const server = createFakeSyncServer();
+  const phoneA = await startPhone(server, entries);
+  const phoneB = await startPhone(server);
+  await phoneA.dispatch(startSyncing());
+  await phoneB.dispatch(joinWithCode(await phoneA.getCode()));
+  await advanceTime();
+  return { server, phoneA, phoneB };
+}
