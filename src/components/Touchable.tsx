@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import {
   Platform,
   Pressable,
@@ -15,7 +16,21 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 const SPACE_ACTIVATED_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
 
 /** The base of every control: a button by default, dimmed while pressed or disabled. */
-export function Touchable({ role = 'button', style, onPress, ...props }: TouchableProps) {
+export function Touchable({ role = 'button', style, onPress, onLongPress, ...props }: TouchableProps) {
+  const wasLongPressRef = useRef(false);
+  const longPressProps: PressableProps | null | undefined = onLongPress && {
+    onLongPress(event) {
+      wasLongPressRef.current = true;
+      onLongPress(event);
+    },
+    onTouchStart() {
+      wasLongPressRef.current = false;
+    },
+    // A browser would otherwise click whatever the long press has opened under the finger.
+    onTouchEnd(event) {
+      if (wasLongPressRef.current && event.cancelable) event.preventDefault();
+    },
+  };
   // react-native-web activates only the button role with the space bar.
   const keyboardProps = Platform.OS === 'web' &&
     SPACE_ACTIVATED_ROLES.includes(role) && {
@@ -28,6 +43,7 @@ export function Touchable({ role = 'button', style, onPress, ...props }: Touchab
   return (
     <Pressable
       {...keyboardProps}
+      {...longPressProps}
       {...props}
       role={role}
       onPress={() => onPress?.()}

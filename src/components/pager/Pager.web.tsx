@@ -9,19 +9,28 @@ const PAGE_STEP_BY_KEY: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 
 /** react-native-pager-view has no web build. CSS scroll snapping handles touch and trackpad input. */
 export function Pager({ pageCount, activeIndex, onPageSelected, renderPage, position, testID }: PagerProps) {
   const scrollerRef = useRef<HTMLDivElement>(null);
-  const visibleIndexRef = useRef(0);
+  const visibleIndexRef = useRef(activeIndex);
+  const pageWidthRef = useRef(0);
   const mountedIndexes = useMountedPages(pageCount, activeIndex);
   const isFocused = useIsFocused();
 
   useLayoutEffect(() => {
-    const scroller = scrollerRef.current;
-    if (!scroller || visibleIndexRef.current === activeIndex) return;
-    // A screen that is covered by another has no width to scroll by.
-    const pageWidth = scroller.clientWidth;
-    if (pageWidth === 0) return;
+    if (visibleIndexRef.current === activeIndex) return;
     visibleIndexRef.current = activeIndex;
-    scroller.scrollTo({ left: activeIndex * pageWidth });
-  }, [activeIndex, isFocused]);
+    scrollerRef.current?.scrollTo({ left: activeIndex * pageWidthRef.current });
+  }, [activeIndex]);
+
+  // Also runs before the first paint, and when a covered screen, which has no width, is shown again.
+  useLayoutEffect(() => {
+    const scroller = scrollerRef.current;
+    if (!scroller) return;
+    const observer = new ResizeObserver(() => {
+      pageWidthRef.current = scroller.clientWidth;
+      scroller.scrollTo({ left: visibleIndexRef.current * scroller.clientWidth });
+    });
+    observer.observe(scroller);
+    return () => observer.disconnect();
+  }, []);
 
   useEffect(() => {
     if (!isFocused) return;
@@ -39,7 +48,8 @@ export function Pager({ pageCount, activeIndex, onPageSelected, renderPage, posi
   }, [activeIndex, isFocused, onPageSelected, pageCount]);
 
   function handleScroll({ currentTarget: { scrollLeft, clientWidth } }: UIEvent<HTMLDivElement>) {
-    if (clientWidth === 0) return;
+    // A resize scrolls too, which must not select another page.
+    if (clientWidth === 0 || clientWidth !== pageWidthRef.current) return;
     position?.setValue(scrollLeft / clientWidth);
     const pageIndex = Math.max(0, Math.min(pageCount - 1, Math.round(scrollLeft / clientWidth)));
     if (pageIndex === visibleIndexRef.current) return;
