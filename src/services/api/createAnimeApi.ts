@@ -45,33 +45,28 @@ function convertToApiError(error: unknown): ApiError {
 }
 
 export function createAnimeApi({ apiUrl, coverUrl, headers, networkLog }: AnimeApiOptions): AnimeApi {
-  // React Native sends cookies unless withCredentials is false.
-  const client = axios.create({ timeout: REQUEST_TIMEOUT_MS, withCredentials: false, headers });
-  axiosRetry(client, {
-    retries: RATE_LIMIT_RETRY_COUNT,
-    retryCondition: (error) => error.response?.status === HTTP_TOO_MANY_REQUESTS,
-    retryDelay: (retryCount) => FIRST_RETRY_DELAY_MS * 2 ** (retryCount - 1),
-    shouldResetTimeout: true,
-  });
-
   async function sendRequest<Result>(request: ApiRequest<Result>): Promise<Result> {
-    const { purpose, path, schema, signal, onRateLimit } = request;
+    const { purpose, path, body, schema, signal, onRateLimit } = request;
     const url = apiUrl + path;
-    const body = request.body && JSON.stringify(request.body);
     const method = body ? 'POST' : 'GET';
+    // React Native sends cookies unless withCredentials is false.
+    const client = axios.create({ timeout: REQUEST_TIMEOUT_MS, withCredentials: false, headers });
+    axiosRetry(client, {
+      retries: RATE_LIMIT_RETRY_COUNT,
+      retryCondition: (error) => error.response?.status === HTTP_TOO_MANY_REQUESTS,
+      retryDelay: (retryCount) => FIRST_RETRY_DELAY_MS * 2 ** (retryCount - 1),
+      shouldResetTimeout: true,
+      onRetry: () => onRateLimit?.(),
+    });
+    // An interceptor runs once per attempt, so retries are recorded too.
+    client.interceptors.request.use((config) => {
+      if (!signal?.aborted)
+        networkLog.recordRequest({ purpose, method, url, body: body && JSON.stringify(body) });
+      return config;
+    });
+
     const response = await client
-      .request<unknown>({
-        url,
-        method,
-        signal,
-        headers: body ? { 'Content-Type': 'application/json' } : undefined,
-        // Runs once per attempt, so retries are recorded too.
-        transformRequest: () => {
-          networkLog.recordRequest({ purpose, method, url, body });
-          return body;
-        },
-        'axios-retry': { onRetry: () => onRateLimit?.() },
-      })
+      .request<unknown>({ url, method, signal, data: body })
       .catch((error: unknown) => Promise.reject(convertToApiError(error)));
     const result = schema.safeParse(response.data);
     if (!result.success)
