@@ -1,0 +1,25 @@
+import { flattenObject } from 'es-toolkit';
+
+import { en } from '@/i18n/en';
+import { selectSupportedLanguage } from '@/i18n/getI18n';
+import { ja } from '@/i18n/ja';
+
+/** Returns the placeholder names of each non-empty message. Japanese has no `_one` plural form. */
+function getPlaceholdersByKey(messages: object) {
+  const entries = Object.entries<string>(flattenObject(messages)).filter(
+    ([key, text]) => text !== '' && !key.endsWith('_one'),
+  );
+  return Object.fromEntries(entries.map(([key, text]) => [key, new Set(text.match(/(?<={{)\w+/g))]));
+}
+
+it('has every message in both languages, with the same placeholders', () => {
+  expect(getPlaceholdersByKey(ja)).toEqual(getPlaceholdersByKey(en));
+});
+
+it.each([
+  [['fr', 'ja', 'en'], 'ja'],
+  [['en', 'ja'], 'en'],
+  [['de', null], 'en'],
+])('selects the app language for the device languages %j', (languageCodes, expected) => {
+  expect(selectSupportedLanguage(languageCodes)).toBe(expected);
+});
