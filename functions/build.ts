@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 
 import { buildFunctions } from './buildFunctions';
 import { ENVIRONMENT_FILE_PATH, readEnvironmentFile, runScript } from './scriptSupport';
-import { loadConfig, TOKENS_SECRET_NAME } from './src/config';
+import { TOKENS_SECRET_NAME, validateSettings } from './src/config';
 import { OperatorError } from './src/OperatorError';
 
 const OUTPUT_DIRECTORY = join(__dirname, 'dist');
@@ -15,8 +15,7 @@ async function validateEnvironmentFile() {
     throw new OperatorError(
       `${TOKENS_SECRET_NAME} belongs in Secret Manager; remove it from ${ENVIRONMENT_FILE_PATH}`,
     );
-  // The real secret is available only to a running instance, which validates it at start.
-  loadConfig({ ...environment, [TOKENS_SECRET_NAME]: '{"community":"unavailable"}' });
+  validateSettings(environment);
 }
 
 runScript(async () => {

@@ -143,3 +143,8 @@ export function loadConfig(environment: Environment): FunctionsConfig {
     throw new OperatorError(`Invalid functions configuration: ${problems.join('; ')}`);
   return { providers: { catalogue, ...optionalProviders }, cataloguePageSize, coverOrigins, coverBaseUrl };
 }
+
+/** Validates every variable except the secret, which the build and the sync functions cannot read. */
+export function validateSettings(environment: Environment): void {
+  loadConfig({ ...environment, [TOKENS_SECRET_NAME]: '{"community":"unavailable"}' });
+}

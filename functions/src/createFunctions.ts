@@ -6,7 +6,7 @@ import { onRequest } from 'firebase-functions/v2/https';
 import { setGlobalOptions } from 'firebase-functions/v2/options';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 
-import { type Environment, FUNCTIONS_REGION, loadConfig } from './config';
+import { type Environment, FUNCTIONS_REGION, loadConfig, validateSettings } from './config';
 import { createBackend } from './createBackend';
 import { runLoggedJob } from './logger';
 import { createScheduleJob } from './schedule/createScheduleJob';
@@ -23,7 +23,7 @@ export function createFunctions({ environment, secretNames = [] }: FunctionsOpti
   initializeApp();
   setGlobalOptions({ region: FUNCTIONS_REGION, secrets: secretNames });
   const getBackend = once(() => createBackend(loadConfig(environment), getFirestore()));
-  onInit(() => loadConfig(environment));
+  onInit(() => validateSettings(environment));
 
   return {
     // Each instance has its own provider queues, so `maxInstances` multiplies the request rates.

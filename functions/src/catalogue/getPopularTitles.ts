@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@mitacho/core/duration';
+import { JAPAN_UTC_OFFSET_MS } from '@mitacho/core/broadcastTime';
 import { getSeasonOfMonth } from '@mitacho/core/season';
 
 import type { CatalogueIndex } from './CatalogueIndex';
@@ -7,7 +7,7 @@ export const POPULAR_TITLE_COUNT = 24;
 
 /** The current season is Japan's at `nowMs`, because a request carries no time zone. */
 export function getPopularTitles(index: CatalogueIndex, nowMs: number) {
-  const japanDate = new Date(nowMs + 9 * HOUR_MS);
+  const japanDate = new Date(nowMs + JAPAN_UTC_OFFSET_MS);
   const year = japanDate.getUTCFullYear();
   const season = getSeasonOfMonth(japanDate.getUTCMonth() + 1);
   const titles = index.titles.filter(({ isExplicit }) => !isExplicit);

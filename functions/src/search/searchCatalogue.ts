@@ -2,10 +2,11 @@ import { uniq, withTimeout } from 'es-toolkit';
 
 import type { SearchFilters, SearchRequest } from '@mitacho/core/catalogueApi';
 import { hasJapaneseScript, normalizeText } from '@mitacho/core/normalizeText';
+import { romanizeKana } from '@mitacho/core/romanizeKana';
 
 import { findKeywordMatches } from './findKeywordMatches';
 import { findTypoMatches } from './findTypoMatches';
-import { getSearchIndex, type SearchDocument } from './searchIndex';
+import { getSearchIndex, type SearchDocument, type SearchIndex } from './searchIndex';
 import type { CatalogueIndex } from '../catalogue/CatalogueIndex';
 import type { CatalogueTitle } from '../catalogue/CatalogueProvider';
 import { logWarning } from '../logger';
@@ -29,6 +30,21 @@ function matchesFilters(title: CatalogueTitle, { season, year, genreIds, studioI
     (!year || title.year === year) &&
     (!studioId || title.studios.some(({ id }) => id === studioId)) &&
     (!genreIds || genreIds.every((genreId) => title.genres.some(({ id }) => id === genreId)))
+  );
+}
+
+const getTitles = (documents: SearchDocument[]) => documents.map(({ title }) => title);
+
+/** Finds 進撃の巨人 by しんげき without a provider, through its romaji title. */
+function findRomajiMatches(searchIndex: SearchIndex, keyword: string): SearchDocument[] {
+  const reading = romanizeKana(normalizeText(keyword));
+  if (!reading) return [];
+  // Inside a word, a reading is a coincidence: なると is not a part of "Lunar Tower".
+  return findKeywordMatches(searchIndex, reading).filter(({ title }) =>
+    title.titleRomaji
+      .toLowerCase()
+      .split(/\W+/)
+      .some((_word, index, words) => words.slice(index).join('').startsWith(reading)),
   );
 }
 
@@ -58,7 +74,7 @@ async function findFallbackTitles(index: CatalogueIndex, provider: FallbackProvi
   }
 }
 
-/** Lists the index's matches, then the titles that `fallbackProvider` finds by reading, then typo matches. */
+/** Lists the index's matches, then matches by Japanese reading, then typo matches. */
 export async function searchCatalogue(
   index: CatalogueIndex,
   { keyword, ...filters }: SearchRequest,
@@ -70,18 +86,18 @@ export async function searchCatalogue(
 
   const searchIndex = getSearchIndex(index);
   const matches = findKeywordMatches(searchIndex, keyword);
-  const titles = applyFilters(matches.map(({ title }) => title));
+  const titles = applyFilters(getTitles(matches));
   if (titles.length >= FEW_MATCHES_COUNT) return { titles, isPartial: false };
 
   const fallbackTitles =
     fallbackProvider && hasJapaneseScript(keyword)
       ? await findFallbackTitles(index, fallbackProvider, keyword)
       : [];
+  const readingTitles = [...(fallbackTitles ?? []), ...getTitles(findRomajiMatches(searchIndex, keyword))];
   const typoMatches =
-    !fallbackTitles?.length && isProbableTypo(keyword, matches) ? findTypoMatches(searchIndex, keyword) : [];
-  const additionalTitles = applyFilters([
-    ...(fallbackTitles ?? []),
-    ...typoMatches.map(({ title }) => title),
-  ]);
+    readingTitles.length === 0 && isProbableTypo(keyword, matches)
+      ? findTypoMatches(searchIndex, keyword)
+      : [];
+  const additionalTitles = applyFilters([...readingTitles, ...getTitles(typoMatches)]);
   return { titles: uniq([...titles, ...additionalTitles]), isPartial: !fallbackTitles };
 }

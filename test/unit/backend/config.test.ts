@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseEnv } from 'node:util';
 
-import { type Environment, loadConfig } from '../../../functions/src/config';
+import { type Environment, loadConfig, validateSettings } from '../../../functions/src/config';
 
 const REQUIRED_VARIABLES = {
   CONTACT_URL: 'https://contact.invalid/about',
@@ -59,6 +59,12 @@ describe('loadConfig', () => {
     expect(() => loadConfig(variables)).toThrow('PROVIDER_TOKENS has no "community" token');
     const { providers } = loadConfig({ ...variables, PROVIDER_TOKENS: '{"community":"token"}\n' });
     expect([providers.community?.token, providers.catalogue.token]).toEqual(['token', undefined]);
+  });
+
+  it('validates the other variables for a function that has no access to the secret', () => {
+    const variables = { ...REQUIRED_VARIABLES, COMMUNITY_BASE_URL: 'https://community.invalid' };
+    expect(() => validateSettings(variables)).not.toThrow();
+    expect(() => validateSettings({ ...variables, COVER_HOSTS: '' })).toThrow('COVER_HOSTS is missing');
   });
 
   it('sends broadcast requests serially with a gap, which a variable can change', () => {

@@ -86,6 +86,8 @@ describe('keyword matching', () => {
     ['！', ['K-On!', 'K-On!!']],
     ['.*', []],
     ['pokemon', ['Pocket Monsters']],
+    ['しんげきのきょじん', ['Shingeki no Kyojin']],
+    ['なると', ['Naruto']],
     ['aot', ['Shingeki no Kyojin']],
     ['ﾊﾞｷ', ['Baki']],
     ['ハキ', []],
@@ -144,7 +146,7 @@ describe('community fallback', () => {
   });
 
   it('obeys the filters', async () => {
-    expect(await searchNames({ keyword: 'そうそう', studioId: 11 }, createProvider([1, 2]))).toEqual([
+    expect(await searchNames({ keyword: 'よみがな', studioId: 11 }, createProvider([1, 2]))).toEqual([
       'Sousou no Frieren',
     ]);
   });
