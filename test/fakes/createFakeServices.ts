@@ -1,13 +1,13 @@
 import { createNetworkLog } from '@/services/network/NetworkLog';
 import type { Services } from '@/services/Services';
 
-import { createFakeSyncService } from './createFakeSyncService';
-import { createFakeSecureStorage } from './createFakeSecureStorage';
-import { createFakeClipboard } from './createFakeClipboard';
-import { createFakeViewCapture } from './createFakeViewCapture';
-import { createFakeFiles } from './createFakeFiles';
 import { createFakeAnimeApi } from './createFakeAnimeApi';
+import { createFakeClipboard } from './createFakeClipboard';
+import { createFakeFiles } from './createFakeFiles';
 import { createFakeNetworkMonitor } from './createFakeNetworkMonitor';
+import { createFakeSecureStorage } from './createFakeSecureStorage';
+import { createFakeSyncService } from './createFakeSyncService';
+import { createFakeViewCapture } from './createFakeViewCapture';
 import { createMemoryStorage } from './createMemoryStorage';
 
 /** Uses no Jest global, so that browser tests and benchmarks can build a store too. */

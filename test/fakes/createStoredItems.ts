@@ -1,11 +1,10 @@
-import type { AnimeCache } from '@mitacho/core/anime';
-import type { LibraryEntry } from '@mitacho/core/libraryEntry';
-
 import { entriesReconciled } from '@/store/library/entriesSlice';
 import { openAppStore } from '@/store/persistence/openAppStore';
 import { flushStorage } from '@/store/persistence/storageThunks';
 import { slicesReplaced } from '@/store/rootActions';
 import type { RootState } from '@/store/storeTypes';
+import type { AnimeCache } from '@mitacho/core/anime';
+import type { LibraryEntry } from '@mitacho/core/libraryEntry';
 
 import { createFakeServices } from './createFakeServices';
 import { createMemoryStorage } from './createMemoryStorage';
@@ -25,9 +24,9 @@ export interface LibrarySeed {
 export async function createStoredItems(seed: LibrarySeed): Promise<Map<string, string>> {
   const { entries = [], metadata = [], preferences = {} } = seed;
   const storage = createMemoryStorage();
-  const { dispatch, getState } = await openAppStore(createFakeServices({ storage }));
+  const store = await openAppStore(createFakeServices({ storage }));
 
-  dispatch(entriesReconciled({ entries, purgedAnimeIds: [] }));
+  store.dispatch(entriesReconciled({ entries, purgedAnimeIds: [] }));
   const byAnimeId = Object.fromEntries(
     metadata.map(({ synopsisSource, ...anime }) => [
       anime.animeId,
@@ -35,9 +34,9 @@ export async function createStoredItems(seed: LibrarySeed): Promise<Map<string, 
     ]),
   );
   for (const [key, fields] of Object.entries({ ...preferences, metadata: { byAnimeId } })) {
-    dispatch(slicesReplaced({ [key]: { ...getState()[key as keyof RootState], ...fields } }));
+    store.dispatch(slicesReplaced({ [key]: { ...store.getState()[key as keyof RootState], ...fields } }));
   }
-  await dispatch(flushStorage());
+  await store.dispatch(flushStorage());
   // The app ignores a failed write of a cache.
   if (metadata.length > 0 && !storage.values.has('metadata')) {
     throw new Error('seed.metadata does not match animeCacheSchema');

@@ -52,14 +52,12 @@ async function replayRecordings({
     reportShare(name, passedCount, items.length, 1);
   }
 
-  const recordings = recordingListSchema
-    .parse(readJson('jikan/index.json'))
-    .map(({ file, url, status }) => ({
-      url: url ?? '',
-      status: status ?? 200,
-      file,
-      body: readText(`jikan/${file}`),
-    }));
+  const recordings = recordingListSchema.parse(readJson('jikan/index.json')).map(({ file, url, status }) => ({
+    url: url ?? '',
+    status: status ?? 200,
+    file,
+    body: readText(`jikan/${file}`),
+  }));
   const successes = recordings.filter(({ status }) => status === 200);
   const fullBodies = successes
     .filter(

@@ -2,6 +2,8 @@ import { compact, countBy } from 'es-toolkit';
 
 import { hasJapaneseScript } from '@mitacho/core/normalizeText';
 
+import type { RecordingsContext } from './RecordingsCheck';
+import { type ReplayResponse, runWithReplayServer } from './runWithReplayServer';
 import { convertToAnimeCache } from '../../functions/src/catalogue/convertToAnimeCache';
 import type { ProviderConfig } from '../../functions/src/config';
 import { createCatalogueRecord, getCatalogueRecordLookup } from '../../functions/src/detail/catalogueRecord';
@@ -13,8 +15,6 @@ import {
 } from '../../functions/src/providers/jikan/createJikanProvider';
 import { parseThemeString } from '../../functions/src/providers/jikan/parseThemeString';
 import type { ProviderErrorKind } from '../../functions/src/providers/ProviderError';
-import type { RecordingsContext } from './RecordingsCheck';
-import { type ReplayResponse, runWithReplayServer } from './runWithReplayServer';
 
 const ANY_ANIME_ID = 1;
 const ERROR_KIND_BY_STATUS: Record<number, ProviderErrorKind> = {

@@ -1,7 +1,7 @@
-import { createMediaWikiProvider } from '../../functions/src/providers/mediawiki/createMediaWikiProvider';
-import { extractPlot } from '../../functions/src/providers/mediawiki/extractPlot';
 import type { RecordingsContext } from './RecordingsCheck';
 import { runWithReplayServer } from './runWithReplayServer';
+import { createMediaWikiProvider } from '../../functions/src/providers/mediawiki/createMediaWikiProvider';
+import { extractPlot } from '../../functions/src/providers/mediawiki/extractPlot';
 
 /** The recorded articles are English, so each heading in turn is renamed to the Japanese plot heading. */
 function checkHeadingSyntax(context: RecordingsContext, files: string[]) {

@@ -2,14 +2,14 @@ import { compact, uniqBy } from 'es-toolkit';
 
 import { normalizeText } from '@mitacho/core/normalizeText';
 
+import type { RecordingsContext } from './RecordingsCheck';
+import { type ReplayResponse, runWithReplayServer } from './runWithReplayServer';
 import { removeVersionNote } from '../../functions/src/preview/compareTitles';
 import { selectTrack } from '../../functions/src/preview/findTrack';
 import type { SongNames } from '../../functions/src/providers/detailRecords';
 import { createItunesProvider } from '../../functions/src/providers/itunes/createItunesProvider';
 import { parseThemeString } from '../../functions/src/providers/jikan/parseThemeString';
 import type { MusicTrack } from '../../functions/src/providers/MusicProvider';
-import type { RecordingsContext } from './RecordingsCheck';
-import { type ReplayResponse, runWithReplayServer } from './runWithReplayServer';
 
 /** Real store rows, reduced by another project. `track` is that project's match, not verified ground truth. */
 interface DerivedFile {

@@ -1,6 +1,6 @@
 import { parseValidFile } from './importHelpers';
-import { sampleTitleSchema } from '../../../dev/fake-providers/catalogue/SampleTitle';
 import { readDataFile } from '../../../dev/fake-providers/readDataFile';
+import { sampleTitleSchema } from '../../../dev/fake-providers/samples/SampleTitle';
 import sampleLibrary from '../../../dev/sample-library.json';
 
 test('the sample library is a canonical backup of titles in the sample catalogue', () => {

@@ -1,7 +1,7 @@
-import { getAnimeDetail } from '../../../functions/src/detail/getAnimeDetail';
-import type { SynopsisExcerpt } from '../../../functions/src/providers/EncyclopediaProvider';
 import { ANIME_ID } from './providerBodies';
 import { startDetailBackend } from './startDetailBackend';
+import { getAnimeDetail } from '../../../functions/src/detail/getAnimeDetail';
+import type { SynopsisExcerpt } from '../../../functions/src/providers/EncyclopediaProvider';
 
 jest.mock('firebase-functions/logger');
 

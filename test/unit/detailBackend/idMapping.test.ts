@@ -1,7 +1,7 @@
-import { buildCatalogueTitle } from '../../fakes/backendBuilders';
 import { ANIME_ID, buildWorksResponse, CALENDAR_ID, FULL_RECORD } from './providerBodies';
-import { SCHEDULE_CACHE_LOOKUP } from '../../../functions/src/schedule/scheduleSnapshot';
 import { startDetailBackend } from './startDetailBackend';
+import { SCHEDULE_CACHE_LOOKUP } from '../../../functions/src/schedule/scheduleSnapshot';
+import { buildCatalogueTitle } from '../../fakes/backendBuilders';
 
 jest.mock('firebase-functions/logger');
 

@@ -1,11 +1,11 @@
+import { ANIME_ID, buildWorksResponse, COMMUNITY_WORK, PROVIDER_BODIES } from './providerBodies';
+import { startDetailBackend } from './startDetailBackend';
 import { extractPlot, MAX_EXCERPT_LENGTH } from '../../../functions/src/providers/mediawiki/extractPlot';
 import {
   parseArticleTitle,
   parseOfficialSiteUrl,
   parseXUrl,
 } from '../../../functions/src/providers/parseLinks';
-import { ANIME_ID, buildWorksResponse, COMMUNITY_WORK, PROVIDER_BODIES } from './providerBodies';
-import { startDetailBackend } from './startDetailBackend';
 
 describe('community adapter', () => {
   it('sends the typed form and its kana variants as variables, with the token', async () => {

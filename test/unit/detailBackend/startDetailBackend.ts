@@ -2,6 +2,7 @@ import express, { type Request, type Response } from 'express';
 
 import { animeDetailSchema } from '@mitacho/core/animeDetail';
 
+import { ANIME_ID, PROVIDER_BODIES, SEQUEL_ID } from './providerBodies';
 import { createApp } from '../../../functions/src/api/createApp';
 import { createProviderCache } from '../../../functions/src/cache/createProviderCache';
 import { createCatalogueIndex } from '../../../functions/src/catalogue/CatalogueIndex';
@@ -16,10 +17,14 @@ import {
 import { buildCatalogueTitle, buildFunctionsConfig } from '../../fakes/backendBuilders';
 import { createMemoryCacheStore } from '../../fakes/createMemoryCacheStore';
 import { type HttpServer, startHttpServer } from '../../fakes/startHttpServer';
-import { ANIME_ID, PROVIDER_BODIES, SEQUEL_ID } from './providerBodies';
 
 export type Resource = keyof typeof PROVIDER_BODIES;
 type Responder = (response: Response, request: Request) => unknown;
+
+interface BackendOptions {
+  environment?: Environment;
+  titles?: typeof INDEXED_TITLES;
+}
 
 const coverSources = { small: 'https://images.invalid/s.jpg', large: 'https://images.invalid/l.jpg' };
 const INDEXED_TITLES = [
@@ -31,7 +36,7 @@ const openServers: HttpServer[] = [];
 afterEach(() => Promise.all(openServers.splice(0).map((server) => server.close())));
 
 /** Runs the endpoints and the real adapters against one loopback server that speaks all five protocols. */
-export async function startDetailBackend({ environment = {} as Environment, titles = INDEXED_TITLES } = {}) {
+export async function startDetailBackend({ environment = {}, titles = INDEXED_TITLES }: BackendOptions = {}) {
   const requests: { resource: Resource; request: Request }[] = [];
   const responders: Partial<Record<Resource, Responder>> = {};
   const providerServer = await startHttpServer(

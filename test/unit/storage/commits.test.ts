@@ -1,9 +1,6 @@
 import { isEqual, range } from 'es-toolkit';
 import fc from 'fast-check';
 
-import { MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/libraryEntry';
-import { formatTimestamp } from '@mitacho/core/primitives';
-
 import { importSnapshotReplaced } from '@/store/backup/importSnapshotSlice';
 import { entriesEdited, entriesReconciled } from '@/store/library/entriesSlice';
 import { metadataReceived } from '@/store/metadata/metadataSlice';
@@ -11,6 +8,8 @@ import { eraseStorage, flushStorage } from '@/store/persistence/storageThunks';
 import { initialRootState } from '@/store/rootReducer';
 import { scheduleReceived } from '@/store/schedule/scheduleCacheSlice';
 import { accountLinked } from '@/store/sync/syncProgressSlice';
+import { MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/libraryEntry';
+import { formatTimestamp } from '@mitacho/core/primitives';
 
 import storedVersion1 from './storedVersion1.json';
 import {
@@ -63,10 +62,10 @@ test('a full library survives a storage that cannot read a value over 2 MB, and 
   );
   const createLongTitle = (index: number) => `${'長'.repeat(index % 40 === 0 ? 20_000 : 20)}${index}`;
 
-  const { dispatch, getState } = await openStore(storage);
-  dispatch(entriesEdited(entries));
-  dispatch(accountLinked({ uid: 'uid', entries }));
-  dispatch(
+  const store = await openStore(storage);
+  store.dispatch(entriesEdited(entries));
+  store.dispatch(accountLinked({ uid: 'uid', entries }));
+  store.dispatch(
     importSnapshotReplaced(
       Object.fromEntries(
         entries.map((entry) => [entry.animeId, { previousEntry: entry, importedUpdatedAt: LATER_TIMESTAMP }]),
@@ -76,7 +75,7 @@ test('a full library survives a storage that cannot read a value over 2 MB, and 
   const results = range(1, 1_001).map((animeId) =>
     buildAnime(animeId, { titleJa: createLongTitle(animeId), titleEn: createLongTitle(animeId) }),
   );
-  dispatch(metadataReceived({ results, receivedAt: LATER_TIMESTAMP }));
+  store.dispatch(metadataReceived({ results, receivedAt: LATER_TIMESTAMP }));
   const slots = range(5_000).map((index) => ({
     animeId: null,
     title: `${'番'.repeat(150)}${index}`,
@@ -85,14 +84,14 @@ test('a full library survives a storage that cannot read a value over 2 MB, and 
     channel: 'TOKYO MX',
     weekStart: '2026-06-01',
   }));
-  dispatch(scheduleReceived({ slots, fetchedAt: LATER_TIMESTAMP }));
-  await dispatch(flushStorage());
+  store.dispatch(scheduleReceived({ slots, fetchedAt: LATER_TIMESTAMP }));
+  await store.dispatch(flushStorage());
 
   expect(Math.max(...[...storage.values.keys()].map(getByteCount))).toBeLessThan(1_000_000);
   const restartedState = (await openStore(storage)).getState();
   expect(Object.keys(restartedState.library.syncProgress.pendingVersions)).toHaveLength(20_000);
   // Jest's own comparison takes seconds at this size.
-  expect(isEqual(restartedState, getState())).toBe(true);
+  expect(isEqual(restartedState, store.getState())).toBe(true);
 });
 
 test('any sequence of additions, edits and removals is read back as it was written', async () => {
@@ -112,20 +111,20 @@ test('any sequence of additions, edits and removals is read back as it was writt
   await fc.assert(
     fc.asyncProperty(fc.array(stepArbitrary, { minLength: 2, maxLength: 5 }), async (steps) => {
       const storage = createMemoryStorage();
-      const { dispatch, getState } = await openStore(storage);
+      const store = await openStore(storage);
       for (const [index, { editedIds, purgedAnimeIds, fields, titleJa }] of steps.entries()) {
-        dispatch(
+        store.dispatch(
           entriesReconciled({
             entries: editedIds.map((id) => ({ ...entries[id - 1]!, ...fields })),
             purgedAnimeIds,
           }),
         );
-        dispatch(
+        store.dispatch(
           metadataReceived({ results: [buildAnime(index + 1, { titleJa })], receivedAt: LATER_TIMESTAMP }),
         );
-        await dispatch(flushStorage());
+        await store.dispatch(flushStorage());
       }
-      expect((await restartStore(storage)).getState()).toEqual(getState());
+      expect((await restartStore(storage)).getState()).toEqual(store.getState());
     }),
     { numRuns: 15 },
   );
@@ -143,9 +142,9 @@ test('erasing removes every key, and an edit that was not yet written does not r
 });
 
 test('data as version 1 stored it is still read', async () => {
-  const { getState } = await restartStore({ values: new Map(Object.entries(storedVersion1)) });
-  expect(getState().settings.titleLang).toBe('en');
-  expect(getState().library).toEqual({
+  const store = await restartStore({ values: new Map(Object.entries(storedVersion1)) });
+  expect(store.getState().settings.titleLang).toBe('en');
+  expect(store.getState().library).toEqual({
     entries: {
       1: buildEntry(1),
       52991: buildEntry(52991, { status: 'watching', watchedEpisodes: 7, userScore: 9 }),

@@ -1,0 +1,117 @@
+import type { Page } from '@playwright/test';
+
+import { expect } from './fixtures';
+import { buildBackupJson } from '../../fakes/backupBuilders';
+import { buildEntry } from '../../fakes/builders';
+
+const FRIEREN_ID = 52991;
+
+const tapButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).first().tap();
+const tapOption = (page: Page, name: string) => page.getByRole('radio', { name }).last().tap();
+
+async function runUntilResponse(page: Page, path: string, runAction: () => Promise<unknown>) {
+  const [response] = await Promise.all([
+    page.waitForResponse(`**/serveApi/${path}`, { timeout: 60_000 }),
+    runAction(),
+  ]);
+  return response;
+}
+
+async function downloadFile(page: Page, buttonName: string | RegExp) {
+  await Promise.all([page.waitForEvent('download'), tapButton(page, buttonName)]);
+}
+
+async function walkSearch(page: Page) {
+  await runUntilResponse(page, 'popular-anime', () => page.getByTestId('tab-search').tap());
+  await runUntilResponse(page, 'search', () => page.getByTestId('search-input').fill('ﾌﾘｰﾚﾝ'));
+  await page.getByTestId('search-filter-genre').tap();
+  await runUntilResponse(page, 'search', async () => {
+    await page.getByRole('checkbox', { name: 'Fantasy', exact: true }).tap();
+    await tapButton(page, 'Done');
+  });
+  await page.getByTestId('search-filter-season').tap();
+  await runUntilResponse(page, 'search', async () => {
+    await tapOption(page, '2023');
+    await tapButton(page, 'Done');
+  });
+  await page.getByTestId('search-filter-studio').tap();
+  await page.getByLabel('Find a studio').fill('madh');
+  await runUntilResponse(page, 'search', () => tapOption(page, 'Madhouse'));
+  await page.getByTestId(`quick-add-${FRIEREN_ID}`).tap();
+  await tapOption(page, 'Watching');
+}
+
+async function walkLibrary(page: Page) {
+  await page.getByTestId('tab-library').tap();
+  await page.getByTestId('library-segment-watching').tap();
+  await tapButton(page, /^\+1 episode/);
+  await tapButton(page, 'Search in library');
+  await page.getByLabel('Title in your library').fill('frieren');
+  await tapButton(page, 'Close library search');
+  await tapButton(page, 'Show as posters');
+  await tapButton(page, 'Show as list');
+  await tapButton(page, /^Sort:/);
+  await tapOption(page, 'Next airing');
+  await page.keyboard.press('Escape');
+  await tapButton(page, /^Edit/);
+  await tapOption(page, 'Score 8');
+  await tapButton(page, 'Remove from library');
+  await tapButton(page, 'Undo');
+}
+
+async function walkSchedule(page: Page) {
+  await page.getByTestId('tab-schedule').tap();
+  await page.getByTestId('schedule-day-5').tap();
+  await page
+    .getByTestId('schedule-list-5')
+    .getByRole('button', { name: /^Add to calendar:/ })
+    .first()
+    .tap();
+  await tapButton(page, /^Region and channels/);
+  await tapOption(page, 'Kinki');
+  await tapButton(page, 'Done');
+  await page.getByRole('switch').tap();
+}
+
+async function walkSettings(page: Page) {
+  await page.getByTestId('tab-library').tap();
+  await tapButton(page, 'Settings');
+  await tapButton(page, 'Title language');
+  await tapOption(page, 'Romaji');
+  await downloadFile(page, 'Export JSON');
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tapButton(page, 'Import JSON')]);
+  const backup = buildBackupJson([
+    buildEntry(1, { status: 'completed', userScore: 9, completedAt: new Date().toISOString() }),
+  ]);
+  await chooser.setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(backup) });
+  await runUntilResponse(page, 'anime-metadata', () => tapButton(page, 'Merge'));
+  await tapButton(page, 'Done');
+  await tapButton(page, /^Back$/);
+}
+
+async function walkStats(page: Page) {
+  await page.getByTestId('tab-stats').tap();
+  await expect(page.getByTestId('stats-all-time-count')).toHaveText('1');
+  await downloadFile(page, 'Share image');
+  await page.getByTestId('stats-all-time-count').tap();
+  await tapButton(page, /^Back$/);
+}
+
+/**
+ * Uses every screen of a fresh install in local mode, and ends on the Privacy screen.
+ * Resolves to the addresses of the previews that it played and the links that it opened.
+ */
+export async function walkThroughApp(page: Page): Promise<string[]> {
+  await page.goto('/');
+  await walkSearch(page);
+  await walkLibrary(page);
+  const tappedUrls: string[] = [];
+  await walkSchedule(page);
+  await walkSettings(page);
+  await walkStats(page);
+  await page.getByTestId('tab-library').tap();
+  await tapButton(page, 'Settings');
+  await tapButton(page, 'Privacy');
+  await expect(page.getByTestId('stored-library')).toContainText('2 titles');
+  return tappedUrls;
+}

@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+
+import { deleteApp, type FirebaseApp, initializeApp } from 'firebase/app';
+import { inMemoryPersistence } from 'firebase/auth';
+import * as adminApp from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import pRetry from 'p-retry';
+
+import { createNetworkLog } from '@/services/network/NetworkLog';
+import { createFirebaseSyncClient } from '@/services/sync/firebase/createFirebaseSyncClient';
+import type { CloudLibrary } from '@/services/sync/SyncClient';
+import { joinWithCode, startSyncing } from '@/store/sync/syncAccount';
+import { type LibraryEntry, libraryEntrySchema } from '@mitacho/core/libraryEntry';
+
+import { createEmulatorConnection } from '../../../dev/app/connectEmulators';
+import { PROJECT_ID } from '../../../dev/stack/addresses';
+import { emulatorStack } from '../../emulatorStack';
+import { startSyncPhone, type SyncPhone } from '../../fakes/startSyncPhone';
+
+/** Repeats `assert` until it passes, for at most 30 seconds. */
+export async function waitUntil(assert: () => unknown): Promise<void> {
+  await pRetry(assert, { retries: 600, factor: 1, minTimeout: 50 });
+}
+
+export function waitUntilSynced(phone: SyncPhone, expectedLibrary?: object): Promise<void> {
+  return waitUntil(() => {
+    expect(phone.getStatus()).toEqual({ type: 'synced' });
+    if (expectedLibrary) expect(phone.getLibrary()).toEqual(expectedLibrary);
+  });
+}
+
+/** Provides phones with the real Firebase client, and closes them after each test. */
+export function installSyncEmulator() {
+  const serverApp = adminApp.initializeApp({ projectId: PROJECT_ID }, randomUUID());
+  const server = { auth: getAuth(serverApp), firestore: getFirestore(serverApp) };
+  const apps: FirebaseApp[] = [];
+  const phones: SyncPhone[] = [];
+
+  // About one emulator listener in 600 stalls (firebase-tools issue 8654). A retry has new clients.
+  jest.retryTimes(1, { logErrorsBeforeRetry: true });
+  afterEach(async () => {
+    for (const phone of phones.splice(0)) phone.stopApp();
+    await Promise.all(apps.splice(0).map(deleteApp));
+  });
+  afterAll(async () => {
+    await server.firestore.terminate();
+    await adminApp.deleteApp(serverApp);
+  });
+
+  function createClient(addresses = emulatorStack) {
+    const app = initializeApp({ apiKey: 'test', projectId: PROJECT_ID }, randomUUID());
+    apps.push(app);
+    const networkLog = createNetworkLog();
+    const client = createFirebaseSyncClient({
+      app,
+      persistence: inMemoryPersistence,
+      connection: createEmulatorConnection(addresses),
+      functionsUrl: addresses.functionsUrl,
+      networkLog,
+    });
+    return { app, client, networkLog };
+  }
+
+  /** `wrapLibrary` lets a test observe or delay the calls to Firestore. */
+  async function startPhone(entries: LibraryEntry[] = [], wrapLibrary = (library: CloudLibrary) => library) {
+    const { client, networkLog } = createClient();
+    const openLibrary = (uid: string) => wrapLibrary(client.openLibrary(uid));
+    const sync = {
+      loadClient: () => Promise.resolve({ ...client, openLibrary }),
+      removeSignIn: client.signOut,
+    };
+    const phone = await startSyncPhone({ sync, networkLog }, entries);
+    phones.push(phone);
+    return phone;
+  }
+
+  /** `wrapLibrary` applies to the second phone. */
+  async function startLinkedPhones(
+    entries: LibraryEntry[],
+    wrapLibrary?: (library: CloudLibrary) => CloudLibrary,
+  ) {
+    const phoneA = await startPhone(entries);
+    const phoneB = await startPhone([], wrapLibrary);
+    await phoneA.dispatch(startSyncing());
+    await waitUntilSynced(phoneA);
+    await phoneB.dispatch(joinWithCode(await phoneA.getCode()));
+    await waitUntilSynced(phoneB, phoneA.getLibrary());
+    return { phoneA, phoneB };
+  }
+
+  async function readCloudEntries(uid: string) {
+    const { docs } = await server.firestore.collection(`libraries/${uid}/entries`).orderBy('animeId').get();
+    return docs.map((snapshot) => libraryEntrySchema.parse(snapshot.data()));
+  }
+
+  return { server, createClient, startPhone, startLinkedPhones, readCloudEntries };
+}

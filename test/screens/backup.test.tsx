@@ -1,0 +1,138 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+
+import { ApiError } from '@/services/api/ApiError';
+import { selectEntries } from '@/store/library/librarySelectors';
+import { settingsChanged } from '@/store/settings/settingsSlice';
+
+import { advanceTime, renderApp } from './support/renderApp';
+import { buildBackupJson, buildMalAnime, buildMalXml } from '../fakes/backupBuilders';
+import { buildAnime, buildEntry } from '../fakes/builders';
+import { createFakeAnimeApi } from '../fakes/createFakeAnimeApi';
+import { createFakeFiles } from '../fakes/createFakeFiles';
+import { createMemoryStorage } from '../fakes/createMemoryStorage';
+
+async function pressText(text: string) {
+  fireEvent.press(await screen.findByText(text));
+  await advanceTime(100);
+}
+
+async function renderSettings({ services, ...options }: Parameters<typeof renderApp>[0] = {}) {
+  const files = createFakeFiles();
+  const { store } = await renderApp({
+    path: '/settings',
+    entries: [buildEntry(1)],
+    services: { files, ...services },
+    ...options,
+  });
+  const chooseFile = (contents: string | Uint8Array) => {
+    files.pickQueue.push(contents);
+    return pressText('Import JSON');
+  };
+  return { store, files, chooseFile };
+}
+
+test('each rejected file shows its own cause and changes nothing', async () => {
+  const { store, chooseFile } = await renderSettings();
+  const { library } = store.getState();
+  const cases: [contents: string | Uint8Array, title: string, cause: RegExp][] = [
+    [buildBackupJson([], { version: 2 }), 'Not a valid backup', /made by a newer version/],
+    [
+      buildBackupJson([buildEntry(2), { ...buildEntry(3), status: undefined }]),
+      'Not a valid backup',
+      /^Entry 2: “status” is missing/,
+    ],
+    [
+      buildMalXml([buildMalAnime(2, { my_status: '{{field}} $t(common.appName)' })]),
+      'Not a valid MyAnimeList export',
+      /"\{\{field\}\} \$t\(common.appName\)"/,
+    ],
+    [buildMalXml(['<manga/>']), 'This is a manga list', /choose your anime list/],
+    [buildMalXml([]), 'This list is empty', /holds no anime/],
+    ['<rss/>', 'Not a valid MyAnimeList export', /of another kind/],
+    [buildBackupJson(range(20_001)), 'This file is too large', /20,000 titles/],
+    [new Uint8Array(32 * 2 ** 20 + 1), 'This file is too large', /32 MB/],
+  ];
+  for (const [contents, title, cause] of cases) {
+    await chooseFile(contents);
+    expect(screen.getByText(title)).toBeOnTheScreen();
+    expect(screen.getByText(cause)).toBeOnTheScreen();
+    await pressText('OK');
+  }
+  expect(store.getState().library).toBe(library);
+});
+
+test('a cancelled picker shows nothing, and a failed one shows an error', async () => {
+  const { files } = await renderSettings();
+  await pressText('Import JSON');
+  expect(screen.queryByTestId(/^import-(preview|problem)$/)).toBeNull();
+
+  jest.spyOn(files, 'pickFile').mockRejectedValueOnce(new Error('The provider is offline'));
+  await pressText('Import JSON');
+  expect(screen.getByText('The file could not be opened')).toBeOnTheScreen();
+});
+
+test('only a successful JSON export counts as the last export', async () => {
+  const { files } = await renderSettings();
+  jest.spyOn(files, 'shareFile').mockRejectedValueOnce(new Error('No space left on device'));
+  await pressText('Export JSON');
+  expect(screen.getByText('The export failed')).toBeOnTheScreen();
+  await pressText('Export for MyAnimeList');
+  expect(screen.getByText('Not exported yet')).toBeOnTheScreen();
+
+  await pressText('Export JSON');
+  expect(screen.getByText(/^Last export: /)).toBeOnTheScreen();
+  expect(screen.queryByText('The export failed')).toBeNull();
+  expect(files.sharedFiles.map((file) => file.mimeType)).toEqual(['application/xml', 'application/json']);
+});
+
+test.each([
+  ['local', 0],
+  ['cloud', 1],
+] as const)('in %s mode, Replace has %d warning about other phones', async (storageMode, warningCount) => {
+  const { chooseFile } = await renderSettings({
+    prepareStore: (dispatch) => dispatch(settingsChanged({ storageMode })),
+  });
+  await chooseFile(buildBackupJson([buildEntry(2)]));
+  expect(screen.queryAllByText(/changes the library on your other phones/)).toHaveLength(warningCount);
+});
+
+test('an import is reported as complete only once it is stored', async () => {
+  const storage = createMemoryStorage();
+  const { chooseFile } = await renderSettings({ services: { storage } });
+  await chooseFile(buildBackupJson([buildEntry(2)]));
+  storage.setDiskFull(true);
+  await pressText('Merge');
+  expect(screen.getByText('Not saved yet')).toBeOnTheScreen();
+
+  storage.setDiskFull(false);
+  await advanceTime(60_000);
+  expect(screen.getByText('Import complete')).toBeOnTheScreen();
+});
+
+test('details load in batches with progress, and a retry continues after a failed batch', async () => {
+  const animeIds = range(1, 602);
+  const animeApi = createFakeAnimeApi(animeIds.slice(1).map((animeId) => buildAnime(animeId)));
+  const { getMetadata } = animeApi;
+  const getMetadataSpy = jest
+    .spyOn(animeApi, 'getMetadata')
+    .mockImplementationOnce(getMetadata)
+    .mockRejectedValueOnce(new ApiError('not-found'));
+  const { store, chooseFile } = await renderSettings({ entries: [], services: { animeApi } });
+  await chooseFile(buildMalXml(animeIds.map((animeId) => buildMalAnime(animeId))));
+  await pressText('Merge');
+  await pressText('Done');
+  expect(await screen.findByText('500 of 601')).toBeOnTheScreen();
+
+  await pressText('Try again');
+  expect(screen.queryByTestId('import-metadata-progress')).toBeNull();
+  expect(getMetadataSpy.mock.calls.map(([batch]) => batch.length)).toEqual([500, 101, 101]);
+  expect(selectEntries(store.getState())).toHaveLength(601);
+});
+
+test('the suggestion in Library can be dismissed', async () => {
+  await renderApp({ entries: range(1, 21).map((animeId) => buildEntry(animeId)) });
+  expect(await screen.findByText('Back up your library')).toBeOnTheScreen();
+  fireEvent.press(screen.getByLabelText('Dismiss'));
+  expect(screen.queryByText('Back up your library')).toBeNull();
+});
