@@ -84,5 +84,10 @@ module.exports = defineConfig([
       ],
     },
   },
+  // Playwright requires a destructuring pattern as the first parameter of a fixture.
+  {
+    files: ['test/e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   networkRules,
 ]);

@@ -70,5 +70,9 @@ module.exports = defineConfig([
       'privacy/no-dynamic-network-import': 'error',
     },
   },
-  { files: ['src/components/CoverImage.tsx'], rules: { 'no-restricted-imports': restrictImports([]) } },
+  // AppLogo shows a bundled file.
+  {
+    files: ['src/components/CoverImage.tsx', 'src/features/navigation/components/AppLogo.tsx'],
+    rules: { 'no-restricted-imports': restrictImports([]) },
+  },
 ]);

@@ -12,7 +12,7 @@ const LOCAL_SECRETS_FILE_PATH = join(__dirname, '.secret.local');
 export async function readEnvironmentFile(filePath = ENVIRONMENT_FILE_PATH): Promise<Environment> {
   if (!existsSync(filePath))
     throw new OperatorError(`${filePath} is missing; start from functions/.env.example`);
-  return parseEnv(await readFile(filePath, 'utf8')) as Environment;
+  return parseEnv(await readFile(filePath, 'utf8'));
 }
 
 /** Reads the operator's settings and, when the file exists, the local copy of the secret. */

@@ -2,7 +2,7 @@ import { createLazyScreen } from '@/features/navigation/components/createLazyScr
 
 // Each screen except Library is a separate chunk on web. They are declared together because the
 // router evaluates a route file only when it is opened, which is too late to preload it.
-export const SearchScreen = createLazyScreen(() => import('@/features/navigation/screens/NotFoundScreen'));
+export const SearchScreen = createLazyScreen(() => import('@/features/search/screens/SearchScreen'));
 export const ScheduleScreen = createLazyScreen(() => import('@/features/schedule/screens/ScheduleScreen'));
 export const StatsScreen = createLazyScreen(() => import('@/features/stats/screens/StatsScreen'));
 export const DetailScreen = createLazyScreen(() => import('@/features/navigation/screens/NotFoundScreen'));

@@ -1,9 +1,8 @@
-import { connectAuthEmulator } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
-
 import type { SyncClientOptions } from '@/services/sync/createSyncService';
 import { createSyncClient } from '@/services/sync/firebase/createSyncClient';
 import type { FirebaseConnection } from '@/services/sync/firebase/FirebaseConnection';
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
 
 import type { StackAddresses } from '../stack/addresses';
 

@@ -1,9 +1,8 @@
-import Constants from 'expo-constants';
-import { Platform } from 'react-native';
-
 import { registerApp } from '@/registerApp';
 import { createServices } from '@/services/createServices';
 import { applyConnectionPolicy } from '@/services/network/applyConnectionPolicy';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
 import { getAddresses, PROJECT_ID } from '../stack/addresses';
 

@@ -5,6 +5,8 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { PROJECT_ID } from './addresses';
 import type { FunctionsConfig } from '../../functions/src/config';
 import { createBackend } from '../../functions/src/createBackend';
+import { OperatorError } from '../../functions/src/OperatorError';
+import { ProviderError } from '../../functions/src/providers/ProviderError';
 
 const PROGRESS_INTERVAL_MS = 5_000;
 
@@ -20,6 +22,10 @@ export async function buildCatalogueIndex(config: FunctionsConfig): Promise<void
       onProgress: ({ fetchedPageCount, pageCount }) =>
         logProgress(`Building the catalogue index: page ${fetchedPageCount} of ${pageCount}…`),
     });
+  } catch (error) {
+    throw error instanceof ProviderError
+      ? new OperatorError(`The catalogue index was not built: ${error.message}`)
+      : error;
   } finally {
     await deleteApp(app);
   }

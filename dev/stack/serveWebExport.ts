@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import express from 'express';
 
 import { getPorts } from './addresses';
-import { DEV_APP_DIRECTORY, getStackDirectory, REPOSITORY_ROOT } from './paths';
+import { DEV_APP_DIRECTORY, getStackDirectory } from './paths';
 import type { Scope } from './runInScope';
 import { runProcess } from './runProcess';
 import { serveHttp } from './serveHttp';

@@ -1,5 +1,5 @@
 import { getPorts } from './addresses';
-import { DEV_APP_DIRECTORY, REPOSITORY_ROOT } from './paths';
+import { DEV_APP_DIRECTORY } from './paths';
 import type { Scope } from './runInScope';
 import { runProcess } from './runProcess';
 import { waitUntil } from './waitUntil';

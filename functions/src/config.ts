@@ -92,7 +92,10 @@ export function loadConfig(environment: Environment): FunctionsConfig {
   );
   const problems: string[] = [];
 
-  function readVariable<Value>(name: string, schema: z.ZodType<Value, z.ZodTypeDef, unknown>) {
+  function readVariable<Value>(
+    name: string,
+    schema: Pick<z.ZodType<Value, z.ZodTypeDef, unknown>, 'safeParse'>,
+  ) {
     const { data, error } = schema.safeParse(variables[name]);
     if (error)
       problems.push(`${name} is ${variables[name] ? `invalid (${error.issues[0]?.message})` : 'missing'}`);

@@ -8,7 +8,7 @@ import { onSchedule } from 'firebase-functions/v2/scheduler';
 
 import { type Environment, FUNCTIONS_REGION, loadConfig, validateSettings } from './config';
 import { createBackend } from './createBackend';
-import { runLoggedJob } from './logger';
+import { logInfo, runLoggedJob } from './logger';
 import { createScheduleJob } from './schedule/createScheduleJob';
 import { createSyncFunctions } from './sync/createSyncFunctions';
 
@@ -47,7 +47,11 @@ export function createFunctions({ environment, secretNames = [] }: FunctionsOpti
         maxInstances: 1,
         timeoutSeconds: 1_800,
       },
-      () => runLoggedJob('Catalogue refresh failed', () => getBackend().refreshCatalogue()),
+      () =>
+        runLoggedJob('Catalogue refresh failed', async () => {
+          await getBackend().refreshCatalogue();
+          logInfo('Catalogue refreshed');
+        }),
     ),
     refreshSchedule: createScheduleJob(() => getBackend().refreshSchedule()),
     ...createSyncFunctions(),

@@ -1,17 +1,17 @@
-import { createSyncService, type SyncModuleImporter } from './sync/createSyncService';
-import { deviceSecureStorage } from './secureStorage/deviceSecureStorage';
-import { deviceClipboard } from './clipboard/deviceClipboard';
-import { deviceImageCache } from './images/deviceImageCache';
-import { deviceViewCapture } from './capture/deviceViewCapture';
-import { deviceFiles } from './files/deviceFiles';
 import { createAnimeApi } from './api/createAnimeApi';
 import type { AppConfig } from './appConfig';
+import { deviceViewCapture } from './capture/deviceViewCapture';
+import { deviceClipboard } from './clipboard/deviceClipboard';
+import { deviceFiles } from './files/deviceFiles';
 import { deviceHaptics } from './haptics/deviceHaptics';
+import { deviceImageCache } from './images/deviceImageCache';
 import { CONSTANT_HEADERS } from './network/constantHeaders';
 import { deviceNetworkMonitor } from './network/deviceNetworkMonitor';
 import { createNetworkLog } from './network/NetworkLog';
+import { deviceSecureStorage } from './secureStorage/deviceSecureStorage';
 import type { Services } from './Services';
 import { deviceStorage } from './storage/deviceStorage';
+import { createSyncService, type SyncModuleImporter } from './sync/createSyncService';
 
 export function createServices(config: AppConfig, importSyncModule: SyncModuleImporter): Services {
   const networkLog = createNetworkLog();

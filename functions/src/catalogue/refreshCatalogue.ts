@@ -15,8 +15,17 @@ const MAX_RETRY_AFTER_SECONDS = 120;
 const MIN_TITLE_COUNT_RATIO = 0.9;
 const PAGES_PER_LOG_ENTRY = 25;
 
+type RefreshProgress = Record<'fetchedPageCount' | 'pageCount' | 'titleCount' | 'invalidRecordCount', number>;
+
 export interface RefreshOptions {
-  onProgress?: (progress: { fetchedPageCount: number; pageCount: number; titleCount: number }) => void;
+  /** Replaces the progress entries in the log. */
+  onProgress?: (progress: RefreshProgress) => void;
+}
+
+function logProgress(progress: RefreshProgress) {
+  const { fetchedPageCount, pageCount } = progress;
+  if (fetchedPageCount % PAGES_PER_LOG_ENTRY === 0 || fetchedPageCount === pageCount)
+    logInfo('Catalogue pages fetched', progress);
 }
 
 /** A 4xx status other than 429 is permanent, or for 403 a block that further requests prolong. */
@@ -49,7 +58,7 @@ function fetchPage(provider: CatalogueProvider, pageNumber: number) {
 export async function refreshCatalogue(
   provider: CatalogueProvider,
   store: CatalogueStore,
-  { onProgress }: RefreshOptions = {},
+  { onProgress = logProgress }: RefreshOptions = {},
 ): Promise<void> {
   // The catalogue repeats ids, even within one page.
   const titlesById = new Map<number, CatalogueTitle>();
@@ -59,9 +68,7 @@ export async function refreshCatalogue(
     for (const title of page.titles) titlesById.set(title.animeId, title);
     invalidRecordCount += page.invalidRecordCount;
     pageCount = page.pageCount;
-    const progress = { fetchedPageCount: pageNumber, pageCount, titleCount: titlesById.size };
-    onProgress?.(progress);
-    if (pageNumber % PAGES_PER_LOG_ENTRY === 0) logInfo('Catalogue refresh in progress', progress);
+    onProgress({ fetchedPageCount: pageNumber, pageCount, titleCount: titlesById.size, invalidRecordCount });
   }
 
   const titles = [...titlesById.values()];
@@ -76,5 +83,4 @@ export async function refreshCatalogue(
     titles,
     covers: titles.flatMap(({ animeId, coverSources }) => (coverSources ? [[animeId, coverSources]] : [])),
   });
-  logInfo('Catalogue refreshed', { titleCount: titles.length, invalidRecordCount });
 }

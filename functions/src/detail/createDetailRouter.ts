@@ -1,8 +1,8 @@
 import { Router } from 'express';
 
-import { parseAnimeIdParameter } from '../api/parseRequest';
 import type { DetailContext } from './DetailContext';
 import { getAnimeDetail } from './getAnimeDetail';
+import { parseAnimeIdParameter } from '../api/parseRequest';
 
 export function createDetailRouter(context: DetailContext): Router {
   return Router().get('/detail/:animeId', async (request, response) => {

@@ -5,6 +5,9 @@ import { memoize, once } from 'es-toolkit';
 import { DAY_MS } from '@mitacho/core/duration';
 import { formatTimestamp } from '@mitacho/core/primitives';
 
+import { calendarRecordSchema, createCalendarRecord } from './calendarRecord';
+import { createCatalogueRecord, getCatalogueRecordLookup } from './catalogueRecord';
+import type { DetailContext } from './DetailContext';
 import { HttpError } from '../api/HttpError';
 import { createHashedKey } from '../cache/createHashedKey';
 import type { CacheLookup } from '../cache/ProviderCache';
@@ -18,9 +21,6 @@ import {
 } from '../providers/detailRecords';
 import { synopsisExcerptSchema } from '../providers/EncyclopediaProvider';
 import { isProviderError } from '../providers/ProviderError';
-import { calendarRecordSchema, createCalendarRecord } from './calendarRecord';
-import { createCatalogueRecord, getCatalogueRecordLookup } from './catalogueRecord';
-import type { DetailContext } from './DetailContext';
 
 const MAX_AGE_MS = 7 * DAY_MS;
 /** Leaves time to send the response within 8 seconds. */

@@ -3,13 +3,13 @@ import { compact } from 'es-toolkit';
 import { type AnimeDetail, DETAIL_SECTIONS, type DetailSection } from '@mitacho/core/animeDetail';
 import { formatTimestamp } from '@mitacho/core/primitives';
 
-import { convertToAnimeCache } from '../catalogue/convertToAnimeCache';
-import type { CreditRecord, TitleLinks } from '../providers/detailRecords';
 import { createSourceLoaders } from './createSourceLoaders';
 import type { DetailContext } from './DetailContext';
 import { mergeEpisodes } from './mergeEpisodes';
 import { convertToThemeSong, mergeSongs } from './mergeSongs';
 import { settleSource, type SourceResult } from './SourceResult';
+import { convertToAnimeCache } from '../catalogue/convertToAnimeCache';
+import type { CreditRecord, TitleLinks } from '../providers/detailRecords';
 
 type SectionStates = Record<DetailSection, { hasContent: boolean; sources: SourceResult<unknown>[] }>;
 

@@ -2,8 +2,8 @@ import { Router } from 'express';
 
 import { previewRequestSchema } from '@mitacho/core/animeDetail';
 
-import { parseRequest } from '../api/parseRequest';
 import { getPreview, type PreviewContext } from './getPreview';
+import { parseRequest } from '../api/parseRequest';
 
 export function createPreviewRouter(context: PreviewContext): Router {
   return Router().post('/preview', async (request, response) => {

@@ -1,9 +1,9 @@
 import { sortBy, uniq } from 'es-toolkit';
 
-import type { SongNames } from '../providers/detailRecords';
-import type { MusicProvider, MusicTrack } from '../providers/MusicProvider';
 import { compareArtists, listCreditedNames } from './compareArtists';
 import { compareTitles, removeVersionNote, TRACK_VERSIONS } from './compareTitles';
+import type { SongNames } from '../providers/detailRecords';
+import type { MusicProvider, MusicTrack } from '../providers/MusicProvider';
 
 /** Each further name is another word that the store's credit might spell differently. */
 const MAX_TERM_NAME_COUNT = 2;

@@ -4,6 +4,7 @@ import type { PreviewRequest, ThemeSong } from '@mitacho/core/animeDetail';
 import { DAY_MS } from '@mitacho/core/duration';
 import { formatTimestamp, httpUrlSchema } from '@mitacho/core/primitives';
 
+import { findTrack } from './findTrack';
 import { HttpError } from '../api/HttpError';
 import { createHashedKey } from '../cache/createHashedKey';
 import { createSourceLoaders } from '../detail/createSourceLoaders';
@@ -11,7 +12,6 @@ import type { DetailContext } from '../detail/DetailContext';
 import { convertToThemeSong, mergeSongs } from '../detail/mergeSongs';
 import { settleSource } from '../detail/SourceResult';
 import type { MusicProvider } from '../providers/MusicProvider';
-import { findTrack } from './findTrack';
 
 export interface PreviewContext extends DetailContext {
   musicProvider: MusicProvider | undefined;

@@ -1,5 +1,7 @@
 import type { KeyValueStorage } from './KeyValueStorage';
 
+export const LIBRARY_KEY = 'library';
+
 /** Any key with this prefix can be removed at any time, without notice to its writer. */
 export const DETAIL_CACHE_KEY_PREFIX = 'detail:';
 

@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { LIBRARY_KEY } from '@/services/storage/storageKeys';
 import { animeCacheSchema } from '@mitacho/core/anime';
 import { libraryEntrySchema } from '@mitacho/core/libraryEntry';
 import { timestampSchema } from '@mitacho/core/primitives';
@@ -22,7 +23,7 @@ type ObjectSliceKey = {
 export type RootPartition = Partition<ObjectSliceKey>;
 
 export const LIBRARY_PARTITION: RootPartition = {
-  key: 'library',
+  key: LIBRARY_KEY,
   kind: 'library',
   schema: z.object({
     entries: z.record(libraryEntrySchema),

@@ -1,9 +1,8 @@
 import { throttle } from 'es-toolkit/function/throttle';
 
+import type { RemoteChanges, SyncCursor } from '@/services/sync/SyncClient';
 import type { LibraryEntry } from '@mitacho/core/libraryEntry';
 import { formatTimestamp } from '@mitacho/core/primitives';
-
-import type { RemoteChanges, SyncCursor } from '@/services/sync/SyncClient';
 
 import { isPending, mergeRemoteEntries } from './reconcileEntries';
 import { readCompleted, versionsSettled } from './syncProgressSlice';

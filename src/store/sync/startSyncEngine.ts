@@ -1,8 +1,7 @@
-import { MINUTE_MS } from '@mitacho/core/duration';
-import type { Settings } from '@mitacho/core/settings';
-
 import type { SyncService } from '@/services/sync/SyncClient';
 import { getSyncErrorCode } from '@/services/sync/SyncError';
+import { MINUTE_MS } from '@mitacho/core/duration';
+import type { Settings } from '@mitacho/core/settings';
 
 import { runSyncSession } from './runSyncSession';
 import { selectIsCloudMode, selectSyncStatus, type SyncStatus } from './syncSelectors';

@@ -1,9 +1,8 @@
 import { debounce } from 'es-toolkit/function/debounce';
 import pLimit from 'p-limit';
 
-import { MINUTE_MS } from '@mitacho/core/duration';
-
 import { getSyncErrorCode, SyncError } from '@/services/sync/SyncError';
+import { MINUTE_MS } from '@mitacho/core/duration';
 
 import type { ChangeBuffer, WriteResult } from './createChangeBuffer';
 import { isPending } from './reconcileEntries';

@@ -1,10 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod/v3';
 
+import type { SyncCursor } from '@/services/sync/SyncClient';
 import type { LibraryEntry } from '@mitacho/core/libraryEntry';
 import { timestampSchema } from '@mitacho/core/primitives';
-
-import type { SyncCursor } from '@/services/sync/SyncClient';
 
 import { entriesEdited } from '../library/entriesSlice';
 

@@ -14,10 +14,10 @@ import { getCompletionDate } from '@mitacho/core/completionDate';
 import type { EntryEdit } from '@mitacho/core/entryRules';
 import { INACTIVE_REASONS, isWatchedStatus } from '@mitacho/core/libraryEntry';
 
-import { useEntryEditor } from '../hooks/useEntryEditor';
 import { ProgressStepper } from './ProgressStepper';
 import { ScorePicker } from './ScorePicker';
 import { StatusSelector } from './StatusSelector';
+import { useEntryEditor } from '../hooks/useEntryEditor';
 
 export function EntrySheet({ target, onClose }: { target: EditTarget; onClose: () => void }) {
   const { t } = useTranslation();

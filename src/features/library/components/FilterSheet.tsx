@@ -11,13 +11,13 @@ import { selectMetadataByAnimeId } from '@/store/metadata/metadataSelectors';
 import { MEDIA_TYPES } from '@mitacho/core/anime';
 import { SEASONS } from '@mitacho/core/season';
 
+import { FilterGroup } from './FilterGroup';
 import {
   collectFilterOptions,
   countActiveFilters,
   EMPTY_FILTER,
   type LibraryFilter,
 } from '../utils/libraryFilter';
-import { FilterGroup } from './FilterGroup';
 
 interface FilterSheetProps {
   filter: LibraryFilter;

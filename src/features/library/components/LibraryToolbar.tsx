@@ -9,9 +9,9 @@ import { layoutSelected } from '@/store/library/libraryViewSlice';
 import { MIN_TOUCH_SIZE } from '@/theme';
 import type { LibraryStatus } from '@mitacho/core/libraryEntry';
 
-import { countActiveFilters, type LibraryFilter } from '../utils/libraryFilter';
 import { FilterSheet } from './FilterSheet';
 import { SortSheet } from './SortSheet';
+import { countActiveFilters, type LibraryFilter } from '../utils/libraryFilter';
 
 interface LibraryToolbarProps {
   status: LibraryStatus;

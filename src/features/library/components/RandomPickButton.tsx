@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
 
-import type { ListItem } from '../utils/buildListItems';
 import { ITEM_MARGIN } from './LibraryItem';
+import type { ListItem } from '../utils/buildListItems';
 
 /** Picks among the listed titles, so a filter narrows the choice. */
 export function RandomPickButton({ items }: { items: readonly ListItem[] }) {

@@ -10,12 +10,12 @@ import { useAppSelector } from '@/hooks/useStore';
 import { spacing, TOAST_CLEARANCE } from '@/theme';
 import type { LibraryEntry, LibraryStatus } from '@mitacho/core/libraryEntry';
 
-import type { MatchingIds } from '../hooks/useLibraryQuery';
-import { useSegmentList } from '../hooks/useSegmentList';
-import type { ListItem } from '../utils/buildListItems';
 import { EmptySegment, NoMatches } from './EmptySegment';
 import { ITEM_MARGIN, LibraryItem } from './LibraryItem';
 import { RandomPickButton } from './RandomPickButton';
+import type { MatchingIds } from '../hooks/useLibraryQuery';
+import { useSegmentList } from '../hooks/useSegmentList';
+import type { ListItem } from '../utils/buildListItems';
 
 const POSITION_ANCHORING = { disabled: true };
 

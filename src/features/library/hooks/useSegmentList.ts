@@ -8,10 +8,10 @@ import { selectMetadataByAnimeId } from '@/store/metadata/metadataSelectors';
 import type { RootState } from '@/store/storeTypes';
 import type { LibraryEntry, LibraryStatus } from '@mitacho/core/libraryEntry';
 
-import { buildListItems } from '../utils/buildListItems';
-import { sortEntries } from '../utils/sortEntries';
 import type { MatchingIds } from './useLibraryQuery';
 import { usePinnedEntries } from './usePinnedEntries';
+import { buildListItems } from '../utils/buildListItems';
+import { sortEntries } from '../utils/sortEntries';
 
 function haveSameEntries(left: readonly LibraryEntry[], right: readonly LibraryEntry[]): boolean {
   return (

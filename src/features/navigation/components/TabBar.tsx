@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,7 +16,7 @@ import {
   spacing,
 } from '@/theme';
 
-import logoImage from '../../../../assets/favicon.png';
+import { AppLogo } from './AppLogo';
 import { TABS } from '../utils/tabs';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
@@ -68,7 +67,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View role="navigation" style={styles.topBar}>
       <View style={styles.topBarContent}>
-        <Image source={logoImage} accessibilityLabel="" style={styles.logo} />
+        <AppLogo />
         <AppText variant="title">{t('common.appName')}</AppText>
         <View role="tablist" style={styles.topTabs}>
           {tabs}
@@ -112,7 +111,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
   },
-  logo: { width: 36, height: 36 },
   topTabs: {
     flexDirection: 'row',
     marginLeft: spacing.xl,

@@ -17,8 +17,9 @@ export function WriteFailureBanner() {
   const [isRetrying, startTransition] = useTransition();
   if (!hasWriteFailed) return null;
 
+  // The screen below adds the top inset too, so the banner overlaps that empty padding.
   return (
-    <View style={[styles.container, { paddingTop: top + spacing.sm }]}>
+    <View style={[styles.container, { paddingTop: top + spacing.sm, marginBottom: -top }]}>
       <Banner
         tone="danger"
         icon="warning-outline"
@@ -36,6 +37,11 @@ export function WriteFailureBanner() {
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', paddingHorizontal: spacing.lg, backgroundColor: colors.background },
+  container: {
+    zIndex: 1,
+    alignItems: 'center',
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.background,
+  },
   banner: { width: '100%', maxWidth: contentWidths.text, borderColor: colors.danger },
 });

@@ -1,10 +1,9 @@
-import { createBackupFile } from '@mitacho/core/backupFile';
-import { type LibraryEntry, libraryEntrySchema } from '@mitacho/core/libraryEntry';
-import { mergeEntries } from '@mitacho/core/mergeEntries';
-
 import type { OutputFile } from '@/services/files/FileService';
 import type { EntriesByAnimeId } from '@/store/library/entriesSlice';
 import { decodeShard, type Table } from '@/store/persistence/shardCodec';
+import { createBackupFile } from '@mitacho/core/backupFile';
+import { type LibraryEntry, libraryEntrySchema } from '@mitacho/core/libraryEntry';
+import { mergeEntries } from '@mitacho/core/mergeEntries';
 
 /** Returns the rows of `text` that are valid entries. `text` can be any stored value, or a damaged one. */
 function decodeEntries(text: string | null): LibraryEntry[] {

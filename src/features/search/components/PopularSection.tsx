@@ -11,7 +11,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useLayout } from '@/hooks/useLayout';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
-import { colors, radii, spacing } from '@/theme';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 import type { AnimeCache } from '@mitacho/core/anime';
 import type { PopularAnime } from '@mitacho/core/catalogueApi';
 
@@ -56,9 +56,14 @@ export const PopularSection = memo(function PopularSection({ period, titles }: P
               style={styles.poster}
               onPress={() => openDetail(anime.animeId, anime)}
             >
-              <AppText variant="caption" color="secondaryText" numberOfLines={1}>
-                {formatSeason(anime)}
-              </AppText>
+              <View style={styles.facts}>
+                <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+                  {formatSeason({ year: anime.year, season: null })}
+                </AppText>
+                <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+                  {anime.mediaType && t(`common.mediaType.${anime.mediaType}`)}
+                </AppText>
+              </View>
             </PosterCard>
             <View style={styles.quickAdd}>
               <QuickAddButton anime={anime} />
@@ -73,11 +78,7 @@ export const PopularSection = memo(function PopularSection({ period, titles }: P
 const styles = StyleSheet.create({
   section: { gap: spacing.xs },
   poster: { flexGrow: 1 },
-  quickAdd: {
-    position: 'absolute',
-    top: spacing.xs,
-    right: spacing.xs,
-    borderRadius: radii.card,
-    backgroundColor: colors.imageBadge,
-  },
+  // Leaves room for the quick-add button, which lies over the card's bottom right corner.
+  facts: { minHeight: MIN_TOUCH_SIZE - spacing.xs, justifyContent: 'flex-end', marginRight: MIN_TOUCH_SIZE },
+  quickAdd: { position: 'absolute', right: 6, bottom: 6 },
 });

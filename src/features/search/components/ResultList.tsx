@@ -6,13 +6,10 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { KEYBOARD_DISMISS_MODE } from '@/components/keyboard';
 import { useLayout } from '@/hooks/useLayout';
-import { colors, spacing } from '@/theme';
+import { colors, spacing, TOAST_CLEARANCE } from '@/theme';
 
 import { ResultRow, ROW_MARGIN } from './ResultRow';
 import type { SearchResults } from '../hooks/useSearchResults';
-
-/** Lets the last row scroll clear of the undo toast. */
-const BOTTOM_PADDING = 72;
 
 interface ResultListProps extends SearchResults {
   /** True while the results of a newer keyword load. */
@@ -68,5 +65,5 @@ export const ResultList = memo(function ResultList({
 const styles = StyleSheet.create({
   summary: { minHeight: 28, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.lg },
   counts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
-  content: { paddingHorizontal: spacing.lg - ROW_MARGIN, paddingBottom: BOTTOM_PADDING },
+  content: { paddingHorizontal: spacing.lg - ROW_MARGIN, paddingBottom: TOAST_CLEARANCE },
 });

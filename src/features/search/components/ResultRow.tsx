@@ -35,7 +35,10 @@ export const ResultRow = memo(function ResultRow({ anime, keyword, filteredGenre
   const facts = [
     formatSeason(anime),
     mediaType && t(`common.mediaType.${mediaType}`),
-    episodesTotal && episodesTotal > 1 && t('common.episodeCount', { count: episodesTotal }),
+    // A no-break space keeps the number beside its unit on a narrow phone.
+    episodesTotal &&
+      episodesTotal > 1 &&
+      t('common.episodeCount', { count: episodesTotal }).replace(' ', '\u00a0'),
   ].filter(Boolean);
   const recordSearch = () => dispatch(searchRecorded(keyword));
 

@@ -42,5 +42,5 @@ export function SeasonPicker({ facets, filters, onChange }: FilterPickerProps) {
 
 const styles = StyleSheet.create({
   years: { gap: spacing.xs },
-  year: { flexGrow: 1, minWidth: 72 },
+  year: { flexGrow: 1, minWidth: 78, maxWidth: '34%' },
 });

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { KEYBOARD_DISMISS_MODE } from '@/components/keyboard';
 import { ScreenScrollView } from '@/components/Screen';
-import { spacing } from '@/theme';
+import { spacing, TOAST_CLEARANCE } from '@/theme';
 import type { PopularAnime } from '@mitacho/core/catalogueApi';
 
 import { PopularSection } from './PopularSection';
@@ -44,4 +44,6 @@ export function Suggestions({ popularRequest, onSelectKeyword }: SuggestionsProp
 }
 
 // The buttons in the section headings already add vertical space.
-const styles = StyleSheet.create({ content: { gap: spacing.sm, paddingTop: 0 } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingTop: 0, paddingBottom: TOAST_CLEARANCE },
+});
