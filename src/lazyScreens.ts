@@ -5,7 +5,7 @@ import { createLazyScreen } from '@/features/navigation/components/createLazyScr
 export const SearchScreen = createLazyScreen(() => import('@/features/search/screens/SearchScreen'));
 export const ScheduleScreen = createLazyScreen(() => import('@/features/schedule/screens/ScheduleScreen'));
 export const StatsScreen = createLazyScreen(() => import('@/features/stats/screens/StatsScreen'));
-export const DetailScreen = createLazyScreen(() => import('@/features/navigation/screens/NotFoundScreen'));
+export const DetailScreen = createLazyScreen(() => import('@/features/detail/screens/DetailScreen'));
 export const SettingsScreen = createLazyScreen(() => import('@/features/settings/screens/SettingsScreen'));
 export const PrivacyScreen = createLazyScreen(() => import('@/features/privacy/screens/PrivacyScreen'));
 export const StatsTitlesScreen = createLazyScreen(() => import('@/features/stats/screens/StatsTitlesScreen'));

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -48,15 +49,14 @@ const MESSAGE_KEYS: Partial<Record<RequestFailureCode, 'network' | 'rateLimited'
   'rate-limited': 'rateLimited',
 };
 
+export function describeRequestFailure(t: TFunction, code: RequestFailureCode): string {
+  return t(`common.requestError.${MESSAGE_KEYS[code] ?? 'other'}`);
+}
+
 export function RequestErrorState({ title, code, onRetry }: RequestErrorStateProps) {
   const { t } = useTranslation();
   return (
-    <EmptyState
-      isError
-      icon="alert-circle-outline"
-      title={title}
-      message={t(`common.requestError.${MESSAGE_KEYS[code] ?? 'other'}`)}
-    >
+    <EmptyState isError icon="alert-circle-outline" title={title} message={describeRequestFailure(t, code)}>
       <Button icon="refresh" label={t('common.actions.retry')} onPress={onRetry} />
     </EmptyState>
   );

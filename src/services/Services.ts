@@ -1,3 +1,5 @@
+import type { AudioService } from './audio/AudioService';
+import type { LinkService } from './links/LinkService';
 import type { AnimeApi } from './api/AnimeApi';
 import type { ViewCapture } from './capture/ViewCapture';
 import type { ClipboardService } from './clipboard/ClipboardService';
@@ -13,6 +15,8 @@ import type { SyncService } from './sync/SyncClient';
 /** Everything with a side effect outside the process. The entry point hands it in. */
 export interface Services {
   animeApi: AnimeApi;
+  audio: AudioService;
+  links: LinkService;
   haptics: HapticsService;
   networkLog: NetworkLog;
   networkMonitor: NetworkMonitor;

@@ -1,3 +1,5 @@
+import { createAudioService } from './audio/createAudioService';
+import { createLinkService } from './links/createLinkService';
 import { createAnimeApi } from './api/createAnimeApi';
 import type { AppConfig } from './appConfig';
 import { deviceViewCapture } from './capture/deviceViewCapture';
@@ -22,6 +24,8 @@ export function createServices(config: AppConfig, importSyncModule: SyncModuleIm
       headers: CONSTANT_HEADERS,
       networkLog,
     }),
+    audio: createAudioService(networkLog),
+    links: createLinkService(networkLog),
     haptics: deviceHaptics,
     networkLog,
     networkMonitor: deviceNetworkMonitor,

@@ -2,6 +2,7 @@ import { createNetworkLog } from '@/services/network/NetworkLog';
 import type { Services } from '@/services/Services';
 
 import { createFakeAnimeApi } from './createFakeAnimeApi';
+import { createFakeAudio } from './createFakeAudio';
 import { createFakeClipboard } from './createFakeClipboard';
 import { createFakeFiles } from './createFakeFiles';
 import { createFakeNetworkMonitor } from './createFakeNetworkMonitor';
@@ -14,6 +15,8 @@ import { createMemoryStorage } from './createMemoryStorage';
 export function createFakeServices(overrides: Partial<Services> = {}): Services {
   return {
     animeApi: createFakeAnimeApi(),
+    audio: createFakeAudio(),
+    links: { openLink: () => Promise.resolve() },
     haptics: { playImpact: () => undefined },
     networkLog: createNetworkLog(),
     networkMonitor: createFakeNetworkMonitor(),

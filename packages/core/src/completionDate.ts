@@ -17,7 +17,7 @@ export function getLocalDate(epochMs: number): Required<PartialDate> {
   return { year: date.getFullYear(), month: date.getMonth() + 1, day: date.getDate() };
 }
 
-function getUtcDate(isoText: string): Required<PartialDate> {
+export function getUtcDate(isoText: string): Required<PartialDate> {
   const date = new Date(isoText);
   return { year: date.getUTCFullYear(), month: date.getUTCMonth() + 1, day: date.getUTCDate() };
 }

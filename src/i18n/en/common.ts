@@ -32,6 +32,7 @@ export const common = {
   episodeCount_other: '{{count, number}} episodes',
   unknownTitle: 'Title #{{animeId}}',
   loading: 'Loading…',
+  retrying: 'Busy, retrying…',
   requestError: {
     network: 'The server could not be reached. Check your connection.',
     rateLimited: 'The service is busy. Please try again in a moment.',

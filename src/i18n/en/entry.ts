@@ -43,6 +43,7 @@ export const entry = {
     moved: 'Moved to {{status}}',
     removed: 'Removed from library',
     completionDate: 'Finish date changed',
+    progress: 'Progress set to {{watchedEpisodes, number}}',
     changeDate: 'Change date',
   },
   limit: {

@@ -27,7 +27,6 @@ export const schedule = {
     changeChannels: 'Change channels',
   },
   status: {
-    retrying: 'Busy, retrying…',
     offline: 'You are offline',
     refreshFailed: 'The schedule could not be updated',
     outdated: 'This schedule may be out of date',

@@ -34,7 +34,6 @@ export const search = {
     emptyTitle: 'You’re offline',
     message: 'Your library and stats still work. Search continues when you’re back online.',
   },
-  rateLimited: 'Busy, retrying…',
   failed: 'Search failed',
   recent: { title: 'Recent searches', clear: 'Clear recent searches' },
   popular: {

@@ -33,6 +33,7 @@ export const common: Translation<typeof english> = {
   episodeCount_other: '{{count, number}}話',
   unknownTitle: '作品 #{{animeId}}',
   loading: '読み込み中…',
+  retrying: '混雑中のため再試行しています…',
   requestError: {
     network: 'サーバーに接続できませんでした。通信環境をご確認ください。',
     rateLimited: '混み合っています。少し待ってからもう一度お試しください。',

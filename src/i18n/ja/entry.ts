@@ -46,6 +46,7 @@ export const entry: Translation<typeof english> = {
     moved: '「{{status}}」に移動しました',
     removed: 'ライブラリから削除しました',
     completionDate: '観終えた日を変更しました',
+    progress: '視聴済みを{{watchedEpisodes, number}}話に変更しました',
     changeDate: '日付を変更',
   },
   limit: {

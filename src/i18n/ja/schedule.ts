@@ -29,7 +29,6 @@ export const schedule: Translation<typeof english> = {
     changeChannels: 'チャンネルを変更',
   },
   status: {
-    retrying: '混み合っています。再試行中…',
     offline: 'オフラインです',
     refreshFailed: '番組表を更新できませんでした',
     outdated: '番組表が古い可能性があります',

@@ -37,7 +37,6 @@ export const search: Translation<typeof english> = {
     emptyTitle: 'オフラインです',
     message: 'ライブラリと統計はそのまま使えます。接続が戻ると検索を再開します。',
   },
-  rateLimited: '混雑中のため再試行しています…',
   failed: '検索できませんでした',
   recent: { title: '最近の検索', clear: '最近の検索をクリア' },
   popular: {

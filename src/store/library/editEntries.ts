@@ -37,12 +37,14 @@ function exceedsEntryLimit(state: RootState, changes: EntryChange[]): boolean {
   return addedCount > 0 && selectEntries(state).length + addedCount > MAX_LIBRARY_ENTRY_COUNT;
 }
 
-/** A score or progress edit is reverted with its own control, unless it also changed the status. */
+/** A score or a step of one episode is reverted with its own control, unless it also changed the status. */
 function needsUndoStep(edit: EntryEdit, changes: EntryChange[]): boolean {
   if (edit.type !== 'progress' && edit.type !== 'score') return true;
   return changes.some(
     ({ previousEntry, entry }) =>
-      previousEntry?.status !== entry.status || previousEntry.inactiveReason !== entry.inactiveReason,
+      previousEntry?.status !== entry.status ||
+      previousEntry.inactiveReason !== entry.inactiveReason ||
+      Math.abs(previousEntry.watchedEpisodes - entry.watchedEpisodes) > 1,
   );
 }
 
@@ -93,6 +95,15 @@ export function stepProgress(target: EditTarget, delta: 1 | -1): AppThunk {
   return (dispatch, getState, { haptics }) => {
     haptics.playImpact();
     dispatch(setProgress(target, (selectEntry(getState(), target.animeId)?.watchedEpisodes ?? 0) + delta));
+  };
+}
+
+/** Marks every episode up to `episodeNumber` as watched, or unmarks it when it is the last watched one. */
+export function toggleEpisode(target: EditTarget, episodeNumber: number): AppThunk {
+  return (dispatch, getState, { haptics }) => {
+    haptics.playImpact();
+    const isLastWatched = selectEntry(getState(), target.animeId)?.watchedEpisodes === episodeNumber;
+    dispatch(setProgress(target, isLastWatched ? episodeNumber - 1 : episodeNumber));
   };
 }
 

@@ -1,3 +1,4 @@
+import type { AnimeCache } from '@mitacho/core/anime';
 import { MAX_METADATA_BATCH_SIZE } from '@mitacho/core/catalogueApi';
 import { DAY_MS, isExpired } from '@mitacho/core/duration';
 import { formatTimestamp } from '@mitacho/core/primitives';
@@ -25,6 +26,20 @@ function findOutdatedAnimeIds(state: RootState, nowMs: number): number[] {
     });
 }
 
+/** Ignores titles that are not in the library, which may have been erased during the request. */
+export function storeLibraryMetadata(results: AnimeCache[], notFoundAnimeIds: number[] = []): AppThunk {
+  return (dispatch, getState) => {
+    const { entries } = getState().library;
+    dispatch(
+      metadataReceived({
+        results: results.filter(({ animeId }) => animeId in entries),
+        notFoundAnimeIds: notFoundAnimeIds.filter((animeId) => animeId in entries),
+        receivedAt: formatTimestamp(Date.now()),
+      }),
+    );
+  };
+}
+
 /** Fetches missing and expired metadata of library titles in batches. Never rejects. */
 export function refreshMetadata(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { animeApi }) => {
@@ -46,15 +61,12 @@ export function refreshMetadata(): AppThunk<Promise<void>> {
         const batch = animeIds.slice(0, MAX_METADATA_BATCH_SIZE);
         const { results } = await animeApi.getMetadata(batch);
         batch.forEach((animeId) => requestedIds.add(animeId));
-        // The library may have been erased during the request.
-        const { entries } = getState().library;
         const foundIds = new Set(results.map((anime) => anime.animeId));
         dispatch(
-          metadataReceived({
-            results: results.filter((anime) => anime.animeId in entries),
-            notFoundAnimeIds: batch.filter((animeId) => animeId in entries && !foundIds.has(animeId)),
-            receivedAt: formatTimestamp(Date.now()),
-          }),
+          storeLibraryMetadata(
+            results,
+            batch.filter((animeId) => !foundIds.has(animeId)),
+          ),
         );
       }
       if (getState().metadataRefresh.phase !== 'idle') dispatch(metadataRefreshChanged({ phase: 'idle' }));

@@ -26,6 +26,12 @@ const TAB_BAR_CLEARANCE = 72;
 function describeEdit(t: TFunction, edit: EntryEdit, { previousEntry, entry }: EntryChange): string {
   if (edit.type === 'remove') return t('entry.toast.removed');
   if (edit.type === 'completionDate') return t('entry.toast.completionDate');
+  if (
+    edit.type === 'progress' &&
+    previousEntry?.status === entry.status &&
+    previousEntry.inactiveReason === entry.inactiveReason
+  )
+    return t('entry.toast.progress', { watchedEpisodes: entry.watchedEpisodes });
   const status = entry.inactiveReason
     ? t(`common.inactiveReason.${entry.inactiveReason}`)
     : t(`common.status.${entry.status}`);

@@ -40,7 +40,7 @@ export function FirstLoadState({ onRetry }: { onRetry: () => void }) {
   return (
     <ScreenScrollView>
       {request.phase === 'retrying' && (
-        <Banner tone="warning" icon="hourglass-outline" title={t('schedule.status.retrying')} />
+        <Banner tone="warning" icon="hourglass-outline" title={t('common.retrying')} />
       )}
       {renderContent()}
     </ScreenScrollView>

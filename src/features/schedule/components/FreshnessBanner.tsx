@@ -11,10 +11,10 @@ import { selectScheduleRequest } from '@/store/schedule/scheduleSelectors';
 import { useScheduleFormatters } from '../hooks/useScheduleFormatters';
 
 const TITLE_KEY_BY_PHASE = {
-  idle: 'outdated',
-  loading: 'outdated',
-  retrying: 'retrying',
-  failed: 'refreshFailed',
+  idle: 'schedule.status.outdated',
+  loading: 'schedule.status.outdated',
+  retrying: 'common.retrying',
+  failed: 'schedule.status.refreshFailed',
 } as const;
 
 interface FreshnessBannerProps {
@@ -57,7 +57,7 @@ export const FreshnessBanner = memo(function FreshnessBanner({
     <Banner
       tone="warning"
       icon="alert-circle-outline"
-      title={t(`schedule.status.${TITLE_KEY_BY_PHASE[phase]}`)}
+      title={t(TITLE_KEY_BY_PHASE[phase])}
       message={message}
       action={
         phase === 'retrying' ? undefined : { label: t('common.actions.retry'), onPress: () => void onRetry() }

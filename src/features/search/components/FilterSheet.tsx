@@ -11,7 +11,7 @@ import { GenrePicker } from './GenrePicker';
 import { RequestPlaceholder } from './RequestPlaceholder';
 import { SeasonPicker } from './SeasonPicker';
 import { StudioPicker } from './StudioPicker';
-import type { ApiRequest } from '../hooks/useApiRequest';
+import type { ApiRequest } from '@/hooks/useApiRequest';
 import { CLEARED_FILTERS, type FilterName, type FilterPickerProps } from '../utils/searchFilters';
 
 const PICKERS = { season: SeasonPicker, genre: GenrePicker, studio: StudioPicker };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, RequestErrorState } from '@/components/EmptyState';
 
-import type { ApiRequest } from '../hooks/useApiRequest';
+import type { ApiRequest } from '@/hooks/useApiRequest';
 
 interface RequestPlaceholderProps {
   request: ApiRequest<unknown>;

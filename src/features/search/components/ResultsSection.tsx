@@ -9,7 +9,7 @@ import { hasSearchFilter } from '@mitacho/core/catalogueApi';
 
 import { RequestPlaceholder } from './RequestPlaceholder';
 import { ResultList } from './ResultList';
-import type { ApiRequest } from '../hooks/useApiRequest';
+import type { ApiRequest } from '@/hooks/useApiRequest';
 import type { SearchResults } from '../hooks/useSearchResults';
 
 interface ResultsSectionProps {

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { spacing } from '@/theme';
 
-import type { ApiRequest } from '../hooks/useApiRequest';
+import type { ApiRequest } from '@/hooks/useApiRequest';
 
 interface SearchBannerProps {
   isOnline: boolean;
@@ -18,7 +18,7 @@ export function SearchBanner({ isOnline, request: { state, retry }, isPartial }:
   const props = { tone: 'warning', style: styles.banner } as const;
   if (!isOnline) return <Banner {...props} icon="cloud-offline-outline" title={t('search.offline.title')} />;
   if (state.type === 'loading' && state.isRateLimited)
-    return <Banner {...props} icon="hourglass-outline" title={t('search.rateLimited')} />;
+    return <Banner {...props} icon="hourglass-outline" title={t('common.retrying')} />;
   if (!isPartial) return null;
   return (
     <Banner

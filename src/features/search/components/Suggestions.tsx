@@ -10,7 +10,7 @@ import { PopularSection } from './PopularSection';
 import { PosterGridSkeleton } from './PosterGrid';
 import { RecentSearches } from './RecentSearches';
 import { RequestPlaceholder } from './RequestPlaceholder';
-import type { ApiRequest } from '../hooks/useApiRequest';
+import type { ApiRequest } from '@/hooks/useApiRequest';
 
 const PERIODS = ['thisSeason', 'allTime'] as const;
 

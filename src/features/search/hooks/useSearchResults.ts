@@ -9,7 +9,7 @@ import {
   type SearchResponse,
 } from '@mitacho/core/catalogueApi';
 
-import { useApiRequest } from './useApiRequest';
+import { useApiRequest } from '@/hooks/useApiRequest';
 
 export const SEARCH_DEBOUNCE_MS = 400;
 

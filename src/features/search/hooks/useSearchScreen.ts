@@ -7,7 +7,7 @@ import { selectIsOnline } from '@/store/network/networkSlice';
 import { searchRecorded } from '@/store/search/recentSearchesSlice';
 import type { SearchFilters } from '@mitacho/core/catalogueApi';
 
-import { useApiRequest } from './useApiRequest';
+import { useApiRequest } from '@/hooks/useApiRequest';
 import { useSearchResults } from './useSearchResults';
 import type { FilterName } from '../utils/searchFilters';
 

@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import type { AnimeDetail, Credit } from '@mitacho/core/animeDetail';
+
+import { rowStyles } from './RowList';
+import { TruncatedList } from './TruncatedList';
+import { listCredits } from '../utils/detailSections';
+
+const getSearchText = ({ character, role, name }: Credit) => `${character ?? role} ${name}`;
+
+function renderCredit({ character, role, name }: Credit) {
+  return (
+    <View accessible testID="detail-credit" style={rowStyles.row}>
+      <AppText color="bodyText" style={styles.role}>
+        {character ?? role}
+      </AppText>
+      {name ? <Icon name="arrow-forward" size={13} color="faint" /> : null}
+      <AppText variant="label" style={rowStyles.text}>
+        {name}
+      </AppText>
+    </View>
+  );
+}
+
+export function CreditList({ detail, kind }: { detail: AnimeDetail; kind: Credit['kind'] }) {
+  const { t } = useTranslation();
+  const credits = useMemo(() => listCredits(detail, kind), [detail, kind]);
+  return (
+    <TruncatedList
+      title={t(`detail.sections.${kind}.title`)}
+      items={credits}
+      getSearchText={getSearchText}
+      renderItem={renderCredit}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ role: { flex: 1, lineHeight: 19 } });

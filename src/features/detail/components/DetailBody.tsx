@@ -1,0 +1,94 @@
+import { useDeferredValue } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/Banner';
+import { EmptyState, RequestErrorState } from '@/components/EmptyState';
+import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useAppSelector } from '@/hooks/useStore';
+import type { EditTarget } from '@/store/library/entryEditorSlice';
+import { selectIsOnline } from '@/store/network/networkSlice';
+import { radii, spacing } from '@/theme';
+
+import { DetailSections } from './DetailSections';
+import type { AnimeDetailQuery } from '../hooks/useAnimeDetail';
+
+function StatusBanner({ query: { receivedAt, requestState, retry } }: { query: AnimeDetailQuery }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const isOnline = useAppSelector(selectIsOnline);
+  if (requestState?.type === 'loading' && requestState.isRateLimited)
+    return <Banner tone="warning" icon="hourglass-outline" title={t('common.retrying')} />;
+  if (!receivedAt || (isOnline && requestState?.type !== 'failed')) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon={isOnline ? 'alert-circle-outline' : 'cloud-offline-outline'}
+      title={t(isOnline ? 'detail.status.refreshFailed' : 'detail.status.offline')}
+      message={t('detail.status.lastUpdated', { date: formatDateTime(receivedAt) })}
+      action={isOnline ? { label: t('common.actions.retry'), onPress: retry } : undefined}
+    />
+  );
+}
+
+function Placeholder({ query: { requestState, retry } }: { query: AnimeDetailQuery }) {
+  const { t } = useTranslation();
+  if (requestState?.type === 'offline')
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title={t('detail.status.offline')}
+        message={t('detail.status.offlineHint')}
+      />
+    );
+  if (requestState?.type !== 'failed') return <SectionsSkeleton />;
+  if (requestState.code === 'not-found')
+    return (
+      <EmptyState
+        icon="help-circle-outline"
+        title={t('detail.status.notFound')}
+        message={t('detail.status.notFoundHint')}
+      />
+    );
+  return <RequestErrorState title={t('detail.status.loadFailed')} code={requestState.code} onRetry={retry} />;
+}
+
+function SectionsSkeleton() {
+  return (
+    <Skeleton style={styles.skeleton}>
+      <SkeletonBlock width={120} height={20} />
+      <SkeletonBlock width="100%" height={12} />
+      <SkeletonBlock width="100%" height={12} />
+      <SkeletonBlock width="60%" height={12} />
+      <SkeletonBlock width="100%" height={220} borderRadius={radii.card} />
+    </Skeleton>
+  );
+}
+
+/** Everything below the header: the sections, or the reason why they are missing. */
+export function DetailBody({ target, query }: { target: EditTarget; query: AnimeDetailQuery }) {
+  // The sections render in the background, so that the header responds meanwhile.
+  const detail = useDeferredValue(query.detail);
+  const placeholder = query.detail ? <SectionsSkeleton /> : <Placeholder query={query} />;
+  return (
+    <View style={styles.body}>
+      <StatusBanner query={query} />
+      {detail ? (
+        <DetailSections
+          target={target}
+          detail={detail}
+          isRefreshing={query.requestState?.type === 'loading'}
+          onRetry={query.retry}
+        />
+      ) : (
+        placeholder
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: spacing.xl, marginTop: spacing.sm },
+  skeleton: { gap: spacing.md },
+});

@@ -1,0 +1,65 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Tag } from '@/components/Tag';
+import { Touchable } from '@/components/Touchable';
+import { useFormatters } from '@/hooks/useFormatters';
+import { colors } from '@/theme';
+import type { Episode } from '@mitacho/core/animeDetail';
+import { getUtcDate } from '@mitacho/core/completionDate';
+
+import { rowStyles } from './RowList';
+
+interface EpisodeRowProps {
+  episode: Episode;
+  isWatched: boolean;
+  isNext: boolean;
+  onPress: (episodeNumber: number) => void;
+}
+
+export const EpisodeRow = memo(function EpisodeRow({
+  episode: { number, title, airedAt },
+  isWatched,
+  isNext,
+  onPress,
+}: EpisodeRowProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isWatched}
+      testID={`detail-episode-${number}`}
+      style={[rowStyles.row, isNext && styles.next]}
+      onPress={() => onPress(number)}
+    >
+      <AppText variant="label" color={isNext ? 'accentBright' : 'secondaryText'} style={styles.number}>
+        {number}
+      </AppText>
+      <View style={rowStyles.text}>
+        <AppText variant="label" color={isWatched ? 'bodyText' : 'primaryText'}>
+          {title || t('detail.episodes.untitled', { number })}
+        </AppText>
+        {airedAt && (
+          <AppText variant="caption" color="secondaryText">
+            {formatDate(getUtcDate(airedAt))}
+          </AppText>
+        )}
+      </View>
+      {isNext && <Tag color="accentText" label={t('detail.episodes.next')} />}
+      <Icon
+        name={isWatched ? 'checkmark-circle' : 'ellipse-outline'}
+        size={22}
+        color={isWatched ? 'success' : 'secondaryText'}
+      />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  next: { backgroundColor: colors.accentTint },
+  number: { minWidth: 24, textAlign: 'center', fontVariant: ['tabular-nums'] },
+});

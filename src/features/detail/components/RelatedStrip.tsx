@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet } from 'react-native';
+
+import { PosterCard } from '@/components/PosterCard';
+import { Tag } from '@/components/Tag';
+import { LibraryStatusTag } from '@/features/entry';
+import { useOpenDetail } from '@/hooks/useOpenDetail';
+import { useTitleFormatter } from '@/hooks/useTitleFormatter';
+import type { detail } from '@/i18n/en/detail';
+import { spacing } from '@/theme';
+import type { Relation } from '@mitacho/core/animeDetail';
+
+const CARD_WIDTH = 124;
+const CARD_MARGIN = spacing.md / 2;
+
+/** Keyed by the catalogue's name in lower case, because its capitalization varies. */
+const MESSAGE_KEY_BY_RELATION: Partial<Record<string, keyof typeof detail.relations>> = {
+  sequel: 'sequel',
+  prequel: 'prequel',
+  'side story': 'sideStory',
+  'parent story': 'parentStory',
+  'full story': 'fullStory',
+  summary: 'summary',
+  'spin-off': 'spinOff',
+  'alternative version': 'alternativeVersion',
+  'alternative setting': 'alternativeSetting',
+  character: 'character',
+};
+
+function RelatedCard({
+  relation: { relatedId, relation, title, titleJa = null, titleEn = null, imageUrl = '' },
+}: {
+  relation: Relation;
+}) {
+  const { t } = useTranslation();
+  const formatTitle = useTitleFormatter();
+  const openDetail = useOpenDetail();
+  return (
+    <PosterCard
+      anime={{ animeId: relatedId, imageUrl }}
+      title={formatTitle(relatedId, { titleRomaji: title, titleJa, titleEn })}
+      testID={`detail-related-${relatedId}`}
+      style={styles.card}
+      badges={
+        <>
+          <Tag
+            color="accentBright"
+            label={t(`detail.relations.${MESSAGE_KEY_BY_RELATION[relation.toLowerCase()] ?? 'other'}`)}
+          />
+          <LibraryStatusTag animeId={relatedId} />
+        </>
+      }
+      onPress={() => openDetail(relatedId)}
+    />
+  );
+}
+
+export function RelatedStrip({ relations }: { relations: Relation[] }) {
+  return (
+    <FlashList
+      horizontal
+      data={relations}
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+      renderItem={({ item }) => <RelatedCard relation={item} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { marginHorizontal: -spacing.lg },
+  content: { paddingHorizontal: spacing.lg - CARD_MARGIN },
+  card: { width: CARD_WIDTH, marginHorizontal: CARD_MARGIN },
+});

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectIsOnline } from '@/store/network/networkSlice';
+import type { ThemeSong } from '@mitacho/core/animeDetail';
+
+import { SongRow } from './SongRow';
+import { TruncatedList } from './TruncatedList';
+import { useSongPreviews } from '../hooks/useSongPreviews';
+
+const getSearchText = ({ song, artist }: ThemeSong) => `${song} ${artist}`;
+
+export function SongList({ songs }: { songs: ThemeSong[] }) {
+  const { t } = useTranslation();
+  const isOnline = useAppSelector(selectIsOnline);
+  const { getPreviewState, getStoreUrl, togglePreview } = useSongPreviews(songs);
+  // The music catalogue's terms require the credit wherever a preview can be played.
+  const footnote = (
+    <AppText variant="caption" color="secondaryText">
+      {t(isOnline ? 'detail.songs.credit' : 'detail.songs.offline')}
+    </AppText>
+  );
+  return (
+    <>
+      <TruncatedList
+        title={t('detail.sections.themeSongs.title')}
+        items={songs}
+        getSearchText={getSearchText}
+        sheetFooter={footnote}
+        renderItem={(song) => (
+          <SongRow
+            themeSong={song}
+            state={getPreviewState(song)}
+            storeUrl={getStoreUrl(song)}
+            isOnline={isOnline}
+            onToggle={() => togglePreview(song)}
+          />
+        )}
+      />
+      {footnote}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
+import { useLayout } from '@/hooks/useLayout';
+import { spacing } from '@/theme';
+import type { AnimeTitles } from '@mitacho/core/anime';
+
+const LONG_TITLE_LENGTH = 20;
+
+interface TitleBlockProps {
+  title: string;
+  titles: AnimeTitles | undefined;
+  isLoading: boolean;
+}
+
+/** The title in the preferred language, above the other two. */
+export function TitleBlock({ title, titles, isLoading }: TitleBlockProps) {
+  const { isWide } = useLayout();
+  if (isLoading) {
+    return (
+      <Skeleton style={styles.skeleton}>
+        <SkeletonBlock width="85%" height={24} />
+        <SkeletonBlock width="55%" height={12} />
+      </Skeleton>
+    );
+  }
+  const otherTitles = [...new Set([titles?.titleJa, titles?.titleRomaji, titles?.titleEn])].filter(
+    (text) => text && text !== title,
+  );
+  const phoneVariant = title.length > LONG_TITLE_LENGTH ? 'heading' : 'title';
+  return (
+    <View style={styles.titles}>
+      <AppText
+        selectable
+        variant={isWide ? 'display' : phoneVariant}
+        headingLevel={1}
+        maxFontSizeMultiplier={1.5}
+      >
+        {title}
+      </AppText>
+      {otherTitles.map((text) => (
+        <AppText
+          key={text}
+          selectable
+          variant={isWide ? 'body' : 'caption'}
+          color="secondaryText"
+          numberOfLines={2}
+        >
+          {text}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ titles: { gap: 2 }, skeleton: { gap: spacing.sm } });

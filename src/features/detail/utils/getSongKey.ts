@@ -1,0 +1,5 @@
+import type { ThemeSong } from '@mitacho/core/animeDetail';
+
+export function getSongKey({ kind, order, song }: ThemeSong): string {
+  return `${kind}${order} ${song}`;
+}
