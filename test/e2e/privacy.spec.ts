@@ -72,7 +72,9 @@ test('every request in local mode is on the allow-list, is listed in the app, an
     );
     expect([...new Set(endpoints)].sort()).toEqual([
       'anime-metadata',
+      'detail',
       'popular-anime',
+      'preview',
       'schedule',
       'search',
       'search-facets',

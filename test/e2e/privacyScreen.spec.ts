@@ -4,7 +4,7 @@ import { range } from 'es-toolkit';
 import { en } from '@/i18n/en';
 import { ja } from '@/i18n/ja';
 
-import { expect, expectAccessible, saveScreenshots, stack, test } from './support';
+import { expect, expectAccessible, getButton, saveScreenshots, stack, test } from './support';
 import { readStoredKeys, seedLibrary } from './support/seedLibrary';
 import { buildAnime, buildEntry } from '../fakes/builders';
 
@@ -13,8 +13,6 @@ const library = {
   entries: animeIds.map((id) => buildEntry(id)),
   metadata: animeIds.map((id) => buildAnime(id)),
 };
-
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 
 async function openPrivacyAfterSearch(page: Page, { settings }: typeof ja | typeof en) {
   await seedLibrary(page, library);

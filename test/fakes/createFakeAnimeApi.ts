@@ -4,6 +4,8 @@ import type { AnimeCache } from '@mitacho/core/anime';
 import { MAX_SEARCH_RESULT_COUNT } from '@mitacho/core/catalogueApi';
 import { normalizeText } from '@mitacho/core/normalizeText';
 
+import { buildDetail } from './detailBuilders';
+
 /** Serves `catalogue` from memory. A test replaces single methods to script other responses. */
 export function createFakeAnimeApi(catalogue: readonly AnimeCache[] = []): AnimeApi {
   return {
@@ -24,15 +26,7 @@ export function createFakeAnimeApi(catalogue: readonly AnimeCache[] = []): Anime
       Promise.resolve({ results: catalogue.filter((anime) => animeIds.includes(anime.animeId)) }),
     getDetail(animeId) {
       const anime = catalogue.find((candidate) => candidate.animeId === animeId);
-      if (!anime) return Promise.reject(new ApiError('not-found'));
-      return Promise.resolve({
-        anime,
-        episodes: [],
-        credits: [],
-        relations: [],
-        themeSongs: [],
-        failedSections: [],
-      });
+      return anime ? Promise.resolve(buildDetail(anime)) : Promise.reject(new ApiError('not-found'));
     },
     getPreview: () => Promise.reject(new ApiError('not-found')),
     getSchedule: () => Promise.reject(new ApiError('provider-not-configured')),

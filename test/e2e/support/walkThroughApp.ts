@@ -59,6 +59,26 @@ async function walkLibrary(page: Page) {
   await tapButton(page, 'Undo');
 }
 
+/** Resolves to the addresses of the preview and the links. */
+async function walkDetail(page: Page): Promise<string[]> {
+  const previewResponse = await runUntilResponse(page, 'preview', () =>
+    page.getByTestId(`library-row-${FRIEREN_ID}`).getByText('葬送のフリーレン').tap(),
+  );
+  const tappedUrls = [((await previewResponse.json()) as { previewUrl: string }).previewUrl];
+  await expect(page.getByText('No preview')).toBeVisible();
+  await page.getByTestId('detail-episode-3').tap();
+  await tapButton(page, 'Play 勇者');
+  await expect(page.getByTestId('preview-progress')).toBeAttached();
+  for (const name of ['Official site', /^X$/, 'Wikipedia excerpt', 'CC BY-SA', 'View 勇者 on iTunes']) {
+    const [linkedPage] = await Promise.all([page.context().waitForEvent('page'), tapButton(page, name)]);
+    await linkedPage.waitForURL(/^http/);
+    tappedUrls.push(linkedPage.url());
+    await linkedPage.close();
+  }
+  await tapButton(page, /^Back$/);
+  return tappedUrls;
+}
+
 async function walkSchedule(page: Page) {
   await page.getByTestId('tab-schedule').tap();
   await page.getByTestId('schedule-day-5').tap();
@@ -105,7 +125,7 @@ export async function walkThroughApp(page: Page): Promise<string[]> {
   await page.goto('/');
   await walkSearch(page);
   await walkLibrary(page);
-  const tappedUrls: string[] = [];
+  const tappedUrls = await walkDetail(page);
   await walkSchedule(page);
   await walkSettings(page);
   await walkStats(page);

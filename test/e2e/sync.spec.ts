@@ -1,0 +1,182 @@
+import type { Page } from '@playwright/test';
+
+import { expect, expectAccessible, getButton, saveScreenshots, stack, test } from './support';
+import { findRequestViolations, recordRequests } from './support/requestAllowList';
+import { readStoredKeys, seedLibrary } from './support/seedLibrary';
+import { buildAnime, buildEntry } from '../fakes/builders';
+
+const LIBRARY = { entries: [buildEntry(1, { status: 'watching' })], metadata: [buildAnime(1)] };
+const SYNC_FUNCTION_PATTERN = /\/(createSyncCode|redeemSyncCode|verifySyncSession|deleteCloudData)$/;
+
+// About one emulator listener in 600 stalls. A retry has new clients.
+test.describe.configure({ retries: 1 });
+// Closing a Firestore stream cancels its request, which Chromium logs.
+test.beforeEach(({ consoleErrors }) => consoleErrors.allowFailedRequests());
+
+const expectStatus = (page: Page, text: string) => expect(page.getByTestId('sync-status')).toHaveText(text);
+
+async function startSyncing(page: Page): Promise<string> {
+  await page.goto('/');
+  await getButton(page, 'Settings').tap();
+  await page.getByTestId('storage-mode-cloud').tap();
+  await getButton(page, 'Start syncing').tap();
+  const code = await page.getByTestId('sync-code').innerText();
+  await page.keyboard.press('Escape');
+  await expectStatus(page, 'Synced');
+  return code;
+}
+
+async function joinLibrary(page: Page, code: string) {
+  await page.goto('/settings');
+  await page.getByTestId('storage-mode-cloud').tap();
+  await getButton(page, 'I have a sync code').tap();
+  await page.getByTestId('sync-code-input').fill(code.toLowerCase().replaceAll('-', ' '));
+  await page.getByTestId('sync-code-input').press('Enter');
+}
+
+async function linkPhones(phoneA: Page, phoneB: Page) {
+  await seedLibrary(phoneA, LIBRARY);
+  await joinLibrary(phoneB, await startSyncing(phoneA));
+  await expectStatus(phoneB, 'Synced');
+}
+
+/** Starts and ends in Settings. */
+async function completeTitle(page: Page) {
+  await getButton(page, /^Back$/).tap();
+  await getButton(page, 'Edit テスト作品 1').tap();
+  await page.getByRole('radio', { name: 'Completed' }).tap();
+  await getButton(page, 'Settings').tap();
+}
+
+test('Cloud sync', async ({ page: phoneA, openIsolatedPage }) => {
+  const phoneB = await openIsolatedPage();
+  await linkPhones(phoneA, phoneB);
+  await phoneB.goto('/');
+  await expect(phoneB.getByTestId('library-row-1')).toContainText('0 /');
+  await phoneB.getByTestId('library-segment-completed').tap();
+  await completeTitle(phoneA);
+  await expect(phoneB.getByTestId('library-entry-count')).toHaveText(/^1\b/);
+  await expect(phoneB.getByTestId('library-row-1')).toContainText('12 /');
+});
+
+test('edits made offline and in local mode are sent later', async ({
+  page: phoneA,
+  context,
+  openIsolatedPage,
+}) => {
+  const phoneB = await openIsolatedPage();
+  await linkPhones(phoneA, phoneB);
+  await context.setOffline(true);
+  await completeTitle(phoneA);
+  await expectStatus(phoneA, 'Pending 1');
+  await saveScreenshots(phoneA, 'sync-pending');
+  await phoneA.getByTestId('storage-mode-local').tap();
+  await expect(phoneA.getByTestId('sync-status')).toBeHidden();
+  await expectAccessible(phoneA);
+
+  await context.setOffline(false);
+  const getRequests = recordRequests(context);
+  await phoneA.reload();
+  await expectAccessible(phoneA);
+  expect(findRequestViolations(await getRequests())).toEqual([]);
+  await phoneA.getByTestId('storage-mode-cloud').tap();
+  await expectStatus(phoneA, 'Synced');
+  await getButton(phoneB, /^Back$/).tap();
+  await expect(phoneB.getByTestId('library-segment-completed')).toContainText('1');
+});
+
+test('joining keeps the cloud entry, and replacing the code signs the other phone out', async ({
+  page: phoneA,
+  openIsolatedPage,
+}) => {
+  const phoneB = await openIsolatedPage();
+  await seedLibrary(phoneA, LIBRARY);
+  await seedLibrary(phoneB, { entries: [buildEntry(1, { updatedAt: new Date().toISOString() })] });
+  const code = await startSyncing(phoneA);
+  await joinLibrary(phoneB, code);
+  await expect(phoneB.getByTestId('sync-conflict-sheet')).toContainText('1 title differs');
+  await expectAccessible(phoneB);
+  await saveScreenshots(phoneB, 'sync-conflict');
+  await getButton(phoneB, 'Merge libraries').tap();
+  await expectStatus(phoneB, 'Synced');
+
+  await phoneA.getByTestId('sync-code-row').tap();
+  await expectAccessible(phoneA);
+  await saveScreenshots(phoneA, 'sync-code');
+  await getButton(phoneA, 'Replace code').tap();
+  await getButton(phoneA.getByRole('dialog', { name: 'Replace the sync code?' }), 'Replace code').tap();
+  await expect(phoneA.getByTestId('sync-code')).not.toHaveText(code);
+  await phoneB.reload();
+  await expectStatus(phoneB, 'Cloud unavailable — stored locally');
+  await saveScreenshots(phoneB, 'sync-signed-out');
+  await getButton(phoneB, 'Reconnect').tap();
+  await expect(phoneB.getByText('This phone has no working sync code')).toBeVisible();
+  await expectAccessible(phoneB);
+  await saveScreenshots(phoneB, 'sync-setup');
+  await getButton(phoneB, 'I have a sync code').tap();
+  await phoneB.getByTestId('sync-code-input').fill(code);
+  await getButton(phoneB, /^Join$/).tap();
+  await expect(phoneB.getByText('No library has this code.')).toBeVisible();
+  await expectAccessible(phoneB);
+  await saveScreenshots(phoneB, 'sync-join');
+  await phoneB.goto('/');
+  await expect(phoneB.getByTestId('library-segment-watching')).toContainText('1');
+});
+
+test('"Erase everything" with the cloud copy removes nothing from the other phone', async ({
+  page: phoneA,
+  openIsolatedPage,
+}) => {
+  const phoneB = await openIsolatedPage();
+  await linkPhones(phoneA, phoneB);
+  await getButton(phoneA, 'Privacy').tap();
+  await getButton(phoneA, 'Erase everything').tap();
+  await phoneA.getByRole('radio', { name: 'Delete the cloud copy too' }).tap();
+  await expectAccessible(phoneA);
+  await getButton(phoneA, /^Erase$/).tap();
+  await expect(phoneA.getByText('Everything was erased')).toBeVisible();
+  expect(await readStoredKeys(phoneA)).toEqual([]);
+  expect(await phoneA.evaluate(() => localStorage.length + sessionStorage.length)).toBe(0);
+
+  await phoneB.reload();
+  await expectStatus(phoneB, 'Cloud unavailable — stored locally');
+  await getButton(phoneB, /^Back$/).tap();
+  await expect(phoneB.getByTestId('library-row-1')).toBeVisible();
+});
+
+test('with sync on, the uid and tokens reach only Firebase and the sync functions', async ({
+  page,
+  context,
+}) => {
+  await seedLibrary(page, LIBRARY);
+  const getRequests = recordRequests(context);
+  const signUpResponse = page.waitForResponse(/accounts:signUp/);
+  await startSyncing(page);
+  const { localId: uid, idToken } = (await (await signUpResponse).json()) as {
+    localId: string;
+    idToken: string;
+  };
+  await getButton(page, /^Back$/).tap();
+  await page.getByTestId('tab-search').tap();
+  await page.getByTestId('search-input').fill('フリーレン');
+  await page.getByTestId('search-result-52991').getByText('葬送のフリーレン').tap();
+  await expect(page.getByTestId('detail-song-ED2')).toContainText('No preview');
+  await getButton(page, /^Back$/).tap();
+  await page.getByTestId('tab-library').tap();
+  await getButton(page, 'Settings').tap();
+  await getButton(page, 'Privacy').tap();
+  for (const purpose of ['syncSignIn', 'syncCode', 'syncRead', 'syncWrite'])
+    await expect(page.getByTestId(`network-group-${purpose}`).first()).toBeAttached();
+
+  const requests = await getRequests();
+  const syncRequests = requests.filter(
+    ({ url }) =>
+      [stack.authHost, stack.firestoreHost].includes(new URL(url).host) || SYNC_FUNCTION_PATTERN.test(url),
+  );
+  const otherRequests = requests.filter((request) => !syncRequests.includes(request));
+  expect(findRequestViolations(otherRequests)).toEqual([]);
+  for (const secret of [uid, idToken]) {
+    expect(JSON.stringify(syncRequests)).toContain(secret);
+    expect(JSON.stringify(otherRequests)).not.toContain(secret);
+  }
+});
