@@ -4,8 +4,13 @@ import { createLazyScreen } from '@/features/navigation/components/createLazyScr
 // router evaluates a route file only when it is opened, which is too late to preload it.
 export const SearchScreen = createLazyScreen(() => import('@/features/search/screens/SearchScreen'));
 export const ScheduleScreen = createLazyScreen(() => import('@/features/schedule/screens/ScheduleScreen'));
-export const StatsScreen = createLazyScreen(() => import('@/features/stats/screens/StatsScreen'));
 export const DetailScreen = createLazyScreen(() => import('@/features/detail/screens/DetailScreen'));
 export const SettingsScreen = createLazyScreen(() => import('@/features/settings/screens/SettingsScreen'));
 export const PrivacyScreen = createLazyScreen(() => import('@/features/privacy/screens/PrivacyScreen'));
-export const StatsTitlesScreen = createLazyScreen(() => import('@/features/stats/screens/StatsTitlesScreen'));
+
+// One chunk for both screens: the bundler loads the code that two chunks share at launch.
+const importStats = () => import('@/features/stats');
+export const StatsScreen = createLazyScreen(async () => ({ default: (await importStats()).StatsScreen }));
+export const StatsTitlesScreen = createLazyScreen(async () => ({
+  default: (await importStats()).StatsTitlesScreen,
+}));

@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
+import { preloadIconFont } from '@/components/Icon';
 import { AppProviders } from '@/features/navigation/components/AppProviders';
 import type { Services } from '@/services/Services';
 import { createStoreLoader } from '@/store/persistence/StoreLoader';
@@ -10,6 +11,7 @@ import { createStoreLoader } from '@/store/persistence/StoreLoader';
 export function registerApp(services: Services): void {
   void preventAutoHideAsync();
   const storeLoader = createStoreLoader(services);
+  preloadIconFont();
   const routes = require.context('./app');
 
   function App() {

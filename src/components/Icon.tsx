@@ -5,6 +5,11 @@ import { type ColorName, colors } from '@/theme';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
 
+/** An icon renders empty until the font has loaded, and loads it again after a failure. */
+export function preloadIconFont(): void {
+  Ionicons.loadFont().catch(() => undefined);
+}
+
 interface IconProps {
   name: IconName;
   size?: number;

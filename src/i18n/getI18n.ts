@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules.
-import 'intl-pluralrules';
+import './pluralRules';
 import { createInstance, type i18n as I18n } from 'i18next';
 
 import { en } from './en';

@@ -105,15 +105,16 @@ test('every request in local mode is on the allow-list, is listed in the app, an
   });
 });
 
-test('the allow-list reports each planted violation', async ({ page, context }) => {
+test('the allow-list reports each planted violation', async ({ page, context, consoleErrors }) => {
+  consoleErrors.allowFailedRequests();
   await page.goto('/settings/privacy');
   await expect(page.getByText('Nothing has been sent')).toBeVisible();
   const getRequests = recordRequests(context);
   const sendRequest = (url: string, init: object = {}) =>
-    page.evaluate(([url, init]) => fetch(url, { mode: 'no-cors', ...init }).then(String, String), [
-      url,
-      init,
-    ] as const);
+    page.evaluate(
+      ([url, init]) => fetch(url, { mode: 'no-cors', cache: 'no-store', ...init }).then(String, String),
+      [url, init] as const,
+    );
 
   await sendRequest(`${stack.appUrl}/collect`);
   await sendRequest(`${stack.apiUrl}/search-facets?timeZone=Tokyo`);
@@ -126,7 +127,7 @@ test('the allow-list reports each planted violation', async ({ page, context }) 
   await sendRequest(`${stack.apiUrl}/search-facets`, { headers: { 'Content-Language': 'ja' } });
   await sendRequest(`${stack.apiUrl}/search-facets`, { referrerPolicy: 'origin' });
   await context.addCookies([{ name: 'installation', value: '1', url: stack.apiUrl }]);
-  await sendRequest(`${stack.apiUrl}/search-facets`, { credentials: 'include' });
+  await sendRequest(`${stack.coverUrl}/1?size=small`, { credentials: 'include' });
 
   const plantedRequests = (await getRequests()).filter((request) => !isAppFileRequest(request));
   expect(findRequestViolations(plantedRequests).map((line) => line.split(' is not allowed')[0])).toEqual([

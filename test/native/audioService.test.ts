@@ -6,7 +6,7 @@ import { createNetworkLog } from '@/services/network/NetworkLog';
 
 const PREVIEW_URL = 'https://audio.test/preview.m4a';
 
-function startPreview() {
+async function startPreview() {
   const listeners = new Set<(status: Partial<AudioStatus>) => void>();
   const player = {
     paused: false,
@@ -25,13 +25,14 @@ function startPreview() {
   const stopPreview = createAudioService(networkLog).playPreview(PREVIEW_URL, (event) => events.push(event));
   const emitStatus = (status: Partial<AudioStatus>) =>
     listeners.forEach((listener) => listener({ isLoaded: true, currentTime: 0, duration: 90, ...status }));
+  await jest.advanceTimersByTimeAsync(0);
   return { player, networkLog, events, stopPreview, emitStatus };
 }
 
 beforeEach(() => jest.useFakeTimers());
 
-it('plays with the silent switch on, sends constant headers and records the request', () => {
-  const { player, networkLog, emitStatus } = startPreview();
+it('plays with the silent switch on, sends constant headers and records the request', async () => {
+  const { player, networkLog, emitStatus } = await startPreview();
   emitStatus({ isLoaded: false });
   expect(player.play).not.toHaveBeenCalled();
   emitStatus({});
@@ -46,8 +47,8 @@ it('plays with the silent switch on, sends constant headers and records the requ
   expect(networkLog.getRecords()).toMatchObject([{ purpose: 'previewAudio', url: PREVIEW_URL }]);
 });
 
-it('ends a longer file at 30 seconds, and releases the player once', () => {
-  const { player, events, stopPreview, emitStatus } = startPreview();
+it('ends a longer file at 30 seconds, and releases the player once', async () => {
+  const { player, events, stopPreview, emitStatus } = await startPreview();
   for (const currentTime of [0, 15, 30, 31]) emitStatus({ currentTime });
   stopPreview();
   expect(events).toEqual([{ type: 'progress', fraction: 0.5 }, { type: 'ended' }]);
@@ -56,8 +57,8 @@ it('ends a longer file at 30 seconds, and releases the player once', () => {
   ]);
 });
 
-it('continues through buffering, and ends when the system pauses the player', () => {
-  const { player, events, emitStatus } = startPreview();
+it('continues through buffering, and ends when the system pauses the player', async () => {
+  const { player, events, emitStatus } = await startPreview();
   for (const currentTime of [0, 3]) emitStatus({ currentTime });
   player.paused = true;
   emitStatus({ currentTime: 3, isBuffering: true });
@@ -66,8 +67,8 @@ it('continues through buffering, and ends when the system pauses the player', ()
   expect(events.at(-1)).toEqual({ type: 'ended' });
 });
 
-it('fails on a player error and on a stall, and emits nothing after it is stopped', () => {
-  const [failing, stalling, stopped] = [startPreview(), startPreview(), startPreview()];
+it('fails on a player error and on a stall, and emits nothing after it is stopped', async () => {
+  const [failing, stalling, stopped] = [await startPreview(), await startPreview(), await startPreview()];
   failing.emitStatus({ error: 'Source error' });
   stopped.stopPreview();
   jest.advanceTimersByTime(15_000);
@@ -76,4 +77,11 @@ it('fails on a player error and on a stall, and emits nothing after it is stoppe
     [{ type: 'failed' }],
     [],
   ]);
+});
+
+it('requests nothing when it is stopped before the player has loaded', async () => {
+  const networkLog = createNetworkLog();
+  createAudioService(networkLog).playPreview(PREVIEW_URL, jest.fn())();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(networkLog.getRecords()).toEqual([]);
 });

@@ -20,7 +20,7 @@ export function Pager({ pageCount, activeIndex, onPageSelected, renderPage, posi
     scrollerRef.current?.scrollTo({ left: activeIndex * pageWidthRef.current });
   }, [activeIndex]);
 
-  // Also runs before the first paint, and when a covered screen, which has no width, is shown again.
+  // The observer also runs before the first paint.
   useLayoutEffect(() => {
     const scroller = scrollerRef.current;
     if (!scroller) return;

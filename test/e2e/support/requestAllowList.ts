@@ -90,6 +90,8 @@ function findProblems(request: RecordedRequest, tappedUrls: string[]): string[] 
       ([name, value]) => !BROWSER_HEADER_PATTERN.test(name) && !ALLOWED_HEADER_VALUES[name]?.test(value),
     )
     .filter(([name]) => isFunctionRequest || !VALIDATOR_HEADER_PATTERN.test(name))
+    // Chromium ignores the page's referrer policy for the app's own font.
+    .filter(([name]) => !(name === 'referer' && request.resourceType === 'font' && isAppFileRequest(request)))
     .map(([name, value]) => `header ${name}=${value}`);
   if (isFunctionRequest) return [...findEndpointProblems(request), ...headerProblems];
   const isTapped = request.method === 'GET' && tappedUrls.includes(request.url);

@@ -112,7 +112,9 @@ async function walkSettings(page: Page) {
 async function walkStats(page: Page) {
   await page.getByTestId('tab-stats').tap();
   await expect(page.getByTestId('stats-all-time-count')).toHaveText('1');
-  await downloadFile(page, 'Share image');
+  await tapButton(page, /^Season recap/);
+  await downloadFile(page, 'Download image');
+  await tapButton(page, /^Close$/);
   await page.getByTestId('stats-all-time-count').tap();
   await tapButton(page, /^Back$/);
 }

@@ -1,4 +1,4 @@
-import { escape } from 'es-toolkit/string';
+import { escape } from 'es-toolkit/string/escape';
 
 import type { MetadataByAnimeId } from '@/store/metadata/metadataSlice';
 import type { AnimeCache, MediaType } from '@mitacho/core/anime';

@@ -7,6 +7,7 @@ import { spacing } from '@/theme';
 import type { AnimeTitles } from '@mitacho/core/anime';
 
 const LONG_TITLE_LENGTH = 20;
+const NARROW_WIDTH = 360;
 
 interface TitleBlockProps {
   title: string;
@@ -16,7 +17,7 @@ interface TitleBlockProps {
 
 /** The title in the preferred language, above the other two. */
 export function TitleBlock({ title, titles, isLoading }: TitleBlockProps) {
-  const { isWide } = useLayout();
+  const { isWide, contentWidth } = useLayout();
   if (isLoading) {
     return (
       <Skeleton style={styles.skeleton}>
@@ -28,7 +29,7 @@ export function TitleBlock({ title, titles, isLoading }: TitleBlockProps) {
   const otherTitles = [...new Set([titles?.titleJa, titles?.titleRomaji, titles?.titleEn])].filter(
     (text) => text && text !== title,
   );
-  const phoneVariant = title.length > LONG_TITLE_LENGTH ? 'heading' : 'title';
+  const phoneVariant = title.length > LONG_TITLE_LENGTH || contentWidth < NARROW_WIDTH ? 'heading' : 'title';
   return (
     <View style={styles.titles}>
       <AppText

@@ -1,3 +1,4 @@
+import { useSegments } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { useLayout } from '@/hooks/useLayout';
 import { useAppDispatch } from '@/hooks/useStore';
 import { undoLastEdit } from '@/store/library/editEntries';
 import {
@@ -42,6 +44,8 @@ export function UndoToast({ undoStep, firstChange }: { undoStep: UndoStep; first
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { bottom } = useSafeAreaInsets();
+  const { hasTopNavigation } = useLayout();
+  const isAboveTabBar = useSegments()[0] === '(tabs)' && !hasTopNavigation;
   const { edit, changes } = undoStep;
   const { title } = useEntryEditor({ animeId: firstChange.entry.animeId });
   const message = describeEdit(t, edit, firstChange);
@@ -53,7 +57,7 @@ export function UndoToast({ undoStep, firstChange }: { undoStep: UndoStep; first
   }, [dispatch, message, undoStep]);
 
   return (
-    <View style={[styles.container, { bottom: bottom + TAB_BAR_CLEARANCE }]}>
+    <View style={[styles.container, { bottom: bottom + (isAboveTabBar ? TAB_BAR_CLEARANCE : spacing.md) }]}>
       <View role="status" testID="undo-toast" style={styles.toast}>
         <View style={styles.text}>
           <AppText variant="captionBold">{message}</AppText>

@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 

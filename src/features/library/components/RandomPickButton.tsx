@@ -1,4 +1,4 @@
-import { sample } from 'es-toolkit/array';
+import { sample } from 'es-toolkit/array/sample';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 

@@ -17,6 +17,10 @@ import type { MatchingIds } from '../hooks/useLibraryQuery';
 import { useSegmentList } from '../hooks/useSegmentList';
 import type { ListItem } from '../utils/buildListItems';
 
+/** The default on phones. The default on web mounts twice as many hidden rows. */
+const DRAW_DISTANCE = 250;
+/** Each batch forces a layout, and the default of two rows needs several for one screenful. */
+const FIRST_BATCH = { initialDrawBatchSize: 6 };
 const POSITION_ANCHORING = { disabled: true };
 
 const getItemType = (item: ListItem) => typeof item;
@@ -82,13 +86,17 @@ const SegmentList = memo(function SegmentList({
       renderItem={renderItem}
       keyExtractor={String}
       getItemType={getItemType}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_BATCH}
       numColumns={layout === 'grid' ? posterColumnCount : listColumnCount}
       overrideItemLayout={setItemSpan}
       maintainVisibleContentPosition={POSITION_ANCHORING}
       keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      ListHeaderComponent={status === 'want' && items.length > 1 ? <RandomPickButton items={items} /> : null}
+      ListHeaderComponent={
+        status === 'want' && !selectedIds && items.length > 1 ? <RandomPickButton items={items} /> : null
+      }
     />
   );
 });

@@ -1,8 +1,7 @@
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { useCallback, useMemo, useState } from 'react';
 import { Animated } from 'react-native';
 
-import { useScheduleRefresh } from '@/features/schedule';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectEntriesByStatus } from '@/store/library/librarySelectors';
 import { segmentSelected } from '@/store/library/libraryViewSlice';
@@ -19,8 +18,6 @@ export function useLibraryScreen() {
   const [pagerPosition] = useState(() => new Animated.Value(activeIndex));
   const query = useLibraryQuery();
   const { matchingIds } = query;
-  // Any title enables the request, so that it reveals nothing about statuses.
-  useScheduleRefresh(Object.values(entriesByStatus).some((entries) => entries.length > 0));
 
   const matchesByStatus = useMemo(
     () =>

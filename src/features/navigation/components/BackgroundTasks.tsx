@@ -1,23 +1,22 @@
-import { useEffect } from 'react';
+import { usePathname } from 'expo-router';
 
-import { useServices } from '@/hooks/useServices';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useScheduleRefresh } from '@/features/schedule';
+import { useAppSelector } from '@/hooks/useStore';
 import { useSyncEngine } from '@/hooks/useSyncEngine';
-import { connectivityChanged } from '@/store/network/networkSlice';
+import { selectEntries } from '@/store/library/librarySelectors';
 
+import { useKeyedHistoryEntry } from '../hooks/useKeyedHistoryEntry';
 import { useMetadataRefresh } from '../hooks/useMetadataRefresh';
 import { useModulePreload } from '../hooks/useModulePreload';
 
 /** A component of its own, so that these subscriptions do not render the navigator again. */
 export function BackgroundTasks() {
-  const dispatch = useAppDispatch();
-  const { networkMonitor } = useServices();
-  useEffect(
-    () => networkMonitor.subscribe((isOnline) => dispatch(connectivityChanged(isOnline))),
-    [dispatch, networkMonitor],
-  );
+  const isLibraryOpen = usePathname() === '/';
   useMetadataRefresh();
+  // Any title enables the request, so that it reveals nothing about statuses.
+  useScheduleRefresh(useAppSelector((state) => isLibraryOpen && selectEntries(state).length > 0));
   useSyncEngine();
-  useModulePreload();
+  useModulePreload(isLibraryOpen);
+  useKeyedHistoryEntry();
   return null;
 }

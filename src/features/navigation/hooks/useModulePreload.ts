@@ -5,18 +5,24 @@ import { draggableSheetModule } from '@/components/sheet/BottomSheet';
 
 import { lazyScreenModules } from '../components/createLazyScreen';
 
-const PRELOAD_DELAY_MS = 3_000;
+/** On web, a visit that only records an episode ends before the download starts. */
+const PRELOAD_DELAY_MS = Platform.OS === 'web' ? 8_000 : 1_000;
 
-/** Loads the remaining code once the first screen has settled, so that every screen opens offline too. */
-export function useModulePreload(): void {
+/** A phone has every screen in its one bundle. A screen reports its own download failure when it is opened. */
+function preloadScreens() {
+  return Promise.allSettled(Platform.OS === 'web' ? lazyScreenModules.map(({ load }) => load()) : []);
+}
+
+/** Loads the remaining code after a delay, or once the viewer leaves Library, so that it works offline too. */
+export function useModulePreload(isLibraryOpen: boolean): void {
   useEffect(() => {
-    // A phone has every screen in its one bundle.
-    const modules = [...(Platform.OS === 'web' ? lazyScreenModules : []), draggableSheetModule];
-    async function preloadModules() {
-      // A screen reports its own download failure when it is opened.
-      for (const lazyModule of modules) await lazyModule.load().catch(() => undefined);
-    }
-    const timer = setTimeout(() => void preloadModules(), PRELOAD_DELAY_MS);
+    if (!isLibraryOpen) void preloadScreens();
+  }, [isLibraryOpen]);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => void Promise.allSettled([preloadScreens(), draggableSheetModule.load()]),
+      PRELOAD_DELAY_MS,
+    );
     return () => clearTimeout(timer);
   }, []);
 }

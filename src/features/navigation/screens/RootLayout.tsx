@@ -1,5 +1,6 @@
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { useDeferredValue } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { EntryOverlays } from '@/features/entry';
 import { WriteFailureBanner } from '@/features/recovery';
@@ -7,21 +8,38 @@ import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { colors } from '@/theme';
 
 import { BackgroundTasks } from '../components/BackgroundTasks';
+import { renderScreenBoundary } from '../components/InactiveScreenBoundary';
+import { useConnectivity } from '../hooks/useConnectivity';
 
 const navigationTheme = {
   ...DarkTheme,
   colors: { ...DarkTheme.colors, background: colors.background, primary: colors.accent },
 };
 
+/** On web, a screen under a card loses its layout, and its virtualized lists their scroll positions. */
+const PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
+
+function DeferredBackgroundTasks() {
+  return useDeferredValue(true, false) && <BackgroundTasks />;
+}
+
 export default function RootLayout() {
   const isMotionReduced = useReducedMotion();
+  useConnectivity();
   return (
     <ThemeProvider value={navigationTheme}>
       <View style={styles.root}>
         <WriteFailureBanner />
-        <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }} />
+        <Stack
+          screenLayout={renderScreenBoundary}
+          screenOptions={{
+            headerShown: false,
+            presentation: PRESENTATION,
+            animation: isMotionReduced ? 'none' : 'default',
+          }}
+        />
         <EntryOverlays />
-        <BackgroundTasks />
+        <DeferredBackgroundTasks />
       </View>
     </ThemeProvider>
   );

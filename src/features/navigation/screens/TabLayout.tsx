@@ -2,7 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 
 import { useLayout } from '@/hooks/useLayout';
 
-import { InactiveScreenBoundary } from '../components/InactiveScreenBoundary';
+import { renderScreenBoundary } from '../components/InactiveScreenBoundary';
 import { TabBar } from '../components/TabBar';
 import { TABS } from '../utils/tabs';
 
@@ -11,7 +11,7 @@ export default function TabLayout() {
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => <InactiveScreenBoundary>{children}</InactiveScreenBoundary>}
+      screenLayout={renderScreenBoundary}
       screenOptions={{ headerShown: false, tabBarPosition: hasTopNavigation ? 'top' : 'bottom' }}
     >
       {TABS.map(({ routeName }) => (

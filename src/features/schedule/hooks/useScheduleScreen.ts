@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -31,7 +32,7 @@ export function useScheduleScreen() {
   const openDetail = useOpenDetail();
   const calendarExport = useCalendarExport();
   const nowMs = useCurrentTime();
-  useScheduleRefresh(true);
+  useScheduleRefresh(useIsFocused());
 
   const fetchedAt = useAppSelector(selectScheduleFetchedAt);
   const airings = useAppSelector(selectAirings);

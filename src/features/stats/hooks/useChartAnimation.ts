@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { Animated } from 'react-native';
 
 import { createTiming } from '@/components/animation';
@@ -6,15 +6,17 @@ import { useReducedMotion } from '@/hooks/useReducedMotion';
 
 const DURATION_MS = 450;
 
-/** Returns a value that rises from 0 to 1 after mounting. Change the chart's `key` to replay it. */
-export function useChartAnimation(): Animated.Value {
+/** Returns a value that rises from 0 to 1 after mounting, and again when `replayKey` changes. */
+export function useChartAnimation(replayKey?: number): Animated.Value {
   const isMotionReduced = useReducedMotion();
   const [progress] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
-  useEffect(() => {
-    if (isMotionReduced) return progress.setValue(1);
+  useLayoutEffect(() => {
+    progress.setValue(isMotionReduced ? 1 : 0);
+    if (isMotionReduced) return;
     const animation = createTiming(progress, 1, DURATION_MS);
-    animation.start();
+    // Animated stops a value when its last view unmounts, which must not leave the next bars at a wrong size.
+    animation.start(({ finished }) => finished || progress.setValue(1));
     return () => animation.stop();
-  }, [isMotionReduced, progress]);
+  }, [isMotionReduced, progress, replayKey]);
   return progress;
 }

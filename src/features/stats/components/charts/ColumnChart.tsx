@@ -34,9 +34,9 @@ export function ColumnChart({
   maxValue = getMaxValue(data),
   minColumnWidth = MIN_TOUCH_SIZE,
 }: ColumnChartProps) {
-  const progress = useChartAnimation();
   const layout = useLayout();
   const [width, setWidth] = useState(layout.contentWidth);
+  const progress = useChartAnimation(width);
   const textScale = Math.max(1, layout.fontScale);
   const visibleCount = getVisibleColumnCount(data.length, width / (minColumnWidth * textScale));
   const columnWidth = width / visibleCount;
@@ -68,6 +68,7 @@ export function ColumnChart({
         </AppText>
         {value > 0 && (
           <Animated.View
+            testID="stats-column"
             style={[
               styles.bar,
               isComparison && styles.outlinedBar,
@@ -94,8 +95,7 @@ export function ColumnChart({
   );
 
   return (
-    // A hidden screen has a width of 0 on web; ignoring it keeps the scroll position.
-    <View style={styles.chart} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
+    <View style={styles.chart} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <FlatList
         key={width}
         horizontal

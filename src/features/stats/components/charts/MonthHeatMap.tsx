@@ -1,7 +1,6 @@
 import { range } from 'es-toolkit/math/range';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type GestureResponderEvent, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
 
 import { AppText } from '@/components/AppText';
@@ -44,19 +43,8 @@ export function MonthHeatMap({ month }: { month: HeatMapMonth }) {
   const { t } = useTranslation();
   const { describeValue, formatPeriod, formatShortPeriod, formatValue, joinPhrases } = useStatsFormatters();
   const openTitles = useOpenTitles();
-  const gridWidth = useRef(0);
-  const pressedCell = useRef<HeatMapCell>(undefined);
   const activeCells = month.cells.filter((cell) => cell.count > 0);
   const testID = `stats-calendar-${getPeriodKey(month.period)}`;
-
-  // On web, only the press-in event has a location.
-  function handlePressIn({ nativeEvent: { locationX, locationY } }: GestureResponderEvent) {
-    const cellWidth = gridWidth.current / DAYS_PER_WEEK;
-    pressedCell.current = activeCells.find(
-      ({ column, row }) =>
-        column === Math.floor(locationX / cellWidth) && row === Math.floor(locationY / cellWidth),
-    );
-  }
 
   return (
     <>
@@ -81,27 +69,28 @@ export function MonthHeatMap({ month }: { month: HeatMapMonth }) {
           {formatValue(month.count, 'titles')}
         </AppText>
       </TitlesLink>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        testID={`${testID}-grid`}
-        disabled={month.count === 0}
-        onLayout={({ nativeEvent }) => (gridWidth.current = nativeEvent.layout.width)}
-        onPressIn={handlePressIn}
-        onPress={() => openTitles({ scope: 'finished', period: (pressedCell.current ?? month).period })}
-      >
-        <View style={styles.grid}>
-          <Svg
-            width="100%"
-            height="100%"
-            viewBox={`0 0 ${DAYS_PER_WEEK * CELL_SIZE} ${MAX_WEEKS_PER_MONTH * CELL_SIZE}`}
-          >
-            {month.cells.map(({ period, ...cell }) => (
-              <Cell key={period.index} {...cell} />
-            ))}
-          </Svg>
-        </View>
-      </Pressable>
+      <View aria-hidden testID={`${testID}-grid`} style={styles.grid}>
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox={`0 0 ${DAYS_PER_WEEK * CELL_SIZE} ${MAX_WEEKS_PER_MONTH * CELL_SIZE}`}
+        >
+          {month.cells.map(({ period, ...cell }) => (
+            <Cell key={period.index} {...cell} />
+          ))}
+        </Svg>
+        {activeCells.map(({ period, column, row }) => (
+          <Pressable
+            key={period.index}
+            tabIndex={-1}
+            style={[
+              styles.cellTarget,
+              { left: `${(100 * column) / DAYS_PER_WEEK}%`, top: `${(100 * row) / MAX_WEEKS_PER_MONTH}%` },
+            ]}
+            onPress={() => openTitles({ scope: 'finished', period })}
+          />
+        ))}
+      </View>
     </>
   );
 }
@@ -138,7 +127,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     paddingBottom: 6,
   },
-  grid: { aspectRatio: DAYS_PER_WEEK / MAX_WEEKS_PER_MONTH, pointerEvents: 'none' },
+  grid: { aspectRatio: DAYS_PER_WEEK / MAX_WEEKS_PER_MONTH },
+  cellTarget: { position: 'absolute', width: `${100 / DAYS_PER_WEEK}%`, aspectRatio: 1 },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
