@@ -71,13 +71,17 @@ export function createFakeSyncServer(getNowMs = () => Date.now()) {
         cursor: documents.reduce((newest, { serverTime }) => Math.max(newest, serverTime), cursor),
       };
     },
-    writeEntry(caller: FakeSignIn | null, sentEntry: LibraryEntry) {
+    writeEntries(caller: FakeSignIn | null, sentEntries: LibraryEntry[]) {
       const { documents } = getAccount(caller, 'refused').account;
-      const { data: entry } = libraryEntrySchema.safeParse(sentEntry);
-      const storedEntry = documents.get(sentEntry.id)?.entry;
-      if (!entry || (storedEntry && entry.updatedAt < storedEntry.updatedAt)) throw new SyncError('refused');
+      const entries = sentEntries.map((sentEntry) => {
+        const { data: entry } = libraryEntrySchema.safeParse(sentEntry);
+        const storedEntry = documents.get(sentEntry.id)?.entry;
+        if (!entry || (storedEntry && entry.updatedAt < storedEntry.updatedAt))
+          throw new SyncError('refused');
+        return entry;
+      });
       lastServerTime = Math.max(lastServerTime + 1, getNowMs() * 1_000);
-      documents.set(entry.id, { entry, serverTime: lastServerTime });
+      for (const entry of entries) documents.set(entry.id, { entry, serverTime: lastServerTime });
       notifyListeners();
     },
     /** Returns the purged tombstones. */

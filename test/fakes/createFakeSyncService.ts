@@ -45,7 +45,9 @@ export function createFakeSyncService(server = createFakeSyncServer()) {
     return {
       readAllEntries: () => sendRequest('readAllEntries', () => readEntries(0), isOpen),
       readEntry: (entryId) => sendRequest('readEntry', () => findEntry(entryId), isOpen),
-      writeEntry: (entry) => sendRequest('writeEntry', () => server.writeEntry(signIn, entry), isOpen),
+      writeEntry: (entry) => sendRequest('writeEntry', () => server.writeEntries(signIn, [entry]), isOpen),
+      writeEntries: (entries) =>
+        sendRequest('writeEntries', () => server.writeEntries(signIn, entries), isOpen),
       subscribe(startCursor, onChanges, onError) {
         let cursor = startCursor;
         let delivery = Promise.resolve();

@@ -19,6 +19,8 @@ export interface CloudLibrary {
   readEntry: (entryId: string) => Promise<LibraryEntry | null>;
   /** Rejects with `refused` when the server holds a newer `updatedAt`. */
   writeEntry: (entry: LibraryEntry) => Promise<void>;
+  /** Writes all of `entries` or none. */
+  writeEntries: (entries: LibraryEntry[]) => Promise<void>;
   /** Reports the documents written after `cursor`, until `close` is called. */
   subscribe: (
     cursor: SyncCursor,

@@ -6,6 +6,7 @@ import { needsWholeRead, readWholeLibrary } from './readWholeLibrary';
 import { startUploader } from './startUploader';
 import type { SyncSession, SyncStore } from './SyncSession';
 import { connectionChanged, sessionRestarted } from './syncStatusSlice';
+import { uploadInBatches } from './uploadInBatches';
 
 /** Settles only on failure. */
 function exchangeChanges(session: SyncSession): Promise<never> {
@@ -45,6 +46,7 @@ export async function runSyncSession(
   signal.addEventListener('abort', session.library.close);
   try {
     if (needsWholeRead(store.getState()) && !(await readWholeLibrary(session))) return;
+    await uploadInBatches(session);
     if (!signal.aborted) await exchangeChanges(session);
   } catch (error) {
     // The rules give no reason for a refusal. The function tells a revoked sign-in from other causes.

@@ -8,11 +8,14 @@ import type { ChangeBuffer, WriteResult } from './createChangeBuffer';
 import { isPending } from './reconcileEntries';
 import { selectPendingVersions } from './syncSelectors';
 import type { SyncSession } from './SyncSession';
+import { sessionRestarted } from './syncStatusSlice';
 
 /** Keeps the SDK's pipeline of 10 unacknowledged writes full. */
 export const MAX_CONCURRENT_WRITES = 16;
 /** The SDK retries some failures, such as an exhausted quota, forever and without reporting them. */
 export const WRITE_TIMEOUT_MS = MINUTE_MS;
+
+export const WRITE_BATCH_SIZE = 50;
 
 /** Sends every pending entry until the session ends, with at most one write in flight per title. */
 export function startUploader(
@@ -67,8 +70,14 @@ export function startUploader(
   function enqueuePendingEntries() {
     const pendingVersions = selectPendingVersions(store.getState());
     if (pendingVersions === scannedVersions) return;
+    const newAnimeIds = Object.keys(pendingVersions)
+      .map(Number)
+      .filter((animeId) => !queuedAnimeIds.has(animeId));
+    // A new session sends a bulk edit in batches. What the first scan finds is left over from them.
+    const isBulkEdit = scannedVersions !== undefined && newAnimeIds.length >= WRITE_BATCH_SIZE;
     scannedVersions = pendingVersions;
-    for (const animeId of Object.keys(pendingVersions)) enqueueEntry(Number(animeId));
+    if (isBulkEdit) store.dispatch(sessionRestarted());
+    else newAnimeIds.forEach(enqueueEntry);
   }
 
   signal.addEventListener('abort', store.subscribe(enqueuePendingEntries));

@@ -92,13 +92,13 @@ describe('status', () => {
     const { phoneA } = await startLinkedPhones();
     phoneA.sync.usage.requestNames = [];
     phoneA.sync.hooks.beforeRequest = waitForever;
-    phoneA.dispatch(entriesEdited(range(1, 101).map((animeId) => buildEntry(animeId))));
+    phoneA.dispatch(entriesEdited(range(1, 41).map((animeId) => buildEntry(animeId))));
     await advanceTime(WRITE_TIMEOUT_MS - 100);
     expect(phoneA.sync.usage.requestNames).toHaveLength(MAX_CONCURRENT_WRITES);
-    expect(phoneA.getStatus()).toEqual({ type: 'pending', pendingCount: 100, isOnline: true });
+    expect(phoneA.getStatus()).toEqual({ type: 'pending', pendingCount: 40, isOnline: true });
 
     await advanceTime(100);
-    expect(phoneA.getStatus()).toEqual({ type: 'error', errorCode: 'unreachable', pendingCount: 100 });
+    expect(phoneA.getStatus()).toEqual({ type: 'error', errorCode: 'unreachable', pendingCount: 40 });
   });
 
   it('sends every other entry before it reports one that the server refuses', async () => {
@@ -108,6 +108,46 @@ describe('status', () => {
     await advanceTime();
     expect(phoneA.getStatus()).toEqual({ type: 'error', errorCode: 'refused', pendingCount: 1 });
     expect(phoneB.getEntries()).toEqual(validEntries);
+  });
+});
+
+describe('a bulk edit', () => {
+  const entries = range(1, 121).map((animeId) => buildEntry(animeId));
+
+  it('is sent in batches while no listener is open', async () => {
+    const { phoneA, phoneB } = await startLinkedPhones();
+    phoneA.sync.usage.requestNames = [];
+    phoneA.dispatch(entriesEdited(entries));
+    await advanceTime();
+    expect(phoneA.sync.usage.requestNames).toEqual([
+      'writeEntries',
+      'writeEntries',
+      'writeEntries',
+      'subscribe',
+    ]);
+    expect(phoneA.getStatus()).toEqual({ type: 'synced' });
+    expect(phoneB.getEntries()).toEqual(entries);
+  });
+
+  it('keeps a newer remote entry and an edit made in flight, and sends the rest of a refused batch', async () => {
+    const { phoneA, phoneB } = await startLinkedPhones();
+    phoneA.sync.hooks.beforeRequest = () => new Promise((resolve) => setTimeout(resolve, 200));
+    phoneA.dispatch(entriesEdited(entries));
+    phoneB.setStatus(1, 'completed');
+    await advanceTime(100);
+    phoneA.setStatus(120, 'favourite');
+    await advanceTime(5_000);
+    expect(phoneA.getStatus()).toEqual({ type: 'synced' });
+    expect(phoneA.getLibrary()).toMatchObject({ 1: 'completed', 2: 'want', 120: 'favourite' });
+    expect(phoneB.getEntries()).toEqual(phoneA.getEntries());
+  });
+
+  it('fails when a batch times out', async () => {
+    const { phoneA } = await startLinkedPhones();
+    phoneA.sync.hooks.beforeRequest = waitForever;
+    phoneA.dispatch(entriesEdited(entries));
+    await advanceTime(WRITE_TIMEOUT_MS);
+    expect(phoneA.getStatus()).toEqual({ type: 'error', errorCode: 'unreachable', pendingCount: 120 });
   });
 });
 

@@ -13,6 +13,7 @@ import {
   setDoc,
   startAfter,
   terminate,
+  writeBatch,
 } from 'firebase/firestore';
 
 import type { LibraryEntry } from '@mitacho/core/libraryEntry';
@@ -30,6 +31,8 @@ interface RequestRecorder {
   recordRead: () => void;
   recordWrite: (body: string) => void;
 }
+
+const convertToDocument = (entry: LibraryEntry) => ({ ...entry, serverUpdatedAt: serverTimestamp() });
 
 export function createFirestoreLibrary(
   firestore: Firestore,
@@ -73,7 +76,14 @@ export function createFirestoreLibrary(
     }),
     writeEntry: withSyncErrors(async (entry: LibraryEntry) => {
       recordWrite(JSON.stringify(entry));
-      await setDoc(doc(entries, entry.id), { ...entry, serverUpdatedAt: serverTimestamp() });
+      await setDoc(doc(entries, entry.id), convertToDocument(entry));
+    }),
+
+    writeEntries: withSyncErrors(async (batchEntries: LibraryEntry[]) => {
+      recordWrite(JSON.stringify(batchEntries));
+      const batch = writeBatch(firestore);
+      for (const entry of batchEntries) batch.set(doc(entries, entry.id), convertToDocument(entry));
+      await batch.commit();
     }),
     subscribe(startCursor, onChanges, onError) {
       recordRead();
