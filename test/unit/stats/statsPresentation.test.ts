@@ -14,12 +14,15 @@ import {
 } from '@/features/stats/utils/statsSelectors';
 import type { TitleQuery } from '@/features/stats/utils/titleQuery';
 import { formatQueryParams, parseQueryParams } from '@/features/stats/utils/titleQueryParams';
+import { addScreenMessages } from '@/i18n/addScreenMessages';
 import { createFormatters } from '@/i18n/createFormatters';
 import { type AppLanguage, getI18n } from '@/i18n/getI18n';
 import { createCompletionFields } from '@mitacho/core/completionDate';
 
 import { buildAnime, buildEntry } from '../../fakes/builders';
 import { createLibraryState } from '../../fakes/createLibraryState';
+
+beforeAll(() => addScreenMessages());
 
 const getPeriod = (unit: CalendarUnit, year: number, month = 1) =>
   getPeriodOfDate({ year, month, day: 1 }, unit);

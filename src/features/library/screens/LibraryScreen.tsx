@@ -23,7 +23,7 @@ export default function LibraryScreen() {
   const router = useRouter();
   const { activeStatus, activeIndex, pagerPosition, query, selection, matchCounts, totalCount, selectPage } =
     useLibraryScreen();
-  // Pages that are off screen follow a keystroke after it has been painted.
+  // The lists follow a keystroke after its text and the counts have been painted.
   const deferredMatchingIds = useDeferredValue(query.matchingIds);
   const deferredQueryKey = useDeferredValue(query.queryKey);
 
@@ -33,8 +33,8 @@ export default function LibraryScreen() {
       <SegmentPage
         key={status}
         status={status}
-        matchingIds={isActive ? query.matchingIds : deferredMatchingIds}
-        queryKey={isActive ? query.queryKey : deferredQueryKey}
+        matchingIds={deferredMatchingIds}
+        queryKey={deferredQueryKey}
         selectedIds={isActive ? selection.selectedIds : null}
         onToggleSelection={selection.toggleSelection}
         onClearQuery={query.clearQuery}

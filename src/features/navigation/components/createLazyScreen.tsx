@@ -15,7 +15,14 @@ interface ScreenModule {
 export const lazyScreenModules: LazyModule<ScreenModule>[] = [];
 
 export function createLazyScreen(importScreen: () => Promise<ScreenModule>): ComponentType {
-  const lazyModule = createLazyModule(importScreen);
+  const lazyModule = createLazyModule(async () => {
+    const [screenModule, { addScreenMessages }] = await Promise.all([
+      importScreen(),
+      import('@/i18n/addScreenMessages'),
+    ]);
+    addScreenMessages();
+    return screenModule;
+  });
   lazyScreenModules.push(lazyModule);
 
   return function LazyScreen() {
