@@ -50,5 +50,3 @@ export function createBackend(config: FunctionsConfig, firestore: Firestore) {
       refreshCatalogue(context.catalogueProvider, catalogueStore, options),
   };
 }
-
-export type Backend = ReturnType<typeof createBackend>;

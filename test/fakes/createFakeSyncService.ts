@@ -99,5 +99,3 @@ export function createFakeSyncService(server = createFakeSyncServer()) {
 
   return { loadClient, removeSignIn: client.signOut, server, hooks, usage };
 }
-
-export type FakeSyncService = ReturnType<typeof createFakeSyncService>;

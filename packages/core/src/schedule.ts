@@ -67,7 +67,6 @@ export type Region = (typeof REGIONS)[number];
 export type ChannelGroup = (typeof CHANNEL_GROUPS)[number];
 export type ScheduleSlot = z.infer<typeof scheduleSlotSchema>;
 export type AiredEpisodeCount = z.infer<typeof airedEpisodeCountSchema>;
-export type ScheduledAnime = z.infer<typeof scheduledAnimeSchema>;
 export type ScheduleResponse = z.infer<typeof scheduleResponseSchema>;
 
 /** Returns how many episodes of the title have aired once `slot` has, or null when that is unknown. */
