@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { type ColorName, colors, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+import { type ColorName, colors, COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -28,6 +28,8 @@ export function Banner({
   testID,
 }: BannerProps) {
   const { t } = useTranslation();
+  // Beside a button, fully scaled text would push the screen's content out of view.
+  const fontScaleLimit = action && COMPACT_FONT_SCALE_LIMIT;
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
@@ -37,9 +39,11 @@ export function Banner({
     >
       <Icon name={icon} color={tone} />
       <View style={styles.text}>
-        <AppText variant="label">{title}</AppText>
+        <AppText variant="label" maxFontSizeMultiplier={fontScaleLimit}>
+          {title}
+        </AppText>
         {message ? (
-          <AppText variant="caption" color="secondaryText">
+          <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={fontScaleLimit}>
             {message}
           </AppText>
         ) : null}

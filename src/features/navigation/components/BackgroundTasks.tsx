@@ -1,4 +1,5 @@
 import { usePathname } from 'expo-router';
+import { useEffect, useState } from 'react';
 
 import { useScheduleRefresh } from '@/features/schedule';
 import { useAppSelector } from '@/hooks/useStore';
@@ -9,8 +10,9 @@ import { useKeyedHistoryEntry } from '../hooks/useKeyedHistoryEntry';
 import { useMetadataRefresh } from '../hooks/useMetadataRefresh';
 import { useModulePreload } from '../hooks/useModulePreload';
 
-/** A component of its own, so that these subscriptions do not render the navigator again. */
-export function BackgroundTasks() {
+const START_DELAY_MS = 300;
+
+function RunningTasks() {
   const isLibraryOpen = usePathname() === '/';
   useMetadataRefresh();
   // Any title enables the request, so that it reveals nothing about statuses.
@@ -19,4 +21,14 @@ export function BackgroundTasks() {
   useModulePreload(isLibraryOpen);
   useKeyedHistoryEntry();
   return null;
+}
+
+/** Starts after the first screen has been painted. Its subscriptions do not render the navigator again. */
+export function BackgroundTasks() {
+  const [hasStarted, setHasStarted] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasStarted(true), START_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return hasStarted && <RunningTasks />;
 }

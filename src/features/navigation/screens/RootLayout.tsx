@@ -1,5 +1,4 @@
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
-import { useDeferredValue } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { EntryOverlays } from '@/features/entry';
@@ -19,10 +18,6 @@ const navigationTheme = {
 /** On web, a screen under a card loses its layout, and its virtualized lists their scroll positions. */
 const PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
 
-function DeferredBackgroundTasks() {
-  return useDeferredValue(true, false) && <BackgroundTasks />;
-}
-
 export default function RootLayout() {
   const isMotionReduced = useReducedMotion();
   useConnectivity();
@@ -39,7 +34,7 @@ export default function RootLayout() {
           }}
         />
         <EntryOverlays />
-        <DeferredBackgroundTasks />
+        <BackgroundTasks />
       </View>
     </ThemeProvider>
   );
