@@ -1,5 +1,5 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ViewProps } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -8,7 +8,7 @@ import { backupSuggestionDismissed } from '@/store/backup/backupSlice';
 
 import { useLibraryExport } from '../hooks/useLibraryExport';
 
-export function BackupSuggestion({ style }: Pick<ViewProps, 'style'>) {
+export const BackupSuggestion = memo(function BackupSuggestion() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isSuggested = useAppSelector(selectIsBackupSuggested);
@@ -28,7 +28,6 @@ export function BackupSuggestion({ style }: Pick<ViewProps, 'style'>) {
         onPress: () => void exportLibrary('json'),
       }}
       onDismiss={() => dispatch(backupSuggestionDismissed())}
-      style={style}
     />
   );
-}
+});

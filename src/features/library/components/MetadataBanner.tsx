@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
@@ -6,7 +7,7 @@ import { selectHasMissingMetadata, selectMetadataRefresh } from '@/store/metadat
 import { refreshMetadata } from '@/store/metadata/refreshMetadata';
 
 /** Shown only while rows lack their titles. A routine refresh of known titles is silent. */
-export function MetadataBanner() {
+export const MetadataBanner = memo(function MetadataBanner() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { phase, loadedCount, totalCount } = useAppSelector(selectMetadataRefresh);
@@ -27,4 +28,4 @@ export function MetadataBanner() {
       action={{ label: t('common.actions.retry'), onPress: () => void dispatch(refreshMetadata()) }}
     />
   );
-}
+});

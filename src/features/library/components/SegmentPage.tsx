@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useRef } from 'react';
+import { memo, useCallback, useDeferredValue, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -53,6 +53,8 @@ const SegmentList = memo(function SegmentList({
   const arrangementKeyRef = useRef(arrangementKey);
   const layout = useAppSelector((state) => state.libraryView.layout);
   const { listColumnCount, posterColumnCount } = useLayout();
+  // The rows below the screen are mounted after the visible ones have been painted.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
 
   useEffect(() => {
     if (arrangementKeyRef.current !== arrangementKey) listRef.current?.scrollToTop({ animated: false });
@@ -86,7 +88,7 @@ const SegmentList = memo(function SegmentList({
       renderItem={renderItem}
       keyExtractor={String}
       getItemType={getItemType}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={drawDistance}
       overrideProps={FIRST_BATCH}
       numColumns={layout === 'grid' ? posterColumnCount : listColumnCount}
       overrideItemLayout={setItemSpan}

@@ -52,9 +52,9 @@ export function useLibraryQuery() {
     setKeyword,
     setFilter,
     clearQuery,
-    toggleSearch: () => {
-      setIsSearchOpen(!isSearchOpen);
+    toggleSearch: useCallback(() => {
+      setIsSearchOpen((isOpen) => !isOpen);
       setKeyword('');
-    },
+    }, []),
   };
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { useNextAiringTimes } from '@/features/schedule';
 import { useAppSelector } from '@/hooks/useStore';
@@ -44,7 +44,10 @@ export function useSegmentList(status: LibraryStatus, matchingIds: MatchingIds, 
     },
     [pinnedEntries, status],
   );
-  const entries = useAppSelector(selectSegmentEntries, haveSameEntries);
+  const selectedEntries = useAppSelector(selectSegmentEntries, haveSameEntries);
+  // A new pin replaces the selector, whose first result is a new array even when it is equal to the last.
+  const [entries, setEntries] = useState(selectedEntries);
+  if (!haveSameEntries(entries, selectedEntries)) setEntries(selectedEntries);
 
   const sortedEntries = useMemo(
     () => sortEntries(entries, sortOrder, { metadata, titleLanguage, nextAiringMsByAnimeId }),

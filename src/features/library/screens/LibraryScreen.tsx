@@ -1,9 +1,7 @@
-import { useRouter } from 'expo-router';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
 import { Pager } from '@/components/pager/Pager';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/TextField';
@@ -11,6 +9,7 @@ import { BackupSuggestion } from '@/features/backup';
 import { spacing } from '@/theme';
 import { LIBRARY_STATUSES } from '@mitacho/core/libraryEntry';
 
+import { HeaderActions } from '../components/HeaderActions';
 import { LibraryToolbar } from '../components/LibraryToolbar';
 import { MetadataBanner } from '../components/MetadataBanner';
 import { SegmentPage } from '../components/SegmentPage';
@@ -20,7 +19,6 @@ import { useLibraryScreen } from '../hooks/useLibraryScreen';
 
 export default function LibraryScreen() {
   const { t } = useTranslation();
-  const router = useRouter();
   const { activeStatus, activeIndex, pagerPosition, query, selection, matchCounts, totalCount, selectPage } =
     useLibraryScreen();
   // The lists follow a keystroke after its text and the counts have been painted.
@@ -42,25 +40,11 @@ export default function LibraryScreen() {
     );
   });
 
-  const headerActions = (
-    <>
-      <IconButton
-        variant={query.isSearchOpen ? 'tinted' : 'outlined'}
-        icon={query.isSearchOpen ? 'close' : 'search'}
-        label={t(query.isSearchOpen ? 'library.search.close' : 'library.search.open')}
-        onPress={query.toggleSearch}
-      />
-      <IconButton
-        variant="outlined"
-        icon="settings-outline"
-        label={t('settings.title')}
-        onPress={() => router.navigate('/settings')}
-      />
-    </>
-  );
-
   return (
-    <Screen title={t('common.tabs.library')} headerActions={headerActions}>
+    <Screen
+      title={t('common.tabs.library')}
+      headerActions={<HeaderActions isSearchOpen={query.isSearchOpen} onToggleSearch={query.toggleSearch} />}
+    >
       <View style={styles.header}>
         {query.isSearchOpen && (
           <SearchField
