@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import PagerView from 'react-native-pager-view';
 
@@ -7,23 +7,40 @@ import { useReducedMotion } from '@/hooks/useReducedMotion';
 import type { PagerProps } from './PagerProps';
 import { useMountedPages } from './useMountedPages';
 
-export function Pager({ pageCount, activeIndex, onPageSelected, renderPage, position, testID }: PagerProps) {
+export function Pager({
+  ref,
+  pageCount,
+  activeIndex,
+  onPageSelected,
+  renderPage,
+  position,
+  testID,
+}: PagerProps) {
   const pagerRef = useRef<PagerView>(null);
   const visibleIndexRef = useRef(activeIndex);
   const [initialIndex] = useState(activeIndex);
   const mountedIndexes = useMountedPages(pageCount, activeIndex);
   const isMotionReduced = useReducedMotion();
 
-  useEffect(() => {
-    if (visibleIndexRef.current === activeIndex) return;
-    visibleIndexRef.current = activeIndex;
+  function scrollToPage(pageIndex: number) {
+    if (visibleIndexRef.current === pageIndex) return;
+    visibleIndexRef.current = pageIndex;
     if (isMotionReduced) {
-      pagerRef.current?.setPageWithoutAnimation(activeIndex);
-      position?.setValue(activeIndex);
+      pagerRef.current?.setPageWithoutAnimation(pageIndex);
+      position?.setValue(pageIndex);
     } else {
-      pagerRef.current?.setPage(activeIndex);
+      pagerRef.current?.setPage(pageIndex);
     }
-  }, [activeIndex, isMotionReduced, position]);
+  }
+
+  const handleActiveIndex = useEffectEvent(scrollToPage);
+  useEffect(() => handleActiveIndex(activeIndex), [activeIndex]);
+  useImperativeHandle(ref, () => ({
+    showPage(pageIndex) {
+      scrollToPage(pageIndex);
+      onPageSelected(pageIndex);
+    },
+  }));
 
   return (
     <PagerView

@@ -1,5 +1,13 @@
 import { useIsFocused } from 'expo-router';
-import { type CSSProperties, type UIEvent, useEffect, useLayoutEffect, useRef } from 'react';
+import {
+  type CSSProperties,
+  type UIEvent,
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+} from 'react';
 
 import type { PagerProps } from './PagerProps';
 import { useMountedPages } from './useMountedPages';
@@ -7,18 +15,37 @@ import { useMountedPages } from './useMountedPages';
 const PAGE_STEP_BY_KEY: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
 
 /** react-native-pager-view has no web build. CSS scroll snapping handles touch and trackpad input. */
-export function Pager({ pageCount, activeIndex, onPageSelected, renderPage, position, testID }: PagerProps) {
+export function Pager({
+  ref,
+  pageCount,
+  activeIndex,
+  onPageSelected,
+  renderPage,
+  position,
+  testID,
+}: PagerProps) {
   const scrollerRef = useRef<HTMLDivElement>(null);
   const visibleIndexRef = useRef(activeIndex);
   const pageWidthRef = useRef(0);
   const mountedIndexes = useMountedPages(pageCount, activeIndex);
   const isFocused = useIsFocused();
 
-  useLayoutEffect(() => {
-    if (visibleIndexRef.current === activeIndex) return;
-    visibleIndexRef.current = activeIndex;
-    scrollerRef.current?.scrollTo({ left: activeIndex * pageWidthRef.current });
-  }, [activeIndex]);
+  const scrollToPage = useCallback((pageIndex: number) => {
+    if (visibleIndexRef.current === pageIndex) return;
+    visibleIndexRef.current = pageIndex;
+    scrollerRef.current?.scrollTo({ left: pageIndex * pageWidthRef.current });
+  }, []);
+
+  useLayoutEffect(() => scrollToPage(activeIndex), [activeIndex, scrollToPage]);
+  useImperativeHandle(ref, () => ({
+    showPage(pageIndex) {
+      scrollToPage(pageIndex);
+      const reportPage = () => onPageSelected(visibleIndexRef.current);
+      // A browser paints only after a render has ended, so a mounted page is reported after its first frame.
+      if (mountedIndexes.includes(pageIndex)) requestAnimationFrame(() => setTimeout(reportPage));
+      else reportPage();
+    },
+  }));
 
   // The observer also runs before the first paint.
   useLayoutEffect(() => {

@@ -1,7 +1,13 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import type { Animated } from 'react-native';
 
+export interface PagerHandle {
+  /** Moves to the page without waiting for a render, and then calls `onPageSelected`. */
+  showPage: (pageIndex: number) => void;
+}
+
 export interface PagerProps {
+  ref?: Ref<PagerHandle>;
   pageCount: number;
   activeIndex: number;
   onPageSelected: (pageIndex: number) => void;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Pager } from '@/components/pager/Pager';
+import { usePagerHandle } from '@/components/pager/usePagerHandle';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/TextField';
 import { BackupSuggestion } from '@/features/backup';
@@ -19,6 +20,7 @@ import { useLibraryScreen } from '../hooks/useLibraryScreen';
 
 export default function LibraryScreen() {
   const { t } = useTranslation();
+  const { pagerRef, showPage } = usePagerHandle();
   const { activeStatus, activeIndex, pagerPosition, query, selection, matchCounts, totalCount, selectPage } =
     useLibraryScreen();
   // The lists follow a keystroke after its text and the counts have been painted.
@@ -60,7 +62,7 @@ export default function LibraryScreen() {
           activeStatus={activeStatus}
           titleCounts={matchCounts}
           pagerPosition={pagerPosition}
-          onSelect={selectPage}
+          onSelect={showPage}
         />
         {selection.selectedIds ? (
           <SelectionToolbar status={activeStatus} selection={selection} />
@@ -77,6 +79,7 @@ export default function LibraryScreen() {
         )}
       </View>
       <Pager
+        ref={pagerRef}
         testID="library-pager"
         pageCount={pages.length}
         activeIndex={activeIndex}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/IconButton';
 import { Pager } from '@/components/pager/Pager';
+import { usePagerHandle } from '@/components/pager/usePagerHandle';
 import { Screen } from '@/components/Screen';
 import { spacing } from '@/theme';
 
@@ -18,6 +19,7 @@ import { useScheduleScreen } from '../hooks/useScheduleScreen';
 
 export default function ScheduleScreen() {
   const { t } = useTranslation();
+  const { pagerRef, showPage } = usePagerHandle();
   const schedule = useScheduleScreen();
   const {
     nowMs,
@@ -63,7 +65,7 @@ export default function ScheduleScreen() {
         rowCounts={rowsByWeekday.map((rows) => rows.length)}
         todayWeekday={todayWeekday}
         selectedWeekday={schedule.selectedWeekday}
-        onSelect={schedule.selectWeekday}
+        onSelect={showPage}
       />
       <View style={styles.controls}>
         <FilterBar onOpenChannelFilter={actions.openChannelFilter} />
@@ -83,6 +85,7 @@ export default function ScheduleScreen() {
         )}
       </View>
       <Pager
+        ref={pagerRef}
         testID="schedule-pager"
         pageCount={rowsByWeekday.length}
         activeIndex={schedule.selectedWeekday}

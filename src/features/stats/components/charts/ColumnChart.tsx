@@ -27,7 +27,7 @@ function getVisibleColumnCount(columnCount: number, capacity: number): number {
   return columnCount <= capacity ? columnCount : Math.max(1, Math.round(capacity) - 0.5);
 }
 
-/** Scrolls horizontally, starting at its last column. */
+/** Scrolls horizontally, starting at its last bar. */
 export function ColumnChart({
   data,
   gradient,
@@ -40,6 +40,7 @@ export function ColumnChart({
   const textScale = Math.max(1, layout.fontScale);
   const visibleCount = getVisibleColumnCount(data.length, width / (minColumnWidth * textScale));
   const columnWidth = width / visibleCount;
+  const lastBarIndex = data.map(({ value }) => value > 0).lastIndexOf(true);
 
   const renderColumn = ({
     key,
@@ -102,7 +103,7 @@ export function ColumnChart({
         data={data}
         renderItem={({ item }) => renderColumn(item)}
         getItemLayout={(_data, index) => ({ index, length: columnWidth, offset: index * columnWidth })}
-        initialScrollIndex={data.length - Math.floor(visibleCount)}
+        initialScrollIndex={Math.max(0, lastBarIndex + 1 - Math.floor(visibleCount))}
         initialNumToRender={Math.ceil(visibleCount)}
         windowSize={5}
       />
