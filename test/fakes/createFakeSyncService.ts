@@ -43,7 +43,7 @@ export function createFakeSyncService(server = createFakeSyncServer()) {
     const findEntry = (entryId: string) =>
       server.readEntries(signIn, 0).entries.find(({ id }) => id === entryId) ?? null;
     return {
-      readAllEntries: () => sendRequest('readAllEntries', () => readEntries(0), isOpen),
+      readAllEntries: (cursor = 0) => sendRequest('readAllEntries', () => readEntries(cursor), isOpen),
       readEntry: (entryId) => sendRequest('readEntry', () => findEntry(entryId), isOpen),
       writeEntry: (entry) => sendRequest('writeEntry', () => server.writeEntries(signIn, [entry]), isOpen),
       writeEntries: (entries) =>

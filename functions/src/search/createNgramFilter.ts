@@ -16,6 +16,12 @@ function forEachBucket(text: string, visitBucket: (bucket: number) => void) {
   }
 }
 
+function listBuckets(substrings: string[]): number[] {
+  const buckets = new Set<number>();
+  for (const substring of substrings) forEachBucket(substring, (bucket) => buckets.add(bucket));
+  return [...buckets];
+}
+
 /**
  * Builds a bit-sliced signature index: one bitset of items per n-gram hash. A search then compares
  * strings for a few hundred candidates, where a scan of 30,000 titles takes 5 to 25 ms.
@@ -34,21 +40,19 @@ export function createNgramFilter<Item>(
     for (const text of getTexts(item)) forEachBucket(text, setBit);
   });
 
-  function intersectBitsets(substrings: string[]): Int32Array {
-    const blocks = new Int32Array(blockCount).fill(-1);
-    const intersect = (bucket: number) => {
-      for (let index = 0; index < blockCount; index += 1)
-        blocks[index] = (blocks[index] ?? 0) & (bitsets[bucket * blockCount + index] ?? 0);
-    };
-    for (const substring of substrings) forEachBucket(substring, intersect);
-    return blocks;
+  function intersectBlocks(buckets: number[], blockIndex: number): number {
+    let block = -1;
+    for (let index = 0; block !== 0 && index < buckets.length; index += 1)
+      block &= bitsets[(buckets[index] ?? 0) * blockCount + blockIndex] ?? 0;
+    return block;
   }
 
   return (substringGroups) => {
-    const groupBitsets = substringGroups.map(intersectBitsets);
+    const bucketGroups = substringGroups.map(listBuckets);
     const candidates: Item[] = [];
     for (let blockIndex = 0; blockIndex < blockCount; blockIndex += 1) {
-      let block = groupBitsets.reduce((union, blocks) => union | (blocks[blockIndex] ?? 0), 0);
+      let block = 0;
+      for (const buckets of bucketGroups) block |= intersectBlocks(buckets, blockIndex);
       while (block !== 0) {
         const bitIndex = Math.clz32(block);
         const item = items[blockIndex * 32 + bitIndex];

@@ -24,7 +24,10 @@ function buildOneEditPattern(characters: string[]): string {
 
 function createTypoMatcher(word: string) {
   const characters = [...word];
-  const middleIndex = Math.floor(characters.length / 2);
+  // One edit changes at most two adjacent characters, so both parts around one such pair are intact.
+  const intactParts = characters
+    .slice(1)
+    .map((_, index) => [characters.slice(0, index).join(''), characters.slice(index + 2).join('')]);
 
   function createTest(minLength: number, start = '', end = '') {
     const getRegExp = once(() => new RegExp(start + buildOneEditPattern(characters) + end, 'mu'));
@@ -33,8 +36,7 @@ function createTypoMatcher(word: string) {
 
   return {
     word,
-    /** One edit leaves at least one half intact. */
-    halves: [characters.slice(0, middleIndex).join(''), characters.slice(middleIndex + 1).join('')],
+    intactParts,
     isExactMatch: createTest(MIN_EXACT_LENGTH, '^', '$'),
     isPrefixMatch: createTest(MIN_PARTIAL_LENGTH, '^'),
     isSubstringMatch: createTest(MIN_PARTIAL_LENGTH),
@@ -57,10 +59,10 @@ export function findTypoMatches(searchIndex: SearchIndex, keyword: string): Sear
   }
 
   const candidates = searchIndex.findCandidates([
-    ...phraseMatcher.halves.map((half) => [half]),
+    ...phraseMatcher.intactParts,
     ...wordMatchers
       .filter(({ word }) => word.length >= MIN_PARTIAL_LENGTH)
-      .flatMap(({ word, halves }) => halves.map((half) => [half, ...without(words, word)])),
+      .flatMap(({ word, intactParts }) => intactParts.map((parts) => [...parts, ...without(words, word)])),
   ]);
   return orderByRank(candidates, ({ normalizedText: text }) => {
     if (phrase.length < MIN_PARTIAL_LENGTH) return phraseMatcher.isExactMatch(text) ? RANKS.exact : undefined;

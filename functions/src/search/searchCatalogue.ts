@@ -1,6 +1,6 @@
 import { uniq, withTimeout } from 'es-toolkit';
 
-import type { SearchFilters, SearchRequest } from '@mitacho/core/catalogueApi';
+import { hasSearchFilter, type SearchFilters, type SearchRequest } from '@mitacho/core/catalogueApi';
 import { hasJapaneseScript, normalizeText } from '@mitacho/core/normalizeText';
 import { romanizeKana } from '@mitacho/core/romanizeKana';
 
@@ -23,14 +23,13 @@ export interface SearchResult {
   isPartial: boolean;
 }
 
-function matchesFilters(title: CatalogueTitle, { season, year, genreIds, studioId }: SearchFilters): boolean {
-  return (
+function createFilterPredicate({ season, year, genreIds, studioId }: SearchFilters) {
+  return (title: CatalogueTitle) =>
     !title.isExplicit &&
     (!season || title.season === season) &&
     (!year || title.year === year) &&
     (!studioId || title.studios.some(({ id }) => id === studioId)) &&
-    (!genreIds || genreIds.every((genreId) => title.genres.some(({ id }) => id === genreId)))
-  );
+    (!genreIds || genreIds.every((genreId) => title.genres.some(({ id }) => id === genreId)));
 }
 
 const getTitles = (documents: SearchDocument[]) => documents.map(({ title }) => title);
@@ -80,13 +79,13 @@ export async function searchCatalogue(
   { keyword, ...filters }: SearchRequest,
   fallbackProvider?: FallbackProvider,
 ): Promise<SearchResult> {
-  const applyFilters = (titles: readonly CatalogueTitle[]) =>
-    titles.filter((title) => matchesFilters(title, filters));
+  const applyFilters = (titles: readonly CatalogueTitle[]) => titles.filter(createFilterPredicate(filters));
   if (!keyword) return { titles: applyFilters(index.titles), isPartial: false };
 
   const searchIndex = getSearchIndex(index);
   const matches = findKeywordMatches(searchIndex, keyword);
-  const titles = applyFilters(getTitles(matches));
+  // The search index holds no explicit title, so a request without filters needs no second pass.
+  const titles = hasSearchFilter(filters) ? applyFilters(getTitles(matches)) : getTitles(matches);
   if (titles.length >= FEW_MATCHES_COUNT) return { titles, isPartial: false };
 
   const fallbackTitles =

@@ -15,7 +15,8 @@ export interface RemoteLibrary extends RemoteChanges {
 
 /** An open connection to the entries of one account. */
 export interface CloudLibrary {
-  readAllEntries: () => Promise<RemoteLibrary>;
+  /** Reads in pages. With `cursor`, it reads only the documents written after it. */
+  readAllEntries: (cursor?: SyncCursor) => Promise<RemoteLibrary>;
   readEntry: (entryId: string) => Promise<LibraryEntry | null>;
   /** Rejects with `refused` when the server holds a newer `updatedAt`. */
   writeEntry: (entry: LibraryEntry) => Promise<void>;

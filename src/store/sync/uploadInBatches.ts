@@ -3,9 +3,11 @@ import { delay } from 'es-toolkit/promise/delay';
 import pLimit from 'p-limit';
 
 import { getSyncErrorCode, SyncError } from '@/services/sync/SyncError';
+import { formatTimestamp } from '@mitacho/core/primitives';
 
+import { mergeRemoteEntries } from './reconcileEntries';
 import { selectPendingVersions } from './syncSelectors';
-import { versionsSettled } from './syncProgressSlice';
+import { readCompleted, versionsSettled } from './syncProgressSlice';
 import type { SyncSession } from './SyncSession';
 import { WRITE_BATCH_SIZE, WRITE_TIMEOUT_MS } from './startUploader';
 
@@ -35,4 +37,12 @@ export async function uploadInBatches({ store, library, signal }: SyncSession): 
       timeoutController.abort();
     }
   });
+
+  // The listener would receive all of these documents again in one snapshot, which blocks the UI.
+  if (signal.aborted) return;
+  const readAt = formatTimestamp(Date.now());
+  const { entries, cursor } = await library.readAllEntries(store.getState().library.syncProgress.cursor);
+  if (signal.aborted) return;
+  store.dispatch(mergeRemoteEntries(entries));
+  store.dispatch(readCompleted({ cursor, readAt }));
 }

@@ -123,6 +123,7 @@ describe('a bulk edit', () => {
       'writeEntries',
       'writeEntries',
       'writeEntries',
+      'readAllEntries',
       'subscribe',
     ]);
     expect(phoneA.getStatus()).toEqual({ type: 'synced' });

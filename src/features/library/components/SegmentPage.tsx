@@ -1,11 +1,12 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { memo, useCallback, useDeferredValue, useEffect, useRef } from 'react';
+import { memo, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { KEYBOARD_DISMISS_MODE } from '@/components/keyboard';
 import { SectionHeading } from '@/components/SectionHeading';
 import { useLayout } from '@/hooks/useLayout';
+import { useListRenderProps } from '@/hooks/useListRenderProps';
 import { useAppSelector } from '@/hooks/useStore';
 import { spacing, TOAST_CLEARANCE } from '@/theme';
 import type { LibraryEntry, LibraryStatus } from '@mitacho/core/libraryEntry';
@@ -17,10 +18,6 @@ import type { MatchingIds } from '../hooks/useLibraryQuery';
 import { useSegmentList } from '../hooks/useSegmentList';
 import type { ListItem } from '../utils/buildListItems';
 
-/** The default on phones. The default on web mounts twice as many hidden rows. */
-const DRAW_DISTANCE = 250;
-/** Each batch forces a layout, and the default of two rows needs several for one screenful. */
-const FIRST_BATCH = { initialDrawBatchSize: 6 };
 const POSITION_ANCHORING = { disabled: true };
 
 const getItemType = (item: ListItem) => typeof item;
@@ -53,8 +50,7 @@ const SegmentList = memo(function SegmentList({
   const arrangementKeyRef = useRef(arrangementKey);
   const layout = useAppSelector((state) => state.libraryView.layout);
   const { listColumnCount, posterColumnCount } = useLayout();
-  // The rows below the screen are mounted after the visible ones have been painted.
-  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
+  const listRenderProps = useListRenderProps();
 
   useEffect(() => {
     if (arrangementKeyRef.current !== arrangementKey) listRef.current?.scrollToTop({ animated: false });
@@ -81,6 +77,7 @@ const SegmentList = memo(function SegmentList({
 
   return (
     <FlashList
+      {...listRenderProps}
       key={layout}
       ref={listRef}
       testID={`library-list-${status}`}
@@ -88,8 +85,6 @@ const SegmentList = memo(function SegmentList({
       renderItem={renderItem}
       keyExtractor={String}
       getItemType={getItemType}
-      drawDistance={drawDistance}
-      overrideProps={FIRST_BATCH}
       numColumns={layout === 'grid' ? posterColumnCount : listColumnCount}
       overrideItemLayout={setItemSpan}
       maintainVisibleContentPosition={POSITION_ANCHORING}

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,15 +16,14 @@ import { SegmentPage } from '../components/SegmentPage';
 import { SelectionToolbar } from '../components/SelectionToolbar';
 import { StatusSegments } from '../components/StatusSegments';
 import { useLibraryScreen } from '../hooks/useLibraryScreen';
+import { usePageQueries } from '../hooks/usePageQueries';
 
 export default function LibraryScreen() {
   const { t } = useTranslation();
   const { pagerRef, showPage } = usePagerHandle();
   const { activeStatus, activeIndex, pagerPosition, query, selection, matchCounts, totalCount, selectPage } =
     useLibraryScreen();
-  // The lists follow a keystroke after its text and the counts have been painted.
-  const deferredMatchingIds = useDeferredValue(query.matchingIds);
-  const deferredQueryKey = useDeferredValue(query.queryKey);
+  const { visiblePageQuery, hiddenPageQuery } = usePageQueries(query.matchingIds, query.queryKey);
 
   const pages = LIBRARY_STATUSES.map((status) => {
     const isActive = status === activeStatus;
@@ -33,8 +31,7 @@ export default function LibraryScreen() {
       <SegmentPage
         key={status}
         status={status}
-        matchingIds={deferredMatchingIds}
-        queryKey={deferredQueryKey}
+        {...(isActive ? visiblePageQuery : hiddenPageQuery)}
         selectedIds={isActive ? selection.selectedIds : null}
         onToggleSelection={selection.toggleSelection}
         onClearQuery={query.clearQuery}

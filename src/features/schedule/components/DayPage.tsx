@@ -3,6 +3,7 @@ import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 
 import { useLayout } from '@/hooks/useLayout';
+import { useListRenderProps } from '@/hooks/useListRenderProps';
 import { useAppSelector } from '@/hooks/useStore';
 import { colors, spacing } from '@/theme';
 import type { BroadcastDay } from '@mitacho/core/broadcastTime';
@@ -35,6 +36,7 @@ export const DayPage = memo(function DayPage({
 }: DayPageProps) {
   const listRef = useRef<FlashListRef<DayItem>>(null);
   const { listColumnCount } = useLayout();
+  const listRenderProps = useListRenderProps();
   const filter = useAppSelector((state) => state.scheduleFilter);
   const [hasLoaded, setHasLoaded] = useState(false);
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -57,6 +59,7 @@ export const DayPage = memo(function DayPage({
 
   return (
     <FlashList
+      {...listRenderProps}
       ref={listRef}
       testID={`schedule-list-${day.weekday}`}
       data={items}

@@ -6,6 +6,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { KEYBOARD_DISMISS_MODE } from '@/components/keyboard';
 import { useLayout } from '@/hooks/useLayout';
+import { useListRenderProps } from '@/hooks/useListRenderProps';
 import { colors, spacing, TOAST_CLEARANCE } from '@/theme';
 
 import { ResultRow, ROW_MARGIN } from './ResultRow';
@@ -25,6 +26,7 @@ export const ResultList = memo(function ResultList({
 }: ResultListProps) {
   const { t } = useTranslation();
   const { listColumnCount } = useLayout();
+  const listRenderProps = useListRenderProps();
   const isTruncated = totalCount > results.length;
 
   return (
@@ -45,6 +47,7 @@ export const ResultList = memo(function ResultList({
         {isStale && <ActivityIndicator aria-label={t('common.loading')} color={colors.accentText} />}
       </View>
       <FlashList
+        {...listRenderProps}
         // A new keyword starts at the top of its list.
         key={keyword}
         testID="search-list"

@@ -6,6 +6,9 @@ import { isWatchedStatus, type LibraryEntry } from '@mitacho/core/libraryEntry';
 export interface StatsTitle {
   entry: LibraryEntry;
   anime: AnimeCache | undefined;
+  /** Copies from `entry`, whose optional fields make it slow to read in the summing loops. */
+  watchedEpisodes: number;
+  userScore: number | undefined;
   isFinished: boolean;
   /** Null when the date is unknown or the title is not finished. */
   finishDate: PartialDate | null;
@@ -21,6 +24,8 @@ export function createStatsTitle(entry: LibraryEntry, anime: AnimeCache | undefi
   return {
     entry,
     anime,
+    watchedEpisodes: entry.watchedEpisodes,
+    userScore: entry.userScore,
     isFinished,
     finishDate: isFinished ? getCompletionDate(entry) : null,
     startDate: entry.status === 'watching' ? getLocalDate(Date.parse(entry.statusChangedAt)) : null,

@@ -24,7 +24,7 @@ export function summarizeTitles(titles: StatsTitle[]): Summary {
   let scoredCount = 0;
   let scoreSum = 0;
   for (const title of titles) {
-    const { watchedEpisodes, userScore } = title.entry;
+    const { watchedEpisodes, userScore } = title;
     episodeCount += watchedEpisodes;
     if (title.watchedMinutes === null) untimedCount += 1;
     else watchedMinutes += title.watchedMinutes;

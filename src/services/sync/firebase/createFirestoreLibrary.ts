@@ -20,9 +20,9 @@ import type { LibraryEntry } from '@mitacho/core/libraryEntry';
 import { ENTRIES_COLLECTION, LIBRARIES_COLLECTION } from '@mitacho/core/syncProtocol';
 
 import { withSyncErrors } from './convertToSyncError';
-import { getCommittedTime, getServerTime, parseEntryDocument } from './entryDocuments';
+import { createCursorFilter, getCommittedTime, getServerTime, parseEntryDocument } from './entryDocuments';
 import { subscribeToEntries } from './subscribeToEntries';
-import type { CloudLibrary } from '../SyncClient';
+import type { CloudLibrary, SyncCursor } from '../SyncClient';
 
 /** The SDK decodes a page in one task, during which the UI cannot respond. */
 const PAGE_SIZE = 250;
@@ -49,7 +49,7 @@ export function createFirestoreLibrary(
   }
 
   return {
-    readAllEntries: withSyncErrors(async () => {
+    readAllEntries: withSyncErrors(async (cursor: SyncCursor = 0) => {
       // A document that is written during the read moves to a later page and replaces its first copy.
       const entriesById = new Map<string, LibraryEntry>();
       let newestServerTime = 0;
@@ -57,6 +57,7 @@ export function createFirestoreLibrary(
       do {
         const startConstraints: QueryConstraint[] = pageEnd ? [startAfter(pageEnd)] : [];
         const { docs } = await readFromServer(
+          createCursorFilter(cursor),
           orderBy('serverUpdatedAt'),
           ...startConstraints,
           limit(PAGE_SIZE),
@@ -67,7 +68,10 @@ export function createFirestoreLibrary(
         }
         pageEnd = docs[PAGE_SIZE - 1];
       } while (pageEnd);
-      return { entries: [...entriesById.values()], cursor: getCommittedTime(newestServerTime) };
+      return {
+        entries: [...entriesById.values()],
+        cursor: Math.max(cursor, getCommittedTime(newestServerTime)),
+      };
     }),
     readEntry: withSyncErrors(async (entryId: string) => {
       recordRead();
