@@ -1,11 +1,11 @@
-import type { AudioService } from './audio/AudioService';
-import type { LinkService } from './links/LinkService';
 import type { AnimeApi } from './api/AnimeApi';
+import type { AudioService } from './audio/AudioService';
 import type { ViewCapture } from './capture/ViewCapture';
 import type { ClipboardService } from './clipboard/ClipboardService';
 import type { FileService } from './files/FileService';
 import type { HapticsService } from './haptics/HapticsService';
 import type { ImageCache } from './images/ImageCache';
+import type { LinkService } from './links/LinkService';
 import type { NetworkLog } from './network/NetworkLog';
 import type { NetworkMonitor } from './network/NetworkMonitor';
 import type { SecureStorage } from './secureStorage/SecureStorage';

@@ -1,12 +1,12 @@
-import { createAudioService } from './audio/createAudioService';
-import { createLinkService } from './links/createLinkService';
 import { createAnimeApi } from './api/createAnimeApi';
 import type { AppConfig } from './appConfig';
+import { createAudioService } from './audio/createAudioService';
 import { deviceViewCapture } from './capture/deviceViewCapture';
 import { deviceClipboard } from './clipboard/deviceClipboard';
 import { deviceFiles } from './files/deviceFiles';
 import { deviceHaptics } from './haptics/deviceHaptics';
 import { deviceImageCache } from './images/deviceImageCache';
+import { createLinkService } from './links/createLinkService';
 import { CONSTANT_HEADERS } from './network/constantHeaders';
 import { deviceNetworkMonitor } from './network/deviceNetworkMonitor';
 import { createNetworkLog } from './network/NetworkLog';

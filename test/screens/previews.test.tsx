@@ -42,7 +42,7 @@ async function renderSongs(getPreview = jest.fn(findPreview)) {
   });
   await screen.findByText('Song 1');
   // Each look-up starts in the render that follows the previous one.
-  for (const _song of DETAIL.themeSongs) await advanceTime(0);
+  for (let index = 0; index < DETAIL.themeSongs.length; index++) await advanceTime(0);
   return {
     audio,
     networkMonitor,

@@ -6,10 +6,10 @@ import { getSyncErrorCode, SyncError } from '@/services/sync/SyncError';
 import { formatTimestamp } from '@mitacho/core/primitives';
 
 import { mergeRemoteEntries } from './reconcileEntries';
-import { selectPendingVersions } from './syncSelectors';
-import { readCompleted, versionsSettled } from './syncProgressSlice';
-import type { SyncSession } from './SyncSession';
 import { WRITE_BATCH_SIZE, WRITE_TIMEOUT_MS } from './startUploader';
+import { readCompleted, versionsSettled } from './syncProgressSlice';
+import { selectPendingVersions } from './syncSelectors';
+import type { SyncSession } from './SyncSession';
 
 const MAX_CONCURRENT_BATCHES = 3;
 

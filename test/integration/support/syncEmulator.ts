@@ -37,7 +37,7 @@ export function installSyncEmulator() {
   const apps: FirebaseApp[] = [];
   const phones: SyncPhone[] = [];
 
-  // About one emulator listener in 600 stalls (firebase-tools issue 8654). A retry has new clients.
+  // About one emulator listener in 600 stalls. A retry has new clients.
   jest.retryTimes(1, { logErrorsBeforeRetry: true });
   afterEach(async () => {
     for (const phone of phones.splice(0)) phone.stopApp();

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PosterCard } from '@/components/PosterCard';

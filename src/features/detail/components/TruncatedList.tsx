@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
 import { SearchableList, type SearchableListProps } from '@/components/SearchableList';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
-import { EmptyState } from '@/components/EmptyState';
 
 import { RowList } from './RowList';
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
+import type { ApiRequest } from '@/hooks/useApiRequest';
 import { radii, spacing } from '@/theme';
 import type { SearchFacets } from '@mitacho/core/catalogueApi';
 
@@ -11,7 +12,6 @@ import { GenrePicker } from './GenrePicker';
 import { RequestPlaceholder } from './RequestPlaceholder';
 import { SeasonPicker } from './SeasonPicker';
 import { StudioPicker } from './StudioPicker';
-import type { ApiRequest } from '@/hooks/useApiRequest';
 import { CLEARED_FILTERS, type FilterName, type FilterPickerProps } from '../utils/searchFilters';
 
 const PICKERS = { season: SeasonPicker, genre: GenrePicker, studio: StudioPicker };

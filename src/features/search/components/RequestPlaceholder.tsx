@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, RequestErrorState } from '@/components/EmptyState';
-
 import type { ApiRequest } from '@/hooks/useApiRequest';
 
 interface RequestPlaceholderProps {

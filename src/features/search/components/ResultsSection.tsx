@@ -5,11 +5,11 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { KEYBOARD_DISMISS_MODE } from '@/components/keyboard';
 import { ScreenScrollView } from '@/components/Screen';
+import type { ApiRequest } from '@/hooks/useApiRequest';
 import { hasSearchFilter } from '@mitacho/core/catalogueApi';
 
 import { RequestPlaceholder } from './RequestPlaceholder';
 import { ResultList } from './ResultList';
-import type { ApiRequest } from '@/hooks/useApiRequest';
 import type { SearchResults } from '../hooks/useSearchResults';
 
 interface ResultsSectionProps {

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/Banner';
-import { spacing } from '@/theme';
-
 import type { ApiRequest } from '@/hooks/useApiRequest';
+import { spacing } from '@/theme';
 
 interface SearchBannerProps {
   isOnline: boolean;

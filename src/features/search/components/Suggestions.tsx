@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { KEYBOARD_DISMISS_MODE } from '@/components/keyboard';
 import { ScreenScrollView } from '@/components/Screen';
+import type { ApiRequest } from '@/hooks/useApiRequest';
 import { spacing, TOAST_CLEARANCE } from '@/theme';
 import type { PopularAnime } from '@mitacho/core/catalogueApi';
 
@@ -10,7 +11,6 @@ import { PopularSection } from './PopularSection';
 import { PosterGridSkeleton } from './PosterGrid';
 import { RecentSearches } from './RecentSearches';
 import { RequestPlaceholder } from './RequestPlaceholder';
-import type { ApiRequest } from '@/hooks/useApiRequest';
 
 const PERIODS = ['thisSeason', 'allTime'] as const;
 

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
+import { useApiRequest } from '@/hooks/useApiRequest';
 import { useServices } from '@/hooks/useServices';
 import type { RequestOptions } from '@/services/api/AnimeApi';
 import {
@@ -8,8 +9,6 @@ import {
   type SearchFilters,
   type SearchResponse,
 } from '@mitacho/core/catalogueApi';
-
-import { useApiRequest } from '@/hooks/useApiRequest';
 
 export const SEARCH_DEBOUNCE_MS = 400;
 

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useApiRequest } from '@/hooks/useApiRequest';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectIsOnline } from '@/store/network/networkSlice';
 import { searchRecorded } from '@/store/search/recentSearchesSlice';
 import type { SearchFilters } from '@mitacho/core/catalogueApi';
 
-import { useApiRequest } from '@/hooks/useApiRequest';
 import { useSearchResults } from './useSearchResults';
 import type { FilterName } from '../utils/searchFilters';
 
