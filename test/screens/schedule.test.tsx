@@ -152,7 +152,7 @@ test("shares one airing or the week's library shows, and reports a failure", asy
 test('a Watching row shows the next episode and the unwatched count', async () => {
   await renderSchedule({ path: '/' });
   fireEvent.press(screen.getByTestId('library-segment-watching'));
-  await advanceTime(100);
+  await screen.findByTestId('airing-status');
   expect(screen.getByTestId('library-row-1')).toHaveTextContent(/2 behind.*Ep\. 5 · Sat 23:00/);
   await resumeAt('2027-01-09 23:30');
   expect(screen.getByTestId('airing-status')).toHaveTextContent('3 behind');
