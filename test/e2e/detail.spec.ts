@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { en } from '@/i18n/en';
 import { ja } from '@/i18n/ja';
 
-import { expect, expectAccessible, getButton, saveScreenshots, test } from './support';
+import { expect, expectAccessible, getButton, saveScreenshots, selectTab, test } from './support';
 
 /** The player's audio elements are never attached to the document, so they are collected when created. */
 async function watchAudioElements(page: Page) {
@@ -70,7 +70,7 @@ test('Acceptance 11: Offline library', async ({ page, context, consoleErrors }) 
   await getButton(page, /^Back$/).tap();
   await expect(page.getByText('Search needs a connection')).toBeVisible();
   await page.getByTestId('tab-library').tap();
-  await page.getByTestId('library-segment-watching').tap();
+  await selectTab(page, 'library-segment-watching');
   await page.getByTestId('library-row-52991').getByText('葬送のフリーレン').tap();
   await expect(page.getByText(/last updated \w+ \d+, \d{4}/)).toBeVisible();
   await expect(page.getByTestId('detail-cast')).toContainText('種﨑敦美');

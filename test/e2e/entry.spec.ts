@@ -2,7 +2,15 @@ import type { Page } from '@playwright/test';
 
 import type { LibraryEntry } from '@mitacho/core/libraryEntry';
 
-import { dragFinger, expect, expectAccessible, longPressElement, saveScreenshots, test } from './support';
+import {
+  dragFinger,
+  expect,
+  expectAccessible,
+  longPressElement,
+  saveScreenshots,
+  selectTab,
+  test,
+} from './support';
 import { seedLibrary } from './support/seedLibrary';
 import { buildAnime, buildEntry } from '../fakes/builders';
 
@@ -93,7 +101,7 @@ test('the completion toast opens the finish date, which cannot be in the future'
   await page.getByRole('textbox', { name: 'Year' }).fill('２０１９');
   await page.keyboard.press('Enter');
 
-  await page.getByTestId('library-segment-completed').tap();
+  await selectTab(page, 'library-segment-completed');
   await page.getByRole('button', { name: /^Edit/ }).tap();
   await expect(page.getByRole('button', { name: 'Finish date: Mar 2019' })).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, expectAccessible, saveScreenshots, test } from './support';
+import { expect, expectAccessible, saveScreenshots, selectTab, test } from './support';
 
 const FRIEREN_ID = 52991;
 const SEARCH_URL = '**/serveApi/search';
@@ -52,7 +52,7 @@ test('Acceptance 1: Add as completed from search', async ({ page }) => {
   await checkScreen(page, 'added');
 
   await page.getByTestId('tab-library').tap();
-  await page.getByTestId('library-segment-completed').tap();
+  await selectTab(page, 'library-segment-completed');
   await expect(page.getByTestId('library-entry-count')).toHaveText(/^1\b/);
   await page.getByTestId('tab-stats').tap();
   await expect(page.getByTestId('stats-all-time-count')).toHaveText('1');

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 
 import { createCompletionFields, type PartialDate } from '@mitacho/core/completionDate';
 
-import { expect, expectAccessible, longPressElement, saveScreenshots, test } from './support';
+import { expect, expectAccessible, getButton, longPressElement, saveScreenshots, test } from './support';
 import { seedLibrary } from './support/seedLibrary';
 import { buildEntry } from '../fakes/builders';
 import { createViewingHistory } from '../fakes/createViewingHistory';
@@ -27,7 +27,6 @@ async function openStats(page: Page): Promise<void> {
   await expect(getButton(page, /^Fantasy, 1 title/)).toBeVisible();
 }
 
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const getTitleRows = (page: Page) => page.getByTestId(/^stats-title-/);
 
 async function selectPeriod(page: Page, name: RegExp): Promise<void> {
@@ -95,7 +94,9 @@ test('going back from Detail returns to the title list, then to the same period 
 test('a heat map day opens by touch and by keyboard', async ({ page }) => {
   await openStats(page);
   await selectPeriod(page, /^Winter 2024/);
-  const grid = page.getByTestId(/^stats-calendar-.*-grid$/).nth(2);
+  const grids = page.getByTestId(/^stats-calendar-.*-grid$/);
+  await expect(grids).toHaveCount(3);
+  const grid = grids.last();
   const cellSize = (await getWidth(grid)) / 7;
   // 22 March 2024 is the Friday of the fourth week.
   await grid.tap({ position: { x: 4.5 * cellSize, y: 3.5 * cellSize } });

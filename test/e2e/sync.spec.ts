@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, expectAccessible, getButton, saveScreenshots, stack, test } from './support';
+import { expect, expectAccessible, getButton, saveScreenshots, selectTab, stack, test } from './support';
 import { findRequestViolations, recordRequests } from './support/requestAllowList';
 import { readStoredKeys, seedLibrary } from './support/seedLibrary';
 import { buildAnime, buildEntry } from '../fakes/builders';
@@ -57,7 +57,7 @@ test('Acceptance 12: Cloud sync', async ({ page: phoneA, openIsolatedPage }) => 
   await linkPhones(phoneA, phoneB);
   await phoneB.goto('/');
   await expect(phoneB.getByTestId('library-segment-watching')).toContainText('1');
-  await phoneB.getByTestId('library-segment-completed').tap();
+  await selectTab(phoneB, 'library-segment-completed');
   await completeTitle(phoneA);
   await expect(phoneB.getByTestId('library-entry-count')).toHaveText(/^1\b/);
   await expect(phoneB.getByTestId('library-row-1')).toContainText('12 /');

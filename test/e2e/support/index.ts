@@ -3,4 +3,4 @@ export { expect, test } from './fixtures';
 export { saveScreenshots } from './saveScreenshots';
 export { stack } from './stack';
 export { dragFinger, longPressElement, swipeElement } from './touch';
-export { getButton } from './locators';
+export { getButton, selectTab } from './locators';

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect } from './fixtures';
+import { selectTab } from './locators';
 import { buildBackupJson } from '../../fakes/backupBuilders';
 import { buildEntry } from '../../fakes/builders';
 
@@ -43,7 +44,7 @@ async function walkSearch(page: Page) {
 
 async function walkLibrary(page: Page) {
   await page.getByTestId('tab-library').tap();
-  await page.getByTestId('library-segment-watching').tap();
+  await selectTab(page, 'library-segment-watching');
   await tapButton(page, /^\+1 episode/);
   await tapButton(page, 'Search in library');
   await page.getByLabel('Title in your library').fill('frieren');
@@ -81,7 +82,7 @@ async function walkDetail(page: Page): Promise<string[]> {
 
 async function walkSchedule(page: Page) {
   await page.getByTestId('tab-schedule').tap();
-  await page.getByTestId('schedule-day-5').tap();
+  await selectTab(page, 'schedule-day-5');
   await page
     .getByTestId('schedule-list-5')
     .getByRole('button', { name: /^Add to calendar:/ })
