@@ -6,7 +6,7 @@ import type { Locator, Page } from '@playwright/test';
 import type { BackupFile } from '@mitacho/core/backupFile';
 import type { LibraryEntry } from '@mitacho/core/libraryEntry';
 
-import { expect, expectAccessible, longPressElement, saveScreenshots, test } from './support';
+import { expect, expectAccessible, getButton, longPressElement, saveScreenshots, test } from './support';
 import { seedLibrary } from './support/seedLibrary';
 import { buildBackupJson, buildMalAnime, buildMalXml } from '../fakes/backupBuilders';
 import { buildAnime, buildEntry } from '../fakes/builders';
@@ -18,8 +18,6 @@ const entries = [
   buildEntry(20, { status: 'favourite', watchedEpisodes: 12, userScore: 9 }),
 ];
 const library = { entries, metadata: entries.map(({ animeId }) => buildAnime(animeId)) };
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name });
 
 async function chooseFile(page: Page, buttonName: string, contents: string | Buffer) {
   const [chooser] = await Promise.all([

@@ -153,7 +153,7 @@ it('reads no entry document at a launch with nothing changed, and then only the 
   let readAnimeIds: number[] = [];
   const { phoneA, phoneB } = await startLinkedPhones([buildEntry(1), buildEntry(2)], (library) => ({
     ...library,
-    readAllEntries: () => library.readAllEntries().finally(() => readAnimeIds.push(1, 2)),
+    readAllEntries: (cursor) => library.readAllEntries(cursor).finally(() => readAnimeIds.push(1, 2)),
     subscribe: (cursor, onChanges, onError) =>
       library.subscribe(
         cursor,

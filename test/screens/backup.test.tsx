@@ -5,17 +5,12 @@ import { ApiError } from '@/services/api/ApiError';
 import { selectEntries } from '@/store/library/librarySelectors';
 import { settingsChanged } from '@/store/settings/settingsSlice';
 
-import { advanceTime, renderApp } from './support/renderApp';
+import { advanceTime, pressText, renderApp } from './support/renderApp';
 import { buildBackupJson, buildMalAnime, buildMalXml } from '../fakes/backupBuilders';
 import { buildAnime, buildEntry } from '../fakes/builders';
 import { createFakeAnimeApi } from '../fakes/createFakeAnimeApi';
 import { createFakeFiles } from '../fakes/createFakeFiles';
 import { createMemoryStorage } from '../fakes/createMemoryStorage';
-
-async function pressText(text: string) {
-  fireEvent.press(await screen.findByText(text));
-  await advanceTime(100);
-}
 
 async function renderSettings({ services, ...options }: Parameters<typeof renderApp>[0] = {}) {
   const files = createFakeFiles();

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { SyncError } from '@/services/sync/SyncError';
@@ -8,15 +8,10 @@ import { searchRecorded } from '@/store/search/recentSearchesSlice';
 import { settingsChanged } from '@/store/settings/settingsSlice';
 import { accountLinked } from '@/store/sync/syncProgressSlice';
 
-import { advanceTime, renderApp } from './support/renderApp';
+import { advanceTime, pressText, renderApp } from './support/renderApp';
 import { buildAnime, buildEntry } from '../fakes/builders';
 import { createFakeFiles } from '../fakes/createFakeFiles';
 import { createMemoryStorage } from '../fakes/createMemoryStorage';
-
-async function pressText(text: string) {
-  fireEvent.press(await screen.findByText(text));
-  await advanceTime(100);
-}
 
 async function renderPrivacy({ isLinked = false } = {}) {
   const services = {

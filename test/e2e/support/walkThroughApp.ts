@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { expect } from './fixtures';
-import { selectTab } from './locators';
+import { getButton, selectTab } from './locators';
 import { buildBackupJson } from '../../fakes/backupBuilders';
 import { buildEntry } from '../../fakes/builders';
 
 const FRIEREN_ID = 52991;
 
-const tapButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).first().tap();
+const tapButton = (page: Page, name: string | RegExp) => getButton(page, name).first().tap();
 const tapOption = (page: Page, name: string) => page.getByRole('radio', { name }).last().tap();
 
 async function runUntilResponse(page: Page, path: string, runAction: () => Promise<unknown>) {

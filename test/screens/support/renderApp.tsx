@@ -57,3 +57,8 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   fireEvent.press(screen.getByRole('button', { name }));
   await advanceTime(0);
 }
+
+export async function pressText(text: string): Promise<void> {
+  fireEvent.press(await screen.findByText(text));
+  await advanceTime(100);
+}
