@@ -9,14 +9,22 @@ const typescriptEslint = require('typescript-eslint');
 const networkRules = require('./eslint.network.config');
 
 // Each layer may import only from the layers listed after it.
-const LAYERS = [['app'], ['features'], ['components', 'hooks'], ['store'], ['services']];
+const LAYERS = [
+  ['app'],
+  ['shell'],
+  ['features'],
+  ['components', 'hooks'],
+  ['sync/engine', 'storage/persistence'],
+  ['store'],
+  ['services', 'sync/firebase', 'storage/commits', 'storage/adapters'],
+];
 
 const layerZones = LAYERS.slice(1).map((directories, index) => ({
   target: directories.map((directory) => `./src/${directory}`),
   from: LAYERS.slice(0, index + 1)
     .flat()
     .map((directory) => `./src/${directory}`),
-  message: 'Imports run one way: app, features, components and hooks, store, services, core.',
+  message: `Imports run one way: ${LAYERS.map((layer) => layer.join(', ')).join(' > ')} > core.`,
 }));
 
 const featureNames = readdirSync(join(__dirname, 'src/features'));

@@ -48,7 +48,7 @@ function restrictImports(extraPaths) {
 module.exports = defineConfig([
   {
     files: ['index.ts', 'src/**', 'packages/**'],
-    ignores: ['src/services/**'],
+    ignores: ['src/services/**', 'src/sync/firebase/**'],
     plugins: { privacy: { rules: { 'no-dynamic-network-import': noDynamicNetworkImport } } },
     rules: {
       'no-restricted-globals': [
@@ -72,7 +72,7 @@ module.exports = defineConfig([
   },
   // AppLogo shows a bundled file.
   {
-    files: ['src/components/CoverImage.tsx', 'src/features/navigation/components/AppLogo.tsx'],
+    files: ['src/components/anime/CoverImage.tsx', 'src/shell/components/AppLogo.tsx'],
     rules: { 'no-restricted-imports': restrictImports([]) },
   },
 ]);

@@ -1,8 +1,8 @@
 import { registerApp } from '@/registerApp';
 import { parseAppConfig } from '@/services/appConfig';
-import { createServices } from '@/services/createServices';
 import { applyConnectionPolicy } from '@/services/network/applyConnectionPolicy';
-import { DEFAULT_CONNECTION } from '@/services/sync/firebase/FirebaseConnection';
+import { createServices } from '@/services/services';
+import { DEFAULT_CONNECTION } from '@/sync/firebase/FirebaseConnection';
 
 // The bundler inlines a variable only where it is read by its full name.
 const config = parseAppConfig({
@@ -12,4 +12,4 @@ const config = parseAppConfig({
 });
 
 applyConnectionPolicy(config.functionsUrl, DEFAULT_CONNECTION);
-registerApp(createServices(config, () => import('@/services/sync/firebase/createSyncClient')));
+registerApp(createServices(config, () => import('@/sync/firebase/createSyncClient')));

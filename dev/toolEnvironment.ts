@@ -9,10 +9,3 @@ export const TOOL_ENVIRONMENT = {
   // Without this, function discovery listens on a random port between 8000 and 8999.
   FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
 } as const;
-
-/** The environment of `expo export`. The bundle size budget assumes tree shaking. */
-export const EXPORT_ENVIRONMENT = {
-  ...TOOL_ENVIRONMENT,
-  EXPO_UNSTABLE_TREE_SHAKING: '1',
-  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
-} as const;

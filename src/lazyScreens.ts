@@ -1,4 +1,4 @@
-import { createLazyScreen } from '@/features/navigation/components/createLazyScreen';
+import { createLazyScreen } from '@/shell/components/createLazyScreen';
 
 // On web, each screen except Library loads on demand. They are declared together because the
 // router evaluates a route file only when it is opened, which is too late to preload it.

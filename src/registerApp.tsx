@@ -4,9 +4,9 @@ import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { preloadIconFont } from '@/components/Icon';
-import { AppProviders } from '@/features/navigation/components/AppProviders';
-import type { Services } from '@/services/Services';
-import { createStoreLoader } from '@/store/persistence/StoreLoader';
+import type { Services } from '@/services/services';
+import { AppProviders } from '@/shell/components/AppProviders';
+import { createStoreLoader } from '@/storage/persistence/StoreLoader';
 
 export function registerApp(services: Services): void {
   void preventAutoHideAsync();

@@ -1,6 +1,6 @@
-import type { SyncClientOptions } from '@/services/sync/createSyncService';
-import { createSyncClient } from '@/services/sync/firebase/createSyncClient';
-import type { FirebaseConnection } from '@/services/sync/firebase/FirebaseConnection';
+import type { SyncClientOptions } from '@/sync/createSyncService';
+import { createSyncClient } from '@/sync/firebase/createSyncClient';
+import type { FirebaseConnection } from '@/sync/firebase/FirebaseConnection';
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 

@@ -1,14 +1,14 @@
 import { registerApp } from '@/registerApp';
-import { createServices } from '@/services/createServices';
 import { applyConnectionPolicy } from '@/services/network/applyConnectionPolicy';
+import { createServices } from '@/services/services';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-import { getAddresses, PROJECT_ID } from '../stack/addresses';
+import { getAddresses, getPorts, PROJECT_ID } from '../stack/addresses';
 
-// The emulators run on the machine that serves this bundle.
-const host = Platform.OS === 'web' ? location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
-const addresses = getAddresses(Number(process.env.EXPO_PUBLIC_DEV_PORT_OFFSET ?? 0), host);
+// The emulators run on the machine that serves this bundle, with the same port offset.
+const appUrl = new URL(Platform.OS === 'web' ? location.origin : `http://${Constants.expoConfig?.hostUri}`);
+const addresses = getAddresses(Number(appUrl.port) - getPorts(0).app, appUrl.hostname);
 const authUrl = `http://${addresses.authHost}`;
 
 applyConnectionPolicy(addresses.functionsUrl, {

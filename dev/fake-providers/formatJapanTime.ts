@@ -1,4 +1,4 @@
-import { JAPAN_UTC_OFFSET_MS } from '@mitacho/core/broadcastTime';
+import { JAPAN_UTC_OFFSET_MS } from '@mitacho/core/schedule/broadcastTime';
 
 /** Returns `YYYY-MM-DD hh:mm:ss` in Japan. */
 export function formatJapanTime(epochMs: number): string {

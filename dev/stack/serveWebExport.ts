@@ -1,5 +1,3 @@
-import { mkdir } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import express from 'express';
@@ -10,25 +8,16 @@ import type { Scope } from './runInScope';
 import { runProcess } from './runProcess';
 import { serveHttp } from './serveHttp';
 import { OperatorError } from '../../functions/src/OperatorError';
-import { EXPORT_ENVIRONMENT } from '../toolEnvironment';
+import { TOOL_ENVIRONMENT } from '../toolEnvironment';
 
-async function exportWebApp(scope: Scope, portOffset: number, outputDirectory: string): Promise<void> {
-  // An export inlines EXPO_PUBLIC_ variables, but they are not part of Metro's cache key. Metro keeps its
-  // cache in the temporary directory, so each offset gets its own.
-  const temporaryDirectory = join(tmpdir(), `mitacho-export-${portOffset}`);
-  await mkdir(temporaryDirectory, { recursive: true });
+async function exportWebApp(scope: Scope, outputDirectory: string): Promise<void> {
   const outputLines: string[] = [];
   const exitCode = await runProcess(
     scope,
     ['expo', 'export', '--platform', 'web', '--output-dir', outputDirectory],
     {
       cwd: DEV_APP_DIRECTORY,
-      env: {
-        ...EXPORT_ENVIRONMENT,
-        EXPO_PUBLIC_DEV_PORT_OFFSET: String(portOffset),
-        TMPDIR: temporaryDirectory,
-        TEMP: temporaryDirectory,
-      },
+      env: TOOL_ENVIRONMENT,
       onOutputLine: (line) => outputLines.push(line),
     },
   );
@@ -39,7 +28,7 @@ async function exportWebApp(scope: Scope, portOffset: number, outputDirectory: s
 export async function serveWebExport(scope: Scope, portOffset: number): Promise<void> {
   const outputDirectory = join(getStackDirectory(portOffset), 'web');
   console.log('Exporting the web app…');
-  await exportWebApp(scope, portOffset, outputDirectory);
+  await exportWebApp(scope, outputDirectory);
   const app = express()
     .use(express.static(outputDirectory))
     .use(['/_expo', '/assets'], (_request, response) => response.sendStatus(404))

@@ -23,7 +23,6 @@ export async function startExpo(scope: Scope, portOffset: number, lanHost?: stri
     ['expo', 'start', DEV_APP_DIRECTORY, '--port', String(port), lanHost ? '--lan' : '--localhost'],
     {
       env: {
-        EXPO_PUBLIC_DEV_PORT_OFFSET: String(portOffset),
         REACT_NATIVE_PACKAGER_HOSTNAME: lanHost,
         // One bundle, as in a phone's release build, so that every screen opens at once and offline.
         EXPO_NO_METRO_LAZY: '1',

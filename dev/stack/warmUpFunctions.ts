@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-import { searchResponseSchema } from '@mitacho/core/catalogueApi';
+import { searchResponseSchema } from '@mitacho/core/catalogue/catalogueApi';
 
 import type { StackAddresses } from './addresses';
 import { getEmulatorLogPath } from './startEmulators';

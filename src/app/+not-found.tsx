@@ -1,1 +1,1 @@
-export { default } from '@/features/navigation/screens/NotFoundScreen';
+export { default } from '@/components/feedback/NotFoundScreen';

@@ -1,4 +1,4 @@
 import '@/lazyScreens';
 
-export { ErrorScreen as ErrorBoundary } from '@/features/navigation/screens/ErrorScreen';
-export { default } from '@/features/navigation/screens/RootLayout';
+export { ErrorScreen as ErrorBoundary } from '@/shell/layouts/ErrorScreen';
+export { default } from '@/shell/layouts/RootLayout';

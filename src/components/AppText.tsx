@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { type ColorName, colors, japaneseFont, type TextVariant, textVariants } from '@/theme';
-import { hasJapaneseScript } from '@mitacho/core/normalizeText';
+import { hasJapaneseScript } from '@mitacho/core/search/normalizeText';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;

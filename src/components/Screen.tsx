@@ -6,7 +6,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { colors, contentWidths, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { AppText } from './AppText';
-import { BackButton } from './BackButton';
+import { BackButton } from './controls/BackButton';
 
 interface ScreenProps {
   title: string;

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useCallback } from 'react';
 
 import { detailOpened } from '@/store/metadata/openedAnimeSlice';
-import type { AnimeCache } from '@mitacho/core/anime';
+import type { AnimeCache } from '@mitacho/core/catalogue/anime';
 
 import { useAppDispatch } from './useStore';
 

@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-import type { Services } from '@/services/Services';
+import type { Services } from '@/services/services';
 
 export const ServicesContext = createContext<Services | null>(null);
 

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type AnimeTitles, getPreferredTitle } from '@mitacho/core/anime';
+import { type AnimeTitles, getPreferredTitle } from '@mitacho/core/catalogue/anime';
 
 import { useAppSelector } from './useStore';
 

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import type { AnimeCache, NamedResource } from '@mitacho/core/anime';
-import { getDatePrecision, type PartialDate } from '@mitacho/core/completionDate';
+import type { AnimeCache, NamedResource } from '@mitacho/core/catalogue/anime';
+import { getDatePrecision, type PartialDate } from '@mitacho/core/library/completionDate';
 
 import { JAPANESE_GENRE_NAMES } from './japaneseGenreNames';
 

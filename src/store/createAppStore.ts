@@ -1,6 +1,6 @@
 import { configureStore, type Reducer } from '@reduxjs/toolkit';
 
-import type { Services } from '@/services/Services';
+import type { Services } from '@/services/services';
 
 import { rootReducer } from './rootReducer';
 import type { Persistence, RootState } from './storeTypes';

@@ -9,13 +9,13 @@ import { metadataRefreshReducer } from './metadata/metadataRefreshSlice';
 import { metadataReducer } from './metadata/metadataSlice';
 import { openedAnimeReducer } from './metadata/openedAnimeSlice';
 import { networkReducer } from './network/networkSlice';
-import { storageStatusReducer } from './persistence/storageStatusSlice';
 import { appStateReset, slicesReplaced } from './rootActions';
 import { scheduleCacheReducer } from './schedule/scheduleCacheSlice';
 import { scheduleFilterReducer } from './schedule/scheduleFilterSlice';
 import { scheduleRequestReducer } from './schedule/scheduleRequestSlice';
 import { recentSearchesReducer } from './search/recentSearchesSlice';
 import { settingsReducer } from './settings/settingsSlice';
+import { storageStatusReducer } from './storage/storageStatusSlice';
 import { syncProgressReducer } from './sync/syncProgressSlice';
 import { syncStatusReducer } from './sync/syncStatusSlice';
 

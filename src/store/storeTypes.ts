@@ -1,10 +1,10 @@
 import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 
-import type { Services } from '@/services/Services';
+import type { Services } from '@/services/services';
 
 import type { rootReducer } from './rootReducer';
 
-/** The operations behind the thunks of `persistence/storageThunks.ts`. */
+/** The operations behind the thunks of `storage/storageThunks.ts`. */
 export interface Persistence {
   flushWrites: () => Promise<void>;
   eraseStorage: () => Promise<void>;

@@ -1,4 +1,4 @@
-import type { LibraryStatus } from '@mitacho/core/libraryEntry';
+import type { LibraryStatus } from '@mitacho/core/library/libraryEntry';
 
 export const colors = {
   background: '#0b0f19',

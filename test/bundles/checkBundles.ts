@@ -8,7 +8,7 @@ import { sumBy } from 'es-toolkit';
 
 import { type Bundle, findBundleViolations, findMissingSources } from './findBundleViolations';
 import { REPOSITORY_ROOT } from '../../dev/stack/paths';
-import { EXPORT_ENVIRONMENT } from '../../dev/toolEnvironment';
+import { TOOL_ENVIRONMENT } from '../../dev/toolEnvironment';
 
 const PLATFORMS = ['ios', 'android', 'web'];
 const OUTPUT_DIRECTORY = join(REPOSITORY_ROOT, '.cache/bundles');
@@ -24,7 +24,7 @@ function exportApp(): void {
     stdio: 'inherit',
     env: {
       ...process.env,
-      ...EXPORT_ENVIRONMENT,
+      ...TOOL_ENVIRONMENT,
       TMPDIR: temporaryDirectory,
       TEMP: temporaryDirectory,
       EXPO_PUBLIC_FUNCTIONS_URL: 'https://functions.example',

@@ -3,8 +3,8 @@ import { gzipSync } from 'node:zlib';
 
 import type { Locator, Page } from '@playwright/test';
 
-import type { BackupFile } from '@mitacho/core/backupFile';
-import type { LibraryEntry } from '@mitacho/core/libraryEntry';
+import type { BackupFile } from '@mitacho/core/backup/backupFile';
+import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
 import { expect, expectAccessible, getButton, longPressElement, saveScreenshots, test } from './support';
 import { seedLibrary } from './support/seedLibrary';

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { LibraryEntry } from '@mitacho/core/libraryEntry';
+import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
 import {
   dragFinger,

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { range } from 'es-toolkit';
 
-import type { LibraryEntry, LibraryStatus } from '@mitacho/core/libraryEntry';
+import type { LibraryEntry, LibraryStatus } from '@mitacho/core/library/libraryEntry';
 
 import { expect, expectAccessible, saveScreenshots, swipeElement, test } from './support';
 import { seedLibrary } from './support/seedLibrary';

@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import { createCompletionFields, type PartialDate } from '@mitacho/core/completionDate';
+import { createCompletionFields, type PartialDate } from '@mitacho/core/library/completionDate';
 
 import { expect, expectAccessible, getButton, longPressElement, saveScreenshots, test } from './support';
 import { seedLibrary } from './support/seedLibrary';

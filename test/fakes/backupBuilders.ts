@@ -1,4 +1,4 @@
-import { createBackupFile } from '@mitacho/core/backupFile';
+import { createBackupFile } from '@mitacho/core/backup/backupFile';
 
 const EXPORTED_AT_MS = Date.parse('2026-06-01T00:00:00.000Z');
 

@@ -1,6 +1,6 @@
-import type { AnimeCache } from '@mitacho/core/anime';
-import { createEntryId } from '@mitacho/core/entryId';
-import type { LibraryEntry } from '@mitacho/core/libraryEntry';
+import type { AnimeCache } from '@mitacho/core/catalogue/anime';
+import { createEntryId } from '@mitacho/core/library/entryId';
+import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
 const TIMESTAMP = '2026-05-10T12:00:00.000Z';
 

@@ -1,8 +1,8 @@
-import type { AnimeApi } from '@/services/api/AnimeApi';
+import type { AnimeApi } from '@/services/api/animeApi';
 import { ApiError } from '@/services/api/ApiError';
-import type { AnimeCache } from '@mitacho/core/anime';
-import { MAX_SEARCH_RESULT_COUNT } from '@mitacho/core/catalogueApi';
-import { normalizeText } from '@mitacho/core/normalizeText';
+import type { AnimeCache } from '@mitacho/core/catalogue/anime';
+import { MAX_SEARCH_RESULT_COUNT } from '@mitacho/core/catalogue/catalogueApi';
+import { normalizeText } from '@mitacho/core/search/normalizeText';
 
 import { buildDetail } from './detailBuilders';
 

@@ -1,4 +1,4 @@
-import { createPrefixedStorage } from '@/services/storage/createPrefixedStorage';
+import { createPrefixedStorage } from '@/storage/adapters/createPrefixedStorage';
 
 import { createMemoryStorage } from './createMemoryStorage';
 

@@ -1,5 +1,5 @@
 import { createNetworkLog } from '@/services/network/NetworkLog';
-import type { Services } from '@/services/Services';
+import type { Services } from '@/services/services';
 
 import { createFakeAnimeApi } from './createFakeAnimeApi';
 import { createFakeAudio } from './createFakeAudio';

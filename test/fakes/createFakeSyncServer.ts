@@ -1,8 +1,8 @@
-import type { RemoteLibrary, SyncCursor } from '@/services/sync/SyncClient';
-import { SyncError } from '@/services/sync/SyncError';
-import { type LibraryEntry, libraryEntrySchema } from '@mitacho/core/libraryEntry';
-import { SYNC_CODE_LENGTH } from '@mitacho/core/syncCode';
-import { TOMBSTONE_RETENTION_MS } from '@mitacho/core/syncProtocol';
+import type { RemoteLibrary, SyncCursor } from '@/sync/SyncClient';
+import { SyncError } from '@/sync/SyncError';
+import { type LibraryEntry, libraryEntrySchema } from '@mitacho/core/library/libraryEntry';
+import { SYNC_CODE_LENGTH } from '@mitacho/core/sync/syncCode';
+import { TOMBSTONE_RETENTION_MS } from '@mitacho/core/sync/syncProtocol';
 
 export interface FakeSignIn {
   uid: string;

@@ -1,4 +1,4 @@
-import type { CloudLibrary, SyncClient } from '@/services/sync/SyncClient';
+import type { CloudLibrary, SyncClient } from '@/sync/SyncClient';
 
 import { createFakeSyncServer, type FakeSignIn } from './createFakeSyncServer';
 

@@ -2,8 +2,8 @@ import { entriesReconciled } from '@/store/library/entriesSlice';
 import { metadataReceived } from '@/store/metadata/metadataSlice';
 import { rootReducer } from '@/store/rootReducer';
 import type { RootState } from '@/store/storeTypes';
-import type { AnimeCache } from '@mitacho/core/anime';
-import type { LibraryEntry } from '@mitacho/core/libraryEntry';
+import type { AnimeCache } from '@mitacho/core/catalogue/anime';
+import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
 export interface Library {
   entries: LibraryEntry[];

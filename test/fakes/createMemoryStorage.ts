@@ -1,4 +1,4 @@
-import { createAsyncStorageAdapter } from '@/services/storage/createAsyncStorageAdapter';
+import { createAsyncStorageAdapter } from '@/storage/adapters/createAsyncStorageAdapter';
 
 /** Each hook runs before its operation on one key. It throws to fail it, or returns a promise to delay it. */
 export interface StorageHooks {

@@ -1,10 +1,10 @@
+import { openAppStore } from '@/storage/persistence/openAppStore';
 import { entriesReconciled } from '@/store/library/entriesSlice';
-import { openAppStore } from '@/store/persistence/openAppStore';
-import { flushStorage } from '@/store/persistence/storageThunks';
 import { slicesReplaced } from '@/store/rootActions';
+import { flushStorage } from '@/store/storage/storageThunks';
 import type { RootState } from '@/store/storeTypes';
-import type { AnimeCache } from '@mitacho/core/anime';
-import type { LibraryEntry } from '@mitacho/core/libraryEntry';
+import type { AnimeCache } from '@mitacho/core/catalogue/anime';
+import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
 import { createFakeServices } from './createFakeServices';
 import { createMemoryStorage } from './createMemoryStorage';

@@ -1,14 +1,14 @@
 import { range, uniqBy } from 'es-toolkit';
 
-import type { AnimeCache } from '@mitacho/core/anime';
-import { createCompletionFields, getLocalDate, truncateDate } from '@mitacho/core/completionDate';
+import type { AnimeCache } from '@mitacho/core/catalogue/anime';
 import { DAY_MS } from '@mitacho/core/duration';
+import { createCompletionFields, getLocalDate, truncateDate } from '@mitacho/core/library/completionDate';
 import {
   DATE_PRECISIONS,
   isWatchedStatus,
   LIBRARY_STATUSES,
   type LibraryEntry,
-} from '@mitacho/core/libraryEntry';
+} from '@mitacho/core/library/libraryEntry';
 import { formatTimestamp } from '@mitacho/core/primitives';
 
 import { buildAnime, buildEntry } from './builders';

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
-import type { AnimeCache } from '@mitacho/core/anime';
-import type { AnimeDetail, Credit, Episode, ThemeSong } from '@mitacho/core/animeDetail';
+import type { AnimeCache } from '@mitacho/core/catalogue/anime';
+import type { AnimeDetail, Credit, Episode, ThemeSong } from '@mitacho/core/catalogue/animeDetail';
 
 export function buildDetail(anime: AnimeCache, overrides: Partial<AnimeDetail> = {}): AnimeDetail {
   return {

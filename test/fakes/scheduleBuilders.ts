@@ -1,6 +1,6 @@
-import { getBroadcastTime } from '@mitacho/core/broadcastTime';
 import { MINUTE_MS } from '@mitacho/core/duration';
-import type { ScheduleSlot } from '@mitacho/core/schedule';
+import { getBroadcastTime } from '@mitacho/core/schedule/broadcastTime';
+import type { ScheduleSlot } from '@mitacho/core/schedule/schedule';
 
 import type { BroadcastProgram, BroadcastTitle } from '../../functions/src/providers/BroadcastProvider';
 

@@ -1,17 +1,17 @@
-import type { Services } from '@/services/Services';
+import type { Services } from '@/services/services';
+import { openAppStore } from '@/storage/persistence/openAppStore';
 import { editEntries } from '@/store/library/editEntries';
 import { entriesEdited } from '@/store/library/entriesSlice';
 import { selectEntries } from '@/store/library/librarySelectors';
 import { connectivityChanged } from '@/store/network/networkSlice';
-import { openAppStore } from '@/store/persistence/openAppStore';
-import { flushStorage } from '@/store/persistence/storageThunks';
+import { flushStorage } from '@/store/storage/storageThunks';
 import type { AppDispatch } from '@/store/storeTypes';
-import { purgeExpiredTombstones } from '@/store/sync/reconcileEntries';
-import { startSyncEngine } from '@/store/sync/startSyncEngine';
-import { readSyncCode } from '@/store/sync/syncAccount';
 import { selectSyncStatus } from '@/store/sync/syncSelectors';
-import type { EntryEdit } from '@mitacho/core/entryRules';
-import type { LibraryEntry, LibraryStatus } from '@mitacho/core/libraryEntry';
+import { purgeExpiredTombstones } from '@/sync/engine/reconcileEntries';
+import { startSyncEngine } from '@/sync/engine/startSyncEngine';
+import { readSyncCode } from '@/sync/engine/syncAccount';
+import type { EntryEdit } from '@mitacho/core/library/entryRules';
+import type { LibraryEntry, LibraryStatus } from '@mitacho/core/library/libraryEntry';
 
 import { createFakeServices } from './createFakeServices';
 

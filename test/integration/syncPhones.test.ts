@@ -2,9 +2,9 @@ import { range } from 'es-toolkit';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { importEntries } from '@/store/backup/importEntries';
-import { deleteCloudData, joinWithCode, replaceSyncCode } from '@/store/sync/syncAccount';
 import { readCompleted } from '@/store/sync/syncProgressSlice';
 import { conflictChoiceChanged } from '@/store/sync/syncStatusSlice';
+import { deleteCloudData, joinWithCode, replaceSyncCode } from '@/sync/engine/syncAccount';
 import { DAY_MS } from '@mitacho/core/duration';
 import { formatTimestamp } from '@mitacho/core/primitives';
 

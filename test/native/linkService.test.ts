@@ -1,6 +1,6 @@
 import { canOpenURL, openURL } from 'expo-linking';
 
-import { createLinkService } from '@/services/links/createLinkService';
+import { createLinkService } from '@/services/links/linkService';
 import { createNetworkLog } from '@/services/network/NetworkLog';
 
 jest.mock('expo-linking', () => ({ canOpenURL: jest.fn(), openURL: jest.fn() }));

@@ -3,9 +3,9 @@ import axios, { type InternalAxiosRequestConfig } from 'axios';
 import { Image } from 'expo-image';
 import { Provider } from 'react-redux';
 
-import { CoverImage } from '@/components/CoverImage';
+import { CoverImage } from '@/components/anime/CoverImage';
 import { ServicesContext } from '@/hooks/useServices';
-import { createServices } from '@/services/createServices';
+import { createServices } from '@/services/services';
 import { createAppStore } from '@/store/createAppStore';
 
 const EXPECTED_HEADERS = { 'User-Agent': 'Mitacho', 'Accept-Language': 'ja' };

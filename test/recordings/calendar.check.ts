@@ -2,10 +2,10 @@ import { uniq } from 'es-toolkit';
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod/v3';
 
-import { buildScheduleWeek } from '@/features/schedule/utils/buildScheduleWeek';
-import { createAirings } from '@/store/schedule/airings';
-import { getStartMs, LATE_NIGHT_START_MINUTES } from '@mitacho/core/broadcastTime';
-import { scheduleSlotSchema } from '@mitacho/core/schedule';
+import { createAirings } from '@mitacho/core/schedule/airings';
+import { getStartMs, LATE_NIGHT_START_MINUTES } from '@mitacho/core/schedule/broadcastTime';
+import { buildScheduleWeek } from '@mitacho/core/schedule/buildScheduleWeek';
+import { scheduleSlotSchema } from '@mitacho/core/schedule/schedule';
 
 import type { RecordingsContext } from './RecordingsCheck';
 import { getBundledIdTable } from '../../functions/src/idMapping/bundledIdTable';

@@ -1,8 +1,8 @@
 import { uniqBy } from 'es-toolkit';
 import { z } from 'zod/v3';
 
-import { animeCacheSchema } from '@mitacho/core/anime';
-import { foldWidthAndCase } from '@mitacho/core/normalizeText';
+import { animeCacheSchema } from '@mitacho/core/catalogue/anime';
+import { foldWidthAndCase } from '@mitacho/core/search/normalizeText';
 
 import type { RecordingsContext } from './RecordingsCheck';
 import { createCatalogueIndex } from '../../functions/src/catalogue/CatalogueIndex';

@@ -1,6 +1,6 @@
 import { compact, countBy } from 'es-toolkit';
 
-import { hasJapaneseScript } from '@mitacho/core/normalizeText';
+import { hasJapaneseScript } from '@mitacho/core/search/normalizeText';
 
 import type { RecordingsContext } from './RecordingsCheck';
 import { type ReplayResponse, runWithReplayServer } from './runWithReplayServer';

@@ -5,8 +5,8 @@ import { isDeepStrictEqual } from 'node:util';
 import { countBy, sumBy } from 'es-toolkit';
 import { z } from 'zod/v3';
 
-import { type ImportFile, parseImportFile } from '@/features/backup/utils/parseImportFile';
-import type { LibraryEntry } from '@mitacho/core/libraryEntry';
+import { type ImportFile, parseImportFile } from '@mitacho/core/backup/parseImportFile';
+import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
 import type { RecordingsContext } from './RecordingsCheck';
 

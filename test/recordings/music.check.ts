@@ -1,6 +1,6 @@
 import { compact, uniqBy } from 'es-toolkit';
 
-import { normalizeText } from '@mitacho/core/normalizeText';
+import { normalizeText } from '@mitacho/core/search/normalizeText';
 
 import type { RecordingsContext } from './RecordingsCheck';
 import { type ReplayResponse, runWithReplayServer } from './runWithReplayServer';

@@ -9,7 +9,7 @@ import {
   libraryEntrySchema,
   MAX_USER_SCORE,
   MAX_WATCHED_EPISODES,
-} from '@mitacho/core/libraryEntry';
+} from '@mitacho/core/library/libraryEntry';
 import { MAX_ANIME_ID } from '@mitacho/core/primitives';
 
 import {

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
-import type { AnimeApi } from '@/services/api/AnimeApi';
+import type { AnimeApi } from '@/services/api/animeApi';
 import { ApiError } from '@/services/api/ApiError';
-import { writeCachedDetail } from '@/services/storage/detailCache';
+import { writeCachedDetail } from '@/storage/detailCache';
 import { selectEntry } from '@/store/library/librarySelectors';
 import { DAY_MS } from '@mitacho/core/duration';
-import type { LibraryEntry } from '@mitacho/core/libraryEntry';
+import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
 import { advanceTime, pressButton, renderApp } from './support/renderApp';
 import { buildAnime, buildEntry } from '../fakes/builders';

@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
 
-import { AnimeRow } from '@/components/AnimeRow';
+import { AnimeRow } from '@/components/anime/AnimeRow';
 import { selectEntry } from '@/store/library/librarySelectors';
 import { segmentSelected } from '@/store/library/libraryViewSlice';
 
@@ -10,8 +10,10 @@ import { buildAnime, buildEntry } from '../fakes/builders';
 import { createFakeNetworkMonitor } from '../fakes/createFakeNetworkMonitor';
 
 // Wraps the real component in order to count its renders.
-jest.mock('@/components/AnimeRow', () => {
-  const actual = jest.requireActual<typeof import('@/components/AnimeRow')>('@/components/AnimeRow');
+jest.mock('@/components/anime/AnimeRow', () => {
+  const actual = jest.requireActual<typeof import('@/components/anime/AnimeRow')>(
+    '@/components/anime/AnimeRow',
+  );
   return { ...actual, AnimeRow: jest.fn(actual.AnimeRow) };
 });
 

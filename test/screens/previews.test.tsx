@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import type { AnimeApi } from '@/services/api/AnimeApi';
+import type { AnimeApi } from '@/services/api/animeApi';
 import { ApiError } from '@/services/api/ApiError';
 
 import { advanceTime, pressButton, renderApp } from './support/renderApp';

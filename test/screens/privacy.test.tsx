@@ -1,12 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { SyncError } from '@/services/sync/SyncError';
 import { entriesEdited } from '@/store/library/entriesSlice';
 import { selectEntries } from '@/store/library/librarySelectors';
 import { searchRecorded } from '@/store/search/recentSearchesSlice';
 import { settingsChanged } from '@/store/settings/settingsSlice';
 import { accountLinked } from '@/store/sync/syncProgressSlice';
+import { SyncError } from '@/sync/SyncError';
 
 import { advanceTime, pressText, renderApp } from './support/renderApp';
 import { buildAnime, buildEntry } from '../fakes/builders';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AppState, RefreshControl } from 'react-native';
 
-import type { AnimeApi } from '@/services/api/AnimeApi';
+import type { AnimeApi } from '@/services/api/animeApi';
 import { ApiError } from '@/services/api/ApiError';
 import { scheduleReceived } from '@/store/schedule/scheduleCacheSlice';
 import { formatTimestamp } from '@mitacho/core/primitives';

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
-import type { AnimeApi } from '@/services/api/AnimeApi';
+import type { AnimeApi } from '@/services/api/animeApi';
 import { ApiError } from '@/services/api/ApiError';
 
 import { advanceTime, renderApp } from './support/renderApp';

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
-import { selectStatsTitles } from '@/features/stats/utils/statsSelectors';
 import { ApiError } from '@/services/api/ApiError';
 import { entriesEdited } from '@/store/library/entriesSlice';
-import { createCompletionFields, type PartialDate } from '@mitacho/core/completionDate';
-import type { LibraryEntry } from '@mitacho/core/libraryEntry';
+import { selectStatsTitles } from '@/store/stats/statsSelectors';
+import { createCompletionFields, type PartialDate } from '@mitacho/core/library/completionDate';
+import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
 import { advanceTime, renderApp } from './support/renderApp';
 import { buildAnime, buildEntry } from '../fakes/builders';

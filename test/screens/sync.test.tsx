@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { SyncError } from '@/services/sync/SyncError';
 import { editEntries } from '@/store/library/editEntries';
 import { selectEntries } from '@/store/library/librarySelectors';
+import { SyncError } from '@/sync/SyncError';
 
 import { advanceTime, renderApp } from './support/renderApp';
 import { buildEntry } from '../fakes/builders';

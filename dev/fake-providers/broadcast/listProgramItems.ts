@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
-import { WEEK_MS } from '@mitacho/core/broadcastTime';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@mitacho/core/duration';
+import { WEEK_MS } from '@mitacho/core/schedule/broadcastTime';
 
 import type { CalendarTitle } from './CalendarTitle';
 import { CHANNELS, NETWORKS } from './channels';

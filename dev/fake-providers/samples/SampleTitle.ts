@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { SEASONS } from '@mitacho/core/season';
+import { SEASONS } from '@mitacho/core/catalogue/season';
 
 export const GENRE_IDS = {
   Action: 1,

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-import { WEEK_MS } from '@mitacho/core/broadcastTime';
+import { WEEK_MS } from '@mitacho/core/schedule/broadcastTime';
 
 import { generateTitle } from './generateName';
 import type { SampleWork } from './loadSampleData';

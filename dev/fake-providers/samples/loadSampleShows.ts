@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { getBroadcastTime, getStartMs, WEEK_MS } from '@mitacho/core/broadcastTime';
+import { getBroadcastTime, getStartMs, WEEK_MS } from '@mitacho/core/schedule/broadcastTime';
 
 import { NETWORKS, type NetworkName } from '../broadcast/channels';
 import { readDataFile } from '../readDataFile';

@@ -1,7 +1,7 @@
 import { items, type Item } from 'bangumi-data';
 import { uniqBy } from 'es-toolkit';
 
-import { getSeasonOfMonth, type YearSeason } from '@mitacho/core/season';
+import { getSeasonOfMonth, type YearSeason } from '@mitacho/core/catalogue/season';
 
 import { sampleTitleSchema, type SampleTitle } from './SampleTitle';
 import { formatJapanDate } from '../formatJapanTime';

@@ -1,4 +1,4 @@
-import type { ApiErrorCode } from '@mitacho/core/apiError';
+import type { ApiErrorCode } from '@mitacho/core/catalogue/apiError';
 
 const STATUS_BY_CODE: Record<ApiErrorCode, number> = {
   'invalid-request': 400,

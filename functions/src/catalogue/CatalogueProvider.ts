@@ -1,5 +1,5 @@
-import type { AnimeCache, CoverSize } from '@mitacho/core/anime';
-import type { Relation } from '@mitacho/core/animeDetail';
+import type { AnimeCache, CoverSize } from '@mitacho/core/catalogue/anime';
+import type { Relation } from '@mitacho/core/catalogue/animeDetail';
 
 import type { ProviderRequestOptions } from '../providers/createProviderClient';
 

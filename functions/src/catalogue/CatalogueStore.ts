@@ -1,4 +1,4 @@
-import type { CoverSize } from '@mitacho/core/anime';
+import type { CoverSize } from '@mitacho/core/catalogue/anime';
 
 import type { CatalogueTitle } from './CatalogueProvider';
 

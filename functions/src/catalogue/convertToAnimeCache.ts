@@ -1,4 +1,4 @@
-import type { AnimeCache } from '@mitacho/core/anime';
+import type { AnimeCache } from '@mitacho/core/catalogue/anime';
 import { formatTimestamp } from '@mitacho/core/primitives';
 
 import type { CatalogueTitle } from './CatalogueProvider';

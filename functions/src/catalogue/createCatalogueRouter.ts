@@ -1,7 +1,11 @@
 import { uniq } from 'es-toolkit';
 import { Router } from 'express';
 
-import { metadataRequestSchema, type MetadataResponse, type PopularAnime } from '@mitacho/core/catalogueApi';
+import {
+  metadataRequestSchema,
+  type MetadataResponse,
+  type PopularAnime,
+} from '@mitacho/core/catalogue/catalogueApi';
 
 import { convertToAnimeCaches } from './convertToAnimeCache';
 import { getPopularTitles } from './getPopularTitles';

@@ -1,5 +1,5 @@
-import { JAPAN_UTC_OFFSET_MS } from '@mitacho/core/broadcastTime';
-import { getSeasonOfMonth } from '@mitacho/core/season';
+import { getSeasonOfMonth } from '@mitacho/core/catalogue/season';
+import { JAPAN_UTC_OFFSET_MS } from '@mitacho/core/schedule/broadcastTime';
 
 import type { CatalogueIndex } from './CatalogueIndex';
 

@@ -1,7 +1,7 @@
 import { countBy, uniq, uniqBy } from 'es-toolkit';
 
-import type { NamedResource } from '@mitacho/core/anime';
-import { type SearchFacets, searchRequestSchema } from '@mitacho/core/catalogueApi';
+import type { NamedResource } from '@mitacho/core/catalogue/anime';
+import { type SearchFacets, searchRequestSchema } from '@mitacho/core/catalogue/catalogueApi';
 
 import { memoizeByIndex } from './CatalogueIndex';
 

@@ -1,7 +1,7 @@
 import { Router } from 'express';
 import { z } from 'zod/v3';
 
-import { COVER_SIZES } from '@mitacho/core/anime';
+import { COVER_SIZES } from '@mitacho/core/catalogue/anime';
 
 import { fetchCoverImage } from './fetchCoverImage';
 import { HttpError } from '../api/HttpError';

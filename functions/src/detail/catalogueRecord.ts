@@ -1,8 +1,8 @@
 import { compact } from 'es-toolkit';
 import { z } from 'zod/v3';
 
-import { type AnimeCache, animeCacheSchema } from '@mitacho/core/anime';
-import { relationSchema } from '@mitacho/core/animeDetail';
+import { type AnimeCache, animeCacheSchema } from '@mitacho/core/catalogue/anime';
+import { relationSchema } from '@mitacho/core/catalogue/animeDetail';
 
 import type { CacheLookup } from '../cache/ProviderCache';
 import type { FullCatalogueTitle } from '../catalogue/CatalogueProvider';

@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 
-import { type AnimeDetail, DETAIL_SECTIONS, type DetailSection } from '@mitacho/core/animeDetail';
+import { type AnimeDetail, DETAIL_SECTIONS, type DetailSection } from '@mitacho/core/catalogue/animeDetail';
 import { formatTimestamp } from '@mitacho/core/primitives';
 
 import { createSourceLoaders } from './createSourceLoaders';

@@ -1,7 +1,7 @@
 import { countBy, maxBy } from 'es-toolkit';
 
-import type { Episode } from '@mitacho/core/animeDetail';
-import { foldWidthAndCase } from '@mitacho/core/normalizeText';
+import type { Episode } from '@mitacho/core/catalogue/animeDetail';
+import { foldWidthAndCase } from '@mitacho/core/search/normalizeText';
 
 import type { CatalogueEpisode, EpisodeTitle } from '../providers/detailRecords';
 

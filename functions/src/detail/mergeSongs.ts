@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 
-import type { ThemeSong } from '@mitacho/core/animeDetail';
-import { normalizeText } from '@mitacho/core/normalizeText';
+import type { ThemeSong } from '@mitacho/core/catalogue/animeDetail';
+import { normalizeText } from '@mitacho/core/search/normalizeText';
 
 import type { SongNames } from '../providers/detailRecords';
 

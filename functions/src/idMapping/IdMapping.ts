@@ -1,4 +1,4 @@
-import type { AnimeCache } from '@mitacho/core/anime';
+import type { AnimeCache } from '@mitacho/core/catalogue/anime';
 
 export interface CatalogueTitleReference {
   animeId: number;

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
+import type { YearSeason } from '@mitacho/core/catalogue/season';
 import { DAY_MS, HOUR_MS } from '@mitacho/core/duration';
-import type { YearSeason } from '@mitacho/core/season';
 
 import type { ProviderCache } from '../cache/ProviderCache';
 import type { GetCatalogueIndex } from '../catalogue/CatalogueIndex';

@@ -1,4 +1,4 @@
-import { normalizeText } from '@mitacho/core/normalizeText';
+import { normalizeText } from '@mitacho/core/search/normalizeText';
 
 import { getBundledIdTable } from './bundledIdTable';
 import { findAnimeIds } from './findAnimeIds';

@@ -1,7 +1,12 @@
 import { compact, groupBy, uniq } from 'es-toolkit';
 
-import { normalizeText } from '@mitacho/core/normalizeText';
-import { getLocalSeason, getSeasonAtIndex, getSeasonIndex, type YearSeason } from '@mitacho/core/season';
+import {
+  getLocalSeason,
+  getSeasonAtIndex,
+  getSeasonIndex,
+  type YearSeason,
+} from '@mitacho/core/catalogue/season';
+import { normalizeText } from '@mitacho/core/search/normalizeText';
 
 import type { CatalogueTitle } from '../catalogue/CatalogueProvider';
 import { getCatalogueRecordLookup } from '../detail/catalogueRecord';

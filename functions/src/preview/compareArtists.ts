@@ -1,6 +1,6 @@
 import { compact, intersection } from 'es-toolkit';
 
-import { hasJapaneseScript, normalizeText, splitKeyword } from '@mitacho/core/normalizeText';
+import { hasJapaneseScript, normalizeText, splitKeyword } from '@mitacho/core/search/normalizeText';
 
 /** `unknown`: the names are in different scripts, so they can be two spellings of one performer. */
 export type ArtistMatch = 'same' | 'unknown' | 'different';

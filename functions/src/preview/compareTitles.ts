@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
 
-import { foldWidthAndCase, normalizeText } from '@mitacho/core/normalizeText';
+import { foldWidthAndCase, normalizeText } from '@mitacho/core/search/normalizeText';
 
 /** From the most to the least preferred. A `respelled` title differs in punctuation, accents or kana. */
 export const TRACK_VERSIONS = ['exact', 'full', 'respelled', 'short', 'alternative', 'live'] as const;

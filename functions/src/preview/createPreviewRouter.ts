@@ -1,6 +1,6 @@
 import { Router } from 'express';
 
-import { previewRequestSchema } from '@mitacho/core/animeDetail';
+import { previewRequestSchema } from '@mitacho/core/catalogue/animeDetail';
 
 import { getPreview, type PreviewContext } from './getPreview';
 import { parseRequest } from '../api/parseRequest';

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import type { PreviewRequest, ThemeSong } from '@mitacho/core/animeDetail';
+import type { PreviewRequest, ThemeSong } from '@mitacho/core/catalogue/animeDetail';
 import { DAY_MS } from '@mitacho/core/duration';
 import { formatTimestamp, httpUrlSchema } from '@mitacho/core/primitives';
 

@@ -1,4 +1,4 @@
-import type { ChannelGroup } from '@mitacho/core/schedule';
+import type { ChannelGroup } from '@mitacho/core/schedule/schedule';
 
 import type { ProviderRequestOptions } from './createProviderClient';
 

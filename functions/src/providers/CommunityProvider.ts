@@ -1,4 +1,4 @@
-import type { YearSeason } from '@mitacho/core/season';
+import type { YearSeason } from '@mitacho/core/catalogue/season';
 
 import type { JapaneseDetail } from './detailRecords';
 

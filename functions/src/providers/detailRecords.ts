@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { creditSchema, episodeSchema } from '@mitacho/core/animeDetail';
+import { creditSchema, episodeSchema } from '@mitacho/core/catalogue/animeDetail';
 import { httpUrlSchema } from '@mitacho/core/primitives';
 
 // What the adapters return for one title. The schemas validate these records when the cache reads them back.

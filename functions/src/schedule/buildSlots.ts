@@ -1,8 +1,8 @@
 import { groupBy, keyBy } from 'es-toolkit';
 
-import { getBroadcastTime } from '@mitacho/core/broadcastTime';
 import { DAY_MS, MINUTE_MS } from '@mitacho/core/duration';
-import type { ScheduleSlot } from '@mitacho/core/schedule';
+import { getBroadcastTime } from '@mitacho/core/schedule/broadcastTime';
+import type { ScheduleSlot } from '@mitacho/core/schedule/schedule';
 
 import { createEpisodeMatcher, type SeasonTitle } from './createEpisodeMatcher';
 import type { BroadcastChannel, BroadcastProgram, BroadcastTitle } from '../providers/BroadcastProvider';

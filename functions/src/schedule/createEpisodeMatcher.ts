@@ -1,7 +1,7 @@
 import { sortBy, sumBy, uniq } from 'es-toolkit';
 
-import { WEEK_MS } from '@mitacho/core/broadcastTime';
-import { MONTHS_PER_SEASON, SEASONS } from '@mitacho/core/season';
+import { MONTHS_PER_SEASON, SEASONS } from '@mitacho/core/catalogue/season';
+import { WEEK_MS } from '@mitacho/core/schedule/broadcastTime';
 
 import type { CatalogueTitle } from '../catalogue/CatalogueProvider';
 import type { BroadcastProgram, BroadcastTitle } from '../providers/BroadcastProvider';

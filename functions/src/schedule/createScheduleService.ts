@@ -1,7 +1,7 @@
-import { addWeeks, getBroadcastTime } from '@mitacho/core/broadcastTime';
 import { HOUR_MS, MINUTE_MS } from '@mitacho/core/duration';
 import { formatTimestamp } from '@mitacho/core/primitives';
-import type { ScheduleResponse } from '@mitacho/core/schedule';
+import { addWeeks, getBroadcastTime } from '@mitacho/core/schedule/broadcastTime';
+import type { ScheduleResponse } from '@mitacho/core/schedule/schedule';
 
 import { loadScheduleSnapshot, type SnapshotSources } from './loadScheduleSnapshot';
 import { SCHEDULE_CACHE_LOOKUP, type ScheduleSnapshot } from './scheduleSnapshot';

@@ -1,9 +1,9 @@
 import { uniq } from 'es-toolkit';
 import { z } from 'zod/v3';
 
-import { addWeeks, getWeekStartMs } from '@mitacho/core/broadcastTime';
 import { DAY_MS, MINUTE_MS } from '@mitacho/core/duration';
-import { CHANNEL_GROUPS } from '@mitacho/core/schedule';
+import { addWeeks, getWeekStartMs } from '@mitacho/core/schedule/broadcastTime';
+import { CHANNEL_GROUPS } from '@mitacho/core/schedule/schedule';
 
 import { buildSlots, type CalendarData, filterFirstRunPrograms, isAiringAnime } from './buildSlots';
 import { SCHEDULE_CACHE_LOOKUP, type ScheduleSnapshot } from './scheduleSnapshot';

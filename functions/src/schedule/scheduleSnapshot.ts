@@ -1,7 +1,11 @@
 import { z } from 'zod/v3';
 
 import { animeIdSchema, calendarDateSchema } from '@mitacho/core/primitives';
-import { airedEpisodeCountSchema, scheduledAnimeSchema, scheduleSlotSchema } from '@mitacho/core/schedule';
+import {
+  airedEpisodeCountSchema,
+  scheduledAnimeSchema,
+  scheduleSlotSchema,
+} from '@mitacho/core/schedule/schedule';
 
 import type { ProviderCache } from '../cache/ProviderCache';
 

@@ -1,5 +1,5 @@
-import { addWeeks } from '@mitacho/core/broadcastTime';
-import { getLastTitleEpisodeNumber, type ScheduleSlot } from '@mitacho/core/schedule';
+import { addWeeks } from '@mitacho/core/schedule/broadcastTime';
+import { getLastTitleEpisodeNumber, type ScheduleSlot } from '@mitacho/core/schedule/schedule';
 
 import type { AiredRecord } from './scheduleSnapshot';
 

@@ -5,7 +5,7 @@ import {
   MAX_SEARCH_RESULT_COUNT,
   searchRequestSchema,
   type SearchResponse,
-} from '@mitacho/core/catalogueApi';
+} from '@mitacho/core/catalogue/catalogueApi';
 
 import { type FallbackProvider, searchCatalogue } from './searchCatalogue';
 import { parseRequest } from '../api/parseRequest';

@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
 
-import { foldWidthAndCase, normalizeText, splitKeyword } from '@mitacho/core/normalizeText';
+import { foldWidthAndCase, normalizeText, splitKeyword } from '@mitacho/core/search/normalizeText';
 
 import {
   convertToLiteralText,

@@ -1,6 +1,6 @@
 import { escapeRegExp, once, uniq, without } from 'es-toolkit';
 
-import { splitKeyword } from '@mitacho/core/normalizeText';
+import { splitKeyword } from '@mitacho/core/search/normalizeText';
 
 import { orderByRank, type SearchDocument, type SearchIndex } from './searchIndex';
 

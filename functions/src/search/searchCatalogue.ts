@@ -1,8 +1,12 @@
 import { uniq, withTimeout } from 'es-toolkit';
 
-import { hasSearchFilter, type SearchFilters, type SearchRequest } from '@mitacho/core/catalogueApi';
-import { hasJapaneseScript, normalizeText } from '@mitacho/core/normalizeText';
-import { romanizeKana } from '@mitacho/core/romanizeKana';
+import {
+  hasSearchFilter,
+  type SearchFilters,
+  type SearchRequest,
+} from '@mitacho/core/catalogue/catalogueApi';
+import { hasJapaneseScript, normalizeText } from '@mitacho/core/search/normalizeText';
+import { romanizeKana } from '@mitacho/core/search/romanizeKana';
 
 import { findKeywordMatches } from './findKeywordMatches';
 import { findTypoMatches } from './findTypoMatches';

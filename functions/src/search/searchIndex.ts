@@ -1,6 +1,6 @@
 import { compact, uniq } from 'es-toolkit';
 
-import { foldWidthAndCase, normalizeText } from '@mitacho/core/normalizeText';
+import { foldWidthAndCase, normalizeText } from '@mitacho/core/search/normalizeText';
 
 import { createNgramFilter, type NgramFilter } from './createNgramFilter';
 import { memoizeByIndex } from '../catalogue/CatalogueIndex';

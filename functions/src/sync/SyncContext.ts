@@ -1,7 +1,7 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { CollectionReference, Firestore, Timestamp } from 'firebase-admin/firestore';
 
-import { LIBRARIES_COLLECTION } from '@mitacho/core/syncProtocol';
+import { LIBRARIES_COLLECTION } from '@mitacho/core/sync/syncProtocol';
 
 export interface SyncContext {
   auth: Auth;

@@ -3,7 +3,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { type CallableRequest, HttpsError, onCall } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 
-import type { SyncFunctionName } from '@mitacho/core/syncProtocol';
+import type { SyncFunctionName } from '@mitacho/core/sync/syncProtocol';
 
 import { deleteCloudData, finishDeletions } from './deleteCloudData';
 import { purgeTombstones } from './purgeTombstones';

@@ -1,7 +1,7 @@
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
 import { HOUR_MS } from '@mitacho/core/duration';
-import { ENTRIES_COLLECTION } from '@mitacho/core/syncProtocol';
+import { ENTRIES_COLLECTION } from '@mitacho/core/sync/syncProtocol';
 
 import { getLibraries, type SyncContext } from './SyncContext';
 import { assertActiveSession, type SyncSession } from './syncSession';

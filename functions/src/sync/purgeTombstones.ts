@@ -1,6 +1,6 @@
 import { type Firestore, GrpcStatus, type QueryDocumentSnapshot, Timestamp } from 'firebase-admin/firestore';
 
-import { ENTRIES_COLLECTION, TOMBSTONE_RETENTION_MS } from '@mitacho/core/syncProtocol';
+import { ENTRIES_COLLECTION, TOMBSTONE_RETENTION_MS } from '@mitacho/core/sync/syncProtocol';
 
 const DEFAULT_PAGE_SIZE = 500;
 

@@ -2,8 +2,8 @@ import { createHash, randomInt, randomUUID } from 'node:crypto';
 
 import { HttpsError } from 'firebase-functions/v2/https';
 
-import { SYNC_CODE_ALPHABET, SYNC_CODE_LENGTH } from '@mitacho/core/syncCode';
-import { syncCodeMessageSchema } from '@mitacho/core/syncProtocol';
+import { SYNC_CODE_ALPHABET, SYNC_CODE_LENGTH } from '@mitacho/core/sync/syncCode';
+import { syncCodeMessageSchema } from '@mitacho/core/sync/syncProtocol';
 
 import { getLibraries, type SyncContext } from './SyncContext';
 import { assertActiveSession, type SessionClaims, type SyncSession } from './syncSession';

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { TITLE_LANGUAGES } from './anime';
+import { TITLE_LANGUAGES } from './catalogue/anime';
 import { timestampSchema } from './primitives';
 
 export const APP_LANGUAGE_SETTINGS = ['system', 'ja', 'en'] as const;

@@ -1,1 +1,1 @@
-export { default } from '@/features/navigation/screens/TabLayout';
+export { default } from '@/shell/layouts/TabLayout';

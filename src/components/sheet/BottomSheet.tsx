@@ -7,10 +7,10 @@ import { useLayout } from '@/hooks/useLayout';
 import { colors, contentWidths, radii, shadows, spacing } from '@/theme';
 
 import { AppText } from '../AppText';
-import { createLazyModule } from '../createLazyModule';
-import { IconButton } from '../IconButton';
 import { SheetSurface } from './SheetSurface';
 import { TapGuard } from './TapGuard';
+import { IconButton } from '../controls/IconButton';
+import { createLazyModule } from '../createLazyModule';
 
 /** The gesture and animation libraries are too large for the first screen, and a sheet works without them. */
 export const draggableSheetModule = createLazyModule(() => import('./DraggableSheetSurface'));

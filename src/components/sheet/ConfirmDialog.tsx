@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../AppText';
-import { Button } from '../Button';
 import { BottomSheet } from './BottomSheet';
+import { Button } from '../controls/Button';
 
 interface ConfirmDialogProps {
   title: string;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { OptionRow } from '../OptionRow';
 import { BottomSheet } from './BottomSheet';
+import { OptionRow } from '../controls/OptionRow';
 
 interface OptionSheetProps<Value extends string | number> {
   title: string;

@@ -1,4 +1,4 @@
-import type { ApiErrorCode } from '@mitacho/core/apiError';
+import type { ApiErrorCode } from '@mitacho/core/catalogue/apiError';
 
 export type RequestFailureCode = ApiErrorCode | 'network' | 'cancelled' | 'invalid-response';
 

@@ -2,9 +2,9 @@ import axios, { isAxiosError, isCancel } from 'axios';
 import axiosRetry from 'axios-retry';
 import type { z } from 'zod/v3';
 
-import { apiErrorResponseSchema } from '@mitacho/core/apiError';
+import { apiErrorResponseSchema } from '@mitacho/core/catalogue/apiError';
 
-import type { RequestOptions } from './AnimeApi';
+import type { RequestOptions } from './animeApi';
 import { ApiError } from './ApiError';
 import type { NetworkLog, RequestPurpose } from '../network/NetworkLog';
 

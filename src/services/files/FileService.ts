@@ -1,15 +1,9 @@
+import type { PickedFile } from '@mitacho/core/backup/parseImportFile';
+
 export interface OutputFile {
   name: string;
   mimeType: string;
   contents: string | Uint8Array<ArrayBuffer>;
-}
-
-/** Has no name, because the name of a MyAnimeList export contains the user id. */
-export interface PickedFile {
-  byteCount: number;
-  readBytes: () => Promise<Uint8Array>;
-  /** Frees the picker's temporary copy. The viewer's own file is not touched. */
-  release: () => void;
 }
 
 export interface FileService {

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import type { FirebaseConnection } from '../sync/firebase/FirebaseConnection';
+import type { FirebaseConnection } from '@/sync/firebase/FirebaseConnection';
 
 function formatOrigins(urls: string[]): string {
   return urls.map((url) => new URL(url).origin).join(' ');

@@ -1,9 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { type LibraryEntry, MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/libraryEntry';
+import {
+  type EntryChange,
+  type LibraryEntry,
+  MAX_LIBRARY_ENTRY_COUNT,
+} from '@mitacho/core/library/libraryEntry';
 
 import type { ImportSnapshotRecord } from './importSnapshotSlice';
-import type { EntryChange } from '../library/entryEditorSlice';
 import { selectEntries, selectEntriesByAnimeId } from '../library/librarySelectors';
 import type { RootState } from '../storeTypes';
 

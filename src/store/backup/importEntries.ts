@@ -1,11 +1,16 @@
-import { restoreEntry } from '@mitacho/core/entryRules';
-import type { LibraryEntry } from '@mitacho/core/libraryEntry';
+import {
+  type ImportMode,
+  type ImportPlan,
+  type ImportSource,
+  planImport,
+} from '@mitacho/core/backup/planImport';
+import { restoreEntry } from '@mitacho/core/library/entryRules';
+import type { EntryChange, LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
 import { selectImportUndo } from './backupSelectors';
 import { type ImportSnapshot, importSnapshotReplaced } from './importSnapshotSlice';
-import { type ImportMode, type ImportPlan, type ImportSource, planImport } from './planImport';
 import { entriesEdited } from '../library/entriesSlice';
-import { type EntryChange, undoStepDiscarded } from '../library/entryEditorSlice';
+import { undoStepDiscarded } from '../library/entryEditorSlice';
 import type { AppThunk } from '../storeTypes';
 
 function createSnapshot(changes: readonly EntryChange[]): ImportSnapshot {

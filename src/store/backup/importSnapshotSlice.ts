@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod/v3';
 
-import { libraryEntrySchema } from '@mitacho/core/libraryEntry';
+import { libraryEntrySchema } from '@mitacho/core/library/libraryEntry';
 import { timestampSchema } from '@mitacho/core/primitives';
 
 export const importSnapshotRecordSchema = z.object({

@@ -1,22 +1,16 @@
-import { getAiredDate } from '@mitacho/core/completionDate';
+import { getAiredDate } from '@mitacho/core/library/completionDate';
 import {
   applyEntryEdit,
   type EditContext,
   type EntryEdit,
   isReadyToComplete,
   restoreEntry,
-} from '@mitacho/core/entryRules';
-import { MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/libraryEntry';
+} from '@mitacho/core/library/entryRules';
+import { type EntryChange, MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/library/libraryEntry';
 import { formatTimestamp } from '@mitacho/core/primitives';
 
 import { entriesEdited } from './entriesSlice';
-import {
-  type EditTarget,
-  type EntryChange,
-  overlayOpened,
-  undoStepDiscarded,
-  undoStepRecorded,
-} from './entryEditorSlice';
+import { type EditTarget, overlayOpened, undoStepDiscarded, undoStepRecorded } from './entryEditorSlice';
 import { selectEntries, selectEntry } from './librarySelectors';
 import { selectMetadata } from '../metadata/metadataSelectors';
 import { metadataReceived } from '../metadata/metadataSlice';

@@ -1,9 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { LibraryEntry } from '@mitacho/core/libraryEntry';
-
-/** Includes tombstones. */
-export type EntriesByAnimeId = Record<number, LibraryEntry>;
+import type { EntriesByAnimeId, LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
 const initialState: EntriesByAnimeId = {};
 

@@ -1,18 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { AnimeCache } from '@mitacho/core/anime';
-import type { EntryEdit } from '@mitacho/core/entryRules';
-import type { LibraryEntry } from '@mitacho/core/libraryEntry';
+import type { AnimeCache } from '@mitacho/core/catalogue/anime';
+import type { EntryEdit } from '@mitacho/core/library/entryRules';
+import type { EntryChange } from '@mitacho/core/library/libraryEntry';
 
 /** A title to edit. `anime` is needed only when the library may not hold its metadata yet. */
 export interface EditTarget {
   animeId: number;
   anime?: AnimeCache;
-}
-
-export interface EntryChange {
-  previousEntry: LibraryEntry | null;
-  entry: LibraryEntry;
 }
 
 export interface UndoStep {

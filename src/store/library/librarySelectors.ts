@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { LibraryEntry, LibraryStatus } from '@mitacho/core/libraryEntry';
+import type { LibraryEntry, LibraryStatus } from '@mitacho/core/library/libraryEntry';
 
 import type { RootState } from '../storeTypes';
 

@@ -1,20 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod/v3';
 
-import { LIBRARY_STATUSES, type LibraryStatus } from '@mitacho/core/libraryEntry';
-
-export const SORT_KEYS = [
-  'updated',
-  'added',
-  'title',
-  'season',
-  'progress',
-  'score',
-  'completed',
-  'nextAiring',
-] as const;
-
-const sortOrderSchema = z.object({ key: z.enum(SORT_KEYS), direction: z.enum(['asc', 'desc']) });
+import { LIBRARY_STATUSES, type LibraryStatus } from '@mitacho/core/library/libraryEntry';
+import { type SortOrder, sortOrderSchema } from '@mitacho/core/library/sortOrder';
 
 export const libraryViewStateSchema = z.object({
   activeStatus: z.enum(LIBRARY_STATUSES),
@@ -28,8 +16,6 @@ export const libraryViewStateSchema = z.object({
 });
 
 type LibraryViewState = z.infer<typeof libraryViewStateSchema>;
-export type SortOrder = z.infer<typeof sortOrderSchema>;
-export type SortKey = SortOrder['key'];
 export type LibraryLayout = LibraryViewState['layout'];
 
 const DEFAULT_SORT_ORDER: SortOrder = { key: 'updated', direction: 'desc' };

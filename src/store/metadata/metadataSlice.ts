@@ -1,9 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { AnimeCache } from '@mitacho/core/anime';
-
-/** The metadata of library titles, without synopses. `fetchedAt` is the time of receipt on this phone. */
-export type MetadataByAnimeId = Record<number, AnimeCache>;
+import type { AnimeCache, MetadataByAnimeId } from '@mitacho/core/catalogue/anime';
 
 interface MetadataState {
   byAnimeId: MetadataByAnimeId;

@@ -1,5 +1,5 @@
-import type { AnimeCache } from '@mitacho/core/anime';
-import { MAX_METADATA_BATCH_SIZE } from '@mitacho/core/catalogueApi';
+import type { AnimeCache } from '@mitacho/core/catalogue/anime';
+import { MAX_METADATA_BATCH_SIZE } from '@mitacho/core/catalogue/catalogueApi';
 import { DAY_MS, isExpired } from '@mitacho/core/duration';
 import { formatTimestamp } from '@mitacho/core/primitives';
 

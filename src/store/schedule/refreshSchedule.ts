@@ -1,6 +1,6 @@
 import { getFailureCode } from '@/services/api/ApiError';
-import { getBroadcastTime } from '@mitacho/core/broadcastTime';
 import { DAY_MS, isExpired } from '@mitacho/core/duration';
+import { getBroadcastTime } from '@mitacho/core/schedule/broadcastTime';
 
 import { scheduleReceived } from './scheduleCacheSlice';
 import { scheduleRequestChanged } from './scheduleRequestSlice';

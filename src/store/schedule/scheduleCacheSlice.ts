@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { z } from 'zod/v3';
 
 import { timestampSchema } from '@mitacho/core/primitives';
-import { type ScheduleResponse, scheduleResponseSchema } from '@mitacho/core/schedule';
+import { type ScheduleResponse, scheduleResponseSchema } from '@mitacho/core/schedule/schedule';
 
 export const scheduleCacheStateSchema = scheduleResponseSchema.required().extend({
   /** Null until a schedule has been received. */

@@ -1,26 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod/v3';
 
-import { CHANNEL_GROUPS, type ChannelGroup, type Region, REGIONS } from '@mitacho/core/schedule';
-
-const channelSchema = z.object({ name: z.string(), group: z.enum(CHANNEL_GROUPS) });
-
-const channelFilterSchema = z.object({
-  /** Null shows the terrestrial channels of every region. */
-  region: z.enum(REGIONS).nullable(),
-  /** Hiding a group also hides the channels that first appear in a later week. */
-  hiddenGroups: z.array(z.enum(CHANNEL_GROUPS)),
-  /** The channels whose visibility is the opposite of their group's. */
-  exceptions: z.array(channelSchema),
-});
+import { type Channel, channelFilterSchema } from '@mitacho/core/schedule/channelFilter';
+import type { ChannelGroup, Region } from '@mitacho/core/schedule/schedule';
 
 export const scheduleFilterStateSchema = z.object({
   channelFilter: channelFilterSchema,
   isLibraryOnly: z.boolean(),
 });
-
-export type Channel = z.infer<typeof channelSchema>;
-export type ChannelFilter = z.infer<typeof channelFilterSchema>;
 
 const initialState: z.infer<typeof scheduleFilterStateSchema> = {
   channelFilter: { region: null, hiddenGroups: [], exceptions: [] },

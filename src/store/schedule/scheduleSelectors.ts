@@ -1,7 +1,8 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
-import { createAirings } from './airings';
-import { createTitleTimelines, getAiringProgress } from './titleTimeline';
+import { createAirings } from '@mitacho/core/schedule/airings';
+import { createTitleTimelines, getAiringProgress } from '@mitacho/core/schedule/titleTimeline';
+
 import type { RootState } from '../storeTypes';
 
 type StartMsByAnimeId = ReadonlyMap<number, number>;

@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod/v3';
 
-import { MAX_KEYWORD_LENGTH } from '@mitacho/core/catalogueApi';
-import { foldWidthAndCase } from '@mitacho/core/normalizeText';
+import { MAX_KEYWORD_LENGTH } from '@mitacho/core/catalogue/catalogueApi';
+import { foldWidthAndCase } from '@mitacho/core/search/normalizeText';
 
 export const MAX_RECENT_SEARCH_COUNT = 8;
 

@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod/v3';
 
-import type { SyncCursor } from '@/services/sync/SyncClient';
-import type { LibraryEntry } from '@mitacho/core/libraryEntry';
+import type { SyncCursor } from '@/sync/SyncClient';
+import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 import { timestampSchema } from '@mitacho/core/primitives';
 
 import { entriesEdited } from '../library/entriesSlice';

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { DATABASE_NAME, OBJECT_STORE_NAME } from '@/services/storage/createIndexedDbStorage';
+import { DATABASE_NAME, OBJECT_STORE_NAME } from '@/storage/adapters/createIndexedDbStorage';
 
 import { createStoredItems, type LibrarySeed } from '../../fakes/createStoredItems';
 

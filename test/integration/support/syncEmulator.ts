@@ -8,10 +8,10 @@ import { getFirestore } from 'firebase-admin/firestore';
 import pRetry from 'p-retry';
 
 import { createNetworkLog } from '@/services/network/NetworkLog';
-import { createFirebaseSyncClient } from '@/services/sync/firebase/createFirebaseSyncClient';
-import type { CloudLibrary } from '@/services/sync/SyncClient';
-import { joinWithCode, startSyncing } from '@/store/sync/syncAccount';
-import { type LibraryEntry, libraryEntrySchema } from '@mitacho/core/libraryEntry';
+import { joinWithCode, startSyncing } from '@/sync/engine/syncAccount';
+import { createFirebaseSyncClient } from '@/sync/firebase/createFirebaseSyncClient';
+import type { CloudLibrary } from '@/sync/SyncClient';
+import { type LibraryEntry, libraryEntrySchema } from '@mitacho/core/library/libraryEntry';
 
 import { createEmulatorConnection } from '../../../dev/app/connectEmulators';
 import { PROJECT_ID } from '../../../dev/stack/addresses';

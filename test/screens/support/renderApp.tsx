@@ -2,14 +2,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
 
-import { AppProviders } from '@/features/navigation/components/AppProviders';
-import type { Services } from '@/services/Services';
+import type { Services } from '@/services/services';
+import { AppProviders } from '@/shell/components/AppProviders';
+import { createStoreLoader } from '@/storage/persistence/StoreLoader';
 import { entriesEdited } from '@/store/library/entriesSlice';
 import { metadataReceived } from '@/store/metadata/metadataSlice';
-import { createStoreLoader } from '@/store/persistence/StoreLoader';
 import type { AppDispatch } from '@/store/storeTypes';
-import type { AnimeCache } from '@mitacho/core/anime';
-import type { LibraryEntry } from '@mitacho/core/libraryEntry';
+import type { AnimeCache } from '@mitacho/core/catalogue/anime';
+import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
 import { createFakeServices } from '../../fakes/createFakeServices';
 

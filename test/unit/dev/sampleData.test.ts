@@ -1,4 +1,4 @@
-import { getBroadcastTime, getWeekStartMs, WEEK_MS, WEEKDAYS } from '@mitacho/core/broadcastTime';
+import { getBroadcastTime, getWeekStartMs, WEEK_MS, WEEKDAYS } from '@mitacho/core/schedule/broadcastTime';
 
 import { listCalendarTitles } from '../../../dev/fake-providers/broadcast/CalendarTitle';
 import { listProgramItems } from '../../../dev/fake-providers/broadcast/listProgramItems';

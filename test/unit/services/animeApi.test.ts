@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import { createAnimeApi } from '@/services/api/createAnimeApi';
+import { createAnimeApi } from '@/services/api/animeApi';
 import { createNetworkLog } from '@/services/network/NetworkLog';
 
 const EMPTY_RESULT = { results: [], totalCount: 0 };

@@ -1,10 +1,10 @@
 import { IDBFactory } from 'fake-indexeddb';
 
-import { createIndexedDbStorage } from '@/services/storage/createIndexedDbStorage';
+import { createIndexedDbStorage } from '@/storage/adapters/createIndexedDbStorage';
 import type { AppStore } from '@/store/createAppStore';
 import { entriesReconciled } from '@/store/library/entriesSlice';
-import { eraseStorage, flushStorage } from '@/store/persistence/storageThunks';
 import { settingsChanged } from '@/store/settings/settingsSlice';
+import { eraseStorage, flushStorage } from '@/store/storage/storageThunks';
 import { accountLinked } from '@/store/sync/syncProgressSlice';
 
 import { buildEntries, getEntries, LATER_TIMESTAMP, openStore, saveEntries } from './support';

@@ -4,11 +4,11 @@ import fc from 'fast-check';
 import { importSnapshotReplaced } from '@/store/backup/importSnapshotSlice';
 import { entriesEdited, entriesReconciled } from '@/store/library/entriesSlice';
 import { metadataReceived } from '@/store/metadata/metadataSlice';
-import { eraseStorage, flushStorage } from '@/store/persistence/storageThunks';
 import { initialRootState } from '@/store/rootReducer';
 import { scheduleReceived } from '@/store/schedule/scheduleCacheSlice';
+import { eraseStorage, flushStorage } from '@/store/storage/storageThunks';
 import { accountLinked } from '@/store/sync/syncProgressSlice';
-import { MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/libraryEntry';
+import { MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/library/libraryEntry';
 import { formatTimestamp } from '@mitacho/core/primitives';
 
 import storedVersion1 from './storedVersion1.json';

@@ -1,9 +1,9 @@
 import { mapValues, range } from 'es-toolkit';
 import { z } from 'zod/v3';
 
-import { createEmptyCommit, type Migration, type Partition } from '@/store/persistence/Partition';
-import { readCommit } from '@/store/persistence/readCommit';
-import { writeCommit } from '@/store/persistence/writeCommit';
+import { createEmptyCommit, type Migration, type Partition } from '@/storage/commits/Partition';
+import { readCommit } from '@/storage/commits/readCommit';
+import { writeCommit } from '@/storage/commits/writeCommit';
 
 import { createMemoryStorage } from '../../fakes/createMemoryStorage';
 

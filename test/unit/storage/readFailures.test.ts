@@ -1,8 +1,8 @@
-import { createRecoveryFile } from '@/features/recovery/utils/createRecoveryFile';
-import { flushStorage } from '@/store/persistence/storageThunks';
-import { createStoreLoader } from '@/store/persistence/StoreLoader';
+import { createRecoveryFile } from '@/storage/commits/createRecoveryFile';
+import { createStoreLoader } from '@/storage/persistence/StoreLoader';
 import { initialRootState } from '@/store/rootReducer';
 import { settingsChanged } from '@/store/settings/settingsSlice';
+import { flushStorage } from '@/store/storage/storageThunks';
 
 import { buildEntries, createSeededStorage, findKeys, getEntries, openStore, restartStore } from './support';
 import { buildAnime } from '../../fakes/builders';

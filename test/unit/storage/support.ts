@@ -1,11 +1,11 @@
 import { range } from 'es-toolkit';
 
-import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
+import type { KeyValueStorage } from '@/storage/adapters/KeyValueStorage';
+import { openAppStore } from '@/storage/persistence/openAppStore';
 import type { AppStore } from '@/store/createAppStore';
 import { entriesEdited } from '@/store/library/entriesSlice';
-import { openAppStore } from '@/store/persistence/openAppStore';
-import { flushStorage } from '@/store/persistence/storageThunks';
-import type { LibraryEntry } from '@mitacho/core/libraryEntry';
+import { flushStorage } from '@/store/storage/storageThunks';
+import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
 import { buildEntry } from '../../fakes/builders';
 import { createFakeServices } from '../../fakes/createFakeServices';

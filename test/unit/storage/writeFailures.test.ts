@@ -1,11 +1,11 @@
 import { sum } from 'es-toolkit';
 
+import { StorageWriteError } from '@/storage/storageErrors';
 import { importSnapshotReplaced } from '@/store/backup/importSnapshotSlice';
 import { entriesEdited } from '@/store/library/entriesSlice';
 import { metadataReceived } from '@/store/metadata/metadataSlice';
-import { StorageWriteError } from '@/store/persistence/storageErrors';
-import { selectHasWriteFailed } from '@/store/persistence/storageStatusSlice';
-import { flushStorage } from '@/store/persistence/storageThunks';
+import { selectHasWriteFailed } from '@/store/storage/storageStatusSlice';
+import { flushStorage } from '@/store/storage/storageThunks';
 
 import {
   buildEntries,

@@ -1,12 +1,12 @@
 import { range } from 'es-toolkit';
 
-import { SyncError } from '@/services/sync/SyncError';
 import { importEntries, undoImport } from '@/store/backup/importEntries';
 import { undoLastEdit } from '@/store/library/editEntries';
-import { isPending } from '@/store/sync/reconcileEntries';
-import { joinWithCode, pauseSync, resumeSync } from '@/store/sync/syncAccount';
+import { isPending } from '@/sync/engine/reconcileEntries';
+import { joinWithCode, pauseSync, resumeSync } from '@/sync/engine/syncAccount';
+import { SyncError } from '@/sync/SyncError';
 import { DAY_MS } from '@mitacho/core/duration';
-import { LIBRARY_STATUSES, type LibraryEntry } from '@mitacho/core/libraryEntry';
+import { LIBRARY_STATUSES, type LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
 import {
   advanceTime,

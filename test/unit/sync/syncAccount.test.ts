@@ -1,5 +1,5 @@
-import { SyncError } from '@/services/sync/SyncError';
-import { eraseStorage } from '@/store/persistence/storageThunks';
+import { eraseStorage } from '@/store/storage/storageThunks';
+import { conflictChoiceChanged } from '@/store/sync/syncStatusSlice';
 import {
   deleteCloudData,
   eraseSyncData,
@@ -8,8 +8,8 @@ import {
   reconnectAccount,
   replaceSyncCode,
   startSyncing,
-} from '@/store/sync/syncAccount';
-import { conflictChoiceChanged } from '@/store/sync/syncStatusSlice';
+} from '@/sync/engine/syncAccount';
+import { SyncError } from '@/sync/SyncError';
 
 import { advanceTime, installFakeClock, startLinkedPhones, startPhone } from './syncHelpers';
 import { buildEntry } from '../../fakes/builders';

@@ -1,10 +1,10 @@
 import { range } from 'es-toolkit';
 
-import { SyncError } from '@/services/sync/SyncError';
 import { entriesEdited } from '@/store/library/entriesSlice';
-import { MAX_CONCURRENT_WRITES, WRITE_TIMEOUT_MS } from '@/store/sync/startUploader';
-import { deleteCloudData, pauseSync, resumeSync } from '@/store/sync/syncAccount';
 import { syncRetryRequested } from '@/store/sync/syncStatusSlice';
+import { MAX_CONCURRENT_WRITES, WRITE_TIMEOUT_MS } from '@/sync/engine/startUploader';
+import { deleteCloudData, pauseSync, resumeSync } from '@/sync/engine/syncAccount';
+import { SyncError } from '@/sync/SyncError';
 import { DAY_MS } from '@mitacho/core/duration';
 
 import { advanceTime, installFakeClock, START_TIME_MS, startLinkedPhones, startPhone } from './syncHelpers';

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { joinWithCode, startSyncing } from '@/store/sync/syncAccount';
-import type { LibraryEntry } from '@mitacho/core/libraryEntry';
+import { joinWithCode, startSyncing } from '@/sync/engine/syncAccount';
+import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
 import { createFakeSyncServer, type FakeSyncServer } from '../../fakes/createFakeSyncServer';
 import { createFakeSyncService } from '../../fakes/createFakeSyncService';

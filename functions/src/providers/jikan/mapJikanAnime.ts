@@ -1,7 +1,7 @@
 import { round, sumBy, uniq, uniqBy } from 'es-toolkit';
 
-import type { MediaType, NamedResource } from '@mitacho/core/anime';
-import { getSeasonOfMonth, SEASONS } from '@mitacho/core/season';
+import type { MediaType, NamedResource } from '@mitacho/core/catalogue/anime';
+import { getSeasonOfMonth, SEASONS } from '@mitacho/core/catalogue/season';
 
 import type { JikanAnime, JikanFullAnime } from './jikanAnimeSchema';
 import { parseAiredDates, type PartialDate } from './parseAiredDates';

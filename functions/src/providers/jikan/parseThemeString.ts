@@ -1,6 +1,6 @@
 import { compact, uniq } from 'es-toolkit';
 
-import { hasJapaneseScript } from '@mitacho/core/normalizeText';
+import { hasJapaneseScript } from '@mitacho/core/search/normalizeText';
 
 import type { SongNames } from '../detailRecords';
 

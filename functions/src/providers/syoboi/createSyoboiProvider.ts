@@ -1,8 +1,8 @@
 import { chunk, compact, sortBy, uniq } from 'es-toolkit';
 import type { z } from 'zod/v3';
 
-import { JAPAN_UTC_OFFSET_MS } from '@mitacho/core/broadcastTime';
 import { HOUR_MS } from '@mitacho/core/duration';
+import { JAPAN_UTC_OFFSET_MS } from '@mitacho/core/schedule/broadcastTime';
 
 import { type LookupTable, parseLookupResponse } from './parseLookupResponse';
 import { channelItemSchema, programItemSchema, titleItemSchema } from './syoboiSchemas';

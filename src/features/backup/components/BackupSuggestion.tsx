@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/Banner';
+import { Banner } from '@/components/feedback/Banner';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectIsBackupSuggested } from '@/store/backup/backupSelectors';
 import { backupSuggestionDismissed } from '@/store/backup/backupSlice';

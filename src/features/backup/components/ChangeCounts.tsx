@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { ImportPlan } from '@/store/backup/planImport';
 import { colors, radii, spacing } from '@/theme';
+import type { ImportPlan } from '@mitacho/core/backup/planImport';
 
 const COLUMNS = [
   { changeType: 'added', color: 'success' },

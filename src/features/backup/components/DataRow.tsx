@@ -2,8 +2,8 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner } from '@/components/Banner';
-import { SettingsRow } from '@/components/SettingsGroup';
+import { SettingsRow } from '@/components/controls/SettingsGroup';
+import { Banner } from '@/components/feedback/Banner';
 import { spacing } from '@/theme';
 
 interface DataRowProps extends ComponentProps<typeof SettingsRow> {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SettingsGroup } from '@/components/SettingsGroup';
+import { SettingsGroup } from '@/components/controls/SettingsGroup';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectLastExportAt } from '@/store/backup/backupSelectors';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/Icon';
-import type { LibraryFileFormat } from '@/store/backup/planImport';
+import type { LibraryFileFormat } from '@mitacho/core/backup/planImport';
 
 import { DataRow } from './DataRow';
 import { useLibraryExport } from '../hooks/useLibraryExport';

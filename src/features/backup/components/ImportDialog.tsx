@@ -1,8 +1,9 @@
+import type { ImportFileResult } from '@mitacho/core/backup/parseImportFile';
+
 import { ImportPreviewSheet } from './ImportPreviewSheet';
 import { ImportProblemDialog } from './ImportProblemDialog';
 import { ImportResultDialog } from './ImportResultDialog';
 import { useImportCommit } from '../hooks/useImportCommit';
-import type { ImportFileResult } from '../utils/parseImportFile';
 
 /** Shows why a file was rejected, or its preview and then the result of the import. */
 export function ImportDialog({ result, onClose }: { result: ImportFileResult; onClose: () => void }) {

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Button } from '@/components/controls/Button';
 import { useAppSelector } from '@/hooks/useStore';
-import { type ImportMode, type ImportSource, planImport } from '@/store/backup/planImport';
 import { selectEntriesByAnimeId } from '@/store/library/librarySelectors';
 import { spacing } from '@/theme';
-import { MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/libraryEntry';
+import { type ImportMode, type ImportSource, planImport } from '@mitacho/core/backup/planImport';
+import { MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/library/libraryEntry';
 
 import { ChangeCounts } from './ChangeCounts';
 import { CloudSyncNote } from './CloudSyncNote';

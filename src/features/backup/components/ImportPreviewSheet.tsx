@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/sheet/BottomSheet';
-import type { ImportMode } from '@/store/backup/planImport';
+import type { ImportFile } from '@mitacho/core/backup/parseImportFile';
+import type { ImportMode } from '@mitacho/core/backup/planImport';
 
 import { ImportModeCard } from './ImportModeCard';
 import { Note } from './Note';
 import { StatusCounts } from './StatusCounts';
-import type { ImportFile } from '../utils/parseImportFile';
 
 interface ImportPreviewSheetProps {
   file: ImportFile;

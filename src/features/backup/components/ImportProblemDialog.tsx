@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
+import { Banner } from '@/components/feedback/Banner';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
+import type { ImportProblem } from '@mitacho/core/backup/ImportError';
 
 import { Note } from './Note';
 import { describeImportProblem } from '../utils/describeImportProblem';
-import type { ImportProblem } from '../utils/ImportError';
 
 export function ImportProblemDialog({ problem, onClose }: { problem: ImportProblem; onClose: () => void }) {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectImportedMetadataCounts } from '@/store/backup/backupSelectors';
-import type { ImportPlan } from '@/store/backup/planImport';
+import type { ImportPlan } from '@mitacho/core/backup/planImport';
 
 import { ChangeCounts } from './ChangeCounts';
 import { MetadataProgress } from './MetadataProgress';

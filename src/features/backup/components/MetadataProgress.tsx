@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { ProgressBar } from '@/components/ProgressBar';
+import { Button } from '@/components/controls/Button';
+import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectImportedMetadataCounts } from '@/store/backup/backupSelectors';
 import { selectMetadataRefresh } from '@/store/metadata/metadataSelectors';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { StatusIcon } from '@/components/anime/StatusIcon';
 import { AppText } from '@/components/AppText';
-import { StatusIcon } from '@/components/StatusIcon';
 import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/theme';
-import { LIBRARY_STATUSES, type LibraryEntry } from '@mitacho/core/libraryEntry';
+import { LIBRARY_STATUSES, type LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
 export function StatusCounts({ entries }: { entries: readonly LibraryEntry[] }) {
   const { t } = useTranslation();

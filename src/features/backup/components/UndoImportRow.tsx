@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SettingsRow } from '@/components/SettingsGroup';
+import { SettingsRow } from '@/components/controls/SettingsGroup';
 import { ConfirmDialog } from '@/components/sheet/ConfirmDialog';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectImportUndo } from '@/store/backup/backupSelectors';
 import { undoImport } from '@/store/backup/importEntries';
-import { MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/libraryEntry';
+import { MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/library/libraryEntry';
 
 import { CloudSyncNote } from './CloudSyncNote';
 import { Note } from './Note';

@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { importEntries } from '@/store/backup/importEntries';
-import type { ImportMode, ImportPlan, ImportSource } from '@/store/backup/planImport';
-import { selectHasWriteFailed } from '@/store/persistence/storageStatusSlice';
-import { flushStorage } from '@/store/persistence/storageThunks';
+import { selectHasWriteFailed } from '@/store/storage/storageStatusSlice';
+import { flushStorage } from '@/store/storage/storageThunks';
+import type { ImportMode, ImportPlan, ImportSource } from '@mitacho/core/backup/planImport';
 
 export type ImportOutcome = 'saving' | 'complete' | 'unchanged' | 'notSaved';
 

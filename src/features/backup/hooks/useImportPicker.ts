@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/hooks/useServices';
-import type { PickedFile } from '@/services/files/FileService';
+import type { PickedFile } from '@mitacho/core/backup/parseImportFile';
 
 import { fileTransferModule } from '../fileTransferModule';
 

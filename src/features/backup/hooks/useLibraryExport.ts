@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import type { LibraryFileFormat } from '@/store/backup/planImport';
+import { shareLibraryFile } from '@/store/backup/shareLibraryFile';
 import { selectEntries } from '@/store/library/librarySelectors';
-
-import { shareLibraryFile } from '../utils/shareLibraryFile';
+import type { LibraryFileFormat } from '@mitacho/core/backup/planImport';
 
 export function useLibraryExport() {
   const dispatch = useAppDispatch();

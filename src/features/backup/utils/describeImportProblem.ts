@@ -1,8 +1,11 @@
 import type { TFunction } from 'i18next';
 
-import { MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/libraryEntry';
-
-import { type ImportProblem, type InvalidFieldProblem, MAX_IMPORT_MEGABYTES } from './ImportError';
+import {
+  type ImportProblem,
+  type InvalidFieldProblem,
+  MAX_IMPORT_MEGABYTES,
+} from '@mitacho/core/backup/ImportError';
+import { MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/library/libraryEntry';
 
 const TITLE_KEYS = {
   corruptGzip: 'invalidBackup',

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CoverImage, type CoverSource } from '@/components/CoverImage';
+import { CoverImage, type CoverSource } from '@/components/anime/CoverImage';
 import { colors } from '@/theme';
 
 /** The catalogue has no banner art, so the small cover is enlarged and blurred. */

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
-import type { AnimeDetail, Credit } from '@mitacho/core/animeDetail';
+import type { AnimeDetail, Credit } from '@mitacho/core/catalogue/animeDetail';
 
 import { rowStyles } from './RowList';
 import { TruncatedList } from './TruncatedList';

@@ -2,9 +2,9 @@ import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/Banner';
-import { EmptyState, RequestErrorState } from '@/components/EmptyState';
-import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
+import { Banner } from '@/components/feedback/Banner';
+import { EmptyState, RequestErrorState } from '@/components/feedback/EmptyState';
+import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
 import type { EditTarget } from '@/store/library/entryEditorSlice';

@@ -2,10 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CoverImage } from '@/components/CoverImage';
+import { CoverImage } from '@/components/anime/CoverImage';
 import { useLayout } from '@/hooks/useLayout';
 import { colors, contentWidths, radii, spacing, TOAST_CLEARANCE } from '@/theme';
-import type { AnimeCache } from '@mitacho/core/anime';
+import type { AnimeCache } from '@mitacho/core/catalogue/anime';
 
 import { Backdrop } from './Backdrop';
 import { TOP_BAR_HEIGHT, TopBar } from './TopBar';

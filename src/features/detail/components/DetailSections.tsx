@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Banner } from '@/components/Banner';
+import { Banner } from '@/components/feedback/Banner';
 import { SectionHeading } from '@/components/SectionHeading';
 import type { EditTarget } from '@/store/library/entryEditorSlice';
 import { spacing } from '@/theme';
-import type { AnimeDetail, DetailSection } from '@mitacho/core/animeDetail';
+import type { AnimeDetail, DetailSection } from '@mitacho/core/catalogue/animeDetail';
 
 import { CreditList } from './CreditList';
 import { EpisodeList } from './EpisodeList';

@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { cardStyles } from '@/components/Card';
+import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
 import { ProgressStepper, StatusSelector, useEntryEditor } from '@/features/entry';
 import { AiringStatus } from '@/features/schedule';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { EditTarget } from '@/store/library/entryEditorSlice';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
-import { getCompletionDate } from '@mitacho/core/completionDate';
+import { getCompletionDate } from '@mitacho/core/library/completionDate';
 
 /** Renders nothing for an id that is neither in the library nor known to the catalogue. */
 export function EntryPanel({ target }: { target: EditTarget }) {

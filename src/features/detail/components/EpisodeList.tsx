@@ -3,12 +3,12 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { toggleEpisode } from '@/store/library/editEntries';
 import type { EditTarget } from '@/store/library/entryEditorSlice';
 import { selectEntry } from '@/store/library/librarySelectors';
-import type { Episode } from '@mitacho/core/animeDetail';
+import type { Episode } from '@mitacho/core/catalogue/animeDetail';
 
 import { EpisodeRangePicker } from './EpisodeRangePicker';
 import { EpisodeRow } from './EpisodeRow';

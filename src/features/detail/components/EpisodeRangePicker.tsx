@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
-import { SelectField } from '@/components/SelectField';
+import { IconButton } from '@/components/controls/IconButton';
+import { SelectField } from '@/components/controls/SelectField';
 import { OptionSheet } from '@/components/sheet/OptionSheet';
 import { spacing } from '@/theme';
-import type { Episode } from '@mitacho/core/animeDetail';
+import type { Episode } from '@mitacho/core/catalogue/animeDetail';
 
 interface EpisodeRangePickerProps {
   ranges: Episode[][];

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
 import { Tag } from '@/components/Tag';
-import { Touchable } from '@/components/Touchable';
 import { useFormatters } from '@/hooks/useFormatters';
 import { colors } from '@/theme';
-import type { Episode } from '@mitacho/core/animeDetail';
-import { getUtcDate } from '@mitacho/core/completionDate';
+import type { Episode } from '@mitacho/core/catalogue/animeDetail';
+import { getUtcDate } from '@mitacho/core/library/completionDate';
 
 import { rowStyles } from './RowList';
 

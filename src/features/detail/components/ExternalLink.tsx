@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
+import { Touchable } from '@/components/controls/Touchable';
 import { Icon, type IconName } from '@/components/Icon';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
-import { Touchable } from '@/components/Touchable';
 import { useServices } from '@/hooks/useServices';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 

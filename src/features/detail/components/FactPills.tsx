@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { useFormatters } from '@/hooks/useFormatters';
 import { type ColorName, colors, radii } from '@/theme';
-import type { AnimeCache } from '@mitacho/core/anime';
+import type { AnimeCache } from '@mitacho/core/catalogue/anime';
 
 type Fact = [icon: IconName, color: ColorName, text: string | undefined];
 

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
+import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
 import { colors, MIN_TOUCH_SIZE, radii } from '@/theme';
 
 import type { PreviewState } from '../hooks/useSongPreviews';

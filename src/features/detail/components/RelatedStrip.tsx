@@ -2,14 +2,14 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { PosterCard } from '@/components/PosterCard';
+import { PosterCard } from '@/components/anime/PosterCard';
 import { Tag } from '@/components/Tag';
 import { LibraryStatusTag } from '@/features/entry';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
 import type { detail } from '@/i18n/en/detail';
 import { spacing } from '@/theme';
-import type { Relation } from '@mitacho/core/animeDetail';
+import type { Relation } from '@mitacho/core/catalogue/animeDetail';
 
 const CARD_WIDTH = 124;
 const CARD_MARGIN = spacing.md / 2;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectIsOnline } from '@/store/network/networkSlice';
-import type { ThemeSong } from '@mitacho/core/animeDetail';
+import type { ThemeSong } from '@mitacho/core/catalogue/animeDetail';
 
 import { SongRow } from './SongRow';
 import { TruncatedList } from './TruncatedList';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { describeRequestFailure } from '@/components/EmptyState';
+import { describeRequestFailure } from '@/components/feedback/EmptyState';
 import { Tag } from '@/components/Tag';
-import type { ThemeSong } from '@mitacho/core/animeDetail';
+import type { ThemeSong } from '@mitacho/core/catalogue/animeDetail';
 
 import { ExternalLink } from './ExternalLink';
 import { PlayButton } from './PlayButton';

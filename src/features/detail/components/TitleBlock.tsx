@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
+import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
 import { useLayout } from '@/hooks/useLayout';
 import { spacing } from '@/theme';
-import type { AnimeTitles } from '@mitacho/core/anime';
+import type { AnimeTitles } from '@mitacho/core/catalogue/anime';
 
 const LONG_TITLE_LENGTH = 20;
 const NARROW_WIDTH = 360;

@@ -2,7 +2,7 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
-import { BackButton } from '@/components/BackButton';
+import { BackButton } from '@/components/controls/BackButton';
 import { colors, COMPACT_FONT_SCALE_LIMIT, contentWidths, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 export const TOP_BAR_HEIGHT = MIN_TOUCH_SIZE + 2 * spacing.sm;

@@ -2,9 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { SearchableList, type SearchableListProps } from '@/components/SearchableList';
+import { Button } from '@/components/controls/Button';
+import { SearchableList, type SearchableListProps } from '@/components/controls/SearchableList';
+import { EmptyState } from '@/components/feedback/EmptyState';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 
 import { RowList } from './RowList';

@@ -2,8 +2,8 @@ import { useMemo, useState } from 'react';
 
 import { useApiRequest } from '@/hooks/useApiRequest';
 import { useServices } from '@/hooks/useServices';
-import type { RequestOptions } from '@/services/api/AnimeApi';
-import type { ThemeSong } from '@mitacho/core/animeDetail';
+import type { RequestOptions } from '@/services/api/animeApi';
+import type { ThemeSong } from '@mitacho/core/catalogue/animeDetail';
 
 import { getSongKey } from '../utils/getSongKey';
 

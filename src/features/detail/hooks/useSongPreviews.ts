@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { useServices } from '@/hooks/useServices';
 import type { RequestFailureCode } from '@/services/api/ApiError';
 import type { PlaybackEvent } from '@/services/audio/AudioService';
-import type { ThemeSong } from '@mitacho/core/animeDetail';
+import type { ThemeSong } from '@mitacho/core/catalogue/animeDetail';
 
 import { usePreviewLookup } from './usePreviewLookup';
 import { getSongKey } from '../utils/getSongKey';

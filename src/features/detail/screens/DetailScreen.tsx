@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { NotFoundScreen } from '@/features/navigation';
+import NotFoundScreen from '@/components/feedback/NotFoundScreen';
 import { animeIdSchema } from '@mitacho/core/primitives';
 
 import { DetailBody } from '../components/DetailBody';

@@ -1,4 +1,4 @@
-import type { AnimeDetail, DetailSection } from '@mitacho/core/animeDetail';
+import type { AnimeDetail, DetailSection } from '@mitacho/core/catalogue/animeDetail';
 
 export function listCredits({ credits }: AnimeDetail, kind: 'cast' | 'staff') {
   return credits.filter((credit) => credit.kind === kind);

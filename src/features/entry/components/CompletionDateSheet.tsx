@@ -2,17 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
+import { OptionRow } from '@/components/controls/OptionRow';
+import { TextField } from '@/components/controls/TextField';
 import { Icon } from '@/components/Icon';
-import { OptionRow } from '@/components/OptionRow';
 import { GroupLabel } from '@/components/SectionHeading';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
-import { TextField } from '@/components/TextField';
 import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/theme';
+import { DATE_FIELD_NAMES } from '@mitacho/core/library/parseDateFields';
 
 import { useCompletionDateForm } from '../hooks/useCompletionDateForm';
-import { DATE_FIELD_NAMES } from '../utils/parseDateFields';
 
 export function CompletionDateSheet({
   animeIds,

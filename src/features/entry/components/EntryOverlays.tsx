@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { overlayClosed } from '@/store/library/entryEditorSlice';
-import { MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/libraryEntry';
+import { MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/library/libraryEntry';
 
 import { CompletionDateSheet } from './CompletionDateSheet';
 import { CompletionPrompt } from './CompletionPrompt';

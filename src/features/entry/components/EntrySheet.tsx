@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { SelectField } from '@/components/controls/SelectField';
 import { GroupLabel } from '@/components/SectionHeading';
-import { SegmentedControl } from '@/components/SegmentedControl';
-import { SelectField } from '@/components/SelectField';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppDispatch } from '@/hooks/useStore';
 import { type EditTarget, overlayOpened } from '@/store/library/entryEditorSlice';
 import { spacing } from '@/theme';
-import { getCompletionDate } from '@mitacho/core/completionDate';
-import type { EntryEdit } from '@mitacho/core/entryRules';
-import { INACTIVE_REASONS, isWatchedStatus } from '@mitacho/core/libraryEntry';
+import { getCompletionDate } from '@mitacho/core/library/completionDate';
+import type { EntryEdit } from '@mitacho/core/library/entryRules';
+import { INACTIVE_REASONS, isWatchedStatus } from '@mitacho/core/library/libraryEntry';
 
 import { ProgressStepper } from './ProgressStepper';
 import { ScorePicker } from './ScorePicker';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { STATUS_ICON_NAMES } from '@/components/StatusIcon';
+import { STATUS_ICON_NAMES } from '@/components/anime/StatusIcon';
 import { Tag } from '@/components/Tag';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectEntry } from '@/store/library/librarySelectors';

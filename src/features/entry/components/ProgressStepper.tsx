@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { IconButton } from '@/components/IconButton';
-import { TextField } from '@/components/TextField';
+import { IconButton } from '@/components/controls/IconButton';
+import { TextField } from '@/components/controls/TextField';
 import { useAppDispatch } from '@/hooks/useStore';
 import { stepProgress } from '@/store/library/editEntries';
 import type { EditTarget } from '@/store/library/entryEditorSlice';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
-import { STATUS_ICON_NAMES } from '@/components/StatusIcon';
+import { STATUS_ICON_NAMES } from '@/components/anime/StatusIcon';
+import { IconButton } from '@/components/controls/IconButton';
 import { statusColorNames } from '@/theme';
-import type { AnimeCache } from '@mitacho/core/anime';
+import type { AnimeCache } from '@mitacho/core/catalogue/anime';
 
 import { useEntryEditor } from '../hooks/useEntryEditor';
 

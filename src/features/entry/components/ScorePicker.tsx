@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { cardStyles } from '@/components/Card';
+import { Button } from '@/components/controls/Button';
+import { Touchable } from '@/components/controls/Touchable';
 import { GroupLabel } from '@/components/SectionHeading';
-import { Touchable } from '@/components/Touchable';
 import { colors, MIN_TOUCH_SIZE, radii } from '@/theme';
-import { MAX_USER_SCORE } from '@mitacho/core/libraryEntry';
+import { MAX_USER_SCORE } from '@mitacho/core/library/libraryEntry';
 
 const SCORES = Array.from({ length: MAX_USER_SCORE }, (_, index) => index + 1);
 

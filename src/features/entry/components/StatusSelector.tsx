@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { StatusIcon } from '@/components/anime/StatusIcon';
 import { AppText } from '@/components/AppText';
 import { cardStyles } from '@/components/Card';
-import { StatusIcon } from '@/components/StatusIcon';
-import { Touchable } from '@/components/Touchable';
+import { Touchable } from '@/components/controls/Touchable';
 import type { EditTarget } from '@/store/library/entryEditorSlice';
 import { COMPACT_FONT_SCALE_LIMIT, spacing } from '@/theme';
-import { LIBRARY_STATUSES } from '@mitacho/core/libraryEntry';
+import { LIBRARY_STATUSES } from '@mitacho/core/library/libraryEntry';
 
 import { useEntryEditor } from '../hooks/useEntryEditor';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { StatusIcon } from '@/components/anime/StatusIcon';
 import { OptionSheet } from '@/components/sheet/OptionSheet';
-import { StatusIcon } from '@/components/StatusIcon';
 import type { EditTarget } from '@/store/library/entryEditorSlice';
-import { LIBRARY_STATUSES, type LibraryStatus } from '@mitacho/core/libraryEntry';
+import { LIBRARY_STATUSES, type LibraryStatus } from '@mitacho/core/library/libraryEntry';
 
 import { useEntryEditor } from '../hooks/useEntryEditor';
 

@@ -6,19 +6,14 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 import { useLayout } from '@/hooks/useLayout';
 import { useAppDispatch } from '@/hooks/useStore';
 import { undoLastEdit } from '@/store/library/editEntries';
-import {
-  type EntryChange,
-  overlayOpened,
-  type UndoStep,
-  undoStepDiscarded,
-} from '@/store/library/entryEditorSlice';
+import { overlayOpened, type UndoStep, undoStepDiscarded } from '@/store/library/entryEditorSlice';
 import { colors, contentWidths, radii, shadows, spacing } from '@/theme';
-import type { EntryEdit } from '@mitacho/core/entryRules';
-import { isWatchedStatus } from '@mitacho/core/libraryEntry';
+import type { EntryEdit } from '@mitacho/core/library/entryRules';
+import { type EntryChange, isWatchedStatus } from '@mitacho/core/library/libraryEntry';
 
 import { useEntryEditor } from '../hooks/useEntryEditor';
 

@@ -11,9 +11,8 @@ import {
   getLocalDate,
   isFutureDate,
   type PartialDate,
-} from '@mitacho/core/completionDate';
-
-import { type DateError, type DateFields, parseDateFields } from '../utils/parseDateFields';
+} from '@mitacho/core/library/completionDate';
+import { type DateError, type DateFields, parseDateFields } from '@mitacho/core/library/parseDateFields';
 
 export function useCompletionDateForm(animeIds: readonly number[], onClose: () => void) {
   const dispatch = useAppDispatch();

@@ -4,7 +4,7 @@ import { editEntries } from '@/store/library/editEntries';
 import { type EditTarget, overlayOpened } from '@/store/library/entryEditorSlice';
 import { selectEntry } from '@/store/library/librarySelectors';
 import { selectMetadata } from '@/store/metadata/metadataSelectors';
-import type { EntryEdit } from '@mitacho/core/entryRules';
+import type { EntryEdit } from '@mitacho/core/library/entryRules';
 
 export function useEntryEditor(target: EditTarget) {
   const dispatch = useAppDispatch();

@@ -4,9 +4,8 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { setProgress } from '@/store/library/editEntries';
 import type { EditTarget } from '@/store/library/entryEditorSlice';
 import { selectEntry } from '@/store/library/librarySelectors';
-import type { LibraryEntry } from '@mitacho/core/libraryEntry';
-
-import { parseWholeNumber } from '../utils/parseWholeNumber';
+import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
+import { parseWholeNumber } from '@mitacho/core/library/parseWholeNumber';
 
 interface Draft {
   text: string;

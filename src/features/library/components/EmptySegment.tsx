@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { STATUS_ICON_NAMES } from '@/components/StatusIcon';
-import type { LibraryStatus } from '@mitacho/core/libraryEntry';
+import { STATUS_ICON_NAMES } from '@/components/anime/StatusIcon';
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import type { LibraryStatus } from '@mitacho/core/library/libraryEntry';
 
 export function EmptySegment({ status }: { status: LibraryStatus }) {
   const { t } = useTranslation();

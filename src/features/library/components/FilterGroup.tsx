@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Chip, ChipGroup } from '@/components/Chip';
+import { Button } from '@/components/controls/Button';
+import { Chip, ChipGroup } from '@/components/controls/Chip';
 import { GroupLabel } from '@/components/SectionHeading';
 import { spacing } from '@/theme';
 

@@ -2,22 +2,22 @@ import { xor } from 'es-toolkit/array/xor';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectEntries } from '@/store/library/librarySelectors';
 import { selectMetadataByAnimeId } from '@/store/metadata/metadataSelectors';
-import { MEDIA_TYPES } from '@mitacho/core/anime';
-import { SEASONS } from '@mitacho/core/season';
-
-import { FilterGroup } from './FilterGroup';
+import { MEDIA_TYPES } from '@mitacho/core/catalogue/anime';
+import { SEASONS } from '@mitacho/core/catalogue/season';
 import {
   collectFilterOptions,
   countActiveFilters,
   EMPTY_FILTER,
   type LibraryFilter,
-} from '../utils/libraryFilter';
+} from '@mitacho/core/library/libraryFilter';
+
+import { FilterGroup } from './FilterGroup';
 
 interface FilterSheetProps {
   filter: LibraryFilter;

@@ -2,13 +2,13 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { type AnimeCardProps, AnimeRow } from '@/components/AnimeRow';
+import { type AnimeCardProps, AnimeRow } from '@/components/anime/AnimeRow';
+import { PosterCard } from '@/components/anime/PosterCard';
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
+import { IconButton } from '@/components/controls/IconButton';
+import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
-import { PosterCard } from '@/components/PosterCard';
-import { ProgressBar } from '@/components/ProgressBar';
 import { Tag } from '@/components/Tag';
 import { useEntryEditor } from '@/features/entry';
 import { AiringStatus } from '@/features/schedule';
@@ -18,7 +18,7 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { stepProgress } from '@/store/library/editEntries';
 import type { LibraryLayout } from '@/store/library/libraryViewSlice';
 import { spacing, statusColorNames } from '@/theme';
-import { isWatchedStatus, type LibraryEntry } from '@mitacho/core/libraryEntry';
+import { isWatchedStatus, type LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
 export const ITEM_MARGIN = 5;
 

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { IconButton } from '@/components/IconButton';
+import { IconButton } from '@/components/controls/IconButton';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { layoutSelected } from '@/store/library/libraryViewSlice';
 import { MIN_TOUCH_SIZE } from '@/theme';
-import type { LibraryStatus } from '@mitacho/core/libraryEntry';
+import type { LibraryStatus } from '@mitacho/core/library/libraryEntry';
+import { countActiveFilters, type LibraryFilter } from '@mitacho/core/library/libraryFilter';
 
 import { FilterSheet } from './FilterSheet';
 import { SortSheet } from './SortSheet';
-import { countActiveFilters, type LibraryFilter } from '../utils/libraryFilter';
 
 interface LibraryToolbarProps {
   status: LibraryStatus;

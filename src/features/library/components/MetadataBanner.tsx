@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/Banner';
+import { Banner } from '@/components/feedback/Banner';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectHasMissingMetadata, selectMetadataRefresh } from '@/store/metadata/metadataSelectors';
 import { refreshMetadata } from '@/store/metadata/refreshMetadata';

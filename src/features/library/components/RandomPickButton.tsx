@@ -2,7 +2,7 @@ import { sample } from 'es-toolkit/array/sample';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
 
 import { ITEM_MARGIN } from './LibraryItem';

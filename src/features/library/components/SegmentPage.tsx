@@ -9,7 +9,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { useListRenderProps } from '@/hooks/useListRenderProps';
 import { useAppSelector } from '@/hooks/useStore';
 import { spacing, TOAST_CLEARANCE } from '@/theme';
-import type { LibraryEntry, LibraryStatus } from '@mitacho/core/libraryEntry';
+import type { LibraryEntry, LibraryStatus } from '@mitacho/core/library/libraryEntry';
 
 import { EmptySegment, NoMatches } from './EmptySegment';
 import { ITEM_MARGIN, LibraryItem } from './LibraryItem';

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 import { StatusSheet } from '@/features/entry';
 import { spacing } from '@/theme';
-import { isWatchedStatus, type LibraryStatus } from '@mitacho/core/libraryEntry';
+import { isWatchedStatus, type LibraryStatus } from '@mitacho/core/library/libraryEntry';
 
 import type { BulkSelection } from '../hooks/useBulkSelection';
 

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { OptionRow } from '@/components/OptionRow';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { OptionRow } from '@/components/controls/OptionRow';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useAppDispatch } from '@/hooks/useStore';
-import { SORT_KEYS, type SortKey, type SortOrder, sortOrderSelected } from '@/store/library/libraryViewSlice';
-import { isWatchedStatus, type LibraryStatus } from '@mitacho/core/libraryEntry';
+import { sortOrderSelected } from '@/store/library/libraryViewSlice';
+import { isWatchedStatus, type LibraryStatus } from '@mitacho/core/library/libraryEntry';
+import { SORT_KEYS, type SortKey, type SortOrder } from '@mitacho/core/library/sortOrder';
 
 const DIRECTIONS = ['asc', 'desc'] as const;
 const ASCENDING_BY_DEFAULT: readonly SortKey[] = ['title', 'nextAiring'];

@@ -2,13 +2,13 @@ import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 
+import { StatusIcon } from '@/components/anime/StatusIcon';
 import { AppText } from '@/components/AppText';
 import { cardStyles } from '@/components/Card';
-import { StatusIcon } from '@/components/StatusIcon';
-import { Touchable } from '@/components/Touchable';
+import { Touchable } from '@/components/controls/Touchable';
 import { useFormatters } from '@/hooks/useFormatters';
 import { colors, COMPACT_FONT_SCALE_LIMIT, radii, spacing } from '@/theme';
-import { LIBRARY_STATUSES, type LibraryStatus } from '@mitacho/core/libraryEntry';
+import { LIBRARY_STATUSES, type LibraryStatus } from '@mitacho/core/library/libraryEntry';
 
 interface SegmentProps {
   status: LibraryStatus;

@@ -5,8 +5,8 @@ import { BackHandler, Platform } from 'react-native';
 import { useAppDispatch } from '@/hooks/useStore';
 import { editEntries } from '@/store/library/editEntries';
 import { overlayOpened } from '@/store/library/entryEditorSlice';
-import type { EntryEdit } from '@mitacho/core/entryRules';
-import type { LibraryEntry } from '@mitacho/core/libraryEntry';
+import type { EntryEdit } from '@mitacho/core/library/entryRules';
+import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
 /** An edit applies only to selected titles among `visibleEntries`, never to ones that a filter hides. */
 export function useBulkSelection(visibleEntries: readonly LibraryEntry[]) {

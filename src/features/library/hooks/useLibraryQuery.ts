@@ -2,9 +2,8 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { useAppSelector } from '@/hooks/useStore';
 import { selectMetadataByAnimeId } from '@/store/metadata/metadataSelectors';
-
-import { createKeywordMatcher, getSearchText } from '../utils/keywordMatcher';
-import { countActiveFilters, EMPTY_FILTER, matchesFilter } from '../utils/libraryFilter';
+import { countActiveFilters, EMPTY_FILTER, matchesFilter } from '@mitacho/core/library/libraryFilter';
+import { createKeywordMatcher, getSearchText } from '@mitacho/core/search/keywordMatcher';
 
 const INDEX_BATCH_SIZE = 250;
 

@@ -5,7 +5,7 @@ import { Animated } from 'react-native';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectEntriesByStatus } from '@/store/library/librarySelectors';
 import { segmentSelected } from '@/store/library/libraryViewSlice';
-import { LIBRARY_STATUSES } from '@mitacho/core/libraryEntry';
+import { LIBRARY_STATUSES } from '@mitacho/core/library/libraryEntry';
 
 import { useBulkSelection } from './useBulkSelection';
 import { useLibraryQuery } from './useLibraryQuery';

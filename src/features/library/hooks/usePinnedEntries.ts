@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import type { LibraryEntry } from '@mitacho/core/libraryEntry';
+import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
 const PIN_DURATION_MS = 30_000;
 /** A resumed title is under the wrong heading while pinned, so it moves as soon as the taps stop. */

@@ -6,12 +6,12 @@ import { useAppSelector } from '@/hooks/useStore';
 import { selectEntriesByStatus } from '@/store/library/librarySelectors';
 import { selectMetadataByAnimeId } from '@/store/metadata/metadataSelectors';
 import type { RootState } from '@/store/storeTypes';
-import type { LibraryEntry, LibraryStatus } from '@mitacho/core/libraryEntry';
+import type { LibraryEntry, LibraryStatus } from '@mitacho/core/library/libraryEntry';
+import { sortEntries } from '@mitacho/core/library/sortEntries';
 
 import type { MatchingIds } from './useLibraryQuery';
 import { usePinnedEntries } from './usePinnedEntries';
 import { buildListItems } from '../utils/buildListItems';
-import { sortEntries } from '../utils/sortEntries';
 
 function haveSameEntries(left: readonly LibraryEntry[], right: readonly LibraryEntry[]): boolean {
   return (

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SearchField } from '@/components/controls/TextField';
 import { Pager } from '@/components/pager/Pager';
 import { usePagerHandle } from '@/components/pager/usePagerHandle';
 import { Screen } from '@/components/Screen';
-import { SearchField } from '@/components/TextField';
 import { BackupSuggestion } from '@/features/backup';
 import { spacing } from '@/theme';
-import { LIBRARY_STATUSES } from '@mitacho/core/libraryEntry';
+import { LIBRARY_STATUSES } from '@mitacho/core/library/libraryEntry';
 
 import { HeaderActions } from '../components/HeaderActions';
 import { LibraryToolbar } from '../components/LibraryToolbar';

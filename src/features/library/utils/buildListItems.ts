@@ -1,4 +1,4 @@
-import { INACTIVE_REASONS, type InactiveReason, type LibraryEntry } from '@mitacho/core/libraryEntry';
+import { INACTIVE_REASONS, type InactiveReason, type LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
 /** An `animeId`, or the heading of a group. Primitives let the list skip rows that did not change. */
 export type ListItem = number | InactiveReason;

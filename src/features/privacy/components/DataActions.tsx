@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
+import { SettingsRow } from '@/components/controls/SettingsGroup';
 import { Icon } from '@/components/Icon';
-import { SettingsRow } from '@/components/SettingsGroup';
 
 import { EraseDialog } from './EraseDialog';
 import { Divider, PrivacySection } from './PrivacySection';

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { OptionRow } from '@/components/OptionRow';
+import { Button } from '@/components/controls/Button';
+import { OptionRow } from '@/components/controls/OptionRow';
+import { Banner } from '@/components/feedback/Banner';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useLibraryExport } from '@/features/backup';
 import { spacing } from '@/theme';

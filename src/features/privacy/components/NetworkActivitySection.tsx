@@ -2,8 +2,8 @@ import { Fragment, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { SettingsRow } from '@/components/SettingsGroup';
+import { Button } from '@/components/controls/Button';
+import { SettingsRow } from '@/components/controls/SettingsGroup';
 import { useServices } from '@/hooks/useServices';
 
 import { Divider, PrivacySection } from './PrivacySection';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { SettingsRow } from '@/components/controls/SettingsGroup';
 import { Icon, type IconName } from '@/components/Icon';
-import { SettingsRow } from '@/components/SettingsGroup';
 import { Tag } from '@/components/Tag';
 import { useAppSelector } from '@/hooks/useStore';
 import { colors, spacing } from '@/theme';

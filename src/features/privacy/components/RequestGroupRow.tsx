@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Touchable } from '@/components/controls/Touchable';
 import { Icon, type IconName } from '@/components/Icon';
 import { Tag } from '@/components/Tag';
-import { Touchable } from '@/components/Touchable';
 import type { RequestPurpose } from '@/services/network/NetworkLog';
 import { colors, radii, spacing } from '@/theme';
 

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Banner } from '@/components/Banner';
-import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
+import { Banner } from '@/components/feedback/Banner';
+import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
+import { STORAGE_CATEGORIES, type StorageCategory } from '@/storage/measureStorage';
 import { colors, radii, spacing } from '@/theme';
 
 import { PrivacySection } from './PrivacySection';
 import type { UsageState } from '../hooks/useStorageUsage';
 import { useStoredCountLabels } from '../hooks/useStoredCountLabels';
-import { STORAGE_CATEGORIES, type StorageCategory } from '../utils/measureStorage';
 
 const BAR_HEIGHT = 12;
 const CATEGORY_COLORS: Record<StorageCategory, string> = {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { useAppDispatch } from '@/hooks/useStore';
+import { clearCachedData } from '@/storage/persistence/removeLocalData';
 
 import { useHistoryReset } from './useHistoryReset';
-import { clearCachedData } from '../utils/removeLocalData';
 
 type Phase = 'idle' | 'clearing' | 'cleared' | 'clearFailed' | 'confirmingErasure' | 'erased';
 

@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { SyncError } from '@/services/sync/SyncError';
+import { eraseEverything } from '@/storage/persistence/removeLocalData';
 import { selectHasCloudCopy } from '@/store/sync/syncSelectors';
-
-import { eraseEverything } from '../utils/removeLocalData';
+import { SyncError } from '@/sync/SyncError';
 
 export function useEraseDialog(onErased: () => void) {
   const { t } = useTranslation();

@@ -2,9 +2,8 @@ import { useEffect, useReducer, useState } from 'react';
 
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/hooks/useStore';
-import { tryFlushStorage } from '@/store/persistence/storageThunks';
-
-import { measureStorage, type StorageUsage } from '../utils/measureStorage';
+import { measureStorage, type StorageUsage } from '@/storage/measureStorage';
+import { tryFlushStorage } from '@/store/storage/storageThunks';
 
 export type UsageState = StorageUsage | 'loading' | 'failed';
 

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '@/hooks/useStore';
+import type { StorageCategory } from '@/storage/measureStorage';
 import { selectEntries } from '@/store/library/librarySelectors';
-
-import type { StorageCategory } from '../utils/measureStorage';
 
 /** `detailCount` is undefined until storage has been measured. */
 export function useStoredCountLabels(detailCount: number | undefined): Record<StorageCategory, string> {

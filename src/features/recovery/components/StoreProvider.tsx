@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { Provider } from 'react-redux';
 
-import type { StoreLoader } from '@/store/persistence/StoreLoader';
+import type { StoreLoader } from '@/storage/persistence/StoreLoader';
 
 import { useAutomaticFlush } from '../hooks/useAutomaticFlush';
 import { LoadingScreen } from '../screens/LoadingScreen';

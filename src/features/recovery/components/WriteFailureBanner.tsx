@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Banner } from '@/components/Banner';
+import { Banner } from '@/components/feedback/Banner';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { selectHasWriteFailed } from '@/store/persistence/storageStatusSlice';
-import { tryFlushStorage } from '@/store/persistence/storageThunks';
+import { selectHasWriteFailed } from '@/store/storage/storageStatusSlice';
+import { tryFlushStorage } from '@/store/storage/storageThunks';
 import { colors, contentWidths, spacing } from '@/theme';
 
 export function WriteFailureBanner() {

@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { selectHasWriteFailed } from '@/store/persistence/storageStatusSlice';
-import { tryFlushStorage } from '@/store/persistence/storageThunks';
+import { selectHasWriteFailed } from '@/store/storage/storageStatusSlice';
+import { tryFlushStorage } from '@/store/storage/storageThunks';
 
 const RETRY_INTERVAL_MS = 10_000;
 

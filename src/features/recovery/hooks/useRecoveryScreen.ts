@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
 import { useServices } from '@/hooks/useServices';
-import type { StoreLoader } from '@/store/persistence/StoreLoader';
-
-import { createRecoveryFile } from '../utils/createRecoveryFile';
+import { createRecoveryFile } from '@/storage/commits/createRecoveryFile';
+import type { StoreLoader } from '@/storage/persistence/StoreLoader';
 
 type RecoveryAction = 'retry' | 'save' | 'discard';
 

@@ -3,12 +3,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
+import { Banner } from '@/components/feedback/Banner';
 import { Icon } from '@/components/Icon';
 import { ConfirmDialog } from '@/components/sheet/ConfirmDialog';
-import type { ReadFailureReason } from '@/store/persistence/storageErrors';
-import type { StoreLoader } from '@/store/persistence/StoreLoader';
+import type { StoreLoader } from '@/storage/persistence/StoreLoader';
+import type { ReadFailureReason } from '@/storage/storageErrors';
 import { colors, contentWidths, radii, spacing } from '@/theme';
 
 import { useRecoveryScreen } from '../hooks/useRecoveryScreen';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/IconButton';
-import type { Airing } from '@/store/schedule/airings';
+import { IconButton } from '@/components/controls/IconButton';
+import type { Airing } from '@mitacho/core/schedule/airings';
 
 interface AddToCalendarButtonProps {
   airing: Airing;

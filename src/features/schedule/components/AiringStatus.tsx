@@ -9,14 +9,14 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectEntry } from '@/store/library/librarySelectors';
 import { selectMetadata } from '@/store/metadata/metadataSelectors';
-import { type Airing, getAiringPhase } from '@/store/schedule/airings';
 import { selectTitleTimelines } from '@/store/schedule/scheduleSelectors';
+import { spacing } from '@/theme';
+import { type Airing, getAiringPhase } from '@mitacho/core/schedule/airings';
 import {
   getAiringProgress,
   getUnwatchedEpisodeCount,
   type TitleTimeline,
-} from '@/store/schedule/titleTimeline';
-import { spacing } from '@/theme';
+} from '@mitacho/core/schedule/titleTimeline';
 
 import { useScheduleFormatters } from '../hooks/useScheduleFormatters';
 import { isJapanTimeZone } from '../utils/createScheduleFormatters';

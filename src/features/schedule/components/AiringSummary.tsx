@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CoverImage } from '@/components/anime/CoverImage';
 import { AppText } from '@/components/AppText';
-import { CoverImage } from '@/components/CoverImage';
 import { Tag } from '@/components/Tag';
 import { LibraryStatusTag } from '@/features/entry';
 import { useAppSelector } from '@/hooks/useStore';
-import type { Airing, AiringPhase } from '@/store/schedule/airings';
 import { selectScheduledAnimeById } from '@/store/schedule/scheduleSelectors';
 import { spacing } from '@/theme';
-import { formatBroadcastTime } from '@mitacho/core/broadcastTime';
+import type { Airing, AiringPhase } from '@mitacho/core/schedule/airings';
+import { formatBroadcastTime } from '@mitacho/core/schedule/broadcastTime';
 
 import { useScheduleFormatters } from '../hooks/useScheduleFormatters';
 

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Chip, ChipGroup } from '@/components/Chip';
+import { Button } from '@/components/controls/Button';
+import { Chip, ChipGroup } from '@/components/controls/Chip';
 import { GroupLabel } from '@/components/SectionHeading';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { isChannelFilterActive, isChannelVisible } from '@/store/schedule/channelVisibility';
 import {
   channelFilterReset,
   channelToggled,
@@ -17,9 +16,9 @@ import {
 } from '@/store/schedule/scheduleFilterSlice';
 import { selectAirings, selectChannelFilter } from '@/store/schedule/scheduleSelectors';
 import { spacing } from '@/theme';
-import { REGIONS } from '@mitacho/core/schedule';
-
-import { type ChannelGroupListing, listChannelGroups } from '../utils/listChannelGroups';
+import { isChannelFilterActive, isChannelVisible } from '@mitacho/core/schedule/channelVisibility';
+import { type ChannelGroupListing, listChannelGroups } from '@mitacho/core/schedule/listChannelGroups';
+import { REGIONS } from '@mitacho/core/schedule/schedule';
 
 export function ChannelFilterSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();

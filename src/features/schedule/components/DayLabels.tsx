@@ -2,14 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 import { Icon } from '@/components/Icon';
 import { SectionHeading } from '@/components/SectionHeading';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectIsOnline } from '@/store/network/networkSlice';
 import { colors, spacing } from '@/theme';
-import { type BroadcastDay, formatBroadcastTime, getBroadcastTime } from '@mitacho/core/broadcastTime';
+import {
+  type BroadcastDay,
+  formatBroadcastTime,
+  getBroadcastTime,
+} from '@mitacho/core/schedule/broadcastTime';
 
 import { useScheduleFormatters } from '../hooks/useScheduleFormatters';
 import { isJapanTimeZone } from '../utils/createScheduleFormatters';

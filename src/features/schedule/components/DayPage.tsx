@@ -6,14 +6,14 @@ import { useLayout } from '@/hooks/useLayout';
 import { useListRenderProps } from '@/hooks/useListRenderProps';
 import { useAppSelector } from '@/hooks/useStore';
 import { colors, spacing } from '@/theme';
-import type { BroadcastDay } from '@mitacho/core/broadcastTime';
+import type { BroadcastDay } from '@mitacho/core/schedule/broadcastTime';
+import type { EpisodeRow } from '@mitacho/core/schedule/buildScheduleWeek';
 
 import { DayDivider, DayFooter, DayHeader } from './DayLabels';
 import { EmptyDay } from './EmptyDay';
 import { ScheduleRow } from './ScheduleRow';
 import type { ScheduleActions } from '../hooks/useScheduleScreen';
 import { buildDayItems, type DayItem } from '../utils/buildDayItems';
-import type { EpisodeRow } from '../utils/buildScheduleWeek';
 
 interface DayPageProps extends BroadcastDay {
   rows: EpisodeRow[];

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { isChannelFilterActive } from '@/store/schedule/channelVisibility';
 import { libraryOnlyToggled } from '@/store/schedule/scheduleFilterSlice';
 import { selectChannelFilter, selectIsLibraryOnly } from '@/store/schedule/scheduleSelectors';
+import { isChannelFilterActive } from '@mitacho/core/schedule/channelVisibility';
 
 export function EmptyDay({ onOpenChannelFilter }: { onOpenChannelFilter: () => void }) {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipGroup } from '@/components/Chip';
+import { Chip, ChipGroup } from '@/components/controls/Chip';
 import { Icon } from '@/components/Icon';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { isChannelFilterActive } from '@/store/schedule/channelVisibility';
 import { libraryOnlyToggled } from '@/store/schedule/scheduleFilterSlice';
 import { selectChannelFilter, selectIsLibraryOnly } from '@/store/schedule/scheduleSelectors';
+import { isChannelFilterActive } from '@mitacho/core/schedule/channelVisibility';
 
 export const FilterBar = memo(function FilterBar({
   onOpenChannelFilter,

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { AnimeRowSkeleton } from '@/components/AnimeRow';
-import { Banner } from '@/components/Banner';
-import { EmptyState, RequestErrorState } from '@/components/EmptyState';
+import { AnimeRowSkeleton } from '@/components/anime/AnimeRow';
+import { Banner } from '@/components/feedback/Banner';
+import { EmptyState, RequestErrorState } from '@/components/feedback/EmptyState';
 import { ScreenScrollView } from '@/components/Screen';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectIsOnline } from '@/store/network/networkSlice';

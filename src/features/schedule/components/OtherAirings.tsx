@@ -2,12 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import type { Airing } from '@/store/schedule/airings';
 import { colors, MIN_TOUCH_SIZE, spacing } from '@/theme';
+import type { Airing } from '@mitacho/core/schedule/airings';
+import type { EpisodeRow } from '@mitacho/core/schedule/buildScheduleWeek';
 
 import { AddToCalendarButton } from './AddToCalendarButton';
 import { useScheduleFormatters } from '../hooks/useScheduleFormatters';
-import type { EpisodeRow } from '../utils/buildScheduleWeek';
 
 interface OtherAiringsProps {
   row: EpisodeRow;

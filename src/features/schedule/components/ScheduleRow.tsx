@@ -5,17 +5,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { cardStyles } from '@/components/Card';
+import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
-import type { AiringPhase } from '@/store/schedule/airings';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+import type { AiringPhase } from '@mitacho/core/schedule/airings';
+import type { EpisodeRow } from '@mitacho/core/schedule/buildScheduleWeek';
 
 import { AddToCalendarButton } from './AddToCalendarButton';
 import { AiringSummary } from './AiringSummary';
 import { OtherAirings } from './OtherAirings';
 import { useAiringTitleFormatter } from '../hooks/useAiringTitleFormatter';
 import type { ScheduleActions } from '../hooks/useScheduleScreen';
-import type { EpisodeRow } from '../utils/buildScheduleWeek';
 
 interface ScheduleRowProps {
   row: EpisodeRow;

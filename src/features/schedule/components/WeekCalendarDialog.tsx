@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectEntriesByAnimeId } from '@/store/library/librarySelectors';
-import type { Airing } from '@/store/schedule/airings';
+import type { Airing } from '@mitacho/core/schedule/airings';
+import { type EpisodeRow, filterLibraryRows } from '@mitacho/core/schedule/buildScheduleWeek';
 
 import { ALARM_LEAD_MINUTES } from '../hooks/useCalendarExport';
-import { type EpisodeRow, filterLibraryRows } from '../utils/buildScheduleWeek';
 
 interface WeekCalendarDialogProps {
   rows: EpisodeRow[];

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
 import { selectScheduledAnimeById } from '@/store/schedule/scheduleSelectors';
-import type { ScheduleSlot } from '@mitacho/core/schedule';
+import type { ScheduleSlot } from '@mitacho/core/schedule/schedule';
 
 /** Applies the title language setting. An unmatched slot has only the calendar's Japanese title. */
 export function useAiringTitleFormatter(): (slot: ScheduleSlot) => string {

@@ -1,7 +1,7 @@
 import { useCallback, useRef, useState } from 'react';
 
 import { useServices } from '@/hooks/useServices';
-import type { Airing } from '@/store/schedule/airings';
+import type { Airing } from '@mitacho/core/schedule/airings';
 
 import { useAiringTitleFormatter } from './useAiringTitleFormatter';
 import { useScheduleFormatters } from './useScheduleFormatters';

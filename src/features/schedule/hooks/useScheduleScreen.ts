@@ -5,7 +5,6 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectEntriesByAnimeId } from '@/store/library/librarySelectors';
-import type { Airing } from '@/store/schedule/airings';
 import { refreshSchedule } from '@/store/schedule/refreshSchedule';
 import {
   selectAirings,
@@ -13,11 +12,16 @@ import {
   selectIsLibraryOnly,
   selectScheduleFetchedAt,
 } from '@/store/schedule/scheduleSelectors';
-import { getBroadcastDate, getBroadcastTime } from '@mitacho/core/broadcastTime';
+import type { Airing } from '@mitacho/core/schedule/airings';
+import { getBroadcastDate, getBroadcastTime } from '@mitacho/core/schedule/broadcastTime';
+import {
+  buildScheduleWeek,
+  filterLibraryRows,
+  getDisplayedWeekStart,
+} from '@mitacho/core/schedule/buildScheduleWeek';
 
 import { useCalendarExport } from './useCalendarExport';
 import { useScheduleRefresh } from './useScheduleRefresh';
-import { buildScheduleWeek, filterLibraryRows, getDisplayedWeekStart } from '../utils/buildScheduleWeek';
 
 /** Keeps its identity across a day switch, so that the memoized pages do not render again. */
 export interface ScheduleActions {

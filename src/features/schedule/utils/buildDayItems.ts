@@ -1,7 +1,6 @@
-import { type AiringPhase, getAiringPhase } from '@/store/schedule/airings';
-import { LATE_NIGHT_START_MINUTES } from '@mitacho/core/broadcastTime';
-
-import type { EpisodeRow } from './buildScheduleWeek';
+import { type AiringPhase, getAiringPhase } from '@mitacho/core/schedule/airings';
+import { LATE_NIGHT_START_MINUTES } from '@mitacho/core/schedule/broadcastTime';
+import type { EpisodeRow } from '@mitacho/core/schedule/buildScheduleWeek';
 
 export type DayItem = { type: 'row'; row: EpisodeRow; phase: AiringPhase } | { type: 'now' | 'lateNight' };
 

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import type { Airing } from '@/store/schedule/airings';
+import { MINUTE_MS } from '@mitacho/core/duration';
+import type { Airing } from '@mitacho/core/schedule/airings';
 import {
   type BroadcastDay,
   formatBroadcastTime,
@@ -8,8 +9,7 @@ import {
   getBroadcastTime,
   JAPAN_UTC_OFFSET_MS,
   WEEK_MS,
-} from '@mitacho/core/broadcastTime';
-import { MINUTE_MS } from '@mitacho/core/duration';
+} from '@mitacho/core/schedule/broadcastTime';
 
 const WEEKDAY_KEYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
 

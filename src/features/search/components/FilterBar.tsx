@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Chip } from '@/components/Chip';
+import { Chip } from '@/components/controls/Chip';
+import { IconButton } from '@/components/controls/IconButton';
 import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
 import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/theme';
-import { hasSearchFilter, type SearchFacets, type SearchFilters } from '@mitacho/core/catalogueApi';
+import { hasSearchFilter, type SearchFacets, type SearchFilters } from '@mitacho/core/catalogue/catalogueApi';
 
 import { FILTER_NAMES, type FilterName } from '../utils/searchFilters';
 

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
+import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
-import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import type { ApiRequest } from '@/hooks/useApiRequest';
 import { radii, spacing } from '@/theme';
-import type { SearchFacets } from '@mitacho/core/catalogueApi';
+import type { SearchFacets } from '@mitacho/core/catalogue/catalogueApi';
 
 import { GenrePicker } from './GenrePicker';
 import { RequestPlaceholder } from './RequestPlaceholder';

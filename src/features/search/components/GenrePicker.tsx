@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
-import { Chip, ChipGroup } from '@/components/Chip';
+import { Chip, ChipGroup } from '@/components/controls/Chip';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import type { FilterPickerProps } from '../utils/searchFilters';

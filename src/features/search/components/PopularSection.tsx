@@ -2,9 +2,9 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PosterCard } from '@/components/anime/PosterCard';
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { PosterCard } from '@/components/PosterCard';
+import { Button } from '@/components/controls/Button';
 import { SectionHeading } from '@/components/SectionHeading';
 import { QuickAddButton } from '@/features/entry';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -12,8 +12,8 @@ import { useLayout } from '@/hooks/useLayout';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
-import type { AnimeCache } from '@mitacho/core/anime';
-import type { PopularAnime } from '@mitacho/core/catalogueApi';
+import type { AnimeCache } from '@mitacho/core/catalogue/anime';
+import type { PopularAnime } from '@mitacho/core/catalogue/catalogueApi';
 
 import { PosterGrid } from './PosterGrid';
 

@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
+import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
 import { useLayout } from '@/hooks/useLayout';
 import { radii, spacing } from '@/theme';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Chip, ChipGroup } from '@/components/Chip';
+import { Button } from '@/components/controls/Button';
+import { Chip, ChipGroup } from '@/components/controls/Chip';
 import { SectionHeading } from '@/components/SectionHeading';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { recentSearchesCleared, selectRecentKeywords } from '@/store/search/recentSearchesSlice';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, RequestErrorState } from '@/components/EmptyState';
+import { EmptyState, RequestErrorState } from '@/components/feedback/EmptyState';
 import type { ApiRequest } from '@/hooks/useApiRequest';
 
 interface RequestPlaceholderProps {

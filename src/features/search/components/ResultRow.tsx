@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AnimeRow } from '@/components/AnimeRow';
+import { AnimeRow } from '@/components/anime/AnimeRow';
 import { AppText } from '@/components/AppText';
 import { Tag } from '@/components/Tag';
 import { LibraryStatusTag, QuickAddButton } from '@/features/entry';
@@ -12,7 +12,7 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
 import { searchRecorded } from '@/store/search/recentSearchesSlice';
 import { spacing } from '@/theme';
-import type { AnimeCache } from '@mitacho/core/anime';
+import type { AnimeCache } from '@mitacho/core/catalogue/anime';
 
 import { selectRowGenres } from '../utils/selectRowGenres';
 

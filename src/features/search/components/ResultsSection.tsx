@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { AnimeRowSkeleton } from '@/components/AnimeRow';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { AnimeRowSkeleton } from '@/components/anime/AnimeRow';
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
 import { KEYBOARD_DISMISS_MODE } from '@/components/keyboard';
 import { ScreenScrollView } from '@/components/Screen';
 import type { ApiRequest } from '@/hooks/useApiRequest';
-import { hasSearchFilter } from '@mitacho/core/catalogueApi';
+import { hasSearchFilter } from '@mitacho/core/catalogue/catalogueApi';
 
 import { RequestPlaceholder } from './RequestPlaceholder';
 import { ResultList } from './ResultList';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner } from '@/components/Banner';
+import { Banner } from '@/components/feedback/Banner';
 import type { ApiRequest } from '@/hooks/useApiRequest';
 import { spacing } from '@/theme';
 

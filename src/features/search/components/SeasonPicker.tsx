@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipGroup } from '@/components/Chip';
+import { Chip, ChipGroup } from '@/components/controls/Chip';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { GroupLabel } from '@/components/SectionHeading';
-import { SegmentedControl } from '@/components/SegmentedControl';
 import { spacing } from '@/theme';
-import { type Season, SEASONS } from '@mitacho/core/season';
+import { type Season, SEASONS } from '@mitacho/core/catalogue/season';
 
 import type { FilterPickerProps } from '../utils/searchFilters';
 

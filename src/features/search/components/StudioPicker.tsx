@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
-import { OptionRow } from '@/components/OptionRow';
-import { SearchableList } from '@/components/SearchableList';
-import type { NamedResource } from '@mitacho/core/anime';
+import { OptionRow } from '@/components/controls/OptionRow';
+import { SearchableList } from '@/components/controls/SearchableList';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import type { NamedResource } from '@mitacho/core/catalogue/anime';
 
 import type { FilterPickerProps } from '../utils/searchFilters';
 

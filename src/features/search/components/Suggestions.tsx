@@ -5,7 +5,7 @@ import { KEYBOARD_DISMISS_MODE } from '@/components/keyboard';
 import { ScreenScrollView } from '@/components/Screen';
 import type { ApiRequest } from '@/hooks/useApiRequest';
 import { spacing, TOAST_CLEARANCE } from '@/theme';
-import type { PopularAnime } from '@mitacho/core/catalogueApi';
+import type { PopularAnime } from '@mitacho/core/catalogue/catalogueApi';
 
 import { PopularSection } from './PopularSection';
 import { PosterGridSkeleton } from './PosterGrid';

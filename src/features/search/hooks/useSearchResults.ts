@@ -2,13 +2,13 @@ import { useCallback, useEffect, useState } from 'react';
 
 import { useApiRequest } from '@/hooks/useApiRequest';
 import { useServices } from '@/hooks/useServices';
-import type { RequestOptions } from '@/services/api/AnimeApi';
+import type { RequestOptions } from '@/services/api/animeApi';
 import {
   hasSearchCriteria,
   MAX_KEYWORD_LENGTH,
   type SearchFilters,
   type SearchResponse,
-} from '@mitacho/core/catalogueApi';
+} from '@mitacho/core/catalogue/catalogueApi';
 
 export const SEARCH_DEBOUNCE_MS = 400;
 

@@ -6,7 +6,7 @@ import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectIsOnline } from '@/store/network/networkSlice';
 import { searchRecorded } from '@/store/search/recentSearchesSlice';
-import type { SearchFilters } from '@mitacho/core/catalogueApi';
+import type { SearchFilters } from '@mitacho/core/catalogue/catalogueApi';
 
 import { useSearchResults } from './useSearchResults';
 import type { FilterName } from '../utils/searchFilters';

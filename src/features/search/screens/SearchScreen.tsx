@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { SearchField } from '@/components/controls/TextField';
 import { Screen } from '@/components/Screen';
-import { SearchField } from '@/components/TextField';
 import { spacing } from '@/theme';
-import { MAX_KEYWORD_LENGTH } from '@mitacho/core/catalogueApi';
+import { MAX_KEYWORD_LENGTH } from '@mitacho/core/catalogue/catalogueApi';
 
 import { FilterBar } from '../components/FilterBar';
 import { FilterSheet } from '../components/FilterSheet';

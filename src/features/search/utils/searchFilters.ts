@@ -1,4 +1,4 @@
-import type { SearchFacets, SearchFilters } from '@mitacho/core/catalogueApi';
+import type { SearchFacets, SearchFilters } from '@mitacho/core/catalogue/catalogueApi';
 
 export const FILTER_NAMES = ['season', 'genre', 'studio'] as const;
 

@@ -1,4 +1,4 @@
-import type { NamedResource } from '@mitacho/core/anime';
+import type { NamedResource } from '@mitacho/core/catalogue/anime';
 
 const ROW_GENRE_COUNT = 3;
 

@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { SettingsGroup, SettingsRow } from '@/components/SettingsGroup';
+import { SettingsGroup, SettingsRow } from '@/components/controls/SettingsGroup';
 
 export function AboutSection() {
   const { t } = useTranslation();

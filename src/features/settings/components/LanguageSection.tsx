@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SettingsGroup, SettingsRow } from '@/components/SettingsGroup';
+import { SettingsGroup, SettingsRow } from '@/components/controls/SettingsGroup';
 import { OptionSheet } from '@/components/sheet/OptionSheet';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { settingsChanged } from '@/store/settings/settingsSlice';
-import { getPreferredTitle, TITLE_LANGUAGES } from '@mitacho/core/anime';
+import { getPreferredTitle, TITLE_LANGUAGES } from '@mitacho/core/catalogue/anime';
 import { APP_LANGUAGE_SETTINGS } from '@mitacho/core/settings';
 
 const EXAMPLE_TITLES = {

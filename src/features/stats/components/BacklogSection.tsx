@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { STATUS_ICON_NAMES } from '@/components/StatusIcon';
+import { STATUS_ICON_NAMES } from '@/components/anime/StatusIcon';
+import { selectBacklogs } from '@/store/stats/statsSelectors';
 import { statusColorNames } from '@/theme';
+import { ALL_TIME } from '@mitacho/core/stats/period';
 
 import { MissingDataNote } from './MissingDataNote';
 import { Section } from './Section';
 import { StatTile, TileRow } from './StatTile';
 import { useStatsContext } from '../hooks/useStatsContext';
 import { useStatsFormatters } from '../hooks/useStatsFormatters';
-import { ALL_TIME } from '../utils/period';
-import { selectBacklogs } from '../utils/statsSelectors';
 
 const SCOPE_STATUSES = { inProgress: 'watching', want: 'want' } as const;
 

@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { selectFinishCounts, selectRecap } from '@/store/stats/statsSelectors';
 import { colors, radii, spacing } from '@/theme';
+import { findBestSeason } from '@mitacho/core/stats/history';
+import { convertPeriod } from '@mitacho/core/stats/period';
 
 import { CoverStack } from './CoverStack';
 import { TitlesLink } from './TitlesLink';
 import { useStatsContext } from '../hooks/useStatsContext';
 import { useStatsFormatters } from '../hooks/useStatsFormatters';
-import { findBestSeason } from '../utils/history';
-import { convertPeriod } from '../utils/period';
-import { selectFinishCounts, selectRecap } from '../utils/statsSelectors';
 
 /** A selected season is compared with the other seasons of its year. */
 export function BestSeasonCard() {

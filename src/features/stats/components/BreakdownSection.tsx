@@ -3,10 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { Button } from '@/components/controls/Button';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { selectMissingCount } from '@/store/stats/statsSelectors';
 import { spacing } from '@/theme';
-import { MAX_USER_SCORE } from '@mitacho/core/libraryEntry';
+import { MAX_USER_SCORE } from '@mitacho/core/library/libraryEntry';
+import type { Dimension } from '@mitacho/core/stats/dimensions';
+import { getPeriodKey } from '@mitacho/core/stats/period';
+import { type Measure, MEASURES } from '@mitacho/core/stats/summary';
 
 import { BarChart } from './charts/BarChart';
 import { ColumnChart } from './charts/ColumnChart';
@@ -17,10 +21,6 @@ import { ChartCard, Section } from './Section';
 import { useBreakdownData } from '../hooks/useBreakdownData';
 import { useStatsContext } from '../hooks/useStatsContext';
 import type { ChartDatum } from '../utils/chartDatum';
-import type { Dimension } from '../utils/dimensions';
-import { getPeriodKey } from '../utils/period';
-import { selectMissingCount } from '../utils/statsSelectors';
-import { type Measure, MEASURES } from '../utils/summary';
 
 const TOP_ROW_COUNT = 10;
 /** A large library has hundreds of studios, which are too many to mount at once. */

@@ -3,9 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { IconButton } from '@/components/IconButton';
+import { IconButton } from '@/components/controls/IconButton';
 import { useLayout } from '@/hooks/useLayout';
+import { selectFinishCounts, selectMissingCount } from '@/store/stats/statsSelectors';
 import { colors, radii, spacing } from '@/theme';
+import { computeHeatMap, type HeatMapMonth } from '@mitacho/core/stats/heatMap';
+import { listYears } from '@mitacho/core/stats/history';
+import { getIndexRange, getPeriodIndex, MONTHS_PER_YEAR } from '@mitacho/core/stats/period';
 
 import { HeatMapLegend, MonthHeatMap } from './charts/MonthHeatMap';
 import { MissingDataNote } from './MissingDataNote';
@@ -13,10 +17,6 @@ import { ChartCard, Section } from './Section';
 import { useChartAnimation } from '../hooks/useChartAnimation';
 import { useStatsContext } from '../hooks/useStatsContext';
 import { useStatsFormatters } from '../hooks/useStatsFormatters';
-import { computeHeatMap, type HeatMapMonth } from '../utils/heatMap';
-import { listYears } from '../utils/history';
-import { getIndexRange, getPeriodIndex, MONTHS_PER_YEAR } from '../utils/period';
-import { selectFinishCounts, selectMissingCount } from '../utils/statsSelectors';
 
 function MonthGrid({ months }: { months: HeatMapMonth[] }) {
   const { isWide } = useLayout();

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CoverImage } from '@/components/CoverImage';
+import { CoverImage } from '@/components/anime/CoverImage';
 import { colors, COVER_ASPECT_RATIO } from '@/theme';
-import type { AnimeCache, CoverSize } from '@mitacho/core/anime';
+import type { AnimeCache, CoverSize } from '@mitacho/core/catalogue/anime';
 
 /** By rank. `offset` is the horizontal distance from the centre, in widths of the first cover. */
 const POSITIONS = [

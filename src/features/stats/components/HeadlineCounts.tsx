@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { cardStyles } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
+import { selectFinishedTitles } from '@/store/stats/statsSelectors';
 import { colors, radii, spacing } from '@/theme';
-import { getSeasonOfMonth, type Season } from '@mitacho/core/season';
+import { getSeasonOfMonth, type Season } from '@mitacho/core/catalogue/season';
+import { ALL_TIME, getPeriodOfDate, type Period } from '@mitacho/core/stats/period';
 
 import { GradientFill } from './charts/GradientFill';
 import { TitlesLink } from './TitlesLink';
 import { useStatsContext } from '../hooks/useStatsContext';
 import { useStatsFormatters } from '../hooks/useStatsFormatters';
-import { ALL_TIME, getPeriodOfDate, type Period } from '../utils/period';
-import { selectFinishedTitles } from '../utils/statsSelectors';
 
 const SEASON_ICONS: Record<Season, IconName> = {
   winter: 'snow',

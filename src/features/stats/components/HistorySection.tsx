@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { selectFinishCounts, selectMissingCount } from '@/store/stats/statsSelectors';
+import { computeTimeline, type PeriodCount } from '@mitacho/core/stats/history';
+import { getPeriodKey, getStartDate, isInPeriod } from '@mitacho/core/stats/period';
 
 import { BestSeasonCard } from './BestSeasonCard';
 import { ColumnChart } from './charts/ColumnChart';
@@ -10,9 +13,6 @@ import { ChartCard, Section } from './Section';
 import { useStatsContext } from '../hooks/useStatsContext';
 import { useStatsFormatters } from '../hooks/useStatsFormatters';
 import type { ChartDatum } from '../utils/chartDatum';
-import { computeTimeline, type PeriodCount } from '../utils/history';
-import { getPeriodKey, getStartDate, isInPeriod } from '../utils/period';
-import { selectFinishCounts, selectMissingCount } from '../utils/statsSelectors';
 
 const TIMELINE_UNITS = ['month', 'season', 'year'] as const;
 /** Fits the longest season name. */

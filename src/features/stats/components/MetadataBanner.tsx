@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/Banner';
-import { ProgressBar } from '@/components/ProgressBar';
+import { Banner } from '@/components/feedback/Banner';
+import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectMetadataRefresh } from '@/store/metadata/metadataSelectors';
 import { refreshMetadata } from '@/store/metadata/refreshMetadata';
 import { selectIsOnline } from '@/store/network/networkSlice';
+import { selectPendingMetadataCount } from '@/store/stats/statsSelectors';
 import { spacing } from '@/theme';
 
 import { useStatsContext } from '../hooks/useStatsContext';
-import { selectPendingMetadataCount } from '../utils/statsSelectors';
 
 /** Explains why the numbers are incomplete while some titles have no metadata yet. */
 export function MetadataBanner() {

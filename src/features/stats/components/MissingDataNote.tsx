@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+import type { Period } from '@mitacho/core/stats/period';
+import type { MissingField, TitleScope } from '@mitacho/core/stats/titleQuery';
 
 import { TitlesLink } from './TitlesLink';
-import type { Period } from '../utils/period';
-import type { MissingField, TitleScope } from '../utils/titleQuery';
 
 interface MissingDataNoteProps {
   count: number;

@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
-import { SelectField } from '@/components/SelectField';
+import { IconButton } from '@/components/controls/IconButton';
+import { SelectField } from '@/components/controls/SelectField';
 import { useLayout } from '@/hooks/useLayout';
 import { colors, spacing } from '@/theme';
+import { getPeriodIndex, type Period, shiftPeriod } from '@mitacho/core/stats/period';
 
 import { PeriodSheet } from './PeriodSheet';
 import { useStatsContext } from '../hooks/useStatsContext';
 import { useStatsFormatters } from '../hooks/useStatsFormatters';
-import { getPeriodIndex, type Period, shiftPeriod } from '../utils/period';
 
 export function PeriodBar({ onChange }: { onChange: (period: Period) => void }) {
   const { t } = useTranslation();

@@ -1,8 +1,10 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { selectFinishedTitles } from '@/store/stats/statsSelectors';
+import { ALL_TIME, type Period } from '@mitacho/core/stats/period';
 
 import { BacklogSection } from './BacklogSection';
 import { BreakdownSection } from './BreakdownSection';
@@ -13,8 +15,6 @@ import { SectionRow } from './Section';
 import { TotalsSection } from './TotalsSection';
 import { useStatsContext } from '../hooks/useStatsContext';
 import { useStatsFormatters } from '../hooks/useStatsFormatters';
-import { ALL_TIME, type Period } from '../utils/period';
-import { selectFinishedTitles } from '../utils/statsSelectors';
 
 export const PrimarySections = memo(function PrimarySections({
   onChangePeriod,

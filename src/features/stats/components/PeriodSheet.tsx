@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { cardStyles } from '@/components/Card';
+import { Touchable } from '@/components/controls/Touchable';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
-import { Touchable } from '@/components/Touchable';
+import { selectFinishCounts, selectFinishedTitles } from '@/store/stats/statsSelectors';
 import { colors, COMPACT_FONT_SCALE_LIMIT, radii, spacing } from '@/theme';
+import { getFinishCount, listPeriodCounts, listYears } from '@mitacho/core/stats/history';
+import { ALL_TIME, getIndexRange, getPeriodKey, type Period } from '@mitacho/core/stats/period';
 
 import { useStatsContext } from '../hooks/useStatsContext';
 import { useStatsFormatters } from '../hooks/useStatsFormatters';
-import { getFinishCount, listPeriodCounts, listYears } from '../utils/history';
-import { ALL_TIME, getIndexRange, getPeriodKey, type Period } from '../utils/period';
-import { selectFinishCounts, selectFinishedTitles } from '../utils/statsSelectors';
 
 interface PeriodSheetProps {
   onSelect: (period: Period) => void;

@@ -3,16 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { cardStyles } from '@/components/Card';
+import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { Icon, type IconName } from '@/components/Icon';
-import { ProgressBar } from '@/components/ProgressBar';
 import { type ColorName, radii, spacing } from '@/theme';
+import type { TitleQuery } from '@mitacho/core/stats/titleQuery';
 
 import { ChangeLabel } from './ChangeLabel';
 import { GradientFill } from './charts/GradientFill';
 import { TitlesLink } from './TitlesLink';
 import { useStatsFormatters } from '../hooks/useStatsFormatters';
 import type { Quantity } from '../utils/createStatsFormatters';
-import type { TitleQuery } from '../utils/titleQuery';
 
 interface StatTileProps {
   label: string;

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 
+import { StatusIcon } from '@/components/anime/StatusIcon';
 import { AppText } from '@/components/AppText';
-import { StatusIcon } from '@/components/StatusIcon';
 import { selectEntriesByStatus } from '@/store/library/librarySelectors';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, spacing, statusColorNames } from '@/theme';
-import { LIBRARY_STATUSES } from '@mitacho/core/libraryEntry';
+import { LIBRARY_STATUSES } from '@mitacho/core/library/libraryEntry';
+import { ALL_TIME } from '@mitacho/core/stats/period';
 
 import { GradientFill } from './charts/GradientFill';
 import { ChartCard } from './Section';
@@ -13,7 +14,6 @@ import { TitlesLink } from './TitlesLink';
 import { useChartAnimation } from '../hooks/useChartAnimation';
 import { useStatsContext } from '../hooks/useStatsContext';
 import { useStatsFormatters } from '../hooks/useStatsFormatters';
-import { ALL_TIME } from '../utils/period';
 
 const BAR_HEIGHT = 6;
 

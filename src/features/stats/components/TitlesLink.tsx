@@ -1,7 +1,7 @@
-import { Touchable, type TouchableProps } from '@/components/Touchable';
+import { Touchable, type TouchableProps } from '@/components/controls/Touchable';
+import type { TitleQuery } from '@mitacho/core/stats/titleQuery';
 
 import { useOpenTitles } from '../hooks/useOpenTitles';
-import type { TitleQuery } from '../utils/titleQuery';
 
 /** Opens the list of the titles that match `query`. */
 export function TitlesLink({ query, ...props }: Omit<TouchableProps, 'onPress'> & { query: TitleQuery }) {

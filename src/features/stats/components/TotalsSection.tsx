@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MAX_USER_SCORE } from '@mitacho/core/libraryEntry';
+import { selectMissingCount, selectTotals } from '@/store/stats/statsSelectors';
+import { MAX_USER_SCORE } from '@mitacho/core/library/libraryEntry';
+import { ALL_TIME, convertPeriod } from '@mitacho/core/stats/period';
+import { getMeasureValue, MINUTES_PER_HOUR } from '@mitacho/core/stats/summary';
+import type { Totals } from '@mitacho/core/stats/totals';
 
 import { MissingDataNote } from './MissingDataNote';
 import { Section } from './Section';
 import { StatTile, TileRow } from './StatTile';
 import { useStatsContext } from '../hooks/useStatsContext';
 import { useStatsFormatters } from '../hooks/useStatsFormatters';
-import { ALL_TIME, convertPeriod } from '../utils/period';
-import { selectMissingCount, selectTotals } from '../utils/statsSelectors';
-import { getMeasureValue, MINUTES_PER_HOUR } from '../utils/summary';
-import type { Totals } from '../utils/totals';
 
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 

@@ -1,12 +1,12 @@
-import { MAX_USER_SCORE } from '@mitacho/core/libraryEntry';
+import { selectBreakdown, selectFinishedTitles } from '@/store/stats/statsSelectors';
+import { MAX_USER_SCORE } from '@mitacho/core/library/libraryEntry';
+import { type BreakdownRow, fillRowGaps, getRow, rankRows } from '@mitacho/core/stats/breakdown';
+import { type Dimension, LENGTH_RANGES } from '@mitacho/core/stats/dimensions';
+import { getMeasureValue, type Measure } from '@mitacho/core/stats/summary';
 
 import { useStatsContext } from './useStatsContext';
 import { useStatsFormatters } from './useStatsFormatters';
-import { type BreakdownRow, fillRowGaps, getRow, rankRows } from '../utils/breakdown';
 import type { ChartDatum } from '../utils/chartDatum';
-import { type Dimension, LENGTH_RANGES } from '../utils/dimensions';
-import { selectBreakdown, selectFinishedTitles } from '../utils/statsSelectors';
-import { getMeasureValue, type Measure } from '../utils/summary';
 
 /** Keeps the release year axis of a small library from being a single column. */
 const MIN_YEAR_SPAN = 5;

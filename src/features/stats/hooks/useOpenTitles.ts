@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 
-import type { TitleQuery } from '../utils/titleQuery';
-import { formatQueryParams } from '../utils/titleQueryParams';
+import type { TitleQuery } from '@mitacho/core/stats/titleQuery';
+import { formatQueryParams } from '@mitacho/core/stats/titleQueryParams';
 
 export function useOpenTitles() {
   const router = useRouter();

@@ -2,9 +2,8 @@ import { useRef, useState } from 'react';
 import type { View } from 'react-native';
 
 import { useServices } from '@/hooks/useServices';
-
-import type { CalendarPeriod } from '../utils/period';
-import { getRecapFileName } from '../utils/recap';
+import type { CalendarPeriod } from '@mitacho/core/stats/period';
+import { getRecapFileName } from '@mitacho/core/stats/recap';
 
 export function useRecapSharing(period: CalendarPeriod) {
   const { files, viewCapture } = useServices();

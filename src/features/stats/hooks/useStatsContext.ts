@@ -1,8 +1,7 @@
 import { createContext, use } from 'react';
 
 import type { RootState } from '@/store/storeTypes';
-
-import type { CalendarDate, CalendarPeriod, Period } from '../utils/period';
+import type { CalendarDate, CalendarPeriod, Period } from '@mitacho/core/stats/period';
 
 export interface StatsContextValue {
   state: RootState;

@@ -1,12 +1,12 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { getLocalDate } from '@mitacho/core/completionDate';
+import { selectFinishedTitles, selectStatsTitles } from '@/store/stats/statsSelectors';
+import { getLocalDate } from '@mitacho/core/library/completionDate';
+import { ALL_TIME, shiftPeriod } from '@mitacho/core/stats/period';
 
 import type { StatsContextValue } from './useStatsContext';
 import { useVisibleState } from './useVisibleState';
-import { ALL_TIME, shiftPeriod } from '../utils/period';
-import { selectFinishedTitles, selectStatsTitles } from '../utils/statsSelectors';
 
 export function useStatsScreen() {
   const state = useVisibleState();

@@ -2,14 +2,15 @@ import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { selectFinishCounts, selectStatsTitles } from '@/store/stats/statsSelectors';
+import { getCategories } from '@mitacho/core/stats/dimensions';
+import { sortTitles, type TitleOrder } from '@mitacho/core/stats/sortTitles';
+import { summarizeTitles } from '@mitacho/core/stats/summary';
+import { findTitles, type TitleQuery } from '@mitacho/core/stats/titleQuery';
+import { parseQueryParams } from '@mitacho/core/stats/titleQueryParams';
+
 import { useStatsFormatters } from './useStatsFormatters';
 import { useVisibleState } from './useVisibleState';
-import { getCategories } from '../utils/dimensions';
-import { sortTitles, type TitleOrder } from '../utils/sortTitles';
-import { selectFinishCounts, selectStatsTitles } from '../utils/statsSelectors';
-import { summarizeTitles } from '../utils/summary';
-import { findTitles, type TitleQuery } from '../utils/titleQuery';
-import { parseQueryParams } from '../utils/titleQueryParams';
 
 function useTitleQuery(): TitleQuery | null {
   const { scope, unit, index, dimension, id, missingField } = useLocalSearchParams();

@@ -5,17 +5,17 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { Button } from '@/components/controls/Button';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen } from '@/components/Screen';
-import { SegmentedControl } from '@/components/SegmentedControl';
 import { spacing } from '@/theme';
+import { TITLE_ORDERS } from '@mitacho/core/stats/sortTitles';
 
 import { DayField } from '../components/titles/DayField';
 import { SummaryCard } from '../components/titles/SummaryCard';
 import { TitleRow } from '../components/titles/TitleRow';
 import { useStatsTitlesScreen } from '../hooks/useStatsTitlesScreen';
-import { TITLE_ORDERS } from '../utils/sortTitles';
 
 /** Lists the titles behind one number of the Stats screen. */
 export default function StatsTitlesScreen() {

@@ -1,5 +1,6 @@
+import type { TitleQuery } from '@mitacho/core/stats/titleQuery';
+
 import type { Change } from './createStatsFormatters';
-import type { TitleQuery } from './titleQuery';
 
 /** One bar, column or slice. */
 export interface ChartDatum {

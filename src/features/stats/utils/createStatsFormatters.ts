@@ -2,13 +2,12 @@ import { round } from 'es-toolkit/math/round';
 import type { TFunction } from 'i18next';
 
 import type { Formatters } from '@/i18n/createFormatters';
-import { MEDIA_TYPES } from '@mitacho/core/anime';
-import { truncateDate } from '@mitacho/core/completionDate';
-import { getSeasonAtIndex } from '@mitacho/core/season';
-
-import { type Category, type Dimension, LENGTH_RANGES } from './dimensions';
-import { type CalendarPeriod, getStartDate, type Period } from './period';
-import { getMeasureValue, type Measure, type Summary } from './summary';
+import { MEDIA_TYPES } from '@mitacho/core/catalogue/anime';
+import { getSeasonAtIndex } from '@mitacho/core/catalogue/season';
+import { truncateDate } from '@mitacho/core/library/completionDate';
+import { type Category, type Dimension, LENGTH_RANGES } from '@mitacho/core/stats/dimensions';
+import { type CalendarPeriod, getStartDate, type Period } from '@mitacho/core/stats/period';
+import { getMeasureValue, type Measure, type Summary } from '@mitacho/core/stats/summary';
 
 const UNKNOWN_VALUE_TEXT = '–';
 const MIN_WHOLE_HOURS = 100;

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
+import { OptionRow } from '@/components/controls/OptionRow';
 import { Icon } from '@/components/Icon';
-import { OptionRow } from '@/components/OptionRow';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useAppDispatch } from '@/hooks/useStore';
 import { type ConflictChoice, conflictChoiceChanged } from '@/store/sync/syncStatusSlice';

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
+import { TextField } from '@/components/controls/TextField';
+import { Banner } from '@/components/feedback/Banner';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
-import { TextField } from '@/components/TextField';
 
 import { useJoinForm } from '../hooks/useJoinForm';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { SettingsGroup, SettingsRow } from '@/components/SettingsGroup';
+import { SettingsGroup, SettingsRow } from '@/components/controls/SettingsGroup';
 
 import { StorageModeOptions } from './StorageModeOptions';
 import { SyncSheet } from './SyncSheet';

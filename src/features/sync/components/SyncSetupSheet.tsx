@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
+import { Banner } from '@/components/feedback/Banner';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
-import { startSyncing } from '@/store/sync/syncAccount';
+import { startSyncing } from '@/sync/engine/syncAccount';
 
 import { ErrorText } from './ErrorText';
 import { IconParagraph } from './IconParagraph';

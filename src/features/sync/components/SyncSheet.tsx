@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
-import { deleteCloudData, replaceSyncCode } from '@/store/sync/syncAccount';
+import { deleteCloudData, replaceSyncCode } from '@/sync/engine/syncAccount';
 
 import { ConfirmOperationDialog } from './ConfirmOperationDialog';
 import { IconParagraph } from './IconParagraph';

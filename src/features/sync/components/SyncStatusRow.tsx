@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 import { Icon } from '@/components/Icon';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { reconnectAccount } from '@/store/sync/syncAccount';
 import { selectSyncStatus } from '@/store/sync/syncSelectors';
 import { syncRetryRequested } from '@/store/sync/syncStatusSlice';
+import { reconnectAccount } from '@/sync/engine/syncAccount';
 import { colors, spacing } from '@/theme';
 
 import { ConflictPrompt } from './ConflictPrompt';

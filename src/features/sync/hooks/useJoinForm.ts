@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { joinWithCode } from '@/store/sync/syncAccount';
-import { parseSyncCode, SYNC_CODE_LENGTH, type SyncCodeProblem } from '@mitacho/core/syncCode';
+import { joinWithCode } from '@/sync/engine/syncAccount';
+import { parseSyncCode, SYNC_CODE_LENGTH, type SyncCodeProblem } from '@mitacho/core/sync/syncCode';
 
 import { useSyncOperation } from './useSyncOperation';
 

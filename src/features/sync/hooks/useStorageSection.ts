@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { pauseSync, resumeSync } from '@/store/sync/syncAccount';
 import { selectHasCloudCopy, selectIsCloudMode, selectSyncStatus } from '@/store/sync/syncSelectors';
+import { pauseSync, resumeSync } from '@/sync/engine/syncAccount';
 import type { Settings } from '@mitacho/core/settings';
 
 export type SyncSheetName =

@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/hooks/useStore';
-import { readSyncCode } from '@/store/sync/syncAccount';
-import { formatSyncCode } from '@mitacho/core/syncCode';
+import { readSyncCode } from '@/sync/engine/syncAccount';
+import { formatSyncCode } from '@mitacho/core/sync/syncCode';
 
 /** `code` is undefined while secure storage is read, and null when this phone holds none. */
 export function useSyncCode() {

@@ -2,8 +2,8 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch } from '@/hooks/useStore';
-import { getSyncErrorCode, type SyncErrorCode } from '@/services/sync/SyncError';
 import type { AppThunk } from '@/store/storeTypes';
+import { getSyncErrorCode, type SyncErrorCode } from '@/sync/SyncError';
 
 interface OperationCallbacks {
   onSuccess?: () => void;

@@ -5,17 +5,17 @@ import Svg, { Circle, Rect } from 'react-native-svg';
 
 import { AppText } from '@/components/AppText';
 import { type ColorName, colors, COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, spacing } from '@/theme';
-
-import { useOpenTitles } from '../../hooks/useOpenTitles';
-import { useStatsFormatters } from '../../hooks/useStatsFormatters';
 import {
   DAYS_PER_WEEK,
   type HeatMapCell,
   type HeatMapMonth,
   MAX_HEAT_LEVEL,
   MAX_WEEKS_PER_MONTH,
-} from '../../utils/heatMap';
-import { getPeriodKey } from '../../utils/period';
+} from '@mitacho/core/stats/heatMap';
+import { getPeriodKey } from '@mitacho/core/stats/period';
+
+import { useOpenTitles } from '../../hooks/useOpenTitles';
+import { useStatsFormatters } from '../../hooks/useStatsFormatters';
 import { TitlesLink } from '../TitlesLink';
 
 const CELL_SIZE = 10;

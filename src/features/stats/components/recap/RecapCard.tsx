@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
 import { colors } from '@/theme';
+import type { Recap } from '@mitacho/core/stats/recap';
 
 import { RECAP_LAYOUT_SIZE, RecapBackground } from './RecapBackground';
 import { getRecapVariant } from './recapVariant';
 import { useStatsFormatters } from '../../hooks/useStatsFormatters';
-import type { Recap } from '../../utils/recap';
 import { CoverStack } from '../CoverStack';
 
 /** The card is an image of fixed proportions, so its text ignores the system text size. */

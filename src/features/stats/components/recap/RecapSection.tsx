@@ -3,20 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Banner } from '@/components/Banner';
 import { cardStyles } from '@/components/Card';
+import { Touchable } from '@/components/controls/Touchable';
+import { Banner } from '@/components/feedback/Banner';
 import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
 import { useLayout } from '@/hooks/useLayout';
+import { selectFinishCounts, selectRecap } from '@/store/stats/statsSelectors';
 import { breakpoints, colors, radii, spacing } from '@/theme';
+import type { CalendarPeriod } from '@mitacho/core/stats/period';
+import { findRecapPeriods } from '@mitacho/core/stats/recap';
 
 import { RecapSheet } from './RecapSheet';
 import { getRecapVariant } from './recapVariant';
 import { useStatsContext } from '../../hooks/useStatsContext';
 import { useStatsFormatters } from '../../hooks/useStatsFormatters';
-import type { CalendarPeriod } from '../../utils/period';
-import { findRecapPeriods } from '../../utils/recap';
-import { selectFinishCounts, selectRecap } from '../../utils/statsSelectors';
 import { GradientFill } from '../charts/GradientFill';
 import { CoverStack } from '../CoverStack';
 import { Section } from '../Section';

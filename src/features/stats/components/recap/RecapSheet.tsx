@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
+import { Banner } from '@/components/feedback/Banner';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useLayout } from '@/hooks/useLayout';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
 import { radii, spacing } from '@/theme';
+import type { Recap } from '@mitacho/core/stats/recap';
 
 import { RecapCard } from './RecapCard';
 import { getRecapVariant } from './recapVariant';
 import { useRecapSharing } from '../../hooks/useRecapSharing';
 import { useStatsFormatters } from '../../hooks/useStatsFormatters';
-import type { Recap } from '../../utils/recap';
 
 const IMAGE_WIDTH_PIXELS = 1080;
 const MAX_PREVIEW_WIDTH = 400;

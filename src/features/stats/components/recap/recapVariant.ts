@@ -1,4 +1,4 @@
-import type { CalendarPeriod } from '../../utils/period';
+import type { CalendarPeriod } from '@mitacho/core/stats/period';
 
 const RECAP_VARIANTS = {
   season: { labelKey: 'stats.recap.season', color: 'info' },

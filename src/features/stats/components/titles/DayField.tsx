@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SelectField } from '@/components/SelectField';
+import { SelectField } from '@/components/controls/SelectField';
 import { OptionSheet } from '@/components/sheet/OptionSheet';
+import { type FinishCounts, getFinishCount, listPeriodCounts } from '@mitacho/core/stats/history';
+import { type CalendarPeriod, convertPeriod, getIndexRange, getPeriodKey } from '@mitacho/core/stats/period';
 
 import { useStatsFormatters } from '../../hooks/useStatsFormatters';
-import { type FinishCounts, getFinishCount, listPeriodCounts } from '../../utils/history';
-import { type CalendarPeriod, convertPeriod, getIndexRange, getPeriodKey } from '../../utils/period';
 
 interface DayFieldProps {
   /** A month or a day. */

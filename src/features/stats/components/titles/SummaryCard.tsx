@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { spacing } from '@/theme';
+import type { Summary } from '@mitacho/core/stats/summary';
 
 import { useStatsFormatters } from '../../hooks/useStatsFormatters';
-import type { Summary } from '../../utils/summary';
 
 export function SummaryCard({ summary }: { summary: Summary }) {
   const { formatSummary } = useStatsFormatters();

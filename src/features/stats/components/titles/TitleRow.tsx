@@ -2,17 +2,17 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AnimeRow } from '@/components/AnimeRow';
+import { AnimeRow } from '@/components/anime/AnimeRow';
+import { STATUS_ICON_NAMES } from '@/components/anime/StatusIcon';
 import { AppText } from '@/components/AppText';
-import { STATUS_ICON_NAMES } from '@/components/StatusIcon';
 import { Tag } from '@/components/Tag';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
 import { spacing, statusColorNames } from '@/theme';
+import { getRemainingMinutes, type StatsTitle } from '@mitacho/core/stats/statsTitle';
+import { MINUTES_PER_HOUR } from '@mitacho/core/stats/summary';
 
 import { useStatsFormatters } from '../../hooks/useStatsFormatters';
-import { getRemainingMinutes, type StatsTitle } from '../../utils/statsTitle';
-import { MINUTES_PER_HOUR } from '../../utils/summary';
 
 export const TitleRow = memo(function TitleRow({ title }: { title: StatsTitle }) {
   const { t } = useTranslation();

@@ -1,0 +1,61 @@
+import { z } from 'zod/v3';
+
+import { createEntryId } from '../library/entryId';
+import { type LibraryEntry, libraryEntrySchema } from '../library/libraryEntry';
+import { formatTimestamp, timestampSchema } from '../primitives';
+
+export const BACKUP_FORMAT = 'anime-library';
+export const BACKUP_VERSION = 1;
+
+export interface BackupFile {
+  format: typeof BACKUP_FORMAT;
+  version: typeof BACKUP_VERSION;
+  exportedAt: string;
+  entries: LibraryEntry[];
+}
+
+/** Accepts an ISO 8601 or RFC 3339 instant with any offset, and returns it in canonical UTC form. */
+const instantSchema = z
+  .string()
+  // ECMAScript defines parsing only for the `T` separator and the `+09:00` form of an offset.
+  .transform((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(z.string().datetime({ offset: true }))
+  .transform((text) => new Date(text).toJSON())
+  .pipe(timestampSchema);
+
+/** Leaves the entries to `backupEntrySchema`, so that a caller can check their count first. */
+export const backupEnvelopeSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  version: z.literal(BACKUP_VERSION),
+  exportedAt: instantSchema,
+  entries: z.custom<unknown[]>(Array.isArray),
+});
+
+/** Reads an entry as any writer of the format may produce it, and returns it as the app stores it. */
+export const backupEntrySchema = libraryEntrySchema
+  .extend({
+    id: z.string(),
+    addedAt: instantSchema,
+    statusChangedAt: instantSchema,
+    completedAt: instantSchema.nullable(),
+    updatedAt: instantSchema,
+    userScore: libraryEntrySchema.shape.userScore.nullable(),
+    inactiveReason: libraryEntrySchema.shape.inactiveReason.nullable(),
+    completedAtPrecision: libraryEntrySchema.shape.completedAtPrecision.nullable(),
+  })
+  .transform(({ userScore, inactiveReason, completedAtPrecision, ...entry }): LibraryEntry => ({
+    ...entry,
+    id: createEntryId(entry.animeId),
+    ...(userScore ? { userScore } : {}),
+    ...(inactiveReason && entry.status === 'watching' ? { inactiveReason } : {}),
+    ...(completedAtPrecision && entry.completedAt ? { completedAtPrecision } : {}),
+  }));
+
+export function createBackupFile(entries: readonly LibraryEntry[], nowMs: number): BackupFile {
+  return {
+    format: BACKUP_FORMAT,
+    version: BACKUP_VERSION,
+    exportedAt: formatTimestamp(nowMs),
+    entries: entries.filter((entry) => !entry.deleted),
+  };
+}

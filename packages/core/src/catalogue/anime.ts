@@ -1,0 +1,52 @@
+import { z } from 'zod/v3';
+
+import { animeIdSchema, calendarDateSchema, httpUrlSchema, timestampSchema } from '../primitives';
+import { SEASONS } from './season';
+
+export const MEDIA_TYPES = ['tv', 'movie', 'ova', 'ona', 'special', 'music', 'other'] as const;
+export const COVER_SIZES = ['small', 'large'] as const;
+export const TITLE_LANGUAGES = ['ja', 'romaji', 'en'] as const;
+
+/** A genre or a studio. */
+export const namedResourceSchema = z.object({ id: z.number().int(), name: z.string() });
+
+export const animeCacheSchema = z.object({
+  animeId: animeIdSchema,
+  titleJa: z.string().nullable(),
+  titleRomaji: z.string(),
+  titleEn: z.string().nullable(),
+  synopsisJa: z.string().nullable(),
+  synopsisEn: z.string().nullable(),
+  /** The address of the cover on `serveCoverImage`, or "" when the title has none. */
+  imageUrl: z.string(),
+  season: z.enum(SEASONS).nullable(),
+  year: z.number().int().nullable(),
+  genres: z.array(namedResourceSchema),
+  studios: z.array(namedResourceSchema),
+  episodesTotal: z.number().int().positive().nullable(),
+  officialSiteUrl: httpUrlSchema.nullable(),
+  xUrl: httpUrlSchema.nullable(),
+  fetchedAt: timestampSchema,
+  mediaType: z.enum(MEDIA_TYPES).optional(),
+  episodeDurationMinutes: z.number().positive().optional(),
+  /** The last air date, or the release date of a single-episode title. */
+  airedTo: calendarDateSchema.optional(),
+  /** The encyclopedia article that `synopsisJa` is an excerpt of. */
+  synopsisSource: z.object({ title: z.string(), url: httpUrlSchema }).optional(),
+});
+
+export type AnimeCache = z.infer<typeof animeCacheSchema>;
+export type NamedResource = z.infer<typeof namedResourceSchema>;
+export type MediaType = (typeof MEDIA_TYPES)[number];
+export type CoverSize = (typeof COVER_SIZES)[number];
+export type TitleLanguage = (typeof TITLE_LANGUAGES)[number];
+export type AnimeTitles = Pick<AnimeCache, 'titleJa' | 'titleRomaji' | 'titleEn'>;
+
+/** Falls back to `titleRomaji`, which every title has. */
+export function getPreferredTitle(titles: AnimeTitles, titleLanguage: TitleLanguage): string {
+  if (titleLanguage === 'romaji') return titles.titleRomaji;
+  return (titleLanguage === 'ja' ? titles.titleJa : titles.titleEn) || titles.titleRomaji;
+}
+
+/** The metadata of library titles, without synopses. `fetchedAt` is the time of receipt on this phone. */
+export type MetadataByAnimeId = Record<number, AnimeCache>;

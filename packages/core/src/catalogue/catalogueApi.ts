@@ -1,0 +1,58 @@
+import { z } from 'zod/v3';
+
+import { animeCacheSchema, namedResourceSchema } from './anime';
+import { animeIdSchema } from '../primitives';
+import { SEASONS } from './season';
+
+export const MAX_KEYWORD_LENGTH = 200;
+export const MAX_SEARCH_RESULT_COUNT = 50;
+export const MAX_METADATA_BATCH_SIZE = 500;
+
+export const searchRequestSchema = z.object({
+  keyword: z.string().trim().max(MAX_KEYWORD_LENGTH).optional(),
+  season: z.enum(SEASONS).optional(),
+  year: z.number().int().min(1900).max(2200).optional(),
+  genreIds: z.array(z.number().int().positive()).max(100).optional(),
+  studioId: z.number().int().positive().optional(),
+});
+
+export const searchResponseSchema = z.object({
+  results: z.array(animeCacheSchema).max(MAX_SEARCH_RESULT_COUNT),
+  totalCount: z.number().int().min(0),
+  /** True when the search by Japanese reading failed, so `results` holds only the index's matches. */
+  isPartial: z.boolean().optional(),
+});
+
+export const metadataRequestSchema = z.object({
+  animeIds: z.array(animeIdSchema).max(MAX_METADATA_BATCH_SIZE),
+});
+
+/** An id that the catalogue lacks is absent from `results`. */
+export const metadataResponseSchema = z.object({ results: z.array(animeCacheSchema) });
+
+export const searchFacetsSchema = z.object({
+  genres: z.array(namedResourceSchema),
+  studios: z.array(namedResourceSchema),
+  years: z.array(z.number().int()),
+});
+
+export const popularAnimeSchema = z.object({
+  thisSeason: z.array(animeCacheSchema),
+  allTime: z.array(animeCacheSchema),
+});
+
+export type SearchRequest = z.infer<typeof searchRequestSchema>;
+export type SearchResponse = z.infer<typeof searchResponseSchema>;
+export type MetadataResponse = z.infer<typeof metadataResponseSchema>;
+export type SearchFacets = z.infer<typeof searchFacetsSchema>;
+export type PopularAnime = z.infer<typeof popularAnimeSchema>;
+export type SearchFilters = Omit<SearchRequest, 'keyword'>;
+
+export function hasSearchFilter({ season, year, genreIds, studioId }: SearchFilters): boolean {
+  return Boolean(season ?? year ?? studioId ?? genreIds?.length);
+}
+
+/** A request needs a keyword that is not blank, or a filter. */
+export function hasSearchCriteria(request: SearchRequest): boolean {
+  return Boolean(request.keyword?.trim()) || hasSearchFilter(request);
+}

@@ -1,0 +1,17 @@
+import { z } from 'zod/v3';
+
+import { CHANNEL_GROUPS, REGIONS } from './schedule';
+
+const channelSchema = z.object({ name: z.string(), group: z.enum(CHANNEL_GROUPS) });
+
+export const channelFilterSchema = z.object({
+  /** Null shows the terrestrial channels of every region. */
+  region: z.enum(REGIONS).nullable(),
+  /** Hiding a group also hides the channels that first appear in a later week. */
+  hiddenGroups: z.array(z.enum(CHANNEL_GROUPS)),
+  /** The channels whose visibility is the opposite of their group's. */
+  exceptions: z.array(channelSchema),
+});
+
+export type Channel = z.infer<typeof channelSchema>;
+export type ChannelFilter = z.infer<typeof channelFilterSchema>;

@@ -1,1 +1,0 @@
-export { default as NotFoundScreen } from './screens/NotFoundScreen';

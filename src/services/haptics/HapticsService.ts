@@ -1,3 +1,0 @@
-export interface HapticsService {
-  playImpact: () => void;
-}

@@ -1,8 +1,0 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-
-import type { HapticsService } from './HapticsService';
-
-export const deviceHaptics: HapticsService = {
-  // A device without a vibration motor rejects the call, which must not fail the edit.
-  playImpact: () => void impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined),
-};

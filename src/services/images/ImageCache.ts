@@ -1,4 +1,0 @@
-export interface ImageCache {
-  /** Removes every cached cover. Rejects when the disk cache could not be cleared. */
-  clearImages: () => Promise<void>;
-}

@@ -1,0 +1,62 @@
+import { deviceStorage } from '@/storage/adapters/deviceStorage';
+import type { KeyValueStorage } from '@/storage/adapters/KeyValueStorage';
+import { createSyncService, type SyncModuleImporter } from '@/sync/createSyncService';
+import type { SyncService } from '@/sync/SyncClient';
+
+import { type AnimeApi, createAnimeApi } from './api/animeApi';
+import type { AppConfig } from './appConfig';
+import type { AudioService } from './audio/AudioService';
+import { createAudioService } from './audio/createAudioService';
+import { type ClipboardService, deviceClipboard } from './clipboard';
+import { deviceFiles } from './files/deviceFiles';
+import type { FileService } from './files/FileService';
+import { deviceHaptics, type HapticsService } from './haptics';
+import { deviceImageCache, type ImageCache } from './imageCache';
+import { createLinkService, type LinkService } from './links/linkService';
+import { CONSTANT_HEADERS } from './network/constantHeaders';
+import { createNetworkLog, type NetworkLog } from './network/NetworkLog';
+import { deviceNetworkMonitor, type NetworkMonitor } from './network/networkMonitor';
+import { deviceSecureStorage } from './secureStorage/deviceSecureStorage';
+import type { SecureStorage } from './secureStorage/SecureStorage';
+import { deviceViewCapture, type ViewCapture } from './viewCapture';
+
+/** Everything with a side effect outside the process. The entry point hands it in. */
+export interface Services {
+  animeApi: AnimeApi;
+  audio: AudioService;
+  links: LinkService;
+  haptics: HapticsService;
+  networkLog: NetworkLog;
+  networkMonitor: NetworkMonitor;
+  files: FileService;
+  viewCapture: ViewCapture;
+  imageCache: ImageCache;
+  clipboard: ClipboardService;
+  secureStorage: SecureStorage;
+  sync: SyncService;
+  storage: KeyValueStorage;
+}
+
+export function createServices(config: AppConfig, importSyncModule: SyncModuleImporter): Services {
+  const networkLog = createNetworkLog();
+  return {
+    animeApi: createAnimeApi({
+      apiUrl: `${config.functionsUrl}/serveApi`,
+      coverUrl: `${config.functionsUrl}/serveCoverImage`,
+      headers: CONSTANT_HEADERS,
+      networkLog,
+    }),
+    audio: createAudioService(networkLog),
+    links: createLinkService(networkLog),
+    haptics: deviceHaptics,
+    networkLog,
+    networkMonitor: deviceNetworkMonitor,
+    files: deviceFiles,
+    viewCapture: deviceViewCapture,
+    imageCache: deviceImageCache,
+    clipboard: deviceClipboard,
+    secureStorage: deviceSecureStorage,
+    sync: createSyncService(importSyncModule, { config, networkLog, storage: deviceStorage }),
+    storage: deviceStorage,
+  };
+}

@@ -1,0 +1,34 @@
+import { usePathname } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import { useScheduleRefresh } from '@/features/schedule';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectEntries } from '@/store/library/librarySelectors';
+
+import { useKeyedHistoryEntry } from '../hooks/useKeyedHistoryEntry';
+import { useMetadataRefresh } from '../hooks/useMetadataRefresh';
+import { useModulePreload } from '../hooks/useModulePreload';
+import { useSyncEngine } from '../hooks/useSyncEngine';
+
+const START_DELAY_MS = 300;
+
+function RunningTasks() {
+  const isLibraryOpen = usePathname() === '/';
+  useMetadataRefresh();
+  // Any title enables the request, so that it reveals nothing about statuses.
+  useScheduleRefresh(useAppSelector((state) => isLibraryOpen && selectEntries(state).length > 0));
+  useSyncEngine();
+  useModulePreload(isLibraryOpen);
+  useKeyedHistoryEntry();
+  return null;
+}
+
+/** Starts after the first screen has been painted. Its subscriptions do not render the navigator again. */
+export function BackgroundTasks() {
+  const [hasStarted, setHasStarted] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasStarted(true), START_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return hasStarted && <RunningTasks />;
+}

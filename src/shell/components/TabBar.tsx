@@ -1,0 +1,130 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Touchable } from '@/components/controls/Touchable';
+import { Icon } from '@/components/Icon';
+import { useLayout } from '@/hooks/useLayout';
+import {
+  colors,
+  COMPACT_FONT_SCALE_LIMIT,
+  contentWidths,
+  MIN_TOUCH_SIZE,
+  radii,
+  shadows,
+  spacing,
+} from '@/theme';
+
+import { AppLogo } from './AppLogo';
+import { TABS } from '../tabs';
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const { hasTopNavigation } = useLayout();
+
+  const tabs = TABS.map(({ routeName, labelKey, icon }) => {
+    const route = state.routes.find(({ name }) => name === routeName);
+    const isActive = route === state.routes[state.index];
+    const activeColor = hasTopNavigation ? 'onAccent' : 'accentText';
+    const color = isActive ? activeColor : 'secondaryText';
+    return (
+      <Touchable
+        key={routeName}
+        role="tab"
+        aria-selected={isActive}
+        testID={`tab-${labelKey}`}
+        style={hasTopNavigation ? [styles.topTab, isActive && styles.activeTopTab] : styles.bottomTab}
+        onPress={() => {
+          navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
+          if (!isActive) navigation.navigate(routeName);
+        }}
+      >
+        <View style={!hasTopNavigation && [styles.iconPill, isActive && styles.activeIconPill]}>
+          <Icon name={isActive ? icon : `${icon}-outline`} size={hasTopNavigation ? 17 : 22} color={color} />
+        </View>
+        <AppText
+          variant={hasTopNavigation ? 'label' : 'captionBold'}
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        >
+          {t(`common.tabs.${labelKey}`)}
+        </AppText>
+      </Touchable>
+    );
+  });
+
+  if (!hasTopNavigation) {
+    return (
+      <View role="navigation" style={[styles.bottomBar, { paddingBottom: insets.bottom }]}>
+        <View role="tablist" style={styles.bottomTabs}>
+          {tabs}
+        </View>
+      </View>
+    );
+  }
+  return (
+    <View role="navigation" style={styles.topBar}>
+      <View style={styles.topBarContent}>
+        <AppLogo />
+        <AppText variant="title">{t('common.appName')}</AppText>
+        <View role="tablist" style={styles.topTabs}>
+          {tabs}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bottomBar: {
+    borderTopLeftRadius: radii.panel,
+    borderTopRightRadius: radii.panel,
+    backgroundColor: colors.inset,
+    boxShadow: shadows.tabBar,
+  },
+  bottomTabs: { flexDirection: 'row' },
+  bottomTab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.panel,
+  },
+  iconPill: {
+    width: 52,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.card,
+  },
+  activeIconPill: { backgroundColor: colors.accentTint },
+  topBar: { alignItems: 'center', backgroundColor: colors.inset },
+  topBarContent: {
+    width: '100%',
+    maxWidth: contentWidths.page,
+    minHeight: 70,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  topTabs: {
+    flexDirection: 'row',
+    marginLeft: spacing.xl,
+    padding: 3,
+    borderRadius: radii.card,
+    backgroundColor: colors.group,
+  },
+  topTab: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.input,
+  },
+  activeTopTab: { backgroundColor: colors.accentFill },
+});

@@ -1,0 +1,96 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+
+import type { KeyValueStorage, StorageItem } from '../adapters/KeyValueStorage';
+import { findKeysByPrefix } from '../storageKeys';
+import { getShardKeyPrefix, listShardKeys, type Manifest } from './manifest';
+import { type Commit, getCurrentVersion, type Partition } from './Partition';
+import { planShards } from './planShards';
+import { clearTables, getTable } from './tablePaths';
+
+const SHARD_ID_LENGTH = 12;
+
+function planCommit(partition: Partition, lastCommit: Commit, state: object) {
+  const { rowSchemasByPath = {} } = partition;
+  const newShards: StorageItem[] = [];
+  const manifest: Manifest = {
+    version: getCurrentVersion(partition),
+    state: clearTables(state, Object.keys(rowSchemasByPath)),
+    shardsByPath: {},
+  };
+  partition.schema.parse(manifest.state);
+  // The shards of an older version hold rows that were migrated in memory only.
+  const reusableManifest = lastCommit.manifest?.version === manifest.version ? lastCommit.manifest : null;
+
+  for (const [path, rowSchema] of Object.entries(rowSchemasByPath)) {
+    manifest.shardsByPath[path] = planShards({
+      table: getTable(state, path),
+      rowSchema,
+      storedTable: getTable(lastCommit.state, path),
+      storedShards: reusableManifest?.shardsByPath[path] ?? [],
+      addShard(text) {
+        const key = getShardKeyPrefix(partition.key) + nanoid(SHARD_ID_LENGTH);
+        newShards.push([key, text]);
+        return key;
+      },
+    });
+  }
+  return { manifest, newShards };
+}
+
+function findUnreferencedKeys(keys: string[], manifest: Manifest | null): string[] {
+  const referencedKeys = new Set(listShardKeys(manifest));
+  return keys.filter((key) => !referencedKeys.has(key));
+}
+
+async function replaceManifest(
+  storage: KeyValueStorage,
+  partition: Partition,
+  lastCommit: Commit,
+  state: object,
+) {
+  const { manifest, newShards } = planCommit(partition, lastCommit, state);
+  if (isEqual(manifest, lastCommit.manifest)) return { ...lastCommit, state };
+
+  const manifestText = JSON.stringify(manifest);
+  const isCommitted = await storage.compareAndSet({
+    key: partition.key,
+    expectedValue: lastCommit.manifestText,
+    value: manifestText,
+    referencedItems: newShards,
+  });
+  if (!isCommitted) return null;
+  // The commit stands even if this removal fails, and removeOrphanedShards repeats it.
+  await storage
+    .removeItems(findUnreferencedKeys(listShardKeys(lastCommit.manifest), manifest))
+    .catch(() => undefined);
+  return { state, manifest, manifestText };
+}
+
+/**
+ * Writes the changed shards under new keys and then the manifest, so an interrupted write leaves
+ * `lastCommit` intact. Resolves to null when storage no longer holds `lastCommit`.
+ */
+export async function writeCommit(
+  storage: KeyValueStorage,
+  partition: Partition,
+  lastCommit: Commit,
+  state: object,
+): Promise<Commit | null> {
+  if (lastCommit.manifest) return replaceManifest(storage, partition, lastCommit, state);
+  if (isEqual(state, lastCommit.state)) return { ...lastCommit, state };
+  if (partition.kind !== 'library') return replaceManifest(storage, partition, lastCommit, state);
+  // An empty manifest precedes the first shard, so that shards without a manifest always mean damage.
+  const emptyCommit = await replaceManifest(storage, partition, lastCommit, lastCommit.state);
+  return emptyCommit && replaceManifest(storage, partition, emptyCommit, state);
+}
+
+/** Removes the shards that an interrupted write left behind. */
+export async function removeOrphanedShards(storage: KeyValueStorage, { key }: Partition, lastCommit: Commit) {
+  const shardKeys = await findKeysByPrefix(storage, getShardKeyPrefix(key));
+  const orphanedKeys = findUnreferencedKeys(shardKeys, lastCommit.manifest);
+  // The manifest is compared after the keys are listed, so the shards of a newer commit are never removed.
+  if (orphanedKeys.length > 0 && (await storage.getItem(key)) === lastCommit.manifestText) {
+    await storage.removeItems(orphanedKeys);
+  }
+}

@@ -1,0 +1,39 @@
+import dayjs from 'dayjs';
+
+import { createBackupFile } from '@mitacho/core/backup/backupFile';
+import { formatMalXml } from '@mitacho/core/backup/formatMalXml';
+import type { LibraryFileFormat } from '@mitacho/core/backup/planImport';
+
+import { backupExported } from './backupSlice';
+import { selectEntries } from '../library/librarySelectors';
+import { selectMetadataByAnimeId } from '../metadata/metadataSelectors';
+import type { AppThunk } from '../storeTypes';
+
+const FILE_DATE_FORMAT = 'YYYY-MM-DD';
+
+function shareBackup(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { files }) => {
+    const backupFile = createBackupFile(selectEntries(getState()), Date.now());
+    await files.shareFile({
+      name: `mitacho-backup-${dayjs().format(FILE_DATE_FORMAT)}.json`,
+      mimeType: 'application/json',
+      contents: `${JSON.stringify(backupFile, null, 2)}\n`,
+    });
+    // expo-sharing does not report whether the viewer cancelled the share sheet.
+    dispatch(backupExported(backupFile.exportedAt));
+  };
+}
+
+function shareMalList(): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { files }) => {
+    await files.shareFile({
+      name: `mitacho-myanimelist-${dayjs().format(FILE_DATE_FORMAT)}.xml`,
+      mimeType: 'application/xml',
+      contents: formatMalXml(selectEntries(getState()), selectMetadataByAnimeId(getState())),
+    });
+  };
+}
+
+export function shareLibraryFile(format: LibraryFileFormat): AppThunk<Promise<void>> {
+  return format === 'json' ? shareBackup() : shareMalList();
+}

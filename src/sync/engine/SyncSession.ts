@@ -1,0 +1,17 @@
+import type { AppDispatch, RootState } from '@/store/storeTypes';
+
+import type { CloudLibrary, SyncClient } from '../SyncClient';
+
+export interface SyncStore {
+  dispatch: AppDispatch;
+  getState: () => RootState;
+  subscribe: (listener: () => void) => () => void;
+}
+
+/** One connection attempt. Nothing in a session may dispatch once `signal` is aborted. */
+export interface SyncSession {
+  store: SyncStore;
+  client: SyncClient;
+  library: CloudLibrary;
+  signal: AbortSignal;
+}

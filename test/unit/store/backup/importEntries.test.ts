@@ -1,0 +1,151 @@
+import { selectImportUndo } from '@/store/backup/backupSelectors';
+import { importEntries, undoImport } from '@/store/backup/importEntries';
+import type { AppStore } from '@/store/createAppStore';
+import { editEntries } from '@/store/library/editEntries';
+import { entriesReconciled } from '@/store/library/entriesSlice';
+import { selectEntries, selectEntry } from '@/store/library/librarySelectors';
+import type { ImportMode } from '@mitacho/core/backup/planImport';
+import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
+
+import { createStoreWithEntries, NOW, NOW_MS, parseValidFile, setClock } from './importHelpers';
+import { buildBackupJson, buildMalAnime, buildMalXml } from '../../../fakes/backupBuilders';
+import { buildEntry } from '../../../fakes/builders';
+
+const OLDER = '2026-01-01T00:00:00.000Z';
+const NEWER = '2026-09-01T00:00:00.000Z';
+const FUTURE = '2099-01-01T00:00:00.000Z';
+
+function importBackup(store: AppStore, entries: LibraryEntry[], mode: ImportMode) {
+  return store.dispatch(importEntries(parseValidFile(buildBackupJson(entries)), mode));
+}
+
+function getStatuses(store: AppStore) {
+  return Object.fromEntries(selectEntries(store.getState()).map(({ animeId, status }) => [animeId, status]));
+}
+
+const storedEntries = [buildEntry(1), buildEntry(2), buildEntry(3), buildEntry(4, { deleted: true })];
+const fileEntries = [
+  buildEntry(1, { status: 'watching', updatedAt: NEWER, id: '0b9f6c1e-3c1d-4a7e-9b51-7d0c2f4e8a10' }),
+  ...[2, 4, 5].map((animeId) => buildEntry(animeId, { status: 'watching', updatedAt: OLDER })),
+];
+
+let store: AppStore;
+
+beforeEach(() => {
+  setClock(NOW_MS);
+  store = createStoreWithEntries(storedEntries);
+});
+
+describe('Merge', () => {
+  test('keeps the newer version of each title, whatever its uuid', () => {
+    const plan = importBackup(store, fileEntries, 'merge');
+    expect(plan).toMatchObject({ addedCount: 1, updatedCount: 1, removedCount: 0, staysRemovedCount: 1 });
+    expect(getStatuses(store)).toEqual({ 1: 'watching', 2: 'want', 3: 'want', 5: 'watching' });
+    expect(selectEntry(store.getState(), 1)).toEqual(buildEntry(1, { status: 'watching', updatedAt: NEWER }));
+  });
+
+  test('applies a newer tombstone, and restores a title edited after its removal', () => {
+    const tombstones = [1, 9].map((animeId) => buildEntry(animeId, { deleted: true, updatedAt: NEWER }));
+    const plan = importBackup(store, [...tombstones, buildEntry(4, { updatedAt: NEWER })], 'merge');
+    expect(plan).toMatchObject({ addedCount: 1, updatedCount: 0, removedCount: 1, staysRemovedCount: 0 });
+    expect(getStatuses(store)).toEqual({ 2: 'want', 3: 'want', 4: 'want' });
+  });
+});
+
+describe('Replace', () => {
+  test('stores the file and the removals as new edits', () => {
+    const plan = importBackup(store, fileEntries, 'replace');
+    expect(plan).toMatchObject({ addedCount: 2, updatedCount: 2, removedCount: 1, staysRemovedCount: 0 });
+    expect(getStatuses(store)).toEqual({ 1: 'watching', 2: 'watching', 4: 'watching', 5: 'watching' });
+    const { entries } = store.getState().library;
+    expect(Object.values(entries).map((entry) => entry.updatedAt)).toEqual(Array(5).fill(NOW));
+  });
+
+  test('wins over a stored entry dated in the future', () => {
+    store = createStoreWithEntries([buildEntry(2, { updatedAt: FUTURE })]);
+    importBackup(store, fileEntries, 'replace');
+    expect(selectEntry(store.getState(), 2)).toMatchObject({
+      status: 'watching',
+      updatedAt: '2099-01-01T00:00:00.001Z',
+    });
+  });
+});
+
+describe('timestamps in the future', () => {
+  test.each(['merge', 'replace'] as const)('%s lowers them to the present', (mode) => {
+    const createTimestamps = (timestamp: string) => ({
+      addedAt: timestamp,
+      statusChangedAt: timestamp,
+      completedAt: timestamp,
+      updatedAt: timestamp,
+    });
+    importBackup(store, [buildEntry(1, createTimestamps('9999-12-31T23:59:59.999Z'))], mode);
+    expect(selectEntry(store.getState(), 1)).toMatchObject(createTimestamps(NOW));
+
+    setClock(NOW_MS + 1000);
+    store.dispatch(editEntries([{ animeId: 1 }], { type: 'score', userScore: 8 }));
+    expect(selectEntry(store.getState(), 1)).toMatchObject({
+      userScore: 8,
+      updatedAt: '2026-11-15T09:00:01.000Z',
+    });
+  });
+
+  test.each([
+    ['2026-11-16T00:00:00.000Z', '2026-11-16T00:00:00.000Z'],
+    [FUTURE, null],
+  ])('the calendar finish date %s becomes %s', (completedAt, expectedCompletedAt) => {
+    importBackup(
+      store,
+      [buildEntry(7, { status: 'completed', completedAt, completedAtPrecision: 'day' })],
+      'merge',
+    );
+    expect(selectEntry(store.getState(), 7)?.completedAt).toBe(expectedCompletedAt);
+  });
+});
+
+describe('a MyAnimeList file', () => {
+  const file = parseValidFile(buildMalXml([1, 4, 5].map((animeId) => buildMalAnime(animeId))));
+
+  test('Merge adds only the titles that the library lacks', () => {
+    expect(store.dispatch(importEntries(file, 'merge'))).toMatchObject({ addedCount: 2, updatedCount: 0 });
+    expect(getStatuses(store)).toEqual({ 1: 'want', 2: 'want', 3: 'want', 4: 'completed', 5: 'completed' });
+  });
+
+  test('Replace keeps the date on which a title was added, and its unknown finish date', () => {
+    store.dispatch(importEntries(file, 'replace'));
+    expect(selectEntry(store.getState(), 1)).toEqual(
+      buildEntry(1, { status: 'completed', statusChangedAt: NOW, updatedAt: NOW }),
+    );
+  });
+});
+
+describe('undo', () => {
+  beforeEach(() => {
+    importBackup(store, fileEntries, 'replace');
+  });
+
+  test('reverts only the entries unchanged since, as new edits', () => {
+    store.dispatch(editEntries([{ animeId: 2 }], { type: 'status', status: 'favourite' }));
+    expect(selectImportUndo(store.getState())).toMatchObject({ changes: { length: 4 }, editedCount: 1 });
+
+    store.dispatch(undoImport());
+    expect(getStatuses(store)).toEqual({ 1: 'want', 2: 'favourite', 3: 'want' });
+    expect(selectEntry(store.getState(), 1)).toEqual(
+      buildEntry(1, { updatedAt: '2026-11-15T09:00:00.001Z' }),
+    );
+    expect(store.getState().library.importSnapshot).toEqual({});
+  });
+
+  test('after a purge, restores the titles that the import removed and not those that the viewer removed', () => {
+    store.dispatch(editEntries([{ animeId: 1 }], { type: 'remove' }));
+    store.dispatch(entriesReconciled({ entries: [], purgedAnimeIds: [1, 3] }));
+    store.dispatch(undoImport());
+    expect(getStatuses(store)).toEqual({ 2: 'want', 3: 'want' });
+  });
+
+  test('survives a later import that changes nothing', () => {
+    expect(importBackup(store, fileEntries, 'replace').changes).toEqual([]);
+    store.dispatch(undoImport());
+    expect(getStatuses(store)).toEqual({ 1: 'want', 2: 'want', 3: 'want' });
+  });
+});
