@@ -9,8 +9,6 @@ import { runProcess } from './runProcess';
 import { waitUntil } from './waitUntil';
 import { OperatorError } from '../../functions/src/OperatorError';
 
-// The first start on a new machine downloads the Firestore emulator.
-const START_TIMEOUT_MS = 300_000;
 const STOP_TIMEOUT_MS = 90_000;
 /** Matches what a function logs, and the CLI's errors. Its other output goes only to the log file. */
 const FORWARDED_LINE_PATTERN = /^(>|⬢ +(functions|firestore)|Error:)|downloading/;
@@ -36,19 +34,22 @@ export async function startEmulators(
   let isReady = false;
   void runProcess(scope, ['firebase', ...commandArguments], {
     cwd: getStackDirectory(portOffset),
-    // The emulator starts one process for each concurrent request, by default up to 50.
-    env: { FUNCTIONS_EMULATOR_PARALLEL: '12' },
+    env: {
+      // The emulator starts one process for each concurrent request, by default up to 50.
+      FUNCTIONS_EMULATOR_PARALLEL: '12',
+      // In seconds. It limits both function discovery and the start of a worker, and cannot be disabled.
+      FUNCTIONS_DISCOVERY_TIMEOUT: '86400',
+    },
     forceKillAfterDelay: STOP_TIMEOUT_MS,
     onOutputLine(line) {
       logStream.write(`${line}\n`);
       if (FORWARDED_LINE_PATTERN.test(line)) console.log(line);
+      // The CLI keeps running after this error, so the first search would be retried forever.
+      if (!isReady && line.includes('Failed to load function definition'))
+        scope.reportFailure(new OperatorError(`The functions failed to load. See ${logPath}.`));
       isReady ||= line.includes('All emulators ready');
     },
   }).then(() => scope.reportFailure(new OperatorError(`The emulators exited. See ${logPath}.`)));
 
-  await waitUntil(
-    () => Promise.resolve(isReady),
-    START_TIMEOUT_MS,
-    `The emulators did not start. See ${logPath}.`,
-  );
+  await waitUntil(() => Promise.resolve(isReady), `the emulators (see ${logPath})`);
 }

@@ -5,8 +5,6 @@ import { runProcess } from './runProcess';
 import { waitUntil } from './waitUntil';
 import { OperatorError } from '../../functions/src/OperatorError';
 
-const START_TIMEOUT_MS = 180_000;
-
 /** Requests the page and its scripts, so that Metro has bundled them before a browser asks. */
 async function requestWebBundle(appUrl: string): Promise<boolean> {
   const html = await (await fetch(appUrl)).text();
@@ -29,9 +27,5 @@ export async function startExpo(scope: Scope, portOffset: number, lanHost?: stri
       },
     },
   ).then(() => scope.reportFailure(new OperatorError('The Expo dev server exited.')));
-  await waitUntil(
-    () => requestWebBundle(`http://localhost:${port}`),
-    START_TIMEOUT_MS,
-    'The Expo dev server did not start.',
-  );
+  await waitUntil(() => requestWebBundle(`http://localhost:${port}`), 'the Expo dev server');
 }

@@ -6,7 +6,6 @@ import type { StackAddresses } from './addresses';
 import { getEmulatorLogPath } from './startEmulators';
 import { waitUntil } from './waitUntil';
 
-const SEARCH_TIMEOUT_MS = 30_000;
 const WARM_WORKER_COUNT = 3;
 
 async function findFirstAnimeId(apiUrl: string): Promise<number | undefined> {
@@ -28,8 +27,7 @@ export async function warmUpFunctions({ apiUrl, coverUrl, portOffset }: StackAdd
   await waitUntil(
     // Each overlapping request starts a worker process, a delay that the first screen would otherwise have.
     () => Promise.all(range(WARM_WORKER_COUNT).map(requestSearchAndCover)).then(() => true),
-    SEARCH_TIMEOUT_MS,
-    `The search endpoint does not answer. See ${getEmulatorLogPath(portOffset)}.`,
+    `the first search (see ${getEmulatorLogPath(portOffset)})`,
   );
   // No scheduled job runs in the emulator. The endpoint loads and stores the week on its first request.
   await (await fetch(`${apiUrl}/schedule`)).arrayBuffer();

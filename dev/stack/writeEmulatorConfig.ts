@@ -1,5 +1,5 @@
-import { writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join, relative } from 'node:path';
 
 import { mapValues } from 'es-toolkit';
 
@@ -19,9 +19,10 @@ export interface EmulatorConfig {
 export async function writeEmulatorConfig({ portOffset, bindHost, functionsEnvironment }: EmulatorConfig) {
   const { auth, functions, firestore, firestoreWebSocket, hub, logging, eventarc, tasks } =
     getPorts(portOffset);
+  const stackDirectory = getStackDirectory(portOffset);
   const config = {
     firestore: mapValues(baseConfig.firestore, (filePath) => join(REPOSITORY_ROOT, filePath)),
-    functions: { source: 'functions' },
+    functions: { source: relative(stackDirectory, getFunctionsDirectory(portOffset)) },
     emulators: {
       ...baseConfig.emulators,
       ...mapValues({ hub, logging, eventarc, tasks }, (port) => ({ host: LOOPBACK_HOST, port })),
@@ -29,7 +30,8 @@ export async function writeEmulatorConfig({ portOffset, bindHost, functionsEnvir
       firestore: { host: bindHost, port: firestore, websocketPort: firestoreWebSocket },
     },
   };
-  await writeFile(join(getStackDirectory(portOffset), 'firebase.json'), JSON.stringify(config, null, 2));
+  await mkdir(stackDirectory, { recursive: true });
+  await writeFile(join(stackDirectory, 'firebase.json'), JSON.stringify(config, null, 2));
 
   const lines = Object.entries(functionsEnvironment).map(
     ([name, value = '']) => `${name}=${JSON.stringify(value)}\n`,
