@@ -83,13 +83,6 @@ module.exports = defineConfig([
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'ImportDeclaration[source.value="zod"]',
-          message: 'Import from "zod/v3": the default entry adds 95 kB (gzip) to the first screen.',
-        },
-      ],
     },
   },
   // Playwright requires a destructuring pattern as the first parameter of a fixture.

@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { z } from 'zod';
 
 import { preloadIconFont } from '@/components/Icon';
 import type { Services } from '@/services/services';
@@ -9,6 +10,8 @@ import { AppProviders } from '@/shell/components/AppProviders';
 import { createStoreLoader } from '@/storage/persistence/StoreLoader';
 
 export function registerApp(services: Services): void {
+  // zod otherwise compiles schemas with `new Function`, which the page's policy forbids and Hermes runs unoptimized.
+  z.config({ jitless: true });
   void preventAutoHideAsync();
   const storeLoader = createStoreLoader(services);
   preloadIconFont();

@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import type { z } from 'zod/v3';
+import type { z } from 'zod';
 
 /** Reads a JSON Lines file of the `data` directory. */
-export function readDataFile<Row>(fileName: string, rowSchema: z.ZodType<Row, z.ZodTypeDef, unknown>): Row[] {
+export function readDataFile<Row>(fileName: string, rowSchema: z.ZodType<Row>): Row[] {
   const lines = readFileSync(join(__dirname, 'data', fileName), 'utf8')
     .trim()
     .split('\n');

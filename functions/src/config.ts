@@ -1,5 +1,5 @@
 import { mapValues, omitBy } from 'es-toolkit';
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { httpUrlSchema } from '@mitacho/core/primitives';
 
@@ -68,11 +68,11 @@ const tokensSchema = z
       return JSON.parse(text);
     } catch {
       // The message of the SyntaxError would quote the secret.
-      context.addIssue({ code: 'custom', message: 'Expected a JSON object', fatal: true });
+      context.addIssue({ code: 'custom', message: 'Expected a JSON object' });
       return z.NEVER;
     }
   })
-  .pipe(z.object({ catalogue: tokenSchema, community: tokenSchema }).strict());
+  .pipe(z.strictObject({ catalogue: tokenSchema, community: tokenSchema }));
 
 const coverOriginsSchema = z
   .string()
@@ -92,10 +92,7 @@ export function loadConfig(environment: Environment): FunctionsConfig {
   );
   const problems: string[] = [];
 
-  function readVariable<Value>(
-    name: string,
-    schema: Pick<z.ZodType<Value, z.ZodTypeDef, unknown>, 'safeParse'>,
-  ) {
+  function readVariable<Value>(name: string, schema: Pick<z.ZodType<Value>, 'safeParse'>) {
     const { data, error } = schema.safeParse(variables[name]);
     if (error)
       problems.push(`${name} is ${variables[name] ? `invalid (${error.issues[0]?.message})` : 'missing'}`);

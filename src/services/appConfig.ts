@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 export interface AppConfig {
   /** The address under which each Cloud Function is served by its name, without a trailing slash. */
@@ -7,7 +7,7 @@ export interface AppConfig {
   firebaseProjectId: string;
 }
 
-const requiredText = z.string({ required_error: 'is not set' }).trim().min(1, 'is empty');
+const requiredText = z.string({ error: 'is not set' }).trim().min(1, 'is empty');
 
 const environmentSchema = z.object({
   EXPO_PUBLIC_FUNCTIONS_URL: requiredText.regex(/^https:\/\/[^\s/]\S*$/, 'must be an https URL'),

@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { animeDetailSchema } from '@mitacho/core/catalogue/animeDetail';
 import { timestampSchema } from '@mitacho/core/primitives';

@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
 import { XMLParser } from 'fast-xml-parser';
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { createAirings } from '@mitacho/core/schedule/airings';
 import { getStartMs, LATE_NIGHT_START_MINUTES } from '@mitacho/core/schedule/broadcastTime';

@@ -1,5 +1,5 @@
 import { uniqBy } from 'es-toolkit';
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { animeCacheSchema } from '@mitacho/core/catalogue/anime';
 import { foldWidthAndCase } from '@mitacho/core/search/normalizeText';

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 
 import { countBy, sumBy } from 'es-toolkit';
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { type ImportFile, parseImportFile } from '@mitacho/core/backup/parseImportFile';
 import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
@@ -36,7 +36,9 @@ function computeCounts({ entries, duplicateCount, missingIdCount }: ImportFile) 
 }
 
 export default function checkMalExports({ directory, readJson, reportCheck }: RecordingsContext) {
-  const expectedByFileName = z.record(z.record(z.unknown())).parse(readJson(`${SUBDIRECTORY}/expected.json`));
+  const expectedByFileName = z
+    .record(z.string(), z.record(z.string(), z.unknown()))
+    .parse(readJson(`${SUBDIRECTORY}/expected.json`));
   for (const [fileName, expectedCounts] of Object.entries(expectedByFileName)) {
     // The bytes are read as they are, so that decompression and decoding are checked too.
     const { file, problem } = parseImportFile(

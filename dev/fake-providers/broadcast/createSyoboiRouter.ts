@@ -1,6 +1,6 @@
 import { escape } from 'es-toolkit';
 import { Router } from 'express';
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { listCalendarTitles } from './CalendarTitle';
 import { CHANNELS } from './channels';
@@ -25,7 +25,7 @@ const rangeSchema = z
 const titleIdsSchema = z
   .string()
   .transform((text) => text.split(',').map(Number))
-  .pipe(z.array(z.number().int()).max(MAX_TITLE_ID_COUNT));
+  .pipe(z.array(z.int()).max(MAX_TITLE_ID_COUNT));
 
 function formatElement(name: string, content: string): string {
   return `<${name}>${content}</${name}>`;

@@ -1,6 +1,6 @@
 import { omit, sortBy } from 'es-toolkit';
 import { Router, type Request, type Response } from 'express';
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { createPage, createResourceBody } from './createResourceBody';
 import type { JikanRecord } from './JikanRecord';

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { jikanRecordSchema, type JikanRecord } from './JikanRecord';
 import { OperatorError } from '../../../functions/src/OperatorError';

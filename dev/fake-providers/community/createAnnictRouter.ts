@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { getArticleUrl } from '../encyclopedia/createMediaWikiRouter';
 import { FAKE_COMMUNITY_TOKEN } from '../getFakeProviderEnvironment';

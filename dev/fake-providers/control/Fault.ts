@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 /** Selects requests to the fake provider server. */
 export const requestFilterSchema = z.object({
@@ -10,16 +10,15 @@ export const requestFilterSchema = z.object({
   includes: z.string().optional(),
 });
 
-export const faultSchema = requestFilterSchema
-  .extend({
-    /** Without a status, the request is answered normally after `delayMs`. */
-    status: z.number().int().min(400).max(599).optional(),
-    retryAfterSeconds: z.number().int().min(0).optional(),
-    delayMs: z.number().int().min(0).max(600_000).optional(),
-    /** The number of requests after which the fault ends. The default is no limit. */
-    requestCount: z.number().int().positive().optional(),
-  })
-  .strict();
+export const faultSchema = z.strictObject({
+  ...requestFilterSchema.shape,
+  /** Without a status, the request is answered normally after `delayMs`. */
+  status: z.int().min(400).max(599).optional(),
+  retryAfterSeconds: z.int().min(0).optional(),
+  delayMs: z.int().min(0).max(600_000).optional(),
+  /** The number of requests after which the fault ends. The default is no limit. */
+  requestCount: z.int().positive().optional(),
+});
 
 export type RequestFilter = z.infer<typeof requestFilterSchema>;
 export type Fault = z.infer<typeof faultSchema>;

@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import sharp from 'sharp';
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { drawCover } from './drawCover';
 import type { JikanRecord } from '../catalogue/JikanRecord';

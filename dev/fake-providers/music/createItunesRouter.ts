@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { getRequestOrigin } from '../getRequestOrigin';
 import type { SampleWork } from '../samples/loadSampleData';

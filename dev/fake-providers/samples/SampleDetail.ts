@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 /** Pairs of a character and a voice actor, or of a role and a name. */
 const creditsSchema = z.array(z.tuple([z.string(), z.string()])).default([]);
@@ -13,7 +13,7 @@ const songSchema = z.object({
 });
 
 export const sampleDetailSchema = z.object({
-  animeId: z.number().int(),
+  animeId: z.int(),
   /** The title in hiragana. */
   reading: z.string().default(''),
   xHandle: z.string().optional(),

@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { SEASONS } from '@mitacho/core/catalogue/season';
 
@@ -24,23 +24,23 @@ export const GENRE_IDS = {
 } as const;
 
 export const sampleTitleSchema = z.object({
-  animeId: z.number().int(),
+  animeId: z.int(),
   titleJa: z.string(),
   titleRomaji: z.string(),
   titleEn: z.string().nullable(),
   synonyms: z.array(z.string()),
   type: z.string(),
-  year: z.number().int().nullable(),
+  year: z.int().nullable(),
   season: z.enum(SEASONS).nullable(),
-  airedFrom: z.string().date().nullable(),
-  airedTo: z.string().date().nullable(),
-  episodeCount: z.number().int().nullable(),
-  episodeMinutes: z.number().int().nullable(),
-  memberCount: z.number().int(),
-  genres: z.array(z.custom<keyof typeof GENRE_IDS>((name: string) => name in GENRE_IDS)),
-  studios: z.array(z.object({ id: z.number().int(), name: z.string() })),
+  airedFrom: z.iso.date().nullable(),
+  airedTo: z.iso.date().nullable(),
+  episodeCount: z.int().nullable(),
+  episodeMinutes: z.int().nullable(),
+  memberCount: z.int(),
+  genres: z.array(z.custom<keyof typeof GENRE_IDS>((name) => String(name) in GENRE_IDS)),
+  studios: z.array(z.object({ id: z.int(), name: z.string() })),
   /** The ids of related titles by the catalogue's name of the relation. */
-  relations: z.record(z.array(z.number().int())).default({}),
+  relations: z.record(z.string(), z.array(z.int())).default({}),
   synopsis: z.string().nullable(),
   officialSiteUrl: z.string().nullable().default(null),
   isAiring: z.boolean().default(false),

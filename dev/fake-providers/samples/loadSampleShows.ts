@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { getBroadcastTime, getStartMs, WEEK_MS } from '@mitacho/core/schedule/broadcastTime';
 
@@ -6,18 +6,18 @@ import { NETWORKS, type NetworkName } from '../broadcast/channels';
 import { readDataFile } from '../readDataFile';
 
 const showSchema = z.object({
-  animeId: z.number().int().optional(),
+  animeId: z.int().optional(),
   /** The name of a fictional show, which has no `animeId` and so matches no catalogue title. */
   title: z.string().optional(),
-  weekday: z.number().int().min(0).max(6),
+  weekday: z.int().min(0).max(6),
   /** For example "25:30". */
   startTime: z.string().regex(/^\d\d:\d\d$/),
-  network: z.custom<NetworkName>((name: string) => name in NETWORKS),
+  network: z.custom<NetworkName>((name) => String(name) in NETWORKS),
   /** The episode that first airs in the current broadcast week. */
-  currentEpisode: z.number().int().positive(),
+  currentEpisode: z.int().positive(),
   isRerun: z.boolean().default(false),
   /** The calendar's `Cat`, for a show that is not anime. */
-  category: z.number().int().optional(),
+  category: z.int().optional(),
 });
 
 export interface SampleShow extends z.infer<typeof showSchema> {

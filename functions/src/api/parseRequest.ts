@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { animeIdSchema } from '@mitacho/core/primitives';
 
@@ -13,7 +13,7 @@ const animeIdParametersSchema = z.object({
 });
 
 /** @throws HttpError with status 400, naming the first invalid parameter of `input`. */
-export function parseRequest<Value>(schema: z.ZodType<Value, z.ZodTypeDef, unknown>, input: unknown): Value {
+export function parseRequest<Value>(schema: z.ZodType<Value>, input: unknown): Value {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
   const [issue] = result.error.issues;

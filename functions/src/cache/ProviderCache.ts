@@ -1,4 +1,4 @@
-import type { z } from 'zod/v3';
+import type { z } from 'zod';
 
 export interface CacheEntry<Value> {
   value: Value;
@@ -9,7 +9,7 @@ export interface CacheLookup<Value> {
   /** Names a title or a shared list. It must never contain a keyword or other request data. */
   key: string;
   /** A stored value that fails this schema is a miss, so a changed format needs no migration. */
-  schema: z.ZodType<Value, z.ZodTypeDef, unknown>;
+  schema: z.ZodType<Value>;
 }
 
 export interface CacheRequest<Value> extends CacheLookup<Value> {

@@ -3,7 +3,7 @@ import { gunzip, gzip } from 'node:zlib';
 
 import { range } from 'es-toolkit';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import type { CacheStore } from './ProviderCache';
 
@@ -13,7 +13,7 @@ const MAX_CHUNK_BYTES = 1_000_000;
 
 const chunkSchema = z.object({
   fetchedAtMs: z.number(),
-  chunkCount: z.number().int(),
+  chunkCount: z.int(),
   body: z.instanceof(Buffer),
 });
 

@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { COVER_SIZES } from '@mitacho/core/catalogue/anime';
 

@@ -1,5 +1,5 @@
 import { compact, sortBy } from 'es-toolkit';
-import type { z } from 'zod/v3';
+import type { z } from 'zod';
 
 import type { BroadcastSong, BroadcastTitle } from '../providers/BroadcastProvider';
 import { japaneseDetailSchema, songListsSchema, type SongNames } from '../providers/detailRecords';

@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { type AnimeCache, animeCacheSchema } from '@mitacho/core/catalogue/anime';
 import { relationSchema } from '@mitacho/core/catalogue/animeDetail';
@@ -15,7 +15,7 @@ const OVERSEAS_ACCOUNT_PATTERN = /_(?:en|En|EN)(?:_|$)|(?:[A-Z]en|[a-z]E[nN]|cn|
 
 const catalogueRecordSchema = titleLinksSchema.extend({
   anime: animeCacheSchema,
-  calendarId: z.number().int().nullable(),
+  calendarId: z.int().nullable(),
   relations: z.array(relationSchema),
   songs: songListsSchema,
 });

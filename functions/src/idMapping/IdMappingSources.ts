@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import type { YearSeason } from '@mitacho/core/catalogue/season';
 import { DAY_MS, HOUR_MS } from '@mitacho/core/duration';
@@ -14,7 +14,7 @@ export interface IdMappingSources {
   getCatalogueIndex: GetCatalogueIndex;
 }
 
-const idSchema = z.number().int();
+const idSchema = z.int();
 const seasonWorksSchema = z.array(
   z.object({
     communityId: idSchema,

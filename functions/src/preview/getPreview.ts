@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import type { PreviewRequest, ThemeSong } from '@mitacho/core/catalogue/animeDetail';
 import { DAY_MS } from '@mitacho/core/duration';

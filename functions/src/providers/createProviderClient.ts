@@ -1,5 +1,5 @@
 import { attempt, clamp } from 'es-toolkit';
-import type { z } from 'zod/v3';
+import type { z } from 'zod';
 
 import type { ProviderConfig } from '../config';
 import { createRateLimiter } from './createRateLimiter';
@@ -32,10 +32,7 @@ export interface ProviderRequest extends ProviderRequestOptions {
 export interface ProviderClient {
   requestText: (request: ProviderRequest) => Promise<string>;
   /** Parses the body as JSON, whatever its content type, and validates it against `schema`. */
-  requestJson: <Body>(
-    request: ProviderRequest,
-    schema: z.ZodType<Body, z.ZodTypeDef, unknown>,
-  ) => Promise<Body>;
+  requestJson: <Body>(request: ProviderRequest, schema: z.ZodType<Body>) => Promise<Body>;
 }
 
 export interface ProviderClientOptions {

@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { creditSchema, episodeSchema } from '@mitacho/core/catalogue/animeDetail';
 import { httpUrlSchema } from '@mitacho/core/primitives';
@@ -16,7 +16,7 @@ export const catalogueEpisodeListSchema = z.array(
 export const creditListSchema = z.array(creditSchema.omit({ animeId: true }));
 
 /** The spellings of one song's title and of its artist, Japanese first. */
-const songNamesSchema = z.object({ titles: z.array(z.string()).nonempty(), artists: z.array(z.string()) });
+const songNamesSchema = z.object({ titles: z.tuple([z.string()], z.string()), artists: z.array(z.string()) });
 
 export const songListsSchema = z.object({ OP: z.array(songNamesSchema), ED: z.array(songNamesSchema) });
 

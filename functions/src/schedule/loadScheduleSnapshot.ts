@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit';
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { DAY_MS, MINUTE_MS } from '@mitacho/core/duration';
 import { addWeeks, getWeekStartMs } from '@mitacho/core/schedule/broadcastTime';

@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { TITLE_LANGUAGES } from './catalogue/anime';
 import { timestampSchema } from './primitives';

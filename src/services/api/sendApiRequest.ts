@@ -1,6 +1,6 @@
 import axios, { isAxiosError, isCancel } from 'axios';
 import axiosRetry from 'axios-retry';
-import type { z } from 'zod/v3';
+import type { z } from 'zod';
 
 import { apiErrorResponseSchema } from '@mitacho/core/catalogue/apiError';
 

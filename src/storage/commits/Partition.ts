@@ -1,4 +1,4 @@
-import type { z } from 'zod/v3';
+import type { z } from 'zod';
 
 import type { Manifest } from './manifest';
 
@@ -13,9 +13,9 @@ export interface Partition<Key extends string = string> {
    * A failed write of a `cache` is ignored, whereas the others are reported and retried.
    */
   kind: 'library' | 'preference' | 'cache';
-  schema: z.ZodType<object, z.ZodTypeDef, unknown>;
+  schema: z.ZodType<object>;
   /** The tables that are stored in shards. */
-  rowSchemasByPath?: Record<string, z.ZodTypeAny>;
+  rowSchemasByPath?: Record<string, z.ZodType>;
   /** The migration at index n converts version n + 1 to version n + 2. */
   migrations?: Migration[];
 }

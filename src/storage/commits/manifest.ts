@@ -1,20 +1,20 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 const shardReferenceSchema = z.object({
   key: z.string(),
-  firstId: z.number().int(),
-  rowCount: z.number().int(),
+  firstId: z.int(),
+  rowCount: z.int(),
   /** The CRC-32 of the shard's UTF-8 text, as a signed integer. */
-  checksum: z.number().int(),
+  checksum: z.int(),
 });
 
 /** The only part of a manifest that every version of the app has to understand. */
-export const manifestVersionSchema = z.object({ version: z.number().int().min(1) });
+export const manifestVersionSchema = z.object({ version: z.int().min(1) });
 
 export const manifestSchema = manifestVersionSchema.extend({
   /** The state of the partition, with each table empty. */
-  state: z.record(z.unknown()),
-  shardsByPath: z.record(z.array(shardReferenceSchema)),
+  state: z.record(z.string(), z.unknown()),
+  shardsByPath: z.record(z.string(), z.array(shardReferenceSchema)),
 });
 
 export type Manifest = z.infer<typeof manifestSchema>;

@@ -1,6 +1,6 @@
 import { chunk } from 'es-toolkit/array/chunk';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
-import type { z } from 'zod/v3';
+import type { z } from 'zod';
 
 import type { ShardReference } from './manifest';
 import { computeChecksum, encodeShard, type Table } from './shardCodec';
@@ -11,7 +11,7 @@ const MAX_SHARD_LENGTH = 330_000;
 
 interface ShardPlanInput {
   table: Table;
-  rowSchema: z.ZodTypeAny;
+  rowSchema: z.ZodType;
   storedTable: Table;
   storedShards: ShardReference[];
   /** Receives the text of a shard that has to be written, and returns its new key. */

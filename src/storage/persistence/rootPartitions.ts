@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { backupStateSchema } from '@/store/backup/backupSlice';
 import { importSnapshotRecordSchema } from '@/store/backup/importSnapshotSlice';
@@ -26,13 +26,13 @@ export const LIBRARY_PARTITION: RootPartition = {
   key: LIBRARY_KEY,
   kind: 'library',
   schema: z.object({
-    entries: z.record(libraryEntrySchema),
+    entries: z.record(z.string(), libraryEntrySchema),
     syncProgress: syncProgressStateSchema,
-    importSnapshot: z.record(importSnapshotRecordSchema),
+    importSnapshot: z.record(z.string(), importSnapshotRecordSchema),
   }),
   rowSchemasByPath: {
     entries: libraryEntrySchema,
-    'syncProgress.pendingVersions': syncProgressStateSchema.shape.pendingVersions.valueSchema,
+    'syncProgress.pendingVersions': syncProgressStateSchema.shape.pendingVersions.valueType,
     importSnapshot: importSnapshotRecordSchema,
   },
 };
@@ -49,8 +49,8 @@ export const PARTITIONS: RootPartition[] = [
     key: 'metadata',
     kind: 'cache',
     schema: z.object({
-      byAnimeId: z.record(animeCacheSchema),
-      notFoundAtByAnimeId: z.record(timestampSchema),
+      byAnimeId: z.record(z.string(), animeCacheSchema),
+      notFoundAtByAnimeId: z.record(z.string(), timestampSchema),
     }),
     rowSchemasByPath: { byAnimeId: animeCacheSchema, notFoundAtByAnimeId: timestampSchema },
   },
@@ -59,9 +59,9 @@ export const PARTITIONS: RootPartition[] = [
     kind: 'cache',
     schema: scheduleCacheStateSchema,
     rowSchemasByPath: {
-      slots: scheduleCacheStateSchema.shape.slots.element,
-      anime: scheduleCacheStateSchema.shape.anime.element,
-      airedEpisodeCounts: scheduleCacheStateSchema.shape.airedEpisodeCounts.element,
+      slots: scheduleCacheStateSchema.shape.slots.unwrap().element,
+      anime: scheduleCacheStateSchema.shape.anime.unwrap().unwrap().element,
+      airedEpisodeCounts: scheduleCacheStateSchema.shape.airedEpisodeCounts.unwrap().unwrap().element,
     },
   },
 ];

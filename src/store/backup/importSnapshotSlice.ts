@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { libraryEntrySchema } from '@mitacho/core/library/libraryEntry';
 import { timestampSchema } from '@mitacho/core/primitives';

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { LIBRARY_STATUSES, type LibraryStatus } from '@mitacho/core/library/libraryEntry';
 import { type SortOrder, sortOrderSchema } from '@mitacho/core/library/sortOrder';

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { z } from 'zod/v3';
+import type { z } from 'zod';
 
 import { timestampSchema } from '@mitacho/core/primitives';
 import { type ScheduleResponse, scheduleResponseSchema } from '@mitacho/core/schedule/schedule';

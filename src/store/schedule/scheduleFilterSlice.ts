@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { type Channel, channelFilterSchema } from '@mitacho/core/schedule/channelFilter';
 import type { ChannelGroup, Region } from '@mitacho/core/schedule/schedule';

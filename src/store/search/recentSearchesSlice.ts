@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { MAX_KEYWORD_LENGTH } from '@mitacho/core/catalogue/catalogueApi';
 import { foldWidthAndCase } from '@mitacho/core/search/normalizeText';

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import type { SyncCursor } from '@/sync/SyncClient';
 import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
@@ -11,8 +11,8 @@ export const syncProgressStateSchema = z.object({
   /** The linked account. It stays linked in local mode, so that sync can resume. */
   uid: z.string().nullable(),
   /** The `updatedAt` of each local version that the server has not acknowledged, by `animeId`. */
-  pendingVersions: z.record(timestampSchema),
-  cursor: z.number().int().min(0),
+  pendingVersions: z.record(z.string(), timestampSchema),
+  cursor: z.int().min(0),
   /** Null until the first complete read of the linked account. */
   lastReadAt: timestampSchema.nullable(),
 });

@@ -1,5 +1,5 @@
 import { FirebaseError } from 'firebase/app';
-import { ZodError } from 'zod/v3';
+import { ZodError } from 'zod';
 
 import { SyncError, type SyncErrorCode } from '../SyncError';
 

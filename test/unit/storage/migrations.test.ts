@@ -1,5 +1,5 @@
 import { mapValues, range } from 'es-toolkit';
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { createEmptyCommit, type Migration, type Partition } from '@/storage/commits/Partition';
 import { readCommit } from '@/storage/commits/readCommit';
@@ -14,7 +14,7 @@ function definePartition(fieldName: string, migrations: Migration[]): Partition 
   return {
     key: 'library',
     kind: 'library',
-    schema: z.object({ rows: z.record(rowSchema) }),
+    schema: z.object({ rows: z.record(z.string(), rowSchema) }),
     rowSchemasByPath: { rows: rowSchema },
     migrations,
   };

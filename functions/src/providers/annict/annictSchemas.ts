@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { animeIdSchema } from '@mitacho/core/primitives';
 
@@ -9,14 +9,14 @@ const textSchema = z
   .transform((text) => text?.trim() ?? '');
 
 /** A connection, its `nodes` and each node are all nullable. */
-function createNodeListSchema<Node>(nodeSchema: z.ZodType<Node, z.ZodTypeDef, unknown>) {
+function createNodeListSchema<Node>(nodeSchema: z.ZodType<Node>) {
   return z
     .object({ nodes: z.array(nodeSchema.nullable()).nullish() })
     .nullish()
     .transform((connection) => (connection?.nodes ?? []).filter((node) => node !== null));
 }
 
-function createResponseSchema<Work>(workSchema: z.ZodType<Work, z.ZodTypeDef, unknown>) {
+function createResponseSchema<Work>(workSchema: z.ZodType<Work>) {
   const pageInfoSchema = z.object({ hasNextPage: z.boolean(), endCursor: z.string().nullable() });
   return z
     .object({
@@ -33,11 +33,11 @@ function createResponseSchema<Work>(workSchema: z.ZodType<Work, z.ZodTypeDef, un
 }
 
 const workSchema = z.object({
-  annictId: z.number().int(),
+  annictId: z.int(),
   title: textSchema,
   // A free-text field in the service.
   malAnimeId: z.coerce.number().pipe(animeIdSchema).nullable().catch(null),
-  syobocalTid: z.number().int().positive().nullable().catch(null),
+  syobocalTid: z.int().positive().nullable().catch(null),
 });
 
 const workDetailSchema = workSchema.extend({

@@ -1,5 +1,5 @@
 import { range, uniqBy } from 'es-toolkit';
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { calendarDateSchema } from '@mitacho/core/primitives';
 
@@ -16,7 +16,7 @@ const LATER_PAGE_OPTIONS = { priority: -1, maxQueueWaitMs: 30_000 };
 
 const episodeSchema = z
   .object({
-    mal_id: z.number().int(),
+    mal_id: z.int(),
     title: optionalTextSchema,
     title_japanese: optionalTextSchema,
     aired: optionalTextSchema,
@@ -34,7 +34,7 @@ const episodeSchema = z
 
 const episodePageSchema = z.object({
   data: z.array(episodeSchema),
-  pagination: z.object({ last_visible_page: z.number().int() }),
+  pagination: z.object({ last_visible_page: z.int() }),
 });
 
 export function createJikanDetailProvider(client: ProviderClient): CatalogueDetailProvider {

@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { jikanAnimeSchema, jikanFullAnimeSchema } from './jikanAnimeSchema';
 import { mapJikanAnime, mapJikanFullAnime } from './mapJikanAnime';
@@ -11,7 +11,7 @@ const fullAnimeResponseSchema = z.object({ data: jikanFullAnimeSchema });
 const animePageSchema = z.object({
   // One malformed record must not block the refresh of the whole catalogue.
   data: z.array(jikanAnimeSchema.nullable().catch(null)),
-  pagination: z.object({ last_visible_page: z.number().int().min(0) }),
+  pagination: z.object({ last_visible_page: z.int().min(0) }),
 });
 
 export function createJikanClient(config: ProviderConfig): ProviderClient {

@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { animeIdSchema } from '@mitacho/core/primitives';
 
@@ -9,14 +9,14 @@ export const optionalTextSchema = z
   .transform((text) => text?.trim() || null);
 
 /** Turns a missing or null list into an empty one. */
-export function createListSchema<Item extends z.ZodTypeAny>(itemSchema: Item) {
+export function createListSchema<Item extends z.ZodType>(itemSchema: Item) {
   return z
     .array(itemSchema)
     .nullish()
     .transform((items) => items ?? []);
 }
 
-const resourceListSchema = createListSchema(z.object({ mal_id: z.number().int(), name: z.string() }));
+const resourceListSchema = createListSchema(z.object({ mal_id: z.int(), name: z.string() }));
 const imageSetSchema = z
   .object({ image_url: optionalTextSchema, large_image_url: optionalTextSchema })
   .nullish();
@@ -29,14 +29,14 @@ export const jikanAnimeSchema = z.object({
   title_synonyms: createListSchema(z.string()),
   images: z.object({ jpg: imageSetSchema, webp: imageSetSchema }).nullish(),
   type: optionalTextSchema,
-  episodes: z.number().int().nullish(),
+  episodes: z.int().nullish(),
   status: optionalTextSchema,
   aired: z.object({ from: optionalTextSchema, to: optionalTextSchema, string: optionalTextSchema }).nullish(),
   duration: optionalTextSchema,
   rating: optionalTextSchema,
   members: z.number().nullish(),
   season: optionalTextSchema,
-  year: z.number().int().nullish(),
+  year: z.int().nullish(),
   studios: resourceListSchema,
   genres: resourceListSchema,
   explicit_genres: resourceListSchema,
@@ -47,9 +47,7 @@ export const jikanFullAnimeSchema = jikanAnimeSchema.extend({
   relations: createListSchema(
     z.object({
       relation: z.string(),
-      entry: createListSchema(
-        z.object({ mal_id: z.number().int(), type: z.string(), name: optionalTextSchema }),
-      ),
+      entry: createListSchema(z.object({ mal_id: z.int(), type: z.string(), name: optionalTextSchema })),
     }),
   ),
   theme: z

@@ -1,5 +1,5 @@
 import { sortBy, uniq, uniqBy } from 'es-toolkit';
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import type { CreditRecord } from '../detailRecords';
 import { createListSchema } from './jikanAnimeSchema';

@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { httpUrlSchema } from '@mitacho/core/primitives';
 
@@ -31,7 +31,7 @@ const responseSchema = z.object({
   query: z.object({
     redirects: z.array(z.object({ tofragment: z.string().optional() })).default([]),
     // A title with the prefix of another wiki gives no `pages`.
-    pages: z.record(pageSchema).default({}),
+    pages: z.record(z.string(), pageSchema).default({}),
   }),
 });
 

@@ -1,5 +1,5 @@
 import { chunk, compact, sortBy, uniq } from 'es-toolkit';
-import type { z } from 'zod/v3';
+import type { z } from 'zod';
 
 import { HOUR_MS } from '@mitacho/core/duration';
 import { JAPAN_UTC_OFFSET_MS } from '@mitacho/core/schedule/broadcastTime';
@@ -28,7 +28,7 @@ function formatRangeBound(epochMs: number): string {
 export function createSyoboiProvider(client: Pick<ProviderClient, 'requestText'>): BroadcastProvider {
   async function lookUpItems<Item>(
     table: LookupTable,
-    itemSchema: z.ZodType<Item, z.ZodTypeDef, unknown>,
+    itemSchema: z.ZodType<Item>,
     { query, ...options }: Omit<ProviderRequest, 'path'> = {},
   ) {
     const xml = await client.requestText({

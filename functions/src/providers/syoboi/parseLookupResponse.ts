@@ -1,6 +1,6 @@
 import { attempt } from 'es-toolkit';
 import { XMLParser } from 'fast-xml-parser';
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { ProviderError } from '../ProviderError';
 
@@ -16,7 +16,9 @@ export interface LookupResult<Item> {
 export const integerTextSchema = z.string().regex(/^\d+$/).transform(Number);
 
 // An empty element is parsed as "".
-const elementSchema = z.record(z.unknown()).or(z.literal('').transform((): Record<string, unknown> => ({})));
+const elementSchema = z
+  .record(z.string(), z.unknown())
+  .or(z.literal('').transform((): Record<string, unknown> => ({})));
 const resultSchema = z.object({ Code: integerTextSchema });
 
 const xmlParser = new XMLParser({
@@ -35,7 +37,7 @@ function getChild(element: unknown, tagName: string): unknown {
 export function parseLookupResponse<Item>(
   xml: string,
   table: LookupTable,
-  itemSchema: z.ZodType<Item, z.ZodTypeDef, unknown>,
+  itemSchema: z.ZodType<Item>,
 ): LookupResult<Item> {
   // Without validation, a truncated body would parse as a shorter list.
   const [, document] = attempt((): unknown => xmlParser.parse(xml, true));

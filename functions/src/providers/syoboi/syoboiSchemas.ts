@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { integerTextSchema } from './parseLookupResponse';
 import { parseEpisodeTitles, parseTitleComment, parseWikipediaTitle } from './parseTitleMarkup';

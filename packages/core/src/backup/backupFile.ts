@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { createEntryId } from '../library/entryId';
 import { type LibraryEntry, libraryEntrySchema } from '../library/libraryEntry';
@@ -19,7 +19,9 @@ const instantSchema = z
   .string()
   // ECMAScript defines parsing only for the `T` separator and the `+09:00` form of an offset.
   .transform((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
-  .pipe(z.string().datetime({ offset: true }))
+  .pipe(
+    z.iso.datetime({ offset: true }).or(z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute })),
+  )
   .transform((text) => new Date(text).toJSON())
   .pipe(timestampSchema);
 

@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { BACKUP_FORMAT, BACKUP_VERSION, backupEntrySchema, backupEnvelopeSchema } from './backupFile';
 import { ImportError } from './ImportError';
@@ -7,7 +7,7 @@ import { type LibraryEntry, MAX_LIBRARY_ENTRY_COUNT } from '../library/libraryEn
 
 const newerBackupSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
-  version: z.number().int().gt(BACKUP_VERSION),
+  version: z.int().gt(BACKUP_VERSION),
 });
 
 function parseJson(text: string): unknown {

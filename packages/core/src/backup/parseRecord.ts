@@ -1,4 +1,4 @@
-import type { z } from 'zod/v3';
+import type { z } from 'zod';
 
 import { ImportError, type InvalidFieldProblem } from './ImportError';
 
@@ -14,7 +14,7 @@ function quoteValue(value: unknown): string | null {
 
 /** Throws an `ImportError` that names the first invalid field. A `record` that is no object has no fields. */
 export function parseRecord<Output>(
-  schema: z.ZodType<Output, z.ZodTypeDef, unknown>,
+  schema: z.ZodType<Output>,
   record: unknown,
   location: Pick<InvalidFieldProblem, 'format' | 'entryNumber'>,
 ): Output {

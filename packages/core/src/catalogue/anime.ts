@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { animeIdSchema, calendarDateSchema, httpUrlSchema, timestampSchema } from '../primitives';
 import { SEASONS } from './season';
@@ -8,7 +8,7 @@ export const COVER_SIZES = ['small', 'large'] as const;
 export const TITLE_LANGUAGES = ['ja', 'romaji', 'en'] as const;
 
 /** A genre or a studio. */
-export const namedResourceSchema = z.object({ id: z.number().int(), name: z.string() });
+export const namedResourceSchema = z.object({ id: z.int(), name: z.string() });
 
 export const animeCacheSchema = z.object({
   animeId: animeIdSchema,
@@ -20,10 +20,10 @@ export const animeCacheSchema = z.object({
   /** The address of the cover on `serveCoverImage`, or "" when the title has none. */
   imageUrl: z.string(),
   season: z.enum(SEASONS).nullable(),
-  year: z.number().int().nullable(),
+  year: z.int().nullable(),
   genres: z.array(namedResourceSchema),
   studios: z.array(namedResourceSchema),
-  episodesTotal: z.number().int().positive().nullable(),
+  episodesTotal: z.int().positive().nullable(),
   officialSiteUrl: httpUrlSchema.nullable(),
   xUrl: httpUrlSchema.nullable(),
   fetchedAt: timestampSchema,

@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { animeCacheSchema } from './anime';
 import { animeIdSchema, httpUrlSchema, timestampSchema } from '../primitives';
@@ -7,7 +7,7 @@ export const DETAIL_SECTIONS = ['synopsis', 'episodes', 'cast', 'staff', 'relati
 
 export const episodeSchema = z.object({
   animeId: animeIdSchema,
-  number: z.number().int(),
+  number: z.int(),
   /** "" when no source has a title. */
   title: z.string(),
   /** A calendar date at midnight UTC: read its UTC fields in every time zone. */
@@ -38,7 +38,7 @@ export const relationSchema = z.object({
 export const themeSongSchema = z.object({
   animeId: animeIdSchema,
   kind: z.enum(['OP', 'ED']),
-  order: z.number().int().positive(),
+  order: z.int().positive(),
   song: z.string(),
   artist: z.string(),
   previewUrl: httpUrlSchema.nullable(),

@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 export const API_ERROR_CODES = [
   'invalid-request',

@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { animeCacheSchema, namedResourceSchema } from './anime';
 import { animeIdSchema } from '../primitives';
@@ -11,14 +11,14 @@ export const MAX_METADATA_BATCH_SIZE = 500;
 export const searchRequestSchema = z.object({
   keyword: z.string().trim().max(MAX_KEYWORD_LENGTH).optional(),
   season: z.enum(SEASONS).optional(),
-  year: z.number().int().min(1900).max(2200).optional(),
-  genreIds: z.array(z.number().int().positive()).max(100).optional(),
-  studioId: z.number().int().positive().optional(),
+  year: z.int().min(1900).max(2200).optional(),
+  genreIds: z.array(z.int().positive()).max(100).optional(),
+  studioId: z.int().positive().optional(),
 });
 
 export const searchResponseSchema = z.object({
   results: z.array(animeCacheSchema).max(MAX_SEARCH_RESULT_COUNT),
-  totalCount: z.number().int().min(0),
+  totalCount: z.int().min(0),
   /** True when the search by Japanese reading failed, so `results` holds only the index's matches. */
   isPartial: z.boolean().optional(),
 });
@@ -33,7 +33,7 @@ export const metadataResponseSchema = z.object({ results: z.array(animeCacheSche
 export const searchFacetsSchema = z.object({
   genres: z.array(namedResourceSchema),
   studios: z.array(namedResourceSchema),
-  years: z.array(z.number().int()),
+  years: z.array(z.int()),
 });
 
 export const popularAnimeSchema = z.object({

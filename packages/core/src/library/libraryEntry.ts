@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { animeIdSchema, timestampSchema } from '../primitives';
 
@@ -12,16 +12,16 @@ export const MAX_USER_SCORE = 10;
 
 /** Has no free-text field, so that no personal text can reach the cloud. */
 export const libraryEntrySchema = z.object({
-  id: z.string().uuid(),
+  id: z.guid(),
   animeId: animeIdSchema,
   status: z.enum(LIBRARY_STATUSES),
-  watchedEpisodes: z.number().int().min(0).max(MAX_WATCHED_EPISODES),
+  watchedEpisodes: z.int().min(0).max(MAX_WATCHED_EPISODES),
   addedAt: timestampSchema,
   statusChangedAt: timestampSchema,
   completedAt: timestampSchema.nullable(),
   updatedAt: timestampSchema,
   deleted: z.boolean(),
-  userScore: z.number().int().min(1).max(MAX_USER_SCORE).optional(),
+  userScore: z.int().min(1).max(MAX_USER_SCORE).optional(),
   /** Present only while `status` is `watching`. */
   inactiveReason: z.enum(INACTIVE_REASONS).optional(),
   /** When present, `completedAt` is a calendar date in its UTC fields. When absent, it is an instant. */

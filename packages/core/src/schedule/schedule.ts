@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { animeIdSchema, calendarDateSchema, timestampSchema } from '../primitives';
 
@@ -25,19 +25,19 @@ export const scheduleSlotSchema = z.object({
   animeId: animeIdSchema.nullable(),
   title: z.string(),
   /** 0 is Monday. */
-  weekday: z.number().int().min(0).max(6),
+  weekday: z.int().min(0).max(6),
   /** Minutes after midnight in Japan. Values of 1440 and above are late night. */
-  startMinutes: z.number().int().min(0).max(1799),
+  startMinutes: z.int().min(0).max(1799),
   channel: z.string(),
   weekStart: calendarDateSchema,
-  durationMinutes: z.number().int().positive().optional(),
+  durationMinutes: z.int().positive().optional(),
   channelGroup: z.enum(CHANNEL_GROUPS).optional(),
   /** The broadcaster's number, which can continue from an earlier season. Absent for a special. */
-  episodeNumber: z.number().int().min(0).optional(),
+  episodeNumber: z.int().min(0).optional(),
   /** The same episode counted from 1 within `animeId`. Absent when the two cannot be reconciled. */
-  titleEpisodeNumber: z.number().int().positive().optional(),
+  titleEpisodeNumber: z.int().positive().optional(),
   /** Present when the slot holds several consecutive episodes, of which `episodeNumber` is the first. */
-  episodeCount: z.number().int().min(2).optional(),
+  episodeCount: z.int().min(2).optional(),
   isFirstEpisode: z.boolean().optional(),
   isFinalEpisode: z.boolean().optional(),
 });
@@ -45,7 +45,7 @@ export const scheduleSlotSchema = z.object({
 /** The number of episodes of a title that had aired on any channel before the first week of a response. */
 export const airedEpisodeCountSchema = z.object({
   animeId: animeIdSchema,
-  episodeCount: z.number().int().positive(),
+  episodeCount: z.int().positive(),
 });
 
 /** The catalogue's data for an `animeId` of the slots, sent once and not on each channel's slot. */

@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { DIMENSIONS } from './dimensions';
 import { CALENDAR_UNITS, getStartDate } from './period';

@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { DAY_MS } from '../duration';
 import { syncCodeSchema } from './syncCode';

@@ -26,6 +26,7 @@ test.each([
   ['gzip compression', gzipSync(cleanJson)],
   ['unknown keys', buildBackupJson([{ ...entry, note: 'private text' }], { writer: 'other' })],
   ['an offset with a colon', buildVariant({ updatedAt: '2026-05-10T21:00:00+09:00' })],
+  ['a time without seconds', buildVariant({ updatedAt: '2026-05-10T21:00+09:00' })],
   ['an offset without a colon', buildVariant({ addedAt: '2026-05-10T07:00:00-0500' })],
   ['a space before the time', buildVariant({ addedAt: '2026-05-10 12:00:00+00:00' })],
   ['microseconds', buildVariant({ addedAt: '2026-05-10T12:00:00.000000Z' })],

@@ -1,4 +1,4 @@
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import { createProviderCache } from '../../../../functions/src/cache/createProviderCache';
 import { createMemoryCacheStore } from '../../../fakes/createMemoryCacheStore';

@@ -1,7 +1,7 @@
 import type { IncomingMessage, RequestListener } from 'node:http';
 import { gzipSync } from 'node:zlib';
 
-import { z } from 'zod/v3';
+import { z } from 'zod';
 
 import type { Environment } from '../../../../functions/src/config';
 import {
