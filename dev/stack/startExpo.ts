@@ -4,6 +4,7 @@ import type { Scope } from './runInScope';
 import { runProcess } from './runProcess';
 import { waitUntil } from './waitUntil';
 import { OperatorError } from '../../functions/src/OperatorError';
+import { getExpoEnvironment } from '../toolEnvironment';
 
 /** Requests the page and its scripts, so that Metro has bundled them before a browser asks. */
 async function requestWebBundle(appUrl: string): Promise<boolean> {
@@ -19,13 +20,7 @@ export async function startExpo(scope: Scope, portOffset: number, lanHost?: stri
   void runProcess(
     scope,
     ['expo', 'start', DEV_APP_DIRECTORY, '--port', String(port), lanHost ? '--lan' : '--localhost'],
-    {
-      env: {
-        REACT_NATIVE_PACKAGER_HOSTNAME: lanHost,
-        // One bundle, as in a phone's release build, so that every screen opens at once and offline.
-        EXPO_NO_METRO_LAZY: '1',
-      },
-    },
+    { env: getExpoEnvironment(lanHost) },
   ).then(() => scope.reportFailure(new OperatorError('The Expo dev server exited.')));
   await waitUntil(() => requestWebBundle(`http://localhost:${port}`), 'the Expo dev server');
 }

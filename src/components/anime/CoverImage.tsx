@@ -18,6 +18,8 @@ interface CoverImageProps {
   anime: CoverSource | undefined;
   size?: CoverSize;
   blurRadius?: number;
+  /** Called when the cover, or the icon that replaces a missing one, is displayed. */
+  onSettled?: (animeId: number) => void;
   /** Sets the width. The height follows from the aspect ratio. */
   style?: StyleProp<ViewStyle>;
 }
@@ -26,6 +28,7 @@ export const CoverImage = memo(function CoverImage({
   anime,
   size = 'small',
   blurRadius,
+  onSettled,
   style,
 }: CoverImageProps) {
   const { animeApi, networkLog } = useServices();
@@ -40,15 +43,22 @@ export const CoverImage = memo(function CoverImage({
     if (activeUrl) networkLog.recordRequest({ purpose: 'cover', method: 'GET', url: activeUrl });
   }, [networkLog, activeUrl]);
 
+  useEffect(() => {
+    if (anime && !activeUrl) onSettled?.(anime.animeId);
+  }, [anime, activeUrl, onSettled]);
+
   return (
     <View aria-hidden style={[styles.frame, style]}>
-      {activeUrl ? (
+      {anime && activeUrl ? (
         <Image
           accessibilityLabel=""
           source={{ uri: activeUrl, headers: CONSTANT_HEADERS }}
           recyclingKey={activeUrl}
+          cachePolicy="memory-disk"
+          loading={onSettled ? 'eager' : 'lazy'}
           blurRadius={blurRadius}
           draggable={false}
+          onDisplay={() => onSettled?.(anime.animeId)}
           onError={() => setFailedRequestKey(requestKey)}
           style={StyleSheet.absoluteFill}
         />

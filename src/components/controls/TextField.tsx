@@ -10,7 +10,6 @@ import {
 } from 'react-native';
 
 import { colors, japaneseFont, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
-import { hasJapaneseScript } from '@mitacho/core/search/normalizeText';
 
 import { AppText } from '../AppText';
 import { cardStyles } from '../Card';
@@ -74,11 +73,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[
-            styles.input,
-            hasJapaneseScript(props.value || (props.placeholder ?? '')) && japaneseFont,
-            style,
-          ]}
+          style={[styles.input, style]}
         />
         {trailing}
       </View>
@@ -127,6 +122,8 @@ const styles = StyleSheet.create({
   invalid: { borderColor: colors.danger },
   // The field's border shows the focus. A size of 16 stops mobile Safari from zooming in.
   input: {
+    // The font must not depend on the value: on iOS, a change of text attributes ends kana composition.
+    ...japaneseFont,
     flex: 1,
     minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
