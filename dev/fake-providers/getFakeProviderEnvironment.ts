@@ -2,7 +2,10 @@ import { PROVIDER_NAMES, type Environment } from '../../functions/src/config';
 
 export const FAKE_COMMUNITY_TOKEN = 'fake-community-token';
 
-/** Returns the functions' variables that select the fake server for every provider and lift the quotas. */
+/**
+ * Returns the functions' variables that select the fake server for every provider and disable the rate
+ * limits.
+ */
 export function getFakeProviderEnvironment(fakeProvidersUrl: string): Environment {
   const providerVariables = PROVIDER_NAMES.flatMap((name) =>
     Object.entries({

@@ -5,7 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 // components the right one in their first render.
 let isReduced = false;
 
-function subscribe(onChange: () => void): () => void {
+function subscribeToReducedMotion(onChange: () => void): () => void {
   const setReduced = (value: boolean) => {
     isReduced = value;
     onChange();
@@ -16,5 +16,5 @@ function subscribe(onChange: () => void): () => void {
 }
 
 export function useReducedMotion(): boolean {
-  return useSyncExternalStore(subscribe, () => isReduced);
+  return useSyncExternalStore(subscribeToReducedMotion, () => isReduced);
 }

@@ -20,7 +20,7 @@ import { deviceSecureStorage } from './secureStorage/deviceSecureStorage';
 import type { SecureStorage } from './secureStorage/SecureStorage';
 import { deviceViewCapture, type ViewCapture } from './viewCapture';
 
-/** Everything with a side effect outside the process. The entry point hands it in. */
+/** Everything with a side effect outside the process. The entry point injects it. */
 export interface Services {
   animeApi: AnimeApi;
   audio: AudioService;

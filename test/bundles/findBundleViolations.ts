@@ -53,7 +53,7 @@ export function findBundleViolations({ name, code, sources, isFirstWebLoad }: Bu
   return [...sourceViolations, ...textViolations].map((violation) => `${name}: ${violation}`);
 }
 
-/** Guards against a pass that only means that the source maps are empty or name their files differently. */
+/** Prevents a false pass when the source maps are empty or use another path format. */
 export function findMissingSources(bundles: Bundle[]): string[] {
   const sources = bundles.flatMap((bundle) => bundle.sources);
   return ['/index.ts', '/src/features/privacy/screens/', '/node_modules/@firebase/firestore/'].filter(

@@ -7,7 +7,7 @@ import {
   type RecordedRequest,
   recordRequests,
 } from './support/requestAllowList';
-import { walkThroughApp } from './support/walkThroughApp';
+import { exerciseAllScreens } from './support/exerciseAllScreens';
 
 /** Answers for every outside host, so that an opened link or a leak never leaves this machine. */
 async function recordOfflineRequests(context: BrowserContext) {
@@ -58,7 +58,7 @@ test('every request in local mode is on the allow-list, is listed in the app, an
   const getRequests = await recordOfflineRequests(context);
   const socketUrls: string[] = [];
   page.on('websocket', (socket) => socketUrls.push(socket.url()));
-  const tappedUrls = await walkThroughApp(page);
+  const tappedUrls = await exerciseAllScreens(page);
   const requests = await getRequests();
 
   await test.step('allow-list', async () => {
@@ -97,7 +97,7 @@ test('every request in local mode is on the allow-list, is listed in the app, an
   await test.step('a second install in another region and time zone', async () => {
     const secondContext = await browser.newContext({ locale: 'en-GB', timezoneId: 'Europe/London' });
     const getSecondRequests = await recordOfflineRequests(secondContext);
-    await walkThroughApp(await secondContext.newPage());
+    await exerciseAllScreens(await secondContext.newPage());
     const secondRequests = await getSecondRequests();
     await secondContext.close();
     expect(listDistinctRequests(secondRequests)).toEqual(listDistinctRequests(requests));
@@ -105,7 +105,7 @@ test('every request in local mode is on the allow-list, is listed in the app, an
   });
 });
 
-test('the allow-list reports each planted violation', async ({ page, context, consoleErrors }) => {
+test('the allow-list reports each injected violation', async ({ page, context, consoleErrors }) => {
   consoleErrors.allowFailedRequests();
   await page.goto('/settings/privacy');
   await expect(page.getByText('Nothing has been sent')).toBeVisible();
@@ -129,8 +129,8 @@ test('the allow-list reports each planted violation', async ({ page, context, co
   await context.addCookies([{ name: 'installation', value: '1', url: stack.apiUrl }]);
   await sendRequest(`${stack.coverUrl}/1?size=small`, { credentials: 'include' });
 
-  const plantedRequests = (await getRequests()).filter((request) => !isAppFileRequest(request));
-  expect(findRequestViolations(plantedRequests).map((line) => line.split(' is not allowed')[0])).toEqual([
+  const injectedRequests = (await getRequests()).filter((request) => !isAppFileRequest(request));
+  expect(findRequestViolations(injectedRequests).map((line) => line.split(' is not allowed')[0])).toEqual([
     'destination',
     'endpoint',
     'body field status',

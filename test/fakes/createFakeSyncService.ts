@@ -18,13 +18,17 @@ export function createFakeSyncService(server = createFakeSyncServer()) {
   let signIn: FakeSignIn | null = null;
 
   /** As in the SDK, a request on a closed connection is not sent and never settles. */
-  async function sendRequest<Result>(name: SyncRequestName, handle: () => Result, isOpen = () => true) {
+  async function sendRequest<Result>(
+    name: SyncRequestName,
+    handleRequest: () => Result,
+    isOpen = () => true,
+  ) {
     const waitIfClosed = () => isOpen() || new Promise<never>(() => undefined);
     usage.requestNames.push(name);
     await hooks.beforeRequest?.(name);
     await waitIfClosed();
     try {
-      return handle();
+      return handleRequest();
     } finally {
       await hooks.beforeResponse?.(name);
       await waitIfClosed();

@@ -44,14 +44,19 @@ it('stores a value above the document limit, and removes its chunks when it shri
 it("serves another instance's expired entry when the provider fails", async () => {
   const key = randomUUID();
   await store.writeEntry(key, { value: 'stored', fetchedAtMs: 1 });
-  const request = { key, schema: z.string(), maxAgeMs: 1, load: () => Promise.reject(new Error('Outage')) };
+  const request = {
+    key,
+    schema: z.string(),
+    maxAgeMs: 1,
+    loadValue: () => Promise.reject(new Error('Outage')),
+  };
   expect(await createProviderCache(store).getOrLoad(request)).toEqual({ value: 'stored', fetchedAtMs: 1 });
 });
 
 it('replaces a corrupt document', async () => {
   const key = randomUUID();
   await collection.doc(key).set({ fetchedAtMs: Date.now(), chunkCount: 1, body: Buffer.from('not gzip') });
-  const request = { key, schema: z.string(), maxAgeMs: Infinity, load: () => Promise.resolve('loaded') };
+  const request = { key, schema: z.string(), maxAgeMs: Infinity, loadValue: () => Promise.resolve('loaded') };
   expect((await createProviderCache(store).getOrLoad(request)).value).toBe('loaded');
   expect((await store.readEntry(key))?.value).toBe('loaded');
 });

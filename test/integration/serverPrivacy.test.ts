@@ -42,9 +42,9 @@ const logSinks = [
 ] as unknown as jest.Mock[];
 let providerServer: HttpServer;
 
-const serialize = (value: unknown) =>
+const serializeValue = (value: unknown) =>
   inspect(value, { depth: null, maxArrayLength: null, maxStringLength: null });
-const readLogs = () => serialize(logSinks.map((sink): unknown => sink.mock.calls));
+const readLogs = () => serializeValue(logSinks.map((sink): unknown => sink.mock.calls));
 const createInstance = () =>
   createBackend(buildFunctionsConfig(getFakeProviderEnvironment(providerServer.url)), firestore);
 
@@ -55,7 +55,7 @@ async function readDocuments(parent: Firestore | DocumentReference = firestore):
     for (const reference of await collection.listDocuments()) {
       const fields = Object.entries<unknown>((await reference.get()).data() ?? {}).flat();
       const values = fields.map((value) =>
-        Buffer.isBuffer(value) ? gunzipSync(value).toString() : serialize(value),
+        Buffer.isBuffer(value) ? gunzipSync(value).toString() : serializeValue(value),
       );
       texts.push(reference.path, ...values, await readDocuments(reference));
     }
@@ -135,9 +135,9 @@ it('logs, stores and forwards no request data when every provider answers', asyn
     '/preview': 200,
     [`/cover/${ANIME_ID}`]: 200,
   });
-  expect(serialize(interceptProviderRequest.mock.calls.map(([request]): unknown => request.body))).toContain(
-    MARKER_KEYWORD,
-  );
+  expect(
+    serializeValue(interceptProviderRequest.mock.calls.map(([request]): unknown => request.body)),
+  ).toContain(MARKER_KEYWORD);
   await expectNoRequestData();
 });
 
@@ -167,7 +167,7 @@ it('does not log the message of an unexpected error', async () => {
 it.each<[string, () => unknown]>([
   ['log', () => platformLogger.warn(new Error('Failed', { cause: { data: MARKER_KEYWORD } }))],
   ['document', () => firestore.doc('parents/1/children/1').set({ body: gzipSync(MARKER_KEYWORD) })],
-])('detects a keyword that is planted in a %s', async (_name, plantKeyword) => {
-  await plantKeyword();
+])('detects a keyword that is injected in a %s', async (_name, injectKeyword) => {
+  await injectKeyword();
   await expect(expectNoRequestData()).rejects.toThrow('keywordmarker');
 });

@@ -72,13 +72,18 @@ async function checkResponses(context: RecordingsContext, replayResponse: Replay
   }
 }
 
-/** A clean title has no index, artist, episode range, enclosing or unpaired quotation mark, or unpaired parenthesis. */
+/**
+ * A clean title has no index, artist, episode range, enclosing or unpaired quotation mark, or unpaired
+ * parenthesis.
+ */
 function isCleanTitle(title: string): boolean {
   const counts = countBy([...title], (character) => character);
-  const hasResidue =
+  const hasUnparsedSyntax =
     /^\s|\s$|^#?[A-Z]{0,2} ?\d{1,2}: |^".*"$|["”)] ?by |\((?:eps?|episodes?) \d|\u200b/i.test(title);
   const hasBothSpellings = /^[ -~]+ \(.*[\u3040-\u30ff].*\)$/.test(title);
-  return !hasResidue && !hasBothSpellings && counts['('] === counts[')'] && (counts['"'] ?? 0) % 2 === 0;
+  return (
+    !hasUnparsedSyntax && !hasBothSpellings && counts['('] === counts[')'] && (counts['"'] ?? 0) % 2 === 0
+  );
 }
 
 async function checkFullRecords(context: RecordingsContext, replayResponse: ReplayResponse) {

@@ -17,7 +17,7 @@ interface DerivedFile {
   anime?: { malId: number; themes: { song: string; artists: string[]; track: string | null }[] }[];
 }
 
-// Written apart from the matcher's patterns, from the suffixes that occur in the recordings.
+// Independent of the matcher's patterns, from the suffixes that occur in the recordings.
 const NO_VOCAL_PATTERN = /instrumental|inst\.|karaoke|カラオケ|off vocal|vocalless|\(\s*without /i;
 
 const WIRE_RECORDINGS = [
@@ -31,7 +31,7 @@ function replaySearch(replayResponse: ReplayResponse, status: number, body: stri
   return replayResponse({ status, body }, (config) => createItunesProvider(config).searchTracks('term'));
 }
 
-/** Stands in for the store's search: every track whose title contains the song's is a candidate. */
+/** Simulates the store's search: every track whose title contains the song's is a candidate. */
 function createMatcher(tracks: MusicTrack[]) {
   const indexedTracks = tracks.map((track) => ({ track, key: normalizeText(track.title) }));
   return (song: SongNames) => {

@@ -16,7 +16,7 @@ import {
   buildDocument,
   ENTRIES_PATH,
   ENTRY_PATH,
-  getVerdict,
+  getAccessResult,
   installRulesEnvironment,
   LIBRARY_PATH,
   OWNER_UID,
@@ -36,7 +36,7 @@ const { openFirestore, seedDocument } = installRulesEnvironment();
 async function findAllowedOperations(operations: Record<string, () => Promise<unknown>>) {
   const allowedNames: string[] = [];
   for (const [name, runOperation] of Object.entries(operations)) {
-    if ((await getVerdict(runOperation())) === 'allowed') allowedNames.push(name);
+    if ((await getAccessResult(runOperation())) === 'allowed') allowedNames.push(name);
   }
   return allowedNames;
 }
@@ -122,7 +122,7 @@ describe.each(CALLERS)('server-only paths, as %s', (_caller, uid) => {
   ])('denies every operation on %s', async (path) => {
     const firestore = openFirestore(uid);
     const reference = doc(firestore, path);
-    expect(await getVerdict(setDoc(reference, buildDocument()))).toBe('denied');
+    expect(await getAccessResult(setDoc(reference, buildDocument()))).toBe('denied');
     await seedDocument(path, { codeVersion: 0, issuerSessionId: 'anonymous' });
     const allowedNames = await findAllowedOperations({
       get: () => getDoc(reference),

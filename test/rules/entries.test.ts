@@ -16,7 +16,7 @@ import {
   buildDocument,
   ENTRIES_PATH,
   ENTRY_PATH,
-  getVerdict,
+  getAccessResult,
   installRulesEnvironment,
   OWNER_UID,
   type TestFirestore,
@@ -67,10 +67,11 @@ beforeAll(() => {
   firestore = openFirestore(OWNER_UID);
 });
 
-const writeDocument = (data: object, path = ENTRY_PATH) => getVerdict(setDoc(doc(firestore, path), data));
+const writeDocument = (data: object, path = ENTRY_PATH) =>
+  getAccessResult(setDoc(doc(firestore, path), data));
 
-/** Returns the verdicts on `data` as a new document and as the replacement of a valid one. */
-async function getWriteVerdicts(data: object) {
+/** Returns the access results for `data` as a new document and as the replacement of a valid one. */
+async function getWriteAccessResults(data: object) {
   const onCreate = await writeDocument(data);
   await setDoc(doc(firestore, ENTRY_PATH), buildDocument());
   return [onCreate, await writeDocument(data)];
@@ -86,17 +87,17 @@ describe('field values, on which the rules and libraryEntrySchema agree', () => 
   it.each(listCases('invalid'))('denies %s = %j', async (field, value) => {
     const data = buildDocument({ [field]: value });
     expect(libraryEntrySchema.safeParse(data).success).toBe(false);
-    expect(await getWriteVerdicts(data)).toEqual(['denied', 'denied']);
+    expect(await getWriteAccessResults(data)).toEqual(['denied', 'denied']);
   });
 });
 
 describe('field set', () => {
   it.each(Object.keys(buildDocument()))('denies a document without %s', async (field) => {
-    expect(await getWriteVerdicts(omit(buildDocument(), [field]))).toEqual(['denied', 'denied']);
+    expect(await getWriteAccessResults(omit(buildDocument(), [field]))).toEqual(['denied', 'denied']);
   });
 
   it.each(['role', 'isPremium', 'plan', 'note'])('denies the additional field %s', async (field) => {
-    expect(await getWriteVerdicts(buildDocument({ [field]: 'admin' }))).toEqual(['denied', 'denied']);
+    expect(await getWriteAccessResults(buildDocument({ [field]: 'admin' }))).toEqual(['denied', 'denied']);
   });
 
   it.each([
@@ -104,15 +105,18 @@ describe('field set', () => {
     ['denied', { userScore: 8 }],
     ['denied', { role: 'admin', serverUpdatedAt: serverTimestamp() }],
     ['denied', { status: deleteField(), serverUpdatedAt: serverTimestamp() }],
-  ])('checks the result of a partial update: %s %j', async (verdict, fields) => {
+  ])('checks the result of a partial update: %s %j', async (expectedResult, fields) => {
     await writeDocument(buildDocument());
-    expect(await getVerdict(updateDoc(doc(firestore, ENTRY_PATH), fields))).toBe(verdict);
+    expect(await getAccessResult(updateDoc(doc(firestore, ENTRY_PATH), fields))).toBe(expectedResult);
   });
 });
 
 describe('identity and order', () => {
   it('denies an id that differs from the document id or is no uuid', async () => {
-    expect(await getWriteVerdicts(buildDocument({ id: buildEntry(2).id }))).toEqual(['denied', 'denied']);
+    expect(await getWriteAccessResults(buildDocument({ id: buildEntry(2).id }))).toEqual([
+      'denied',
+      'denied',
+    ]);
     expect(await writeDocument(buildDocument({ id: 'free-text' }), `${ENTRIES_PATH}/free-text`)).toBe(
       'denied',
     );
@@ -120,7 +124,7 @@ describe('identity and order', () => {
 
   it('denies a serverUpdatedAt that the client chose', async () => {
     const data = buildDocument({ serverUpdatedAt: Timestamp.fromMillis(Date.now() + 60_000) });
-    expect(await getWriteVerdicts(data)).toEqual(['denied', 'denied']);
+    expect(await getWriteAccessResults(data)).toEqual(['denied', 'denied']);
   });
 
   it.each([
@@ -128,8 +132,8 @@ describe('identity and order', () => {
     ['allowed', { updatedAt: '2026-05-10T12:00:00.000Z' }],
     ['denied', { updatedAt: '2026-05-10T11:59:59.999Z' }],
     ['denied', { animeId: 2 }],
-  ])('checks a write over a tombstone of 12:00: %s %j', async (verdict, overrides) => {
+  ])('checks a write over a tombstone of 12:00: %s %j', async (expectedResult, overrides) => {
     await writeDocument(buildDocument({ deleted: true, updatedAt: '2026-05-10T12:00:00.000Z' }));
-    expect(await writeDocument(buildDocument(overrides))).toBe(verdict);
+    expect(await writeDocument(buildDocument(overrides))).toBe(expectedResult);
   });
 });

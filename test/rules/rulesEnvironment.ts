@@ -23,7 +23,7 @@ export function buildDocument(overrides: Record<string, unknown> = {}): Record<s
 }
 
 /** Rethrows every error except a refusal by the rules. */
-export function getVerdict(request: Promise<unknown>): Promise<'allowed' | 'denied'> {
+export function getAccessResult(request: Promise<unknown>): Promise<'allowed' | 'denied'> {
   return request.then(
     () => 'allowed',
     (error: Error & { code?: string }) =>

@@ -24,7 +24,7 @@ export interface SampleData {
   unmatchedShows: SampleShow[];
 }
 
-/** Moves the title of a first-run show into the current season, so that the providers agree. */
+/** Moves the title of a first-run show into the current season, so that the providers' data is consistent. */
 function applyShowDates(title: SampleTitle, show: SampleShow | undefined, nowMs: number): SampleTitle {
   if (!show || show.isRerun) return title;
   const airingTitle = { ...title, isAiring: true, airedTo: null };

@@ -16,8 +16,8 @@ export interface CacheRequest<Value> extends CacheLookup<Value> {
   /** A function gives a maximum age that depends on the value. */
   maxAgeMs: number | ((value: Value) => number);
   /** Must resolve to a JSON value. A rejection is never cached. */
-  load(): Promise<Value>;
-  /** Ends the caller's wait like a failure of `load`. The load continues and fills the cache. */
+  loadValue(): Promise<Value>;
+  /** Ends the caller's wait like a failure of `loadValue`. The load continues and fills the cache. */
   signal?: AbortSignal;
 }
 

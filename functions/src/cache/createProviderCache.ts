@@ -44,7 +44,7 @@ export function createProviderCache(store: CacheStore, getNowMs: () => number = 
     const storedEntry = await getStored(request);
     if (storedEntry && isFresh(storedEntry, request)) return storedEntry;
 
-    const entry = { value: await request.load(), fetchedAtMs: getNowMs() };
+    const entry = { value: await request.loadValue(), fetchedAtMs: getNowMs() };
     memory.set(request.key, entry);
     try {
       // The write is awaited because an instance gets almost no CPU time after its response.

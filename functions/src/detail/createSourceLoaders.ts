@@ -43,8 +43,11 @@ export function createSourceLoaders(context: DetailContext, animeId: number) {
   const signal = AbortSignal.timeout(SOURCE_TIMEOUT_MS);
   setMaxListeners(0, signal);
 
-  async function loadCached<Value>(lookup: CacheLookup<Value>, load: () => Promise<Value>): Promise<Value> {
-    return (await cache.getOrLoad({ ...lookup, maxAgeMs: MAX_AGE_MS, load, signal })).value;
+  async function loadCached<Value>(
+    lookup: CacheLookup<Value>,
+    loadValue: () => Promise<Value>,
+  ): Promise<Value> {
+    return (await cache.getOrLoad({ ...lookup, maxAgeMs: MAX_AGE_MS, loadValue, signal })).value;
   }
 
   async function fetchCatalogueRecord() {

@@ -35,14 +35,17 @@ function renumberEpisodes(
   const canBeContinuation = Math.max(...numbers) > (episodesTotal ?? 0);
   const defaultOffset = canBeContinuation ? Math.max(Math.min(...numbers) - 1, 0) : 0;
   const offset = findOffsetByTitle(episodes, catalogueEpisodes) ?? (isShared ? undefined : defaultOffset);
-  // Nothing says which part of a shared list belongs to this title.
+  // No field identifies the part of a shared list that belongs to this title.
   if (offset === undefined) return [];
   return episodes
     .map(({ number, title }) => ({ number: number - offset, title }))
     .filter(({ number }) => number >= 1 && number <= (episodesTotal ?? Infinity));
 }
 
-/** Gives each episode the first title among `japaneseSources`, else the catalogue's, and the catalogue's air date. */
+/**
+ * Gives each episode the first title among `japaneseSources`, else the catalogue's, and the
+ * catalogue's air date.
+ */
 export function mergeEpisodes(
   catalogueEpisodes: CatalogueEpisode[],
   japaneseSources: JapaneseEpisodeSource[],

@@ -35,7 +35,7 @@ export async function loadSeasonWorks(
     key: `community-season-${season.year}-${season.season}`,
     schema: seasonWorksSchema,
     maxAgeMs: DAY_MS,
-    load: () => communityProvider.listSeasonWorks(season),
+    loadValue: () => communityProvider.listSeasonWorks(season),
     signal,
   });
   return value;
@@ -48,12 +48,12 @@ export async function findScheduledCalendarId(
 ): Promise<number | undefined> {
   const index = await getCatalogueIndex().catch(() => undefined);
   if (index?.getTitle(animeId)?.airingStatus === 'finished') return undefined;
-  // The entry spares each request a read of the whole schedule.
+  // The cache entry avoids a read of the whole schedule per request.
   const { value: titles } = await cache.getOrLoad({
     key: 'scheduled-titles',
     schema: scheduledTitlesSchema,
     maxAgeMs: HOUR_MS,
-    load: () => listCalendarTitles(cache),
+    loadValue: () => listCalendarTitles(cache),
   });
   return titles.find(({ animeIds }) => animeIds.includes(animeId))?.calendarId;
 }

@@ -8,7 +8,7 @@ import { findScheduledCalendarId, type IdMappingSources, loadSeasonWorks } from 
 /** Leaves time to query the calendar with an id from a later source when the community service is slow. */
 const SEASON_LIST_TIMEOUT_MS = 3_000;
 
-/** Tries `lookups` in order. A failed one matters only when no later one finds an id. */
+/** Tries `lookups` in order. Rejects only when one fails and no later one finds an id. */
 async function findFirstId(lookups: (() => Promise<number | null | undefined>)[]): Promise<number | null> {
   const errors: unknown[] = [];
   for (const lookup of lookups) {

@@ -23,7 +23,10 @@ const MISS_MAX_AGE_MS = DAY_MS;
 
 const matchSchema = z.object({ previewUrl: httpUrlSchema, musicStoreUrl: httpUrlSchema }).nullable();
 
-/** Finds the song among the title's own, so that no text of a request reaches the music catalogue or the cache. */
+/**
+ * Finds the song among the title's own, so that no text of a request reaches the music catalogue or
+ * the cache.
+ */
 async function findRequestedSong(context: DetailContext, request: PreviewRequest) {
   const loaders = createSourceLoaders(context, request.animeId);
   const [record, calendar] = await Promise.all([
@@ -45,7 +48,10 @@ async function findRequestedSong(context: DetailContext, request: PreviewRequest
   throw new HttpError('not-found', 'song: The title has no song with this kind, order and name');
 }
 
-/** A null `previewUrl` is a real miss. A failure of the music catalogue rejects and is not cached. */
+/**
+ * A null `previewUrl` means that no track matches. A failure of the music catalogue rejects and is not
+ * cached.
+ */
 export async function getPreview(context: PreviewContext, request: PreviewRequest): Promise<ThemeSong> {
   const { cache, musicProvider } = context;
   if (!musicProvider) throw new HttpError('provider-not-configured', 'The music provider is not configured');
@@ -55,12 +61,12 @@ export async function getPreview(context: PreviewContext, request: PreviewReques
     key: createHashedKey('preview', [song.titles, song.artists]),
     schema: matchSchema,
     maxAgeMs: (value) => (value ? MATCH_MAX_AGE_MS : MISS_MAX_AGE_MS),
-    load: async () => {
+    loadValue: async () => {
       const track = await findTrack(musicProvider, song);
       return track && { previewUrl: track.previewUrl, musicStoreUrl: track.storeUrl };
     },
   });
-  // The failed source may have the spelling that the store uses, so this is not yet a real miss.
+  // The failed source may have the spelling that the store uses, so the miss is not cached.
   if (!match && failedSource) throw failedSource.error;
   return {
     ...convertToThemeSong(request.animeId, song),

@@ -31,12 +31,13 @@ function getEarliestPremiereMs({ airedFrom, year, season }: SeasonTitle): number
 
 /** Returns the broadcaster's number of the first episode of `title`, or null when it is unknown. */
 function getFirstEpisodeNumber(title: BroadcastTitle, programs: BroadcastProgram[]): number | null {
-  const hasEvidence = title.episodes.length > 0 || programs.some((program) => program.isFirstEpisode);
+  const isNumberingStartKnown =
+    title.episodes.length > 0 || programs.some((program) => program.isFirstEpisode);
   const numbers = [
     ...title.episodes.map(({ number }) => number),
     ...programs.flatMap(({ episodeNumber }) => episodeNumber ?? []),
   ];
-  return hasEvidence && numbers.length > 0 ? Math.max(1, Math.min(...numbers)) : null;
+  return isNumberingStartKnown && numbers.length > 0 ? Math.max(1, Math.min(...numbers)) : null;
 }
 
 /**

@@ -70,7 +70,7 @@ export function createScheduleService({
       lastEntry = await cache.getOrLoad({
         ...SCHEDULE_CACHE_LOOKUP,
         maxAgeMs: SCHEDULE_MAX_AGE_MS,
-        load: () =>
+        loadValue: () =>
           loadSnapshot().catch((error: unknown) => {
             failedAtMs = Date.now();
             throw error;

@@ -21,11 +21,14 @@ export interface SnapshotSources {
   getCatalogueIndex: GetCatalogueIndex;
 }
 
-/** The past weeks are read again on each refresh, so a postponement that is recorded late corrects the counts. */
+/**
+ * The past weeks are read again on each refresh, so a postponement that is recorded late corrects the
+ * counts.
+ */
 const PAST_WEEK_COUNT = 4;
 const SERVED_WEEK_COUNT = 2;
 const WEEKS_PER_REQUEST = 2;
-// The negative priority lets the request of a waiting viewer go first.
+// The negative priority queues these requests after interactive ones.
 const REQUEST_OPTIONS = { priority: -1, timeoutMs: 30_000, maxQueueWaitMs: MINUTE_MS };
 
 const channelsSchema = z.array(
@@ -40,7 +43,7 @@ async function fetchCalendarData(
     key: 'broadcast-channels',
     schema: channelsSchema,
     maxAgeMs: (value) => (value.length > 0 ? DAY_MS : 0),
-    load: () => broadcastProvider.getChannels(REQUEST_OPTIONS),
+    loadValue: () => broadcastProvider.getChannels(REQUEST_OPTIONS),
   });
   const allPrograms: BroadcastProgram[] = [];
   for (let weekOffset = -PAST_WEEK_COUNT; weekOffset < SERVED_WEEK_COUNT; weekOffset += WEEKS_PER_REQUEST) {
@@ -66,7 +69,7 @@ export async function loadScheduleSnapshot(
   const calendarData = await fetchCalendarData(sources, weekStart);
 
   const references = calendarData.titles.map(({ titleId, title }) => ({ calendarId: titleId, title }));
-  // The previous ids stand in for those of a mapping source that is failing.
+  // The previous ids are the fallback for a mapping source that is failing.
   const animeIdsByCalendarId = new Map([
     ...(previous?.calendarTitles ?? []).map(({ calendarId, animeIds }) => [calendarId, animeIds] as const),
     ...(await sources.idMapping.findAnimeIds(references)),

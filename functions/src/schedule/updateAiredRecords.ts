@@ -7,7 +7,7 @@ const RETENTION_WEEK_COUNT = 53;
 
 /**
  * Returns `previousRecords` updated with the `slots` before `weekStart`, which must be in time order.
- * A title without such a slot keeps its record, so its count outlasts a break and the finale.
+ * A title without such a slot keeps its record, so its count persists during a hiatus and after the finale.
  */
 export function updateAiredRecords(
   previousRecords: AiredRecord[],

@@ -8,11 +8,11 @@ export type NgramFilter<Item> = (substringGroups: string[][]) => Item[];
 
 /** Calls `visitBucket` with the hash of each unigram and bigram of `text`. */
 function forEachBucket(text: string, visitBucket: (bucket: number) => void) {
-  const hash = (value: number) => Math.imul(value, 0x9e3779b1) >>> (32 - BUCKET_BIT_COUNT);
+  const getBucketIndex = (value: number) => Math.imul(value, 0x9e3779b1) >>> (32 - BUCKET_BIT_COUNT);
   for (let index = 0; index < text.length; index += 1) {
     const codeUnit = text.charCodeAt(index);
-    visitBucket(hash(codeUnit));
-    if (index > 0) visitBucket(hash((text.charCodeAt(index - 1) << 16) | codeUnit));
+    visitBucket(getBucketIndex(codeUnit));
+    if (index > 0) visitBucket(getBucketIndex((text.charCodeAt(index - 1) << 16) | codeUnit));
   }
 }
 

@@ -10,7 +10,7 @@ import {
   type SearchIndex,
 } from './searchIndex';
 
-const RANKS = { asTyped: 0, samePunctuation: 1, exact: 2, prefix: 3, substring: 4, wordsInAnyOrder: 5 };
+const RANKS = { verbatim: 0, samePunctuation: 1, exact: 2, prefix: 3, substring: 4, wordsInAnyOrder: 5 };
 
 function extractPunctuation(text: string): string {
   return text.normalize('NFKC').replace(/[^\p{P}\p{S}]/gu, '');
@@ -19,7 +19,7 @@ function extractPunctuation(text: string): string {
 /** Separates titles that are equal after normalization, such as けいおん! and its sequel けいおん!!. */
 function rankExactMatch({ title }: SearchDocument, keyword: string): number {
   const names = getMainNames(title).filter((name) => normalizeText(name) === normalizeText(keyword));
-  if (names.map(foldWidthAndCase).includes(foldWidthAndCase(keyword))) return RANKS.asTyped;
+  if (names.map(foldWidthAndCase).includes(foldWidthAndCase(keyword))) return RANKS.verbatim;
   const punctuation = extractPunctuation(keyword);
   return punctuation && names.map(extractPunctuation).includes(punctuation)
     ? RANKS.samePunctuation

@@ -16,7 +16,7 @@ import type { CatalogueTitle } from '../catalogue/CatalogueProvider';
 import { logWarning } from '../logger';
 import type { CommunityProvider } from '../providers/CommunityProvider';
 
-const FEW_MATCHES_COUNT = 5;
+const FALLBACK_MATCH_THRESHOLD = 5;
 export const FALLBACK_TIMEOUT_MS = 1_500;
 
 export type FallbackProvider = Pick<CommunityProvider, 'searchWorks'>;
@@ -42,7 +42,7 @@ const getTitles = (documents: SearchDocument[]) => documents.map(({ title }) => 
 function findRomajiMatches(searchIndex: SearchIndex, keyword: string): SearchDocument[] {
   const reading = romanizeKana(normalizeText(keyword));
   if (!reading) return [];
-  // Inside a word, a reading is a coincidence: なると is not a part of "Lunar Tower".
+  // A reading inside a word is a false positive: なると is not a part of "Lunar Tower".
   return findKeywordMatches(searchIndex, reading).filter(({ title }) =>
     title.titleRomaji
       .toLowerCase()
@@ -56,7 +56,7 @@ function isProbableTypo(keyword: string, matches: SearchDocument[]): boolean {
   // A Latin typo can span two words of a few titles by accident, as "narto" does in "Lunar Tower".
   const prefixPattern = `\n${normalizeText(keyword)}`;
   return (
-    matches.length < FEW_MATCHES_COUNT &&
+    matches.length < FALLBACK_MATCH_THRESHOLD &&
     !matches.some(({ normalizedText }) => normalizedText.includes(prefixPattern))
   );
 }
@@ -90,7 +90,7 @@ export async function searchCatalogue(
   const matches = findKeywordMatches(searchIndex, keyword);
   // The search index holds no explicit title, so a request without filters needs no second pass.
   const titles = hasSearchFilter(filters) ? applyFilters(getTitles(matches)) : getTitles(matches);
-  if (titles.length >= FEW_MATCHES_COUNT) return { titles, isPartial: false };
+  if (titles.length >= FALLBACK_MATCH_THRESHOLD) return { titles, isPartial: false };
 
   const fallbackTitles =
     fallbackProvider && hasJapaneseScript(keyword)

@@ -15,7 +15,7 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   isError?: boolean;
-  /** The buttons that say what to do next. */
+  /** The buttons for the next actions. */
   children?: ReactNode;
 }
 

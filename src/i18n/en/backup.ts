@@ -39,8 +39,8 @@ export const backup = {
       mal: 'Your library becomes this list, which has no favourites.',
       action: 'Replace',
     },
-    staysRemoved_one: '{{count, number}} title stays removed, because you removed it later.',
-    staysRemoved_other: '{{count, number}} titles stay removed, because you removed them later.',
+    supersededByTombstone_one: '{{count, number}} title stays removed, because you removed it later.',
+    supersededByTombstone_other: '{{count, number}} titles stay removed, because you removed them later.',
     duplicates_one: '{{count, number}} repeated entry is left out.',
     duplicates_other: '{{count, number}} repeated entries are left out.',
     missingIds_one: '{{count, number}} entry has no MyAnimeList ID and is left out.',
@@ -48,7 +48,7 @@ export const backup = {
     uncertainIds:
       'Taiga 2 writes the right IDs only when it syncs with MyAnimeList. Check the titles after importing.',
   },
-  reachesOtherPhones: 'Cloud sync is on, so this also changes the library on your other phones.',
+  syncWarning: 'Cloud sync is on, so this also changes the library on your other phones.',
   exceedsEntryLimit: 'This would take your library past its limit of {{limit, number}} titles.',
   result: {
     saving: 'Saving…',

@@ -30,27 +30,27 @@ export const privacy = {
     cloud: 'Cloud sync',
     server: {
       name: 'Mitacho’s server',
-      when: 'When you search or browse',
+      condition: 'When you search or browse',
       data: 'Search terms, filters and title numbers, including those of your library when their names are refreshed. Never a status, progress or score, and nothing that identifies you.',
     },
     music: {
       name: 'The music catalogue',
-      when: 'Only when you tap play',
+      condition: 'Only when you tap play',
       data: 'A request for that 30-second preview.',
     },
     links: {
       name: 'Sites that you open',
-      when: 'Only when you tap a link',
+      condition: 'Only when you tap a link',
       data: 'An ordinary visit. Mitacho adds nothing about you to the link.',
     },
     syncOff: {
       name: 'The cloud (Google Firebase)',
-      when: 'Sync is off',
+      condition: 'Sync is off',
       data: 'Nothing. It is not contacted while sync is off.',
     },
     syncOn: {
       name: 'The cloud (Google Firebase)',
-      when: 'Sync is on',
+      condition: 'Sync is on',
       data: 'A random id, and each title’s number, status, progress, score and dates. No name, email address or text of yours.',
     },
     ipAddress:

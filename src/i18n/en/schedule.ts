@@ -12,7 +12,7 @@ export const schedule = {
   episode: 'Ep. {{number}}',
   episodeRange: 'Ep. {{number}}–{{lastNumber}}',
   next: 'Next',
-  behind: '{{episodeCount, number}} behind',
+  unwatchedCount: '{{episodeCount, number}} behind',
   badge: { firstEpisode: 'New', finalEpisode: 'Final', onAir: 'On air' },
   otherAirings_one: '{{count}} more airing of {{title}}',
   otherAirings_other: '{{count}} more airings of {{title}}',

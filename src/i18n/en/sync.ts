@@ -37,8 +37,8 @@ export const sync = {
     rowHint: 'Join the library of another phone.',
     message:
       'Your other phone shows it under Settings → Sync code. The titles on this phone are added to that library.',
-    leavesCloudCopy: 'This phone already has a cloud copy',
-    leavesCloudCopyHint:
+    existingCloudCopy: 'This phone already has a cloud copy',
+    existingCloudCopyHint:
       'Another code leaves that copy in the cloud. If no other phone uses it, delete it first.',
     action: 'Join',
     invalidCharacter: 'A sync code never contains “{{character}}”.',
@@ -48,7 +48,7 @@ export const sync = {
     title: 'Sync code',
     rowHint: 'Link another phone, or recover a lost one.',
     usage: 'On your other phone, choose Cloud sync, then “I have a sync code”.',
-    safety:
+    securityHint:
       'Keep a copy somewhere private. It restores your library if you lose this phone, and anyone who has it can read and change your library.',
     copy: 'Copy code',
     copied: 'Copied',

@@ -41,13 +41,13 @@ export const backup: Translation<typeof english> = {
       mal: 'リストと同じ内容にします。「お気に入り」は残りません。',
       action: '置き換える',
     },
-    staysRemoved_other: 'あとから削除した{{count, number}}作品は、削除されたままになります。',
+    supersededByTombstone_other: 'あとから削除した{{count, number}}作品は、削除されたままになります。',
     duplicates_other: '重複している{{count, number}}件は除きます。',
     missingIds_other: 'MyAnimeListのIDがない{{count, number}}件は除きます。',
     uncertainIds:
       'Taiga 2のIDが正しいのは、MyAnimeListと同期している場合だけです。読み込み後に作品名をご確認ください。',
   },
-  reachesOtherPhones: 'クラウド同期がオンのため、他の端末のライブラリにも反映されます。',
+  syncWarning: 'クラウド同期がオンのため、他の端末のライブラリにも反映されます。',
   exceedsEntryLimit: 'ライブラリの上限（{{limit, number}}作品）を超えるため実行できません。',
   result: {
     saving: '保存中…',

@@ -31,27 +31,27 @@ export const privacy: Translation<typeof english> = {
     cloud: 'クラウド同期',
     server: {
       name: '観た帳のサーバー',
-      when: '検索や閲覧をしたとき',
+      condition: '検索や閲覧をしたとき',
       data: '検索語、絞り込み条件、作品番号を送ります。作品名の更新時にはライブラリの作品番号も送ります。ステータス、進捗、評価や、あなたを特定する情報は送りません。',
     },
     music: {
       name: '音楽配信サービス',
-      when: '再生をタップしたときだけ',
+      condition: '再生をタップしたときだけ',
       data: 'その曲の30秒の試聴データを取得します。',
     },
     links: {
       name: 'リンク先のサイト',
-      when: 'リンクをタップしたときだけ',
+      condition: 'リンクをタップしたときだけ',
       data: '通常のアクセスと同じです。あなたの情報をリンクに付け加えることはありません。',
     },
     syncOff: {
       name: 'クラウド（Google Firebase）',
-      when: '同期はオフです',
+      condition: '同期はオフです',
       data: '同期がオフの間は接続せず、何も送りません。',
     },
     syncOn: {
       name: 'クラウド（Google Firebase）',
-      when: '同期はオンです',
+      condition: '同期はオンです',
       data: 'ランダムなIDと、各作品の番号、ステータス、進捗、評価、日時を保存します。氏名、メールアドレス、入力した文章は含みません。',
     },
     ipAddress:

@@ -15,7 +15,7 @@ export const schedule: Translation<typeof english> = {
   episode: '第{{number}}話',
   episodeRange: '第{{number}}〜{{lastNumber}}話',
   next: '次回',
-  behind: '未視聴{{episodeCount, number}}話',
+  unwatchedCount: '未視聴{{episodeCount, number}}話',
   badge: { firstEpisode: '新番組', finalEpisode: '最終回', onAir: '放送中' },
   otherAirings_other: '{{title}}のほかの放送 {{count}}件',
   updatedAt: '{{date}} 更新',

@@ -39,8 +39,8 @@ export const sync: Translation<typeof english> = {
     rowHint: 'ほかの端末のライブラリにつなぎます。',
     message:
       'コードは、もう一方の端末の「設定 → 同期コード」で確認できます。この端末の作品は、そのライブラリに追加されます。',
-    leavesCloudCopy: 'この端末のデータはすでにクラウドにあります',
-    leavesCloudCopyHint:
+    existingCloudCopy: 'この端末のデータはすでにクラウドにあります',
+    existingCloudCopyHint:
       '別のコードを使っても、今のデータはクラウドに残ります。ほかの端末で使っていなければ、先に削除してください。',
     action: '接続する',
     invalidCharacter: '同期コードに「{{character}}」は使われていません。',
@@ -50,7 +50,7 @@ export const sync: Translation<typeof english> = {
     title: '同期コード',
     rowHint: '端末の追加や、紛失時の復元に使います。',
     usage: 'もう一方の端末で「クラウド同期」を選び、「同期コードを持っている」に進んでください。',
-    safety:
+    securityHint:
       '端末をなくしたときの復元に必要なので、安全な場所に控えてください。コードを知っている人は、ライブラリを閲覧・変更できます。',
     copy: 'コードをコピー',
     copied: 'コピーしました',

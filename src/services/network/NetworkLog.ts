@@ -1,4 +1,4 @@
-/** The limit is per purpose, so that scrolling past covers does not push the searches out of the log. */
+/** The limit is per purpose, so that scrolling past covers does not evict the searches from the log. */
 export const MAX_RECORD_COUNT_PER_PURPOSE = 100;
 
 export type RequestPurpose =

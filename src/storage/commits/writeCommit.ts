@@ -60,7 +60,7 @@ async function replaceManifest(
     referencedItems: newShards,
   });
   if (!isCommitted) return null;
-  // The commit stands even if this removal fails, and removeOrphanedShards repeats it.
+  // The commit remains valid even if this removal fails, and removeOrphanedShards repeats it.
   await storage
     .removeItems(findUnreferencedKeys(listShardKeys(lastCommit.manifest), manifest))
     .catch(() => undefined);
@@ -85,7 +85,7 @@ export async function writeCommit(
   return emptyCommit && replaceManifest(storage, partition, emptyCommit, state);
 }
 
-/** Removes the shards that an interrupted write left behind. */
+/** Removes the unreferenced shards of an interrupted write. */
 export async function removeOrphanedShards(storage: KeyValueStorage, { key }: Partition, lastCommit: Commit) {
   const shardKeys = await findKeysByPrefix(storage, getShardKeyPrefix(key));
   const orphanedKeys = findUnreferencedKeys(shardKeys, lastCommit.manifest);

@@ -60,7 +60,7 @@ export function createStoreLoader(services: Services): StoreLoader {
       const keys = await findPartitionKeys(storage, LIBRARY_PARTITION);
       const readItem = async (key: string) => [key, await storage.getItem(key).catch(() => null)] as const;
       const items = await Promise.all(keys.map(readItem));
-      // A file without any value would pass for a copy of the library.
+      // A file without any value would be mistaken for a copy of the library.
       if (items.every(([, value]) => value === null))
         throw new StorageReadError('unreadable', LIBRARY_PARTITION.key);
       return Object.fromEntries(items);

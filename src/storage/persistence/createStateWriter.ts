@@ -19,7 +19,7 @@ export function createStateWriter(storage: KeyValueStorage, partitions: OpenPart
   async function mergeStoredState(partition: OpenPartition, cause: 'conflict' | 'notification') {
     const baseState = partition.getStoredState();
     await partition.reloadState();
-    // A tab that erases notifies the others. Data that vanished without notice is written again.
+    // A tab that erases notifies the others. Data removed without a notification is written again.
     if (cause === 'conflict' && !partition.hasCommit()) return;
     const localState = store.getState()[partition.key];
     const mergedState = mergeStates(partition.key, baseState, localState, partition.getStoredState());
@@ -28,7 +28,7 @@ export function createStateWriter(storage: KeyValueStorage, partitions: OpenPart
 
   async function writePartition(partition: OpenPartition) {
     for (let conflictCount = 0; conflictCount < MAX_CONFLICT_COUNT; conflictCount += 1) {
-      // Read between turns, so that the actions of one synchronous turn are never committed apart.
+      // Read between event loop turns, so that the actions of one turn are committed atomically.
       const state = store.getState()[partition.key];
       if (state === partition.getStoredState() || (await partition.writeState(state))) return;
       await mergeStoredState(partition, 'conflict');

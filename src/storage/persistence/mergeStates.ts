@@ -13,7 +13,7 @@ function isLibraryEntry(value: object): value is LibraryEntry {
 
 /**
  * Three-way merge of this tab's `local` state with the `stored` state of another tab, both derived from
- * `base`. Where both changed one value, the newer entry wins, then an edit over a removal, then `local`.
+ * `base`. Where both changed one value, the newer entry has precedence, then an edit over a removal, then `local`.
  * Unchanged parts of `local` keep their identity, so their rows do not render again.
  */
 function mergeValues(base: unknown, local: unknown, stored: unknown): unknown {

@@ -18,7 +18,7 @@ export async function removePartition(storage: KeyValueStorage, partition: RootP
 }
 
 /**
- * Reads and validates `partition`, and only then returns the means to write it. Rejects with a
+ * Reads and validates `partition`, and only then returns its writer. Rejects with a
  * `StorageReadError` when it is the library that cannot be read.
  */
 export async function openPartition(storage: KeyValueStorage, partition: RootPartition) {

@@ -26,7 +26,7 @@ export function clearCachedData(): AppThunk<Promise<void>> {
 }
 
 /** Stops sync first and creates no tombstone, so nothing is removed from another phone. */
-export function eraseEverything(options: { deleteCloudCopy: boolean }): AppThunk<Promise<void>> {
+export function eraseAllData(options: { deleteCloudCopy: boolean }): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { imageCache, files, networkLog }) => {
     await dispatch(eraseSyncData(options));
     networkLog.clearRecords();

@@ -35,7 +35,7 @@ export function createChangeBuffer({ store, signal }: SyncSession) {
     const { entriesByAnimeId, cursor, writeResults } = batch;
     batch = createBatch();
     const timestamp = formatTimestamp(Date.now());
-    // Snapshots come first: one that predates an acknowledgement must meet the entry while it is pending.
+    // Snapshots come first: one that predates an acknowledgement must be applied while the entry is pending.
     store.dispatch(mergeRemoteEntries(entriesByAnimeId.values()));
     // For an entry that is no longer pending, the listener has delivered a version at least as recent.
     const newerEntries = writeResults.flatMap(({ newerEntry }) =>

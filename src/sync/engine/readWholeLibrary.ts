@@ -14,7 +14,7 @@ import {
 } from './reconcileEntries';
 import type { SyncSession } from './SyncSession';
 
-/** Leaves three days for changes of the phone's clock. */
+/** Includes a three-day margin for changes of the device clock. */
 const MAX_CURSOR_AGE_MS = TOMBSTONE_RETENTION_MS - 3 * DAY_MS;
 
 /** True when a tombstone may have been written and purged since the last read. */

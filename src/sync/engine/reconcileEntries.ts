@@ -71,7 +71,7 @@ export function findSharedTitles(state: RootState, remoteEntries: LibraryEntry[]
 }
 
 /**
- * Prepares the first merge with an account. Time does not decide here: a title just added on a new
+ * Prepares the first merge with an account. `updatedAt` is not compared: a title just added on a new
  * phone would overwrite its whole history in the cloud.
  */
 export function resolveSharedTitles(remoteEntries: LibraryEntry[], choice: ConflictChoice): AppThunk {

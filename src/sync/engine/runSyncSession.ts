@@ -22,7 +22,7 @@ function exchangeChanges(session: SyncSession): Promise<never> {
       }
       changeBuffer.addRemoteChanges(changes);
       if (isConnected || changes.cursor === null) return;
-      // Writes start after the first complete read, which has settled the versions that lost.
+      // Writes start after the first complete read, which clears the superseded pending versions.
       isConnected = true;
       startUploader(session, changeBuffer, reject);
       store.dispatch(connectionChanged({ type: 'connected' }));
@@ -49,7 +49,7 @@ export async function runSyncSession(
     await uploadInBatches(session);
     if (!signal.aborted) await exchangeChanges(session);
   } catch (error) {
-    // The rules give no reason for a refusal. The function tells a revoked sign-in from other causes.
+    // The rules report no cause for a denial. The function distinguishes a revoked sign-in from other causes.
     if (!signal.aborted && getSyncErrorCode(error) === 'refused') await client.verifySession();
     throw (await client.getUid()) === uid ? error : new SyncError('signedOut', error);
   }

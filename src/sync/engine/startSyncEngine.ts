@@ -21,7 +21,7 @@ const SYNC_STATES: Partial<Record<SyncStatus['type'], Settings['syncState']>> = 
   signedOut: 'error',
 };
 
-/** Identifies the session that `state` calls for. Null means that there must be no traffic. */
+/** Identifies the session that `state` requires. Null means that there must be no traffic. */
 function getSessionKey(state: RootState): string | null {
   const { uid } = state.library.syncProgress;
   const { accountOperationCount, attemptNumber } = state.syncStatus;
@@ -29,7 +29,7 @@ function getSessionKey(state: RootState): string | null {
   return canRun && uid !== null ? `${uid}/${attemptNumber}` : null;
 }
 
-/** Runs a session whenever the state calls for one, and retries failures. Returns the stop function. */
+/** Runs a session whenever the state requires one, and retries failures. Returns the stop function. */
 export function startSyncEngine(store: SyncStore, sync: SyncService): () => void {
   let sessionKey: string | null = null;
   let sessionController: AbortController | undefined;

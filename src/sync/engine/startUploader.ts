@@ -29,7 +29,7 @@ export function startUploader(
   let refusedCount = 0;
   let scannedVersions: object | undefined;
 
-  /** Reads the entry when its turn comes, so that several edits in the queue cost one write. */
+  /** Reads the entry when it is dequeued, so that several edits in the queue cost one write. */
   async function sendEntry(animeId: number): Promise<WriteResult | 'refused' | 'skipped'> {
     const state = store.getState();
     const sentEntry = state.library.entries[animeId];
@@ -48,7 +48,7 @@ export function startUploader(
     const result = await limitConcurrency(sendEntry, animeId);
     restartTimeout();
     if (typeof result === 'object') await changeBuffer.addWriteResult(result);
-    // A refused entry stays queued and is reported last, so that it cannot hold up the others.
+    // A refused entry stays queued and is reported last, so that it cannot block the others.
     if (result === 'refused') refusedCount += 1;
     else queuedAnimeIds.delete(animeId);
     // An edit made while the write was in flight has left the entry pending.
@@ -73,7 +73,7 @@ export function startUploader(
     const newAnimeIds = Object.keys(pendingVersions)
       .map(Number)
       .filter((animeId) => !queuedAnimeIds.has(animeId));
-    // A new session sends a bulk edit in batches. What the first scan finds is left over from them.
+    // A new session sends a bulk edit in batches. The first scan finds the entries of refused batches.
     const isBulkEdit = scannedVersions !== undefined && newAnimeIds.length >= WRITE_BATCH_SIZE;
     scannedVersions = pendingVersions;
     if (isBulkEdit) store.dispatch(sessionRestarted());

@@ -18,7 +18,7 @@ import { getSyncErrorCode, SyncError } from '../SyncError';
 
 const SYNC_CODE_KEY = 'syncCode';
 
-/** Suspends the sync session while `operation` runs, because the sign-in may change under it. */
+/** Suspends the sync session while `operation` runs, because `operation` may change the sign-in. */
 function runAccountOperation<Result>(
   operation: (client: SyncClient) => Promise<Result>,
 ): AppThunk<Promise<Result>> {

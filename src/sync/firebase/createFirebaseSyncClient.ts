@@ -50,7 +50,7 @@ export function createFirebaseSyncClient(
       try {
         return { uid: user.uid, code: await createSyncCode() };
       } catch (error) {
-        // Nobody could use or delete an account without a code. The first error is the one to report.
+        // An account without a code can be neither used nor deleted. The first error is the one to report.
         await session.deleteUser(user).catch(session.signOut);
         throw error;
       }

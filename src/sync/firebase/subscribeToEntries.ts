@@ -32,11 +32,11 @@ export function subscribeToEntries(options: SubscriptionOptions): () => void {
   let newestServerTime = startCursor;
   let isComplete = false;
   let isSubscribed = true;
-  let catchUpTimer: ReturnType<typeof setTimeout> | undefined;
+  let cursorAdvanceTimer: ReturnType<typeof setTimeout> | undefined;
 
   function unsubscribe() {
     isSubscribed = false;
-    clearTimeout(catchUpTimer);
+    clearTimeout(cursorAdvanceTimer);
     removeListener();
   }
 
@@ -52,7 +52,7 @@ export function subscribeToEntries(options: SubscriptionOptions): () => void {
   }
 
   /** Moves the trailing cursor up to the newest document, so that the next launch reads none. */
-  async function catchUpCursor() {
+  async function advanceCursor() {
     const serverTime = newestServerTime;
     await probeServer();
     if (!isSubscribed || !isComplete) return;
@@ -71,10 +71,10 @@ export function subscribeToEntries(options: SubscriptionOptions): () => void {
 
     const { fromCache, hasPendingWrites } = snapshot.metadata;
     isComplete = !fromCache && !hasPendingWrites;
-    clearTimeout(catchUpTimer);
+    clearTimeout(cursorAdvanceTimer);
     if (isComplete && cursor < newestServerTime) {
       cursor = Math.max(cursor, getCommittedTime(newestServerTime));
-      catchUpTimer = setTimeout(() => void catchUpCursor().catch(handleError), MAX_COMMIT_DELAY_MS);
+      cursorAdvanceTimer = setTimeout(() => void advanceCursor().catch(handleError), MAX_COMMIT_DELAY_MS);
     }
     // A listener that loses the server reports no error. It only marks its snapshots as cached.
     if (fromCache) probeServer().catch(handleError);

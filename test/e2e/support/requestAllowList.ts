@@ -11,7 +11,10 @@ export interface RecordedRequest {
   resourceType: string;
 }
 
-/** The request lines below `functionsUrl`, and the body fields of each. Kept apart from the app's schemas on purpose. */
+/**
+ * The request lines below `functionsUrl`, and the body fields of each. Deliberately independent of the
+ * app's schemas.
+ */
 const ALLOWED_ENDPOINTS: [requestLine: RegExp, fieldNames: string[]][] = [
   [/^POST \/serveApi\/search$/, ['keyword', 'season', 'year', 'genreIds', 'studioId']],
   [/^POST \/serveApi\/anime-metadata$/, ['animeIds']],

@@ -37,8 +37,8 @@ async function runSimulation(seed: number) {
   const phones = [phoneA, phoneB, phoneC];
   const backups: LibraryEntry[][] = [[]];
   const purgedAnimeIds = new Set<number>();
-  const returnedEntries: LibraryEntry[] = [];
-  /** Every version that a viewer created and that can still win. */
+  const reinsertedEntries: LibraryEntry[] = [];
+  /** Every version that a viewer created and that can still be the merge result. */
   let versions: LibraryEntry[] = [];
 
   function delayMessage() {
@@ -49,7 +49,7 @@ async function runSimulation(seed: number) {
       getNumber(0, 1) < 0.03 ? Promise.reject(new SyncError('unreachable')) : delayMessage();
   }
 
-  /** The phones' clocks are a day behind, right, and a day ahead. */
+  /** The phones' clock offsets are -1, 0 and +1 day. */
   function editOnPhone(phone: FakePhone, edit: () => unknown) {
     const previousEntries = getStoredEntries(phone);
     const nowMs = Date.now();
@@ -66,7 +66,7 @@ async function runSimulation(seed: number) {
     jest.setSystemTime(Date.now() + Math.floor(getNumber(1, 35)) * DAY_MS);
     for (const { animeId } of server.purgeTombstones()) {
       purgedAnimeIds.add(animeId);
-      // The server has forgotten the title, so only the versions that have yet to be sent compete.
+      // The server has purged the title, so only pending versions remain merge candidates.
       const unsentVersions = phones
         .filter((phone) => isPending(phone.getState(), animeId))
         .flatMap((phone) => getStoredEntries(phone)[animeId] ?? []);
@@ -94,16 +94,16 @@ async function runSimulation(seed: number) {
     purgeAfterDays,
   ];
 
-  /** Records a title that `operation` brings back with a version older than its tombstone. */
+  /** Records a title that `operation` reinserts with a version older than its tombstone. */
   async function watchTombstones(operation: () => unknown) {
     const previousEntries = phones.map(getStoredEntries);
     await operation();
     phones.forEach((phone, index) => {
-      const hasReturned = ({ animeId, updatedAt }: LibraryEntry) => {
+      const isReinserted = ({ animeId, updatedAt }: LibraryEntry) => {
         const previousEntry = previousEntries[index]?.[animeId];
         return previousEntry?.deleted && updatedAt < previousEntry.updatedAt && !purgedAnimeIds.has(animeId);
       };
-      returnedEntries.push(...phone.getEntries().filter(hasReturned));
+      reinsertedEntries.push(...phone.getEntries().filter(isReinserted));
     });
   }
 
@@ -124,7 +124,7 @@ async function runSimulation(seed: number) {
   return {
     phones,
     versions,
-    returnedEntries,
+    reinsertedEntries,
     purgedAnimeIds,
     serverEntries: server.getEntries(phoneA.getUid()),
   };
@@ -137,7 +137,8 @@ it.each(range(0, RUN_COUNT, RUNS_PER_TEST))(
   async (firstSeed) => {
     let purgedCount = 0;
     for (const seed of range(firstSeed, firstSeed + RUNS_PER_TEST)) {
-      const { phones, versions, returnedEntries, purgedAnimeIds, serverEntries } = await runSimulation(seed);
+      const { phones, versions, reinsertedEntries, purgedAnimeIds, serverEntries } =
+        await runSimulation(seed);
       purgedCount += purgedAnimeIds.size;
       const sortedEntries = serverEntries.sort((left, right) => left.animeId - right.animeId);
       const newestVersions = ANIME_IDS.flatMap((animeId) => {
@@ -147,10 +148,10 @@ it.each(range(0, RUN_COUNT, RUNS_PER_TEST))(
         return timestamps.length > 0 ? [{ animeId, updatedAt: timestamps.sort().at(-1) }] : [];
       });
 
-      expect({ seed, entries: sortedEntries, returnedEntries }).toMatchObject({
+      expect({ seed, entries: sortedEntries, reinsertedEntries }).toMatchObject({
         seed,
         entries: newestVersions,
-        returnedEntries: [],
+        reinsertedEntries: [],
       });
       expect({ seed, versions }).toEqual({
         seed,

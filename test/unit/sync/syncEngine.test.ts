@@ -11,7 +11,7 @@ import { advanceTime, installFakeClock, START_TIME_MS, startLinkedPhones, startP
 import { buildEntry } from '../../fakes/builders';
 import { createFakeSyncServer } from '../../fakes/createFakeSyncServer';
 
-const waitForever = () => new Promise(() => undefined);
+const createPendingPromise = () => new Promise(() => undefined);
 const advanceDays = (dayCount: number) => jest.setSystemTime(Date.now() + dayCount * DAY_MS);
 
 installFakeClock();
@@ -91,7 +91,7 @@ describe('status', () => {
   it('limits concurrent writes, stays pending while they are slow, and fails when they time out', async () => {
     const { phoneA } = await startLinkedPhones();
     phoneA.sync.usage.requestNames = [];
-    phoneA.sync.hooks.beforeRequest = waitForever;
+    phoneA.sync.hooks.beforeRequest = createPendingPromise;
     phoneA.dispatch(entriesEdited(range(1, 41).map((animeId) => buildEntry(animeId))));
     await advanceTime(WRITE_TIMEOUT_MS - 100);
     expect(phoneA.sync.usage.requestNames).toHaveLength(MAX_CONCURRENT_WRITES);
@@ -145,7 +145,7 @@ describe('a bulk edit', () => {
 
   it('fails when a batch times out', async () => {
     const { phoneA } = await startLinkedPhones();
-    phoneA.sync.hooks.beforeRequest = waitForever;
+    phoneA.sync.hooks.beforeRequest = createPendingPromise;
     phoneA.dispatch(entriesEdited(entries));
     await advanceTime(WRITE_TIMEOUT_MS);
     expect(phoneA.getStatus()).toEqual({ type: 'error', errorCode: 'unreachable', pendingCount: 120 });

@@ -11,7 +11,7 @@ import { charactersResponseSchema, mapJikanCast, mapJikanStaff, staffResponseSch
 
 /** At 100 episodes a page, this covers the longest series and bounds what one title takes of the quota. */
 const MAX_EPISODE_PAGE_COUNT = 40;
-/** The later pages of a long series let the requests for other titles pass. */
+/** The later pages of a long series have a lower priority than requests for other titles. */
 const LATER_PAGE_OPTIONS = { priority: -1, maxQueueWaitMs: 30_000 };
 
 const episodeSchema = z

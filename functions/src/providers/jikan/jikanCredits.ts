@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { CreditRecord } from '../detailRecords';
 import { createListSchema } from './jikanAnimeSchema';
 
-// The catalogue lists hundreds of people in no useful order.
+// The catalogue lists hundreds of staff members, not sorted by role.
 const MAX_STAFF_COUNT = 30;
 const RANKED_STAFF_ROLES = [
   'Original Creator',

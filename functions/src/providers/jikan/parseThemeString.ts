@@ -9,7 +9,7 @@ const INDEX_PATTERN = /^#?[A-Z]{0,2}\d+[a-z]? ?(?::|\.?(?= ?"))\s*/;
 const EPISODE_RANGE_PATTERN = / ?(?:[([](?:eps?|episodes?)(?![a-z]).*|\(\d[\d ,-]*\))$/i;
 const PERFORMER_SEPARATOR_PATTERN = /(, | & | (?:feat\.?|featuring|and|with|x|×) )(?![^()]*\)|[^[]*\])/;
 /** An entry that says "None", or that continues the previous entry's list of performers. */
-const NOT_A_SONG_PATTERN = /^(?:"?(?:none|n\/a)"?|cont\. .*|\[[^"]*\]|\([^"()]*\)|[^"(]*\)[^"]*)$/i;
+const NON_SONG_ENTRY_PATTERN = /^(?:"?(?:none|n\/a)"?|cont\. .*|\[[^"]*\]|\([^"()]*\)|[^"(]*\)[^"]*)$/i;
 
 /** Each captures the title and the artist. "by" also occurs inside both, so the quoted forms come first. */
 const TITLE_AND_ARTIST_PATTERNS = [
@@ -35,7 +35,7 @@ function findParenthesisedGroups(text: string): { startIndex: number; content: s
   return groups;
 }
 
-/** Removes the enclosing quotation marks, a note that follows them, and marks that have no partner. */
+/** Removes the enclosing quotation marks, a note that follows them, and unpaired marks. */
 function removeQuotes(text: string): string {
   const title = text.trim();
   const quotedTitle = /^"+([^"]+)"+ ?(?:[([].*)?$/.exec(title) ?? /^"(.*)"$/.exec(title);
@@ -90,7 +90,7 @@ export function parseThemeString(themeString: string): SongNames | null {
     .trim()
     .replace(INDEX_PATTERN, '')
     .replace(EPISODE_RANGE_PATTERN, '');
-  if (NOT_A_SONG_PATTERN.test(text)) return null;
+  if (NON_SONG_ENTRY_PATTERN.test(text)) return null;
 
   const [, titleText = text, artistText = ''] =
     TITLE_AND_ARTIST_PATTERNS.map((pattern) => pattern.exec(text)).find(Boolean) ?? [];

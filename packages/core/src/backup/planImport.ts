@@ -24,7 +24,7 @@ export interface ImportPlan {
   updatedCount: number;
   removedCount: number;
   /** The titles in the file that are not added, because the library has a newer tombstone. */
-  staysRemovedCount: number;
+  supersededByTombstoneCount: number;
   exceedsEntryLimit: boolean;
 }
 
@@ -96,14 +96,14 @@ export function planImport(
 ): ImportPlan {
   const resolveEntry = ENTRY_RESOLVERS[source.format][mode];
   const changes: EntryChange[] = [];
-  let staysRemovedCount = 0;
+  let supersededByTombstoneCount = 0;
   for (const fileEntry of source.entries) {
     const storedEntry = storedEntries[fileEntry.animeId];
     const previousEntry = storedEntry && !storedEntry.deleted ? storedEntry : null;
     if (fileEntry.deleted && !previousEntry) continue;
     const entry = resolveEntry(storedEntry, fileEntry, nowMs);
     if (entry) changes.push({ previousEntry, entry });
-    else if (!previousEntry) staysRemovedCount += 1;
+    else if (!previousEntry) supersededByTombstoneCount += 1;
   }
 
   const currentEntries = Object.values(storedEntries).filter((entry) => !entry.deleted);
@@ -122,7 +122,7 @@ export function planImport(
     addedCount,
     updatedCount: changes.length - addedCount - removedCount,
     removedCount,
-    staysRemovedCount,
+    supersededByTombstoneCount,
     exceedsEntryLimit:
       addedCount > 0 && currentEntries.length + addedCount - removedCount > MAX_LIBRARY_ENTRY_COUNT,
   };

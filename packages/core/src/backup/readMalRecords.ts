@@ -6,7 +6,7 @@ import { MAX_LIBRARY_ENTRY_COUNT } from '../library/libraryEntry';
 const ROOT_DEPTH = 1;
 const RECORD_DEPTH = 2;
 const FIELD_DEPTH = 3;
-/** Leaves room for unescaped `<br>` tags in a comment, and bounds the parser's stack. */
+/** Allows for unescaped `<br>` tags in a comment, and bounds the parser's stack. */
 const MAX_DEPTH = 1000;
 
 /** The text of one `anime` element's fields. */
@@ -42,7 +42,7 @@ export function readMalRecords(xml: string, fieldNames: ReadonlySet<string>) {
         } else if (depth === RECORD_DEPTH && name === 'anime') {
           if (records.push({}) > MAX_LIBRARY_ENTRY_COUNT) throw new ImportError({ code: 'tooManyEntries' });
         } else if (fieldNames.has(name)) {
-          // A misplaced or repeated field means a missing tag, and reading on would lose entries silently.
+          // A misplaced or repeated field means a missing tag, and further parsing would lose entries silently.
           const record = getOpenRecord();
           if (!record || name in record) throw new ImportError({ code: 'malformedXml' });
           record[name] = '';

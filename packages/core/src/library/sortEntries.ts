@@ -17,7 +17,7 @@ export interface SortContext {
   nextAiringMsByAnimeId?: ReadonlyMap<number, number>;
 }
 
-/** A title that starts with a kanji is placed by its reading, as in a Japanese dictionary. */
+/** A title that starts with a kanji is sorted by its reading, as in a Japanese dictionary. */
 function getTitleSortValue(anime: AnimeCache, titleLanguage: TitleLanguage): string {
   const title = normalizeText(getPreferredTitle(anime, titleLanguage));
   const reading = isKanji(title.charAt(0))

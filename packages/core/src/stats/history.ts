@@ -58,7 +58,10 @@ export function listPeriodCounts(
   });
 }
 
-/** Starts at the first finish for all time, and otherwise at the period before `period`. Omits an empty future. */
+/**
+ * Starts at the first finish for all time, and otherwise at the period before `period`. Omits empty
+ * future periods.
+ */
 export function computeTimeline(
   counts: FinishCounts,
   unit: CalendarUnit,
@@ -77,7 +80,7 @@ export function computeTimeline(
   return listPeriodCounts(counts, unit, [startIndex, Math.min(endIndex, maxEndIndex)]);
 }
 
-/** Returns the season of `period` with the most finishes. The latest season wins a tie. */
+/** Returns the season of `period` with the most finishes. Ties resolve to the latest season. */
 export function findBestSeason(counts: FinishCounts, period: Period): PeriodCount | null {
   const [bestSeason] = [...counts.season]
     .map(([index, count]): PeriodCount => ({ period: { unit: 'season', index }, count }))

@@ -22,7 +22,7 @@ export const TITLE_ORDERS = ['date', 'score', 'time'] as const;
 
 export type TitleOrder = (typeof TITLE_ORDERS)[number];
 
-/** Sorts in descending order. The latest status change wins a tie. */
+/** Sorts in descending order. Ties are ordered by descending `statusChangedAt`. */
 export function sortTitles(titles: StatsTitle[], order: TitleOrder): StatsTitle[] {
   return titles
     .map((title) => ({

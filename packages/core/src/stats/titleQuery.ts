@@ -25,7 +25,7 @@ export const MISSING_FIELDS = [
 export type TitleScope = (typeof TITLE_SCOPES)[number];
 export type MissingField = (typeof MISSING_FIELDS)[number];
 
-/** Identifies the titles behind one number. */
+/** Identifies the titles that one statistic aggregates. */
 export interface TitleQuery {
   scope: TitleScope;
   period: Period;

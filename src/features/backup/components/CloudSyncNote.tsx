@@ -7,5 +7,5 @@ import { Note } from './Note';
 export function CloudSyncNote() {
   const { t } = useTranslation();
   const isSyncEnabled = useAppSelector((state) => state.settings.storageMode === 'cloud');
-  return isSyncEnabled ? <Note isWarning text={t('backup.reachesOtherPhones')} /> : null;
+  return isSyncEnabled ? <Note isWarning text={t('backup.syncWarning')} /> : null;
 }

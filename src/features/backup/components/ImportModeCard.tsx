@@ -41,8 +41,8 @@ export function ImportModeCard({ source, mode, onSelect }: ImportModeCardProps) 
         </AppText>
       </View>
       <ChangeCounts plan={plan} stage="preview" />
-      {plan.staysRemovedCount > 0 && (
-        <Note text={t('backup.preview.staysRemoved', { count: plan.staysRemovedCount })} />
+      {plan.supersededByTombstoneCount > 0 && (
+        <Note text={t('backup.preview.supersededByTombstone', { count: plan.supersededByTombstoneCount })} />
       )}
       {plan.exceedsEntryLimit && (
         <Note isWarning text={t('backup.exceedsEntryLimit', { limit: MAX_LIBRARY_ENTRY_COUNT })} />

@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.group,
   },
-  // The overhang hides the blur's transparent edge, and the offset shows the upper middle of the cover.
+  // The overflow hides the blur's transparent edge, and the offset shows the upper middle of the cover.
   image: { width: '120%', marginLeft: '-10%', marginTop: '-30%' },
   scrim: { backgroundColor: colors.imageScrim },
 });

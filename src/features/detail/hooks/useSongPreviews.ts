@@ -31,7 +31,7 @@ export function useSongPreviews(songs: ThemeSong[]) {
   const songKey = selectedSong && getSongKey(selectedSong);
   const { resultByKey, request } = usePreviewLookup(songs, selectedSong);
   const selectedResult = songKey === undefined ? undefined : resultByKey[songKey];
-  // The look-up resumes on reconnection, which must not start the audio unasked.
+  // The look-up resumes on reconnection, which must not start playback without a tap.
   if (selection && !selectedResult && request.state.type === 'offline') setSelection(undefined);
 
   const previewUrl = selection?.lastEvent?.type === 'failed' ? null : selectedResult?.previewUrl;

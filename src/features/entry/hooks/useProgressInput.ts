@@ -9,7 +9,7 @@ import { parseWholeNumber } from '@mitacho/core/library/parseWholeNumber';
 
 interface Draft {
   text: string;
-  /** The version that was typed over. Any other edit, such as a removal, supersedes the draft. */
+  /** The entry version on which the draft is based. Any other edit, such as a removal, supersedes the draft. */
   baseEntry: LibraryEntry | undefined;
 }
 

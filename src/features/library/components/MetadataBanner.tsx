@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectHasMissingMetadata, selectMetadataRefresh } from '@/store/metadata/metadataSelectors';
 import { refreshMetadata } from '@/store/metadata/refreshMetadata';
 
-/** Shown only while rows lack their titles. A routine refresh of known titles is silent. */
+/** Shown only while rows lack their titles. A routine refresh of known titles shows no banner. */
 export const MetadataBanner = memo(function MetadataBanner() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

@@ -8,8 +8,8 @@ const RESUMED_PIN_DURATION_MS = 2_000;
 const NO_PINS: ReadonlyMap<number, LibraryEntry> = new Map();
 
 /**
- * Keeps the version that an entry had before +1 was tapped. The list is arranged by that version, so
- * the row stays under the finger. Pins end when `resetKey` changes, or some time after the last tap.
+ * Keeps the version that an entry had before +1 was tapped. The list is arranged by that version, so the row
+ * keeps its position. Pins end when `resetKey` changes, or some time after the last tap.
  */
 export function usePinnedEntries(resetKey: string) {
   const [pinnedEntries, setPinnedEntries] = useState(NO_PINS);

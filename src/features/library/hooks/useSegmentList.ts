@@ -27,7 +27,7 @@ export function useSegmentList(status: LibraryStatus, matchingIds: MatchingIds, 
   const nextAiringMsByAnimeId = sortOrder.key === 'nextAiring' ? nextAiringTimes : undefined;
   const arrangementKey = `${queryKey} ${sortOrder.key} ${sortOrder.direction}`;
 
-  // Only Watching has +1 buttons. They are out of reach behind the entry sheet or another page.
+  // Only Watching has +1 buttons. They cannot be pressed while the entry sheet or another page is shown.
   const isFocused = useIsFocused();
   const canIncrement = useAppSelector(
     ({ libraryView, entryEditor }) =>

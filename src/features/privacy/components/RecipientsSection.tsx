@@ -41,7 +41,7 @@ export function RecipientsSection() {
           <SettingsRow
             icon={RECIPIENT_ICONS[recipient]}
             label={t(`privacy.sent.${recipient}.name`)}
-            description={t(`privacy.sent.${recipient}.when`)}
+            description={t(`privacy.sent.${recipient}.condition`)}
           />
           <AppText color="bodyText" style={styles.data}>
             {t(`privacy.sent.${recipient}.data`)}

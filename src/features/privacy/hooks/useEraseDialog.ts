@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { eraseEverything } from '@/storage/persistence/removeLocalData';
+import { eraseAllData } from '@/storage/persistence/removeLocalData';
 import { selectHasCloudCopy } from '@/store/sync/syncSelectors';
 import { SyncError } from '@/sync/SyncError';
 
@@ -18,7 +18,7 @@ export function useEraseDialog(onErased: () => void) {
     setIsErasing(true);
     setFailure(undefined);
     try {
-      await dispatch(eraseEverything({ deleteCloudCopy }));
+      await dispatch(eraseAllData({ deleteCloudCopy }));
       onErased();
     } catch (error) {
       setIsErasing(false);

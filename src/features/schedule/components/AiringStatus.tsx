@@ -30,7 +30,7 @@ interface AiringStatusProps {
 /** The next episode of a title and the number of unwatched ones. Renders nothing when it has neither. */
 export const AiringStatus = memo(function AiringStatus(props: AiringStatusProps) {
   const timeline = useAppSelector((state) => selectTitleTimelines(state).get(props.animeId));
-  // Only a title that is in the schedule starts a clock.
+  // Only a title that is in the schedule starts a timer.
   return timeline ? <TimelineStatus {...props} timeline={timeline} /> : null;
 });
 
@@ -65,7 +65,7 @@ function TimelineStatus({ animeId, isDetailed, timeline }: AiringStatusProps & {
   return (
     <View testID="airing-status" style={styles.status}>
       {unwatchedEpisodeCount > 0 && (
-        <Tag color="warning" label={t('schedule.behind', { episodeCount: unwatchedEpisodeCount })} />
+        <Tag color="warning" label={t('schedule.unwatchedCount', { episodeCount: unwatchedEpisodeCount })} />
       )}
       {nextAiring && (
         <View style={styles.nextAiring}>

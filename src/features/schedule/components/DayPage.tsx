@@ -47,7 +47,7 @@ export const DayPage = memo(function DayPage({
     if (index > 0) void listRef.current?.scrollToIndex({ index, animated: false });
     else listRef.current?.scrollToTop({ animated: false });
   });
-  // Another filter gives another list, in which the previous offset means nothing.
+  // Another filter gives another list, in which the previous scroll offset is invalid.
   useEffect(() => {
     if (hasLoaded) scrollToNow();
   }, [hasLoaded, isToday, scrollToNowCount, filter]);

@@ -24,8 +24,8 @@ export function DaySwitcher({ rowCounts, todayWeekday, selectedWeekday, ...pillP
   const { t } = useTranslation();
   const { contentWidth, isWide } = useLayout();
   // On the narrowest phones the gutter shrinks, so that all seven days keep a full touch target.
-  const spareWidth = Math.max(0, contentWidth - rowCounts.length * MIN_TOUCH_SIZE);
-  const paddingHorizontal = Math.min(spacing.lg - PILL_MARGIN, spareWidth / 2);
+  const remainingWidth = Math.max(0, contentWidth - rowCounts.length * MIN_TOUCH_SIZE);
+  const paddingHorizontal = Math.min(spacing.lg - PILL_MARGIN, remainingWidth / 2);
   return (
     <View role="tablist" aria-label={t('schedule.days')} style={[styles.switcher, { paddingHorizontal }]}>
       {rowCounts.map((rowCount, weekday) => (

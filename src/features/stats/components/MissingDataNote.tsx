@@ -18,7 +18,7 @@ interface MissingDataNoteProps {
   scopeLabel?: string;
 }
 
-/** Reports the titles that a number leaves out. Renders nothing when `count` is 0. */
+/** Reports the titles that a statistic excludes. Renders nothing when `count` is 0. */
 export function MissingDataNote({
   count,
   field,

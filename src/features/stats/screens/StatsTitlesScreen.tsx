@@ -17,7 +17,7 @@ import { SummaryCard } from '../components/titles/SummaryCard';
 import { TitleRow } from '../components/titles/TitleRow';
 import { useStatsTitlesScreen } from '../hooks/useStatsTitlesScreen';
 
-/** Lists the titles behind one number of the Stats screen. */
+/** Lists the titles that one statistic of the Stats screen aggregates. */
 export default function StatsTitlesScreen() {
   const { t } = useTranslation();
   const router = useRouter();

@@ -8,7 +8,7 @@ export interface ChartDatum {
   key: string;
   label: string;
   caption?: string;
-  /** An unknown value is drawn as 0; `valueText` tells the two apart. */
+  /** An unknown value is drawn as 0; `valueText` distinguishes the two. */
   value: number;
   valueText: string;
   change?: Change;

@@ -13,11 +13,11 @@ import { useJoinForm } from '../hooks/useJoinForm';
 const KEYBOARD_TYPE = Platform.select({ ios: 'ascii-capable', android: 'visible-password' } as const);
 
 interface JoinSheetProps {
-  leavesCloudCopy: boolean;
+  hasExistingCloudCopy: boolean;
   onClose: () => void;
 }
 
-export function JoinSheet({ leavesCloudCopy, onClose }: JoinSheetProps) {
+export function JoinSheet({ hasExistingCloudCopy, onClose }: JoinSheetProps) {
   const { t } = useTranslation();
   const { text, isBusy, errorMessage, changeText, submitCode } = useJoinForm(onClose);
   // A dialog, so that a tap outside it cannot discard a half-typed code.
@@ -44,12 +44,12 @@ export function JoinSheet({ leavesCloudCopy, onClose }: JoinSheetProps) {
         onSubmitEditing={submitCode}
       />
       <AppText color="bodyText">{t('sync.join.message')}</AppText>
-      {leavesCloudCopy && (
+      {hasExistingCloudCopy && (
         <Banner
           icon="warning-outline"
           tone="warning"
-          title={t('sync.join.leavesCloudCopy')}
-          message={t('sync.join.leavesCloudCopyHint')}
+          title={t('sync.join.existingCloudCopy')}
+          message={t('sync.join.existingCloudCopyHint')}
         />
       )}
     </BottomSheet>

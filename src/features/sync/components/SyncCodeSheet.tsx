@@ -49,7 +49,7 @@ export function SyncCodeSheet({ onReplace, onClose }: SyncCodeSheetProps) {
         )}
       </View>
       <IconParagraph icon="phone-portrait-outline" text={t('sync.code.usage')} />
-      <IconParagraph icon="lock-closed-outline" text={t('sync.code.safety')} />
+      <IconParagraph icon="lock-closed-outline" text={t('sync.code.securityHint')} />
     </BottomSheet>
   );
 }

@@ -34,7 +34,7 @@ export function SyncSheet({ name, onChange }: SyncSheetProps) {
       );
     case 'join':
     case 'switchLibrary':
-      return <JoinSheet leavesCloudCopy={name === 'switchLibrary'} onClose={closeSheet} />;
+      return <JoinSheet hasExistingCloudCopy={name === 'switchLibrary'} onClose={closeSheet} />;
     case 'code':
       return <SyncCodeSheet onReplace={() => onChange('replaceCode')} onClose={closeSheet} />;
     case 'replaceCode':

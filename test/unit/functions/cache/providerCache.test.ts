@@ -5,7 +5,12 @@ import { createMemoryCacheStore } from '../../../fakes/createMemoryCacheStore';
 
 jest.mock('firebase-functions/logger');
 
-const REQUEST = { key: 'title-1', schema: z.string(), maxAgeMs: 100, load: () => Promise.resolve('loaded') };
+const REQUEST = {
+  key: 'title-1',
+  schema: z.string(),
+  maxAgeMs: 100,
+  loadValue: () => Promise.resolve('loaded'),
+};
 
 async function createStoreWithValue(value: unknown) {
   const store = createMemoryCacheStore();
@@ -33,8 +38,8 @@ it('takes a newer stored entry when the one in memory has expired', async () => 
 it('serves the expired entry, with its own time, when the wait for a load is aborted', async () => {
   const cache = createProviderCache(await createStoreWithValue('old'), () => 200);
   const controller = new AbortController();
-  const load = () => new Promise<string>(() => controller.abort());
-  expect(await cache.getOrLoad({ ...REQUEST, load, signal: controller.signal })).toEqual({
+  const loadValue = () => new Promise<string>(() => controller.abort());
+  expect(await cache.getOrLoad({ ...REQUEST, loadValue, signal: controller.signal })).toEqual({
     value: 'old',
     fetchedAtMs: 0,
   });
@@ -43,9 +48,9 @@ it('serves the expired entry, with its own time, when the wait for a load is abo
 it('works from memory while the store is failing', async () => {
   const rejectAccess = () => Promise.reject(new Error('Store unavailable'));
   const cache = createProviderCache({ readEntry: rejectAccess, writeEntry: rejectAccess }, () => 0);
-  const load = jest.fn(REQUEST.load);
-  await cache.getOrLoad({ ...REQUEST, load });
-  expect((await cache.getOrLoad({ ...REQUEST, load })).value).toBe('loaded');
-  expect(load).toHaveBeenCalledTimes(1);
+  const loadValue = jest.fn(REQUEST.loadValue);
+  await cache.getOrLoad({ ...REQUEST, loadValue });
+  expect((await cache.getOrLoad({ ...REQUEST, loadValue })).value).toBe('loaded');
+  expect(loadValue).toHaveBeenCalledTimes(1);
   await expect(cache.setValue(REQUEST.key, 'new')).rejects.toThrow('Store unavailable');
 });

@@ -7,7 +7,7 @@ jest.mock('firebase-functions/logger');
 
 const DEADLINE_MS = 8_000;
 
-function waitForever(): Promise<never> {
+function createPendingPromise(): Promise<never> {
   return new Promise(() => undefined);
 }
 
@@ -21,7 +21,7 @@ function installFakeTimers() {
   });
 }
 
-/** Returns the state of `promise` once the fake clock is just short of the deadline. */
+/** Returns the state of `promise` once the fake clock has advanced to just before the deadline. */
 async function getResultAtDeadline<Value>(promise: Promise<Value>) {
   let result: PromiseSettledResult<Value> | undefined;
   void Promise.allSettled([promise]).then((results) => (result = results[0]));
@@ -61,8 +61,8 @@ it('rejects within 8 seconds when neither the index nor the catalogue responds',
   installFakeTimers();
   const context = {
     ...sources,
-    getCatalogueIndex: waitForever,
-    catalogueProvider: { getFullTitle: waitForever },
+    getCatalogueIndex: createPendingPromise,
+    catalogueProvider: { getFullTitle: createPendingPromise },
   };
   expect(await getResultAtDeadline(getAnimeDetail(context, ANIME_ID))).toMatchObject({ status: 'rejected' });
 });

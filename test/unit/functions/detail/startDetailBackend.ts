@@ -35,7 +35,7 @@ const INDEXED_TITLES = [
 const openServers: HttpServer[] = [];
 afterEach(() => Promise.all(openServers.splice(0).map((server) => server.close())));
 
-/** Runs the endpoints and the real adapters against one loopback server that speaks all five protocols. */
+/** Runs the endpoints and the real adapters against one loopback server that implements all five protocols. */
 export async function startDetailBackend({ environment = {}, titles = INDEXED_TITLES }: BackendOptions = {}) {
   const requests: { resource: Resource; request: Request }[] = [];
   const responders: Partial<Record<Resource, Responder>> = {};

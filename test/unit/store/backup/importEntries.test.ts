@@ -39,7 +39,12 @@ beforeEach(() => {
 describe('Merge', () => {
   test('keeps the newer version of each title, whatever its uuid', () => {
     const plan = importBackup(store, fileEntries, 'merge');
-    expect(plan).toMatchObject({ addedCount: 1, updatedCount: 1, removedCount: 0, staysRemovedCount: 1 });
+    expect(plan).toMatchObject({
+      addedCount: 1,
+      updatedCount: 1,
+      removedCount: 0,
+      supersededByTombstoneCount: 1,
+    });
     expect(getStatuses(store)).toEqual({ 1: 'watching', 2: 'want', 3: 'want', 5: 'watching' });
     expect(selectEntry(store.getState(), 1)).toEqual(buildEntry(1, { status: 'watching', updatedAt: NEWER }));
   });
@@ -47,7 +52,12 @@ describe('Merge', () => {
   test('applies a newer tombstone, and restores a title edited after its removal', () => {
     const tombstones = [1, 9].map((animeId) => buildEntry(animeId, { deleted: true, updatedAt: NEWER }));
     const plan = importBackup(store, [...tombstones, buildEntry(4, { updatedAt: NEWER })], 'merge');
-    expect(plan).toMatchObject({ addedCount: 1, updatedCount: 0, removedCount: 1, staysRemovedCount: 0 });
+    expect(plan).toMatchObject({
+      addedCount: 1,
+      updatedCount: 0,
+      removedCount: 1,
+      supersededByTombstoneCount: 0,
+    });
     expect(getStatuses(store)).toEqual({ 2: 'want', 3: 'want', 4: 'want' });
   });
 });
@@ -55,7 +65,12 @@ describe('Merge', () => {
 describe('Replace', () => {
   test('stores the file and the removals as new edits', () => {
     const plan = importBackup(store, fileEntries, 'replace');
-    expect(plan).toMatchObject({ addedCount: 2, updatedCount: 2, removedCount: 1, staysRemovedCount: 0 });
+    expect(plan).toMatchObject({
+      addedCount: 2,
+      updatedCount: 2,
+      removedCount: 1,
+      supersededByTombstoneCount: 0,
+    });
     expect(getStatuses(store)).toEqual({ 1: 'watching', 2: 'watching', 4: 'watching', 5: 'watching' });
     const { entries } = store.getState().library;
     expect(Object.values(entries).map((entry) => entry.updatedAt)).toEqual(Array(5).fill(NOW));

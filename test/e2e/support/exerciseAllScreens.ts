@@ -22,7 +22,7 @@ async function downloadFile(page: Page, buttonName: string | RegExp) {
   await Promise.all([page.waitForEvent('download'), tapButton(page, buttonName)]);
 }
 
-async function walkSearch(page: Page) {
+async function exerciseSearch(page: Page) {
   await runUntilResponse(page, 'popular-anime', () => page.getByTestId('tab-search').tap());
   await runUntilResponse(page, 'search', () => page.getByTestId('search-input').fill('ﾌﾘｰﾚﾝ'));
   await page.getByTestId('search-filter-genre').tap();
@@ -42,7 +42,7 @@ async function walkSearch(page: Page) {
   await tapOption(page, 'Watching');
 }
 
-async function walkLibrary(page: Page) {
+async function exerciseLibrary(page: Page) {
   await page.getByTestId('tab-library').tap();
   await selectTab(page, 'library-segment-watching');
   await tapButton(page, /^\+1 episode/);
@@ -61,7 +61,7 @@ async function walkLibrary(page: Page) {
 }
 
 /** Resolves to the addresses of the preview and the links. */
-async function walkDetail(page: Page): Promise<string[]> {
+async function exerciseDetail(page: Page): Promise<string[]> {
   const previewResponse = await runUntilResponse(page, 'preview', () =>
     page.getByTestId(`library-row-${FRIEREN_ID}`).getByText('葬送のフリーレン').tap(),
   );
@@ -80,7 +80,7 @@ async function walkDetail(page: Page): Promise<string[]> {
   return tappedUrls;
 }
 
-async function walkSchedule(page: Page) {
+async function exerciseSchedule(page: Page) {
   await page.getByTestId('tab-schedule').tap();
   await selectTab(page, 'schedule-day-5');
   await page
@@ -94,7 +94,7 @@ async function walkSchedule(page: Page) {
   await page.getByRole('switch').tap();
 }
 
-async function walkSettings(page: Page) {
+async function exerciseSettings(page: Page) {
   await page.getByTestId('tab-library').tap();
   await tapButton(page, 'Settings');
   await tapButton(page, 'Title language');
@@ -110,7 +110,7 @@ async function walkSettings(page: Page) {
   await tapButton(page, /^Back$/);
 }
 
-async function walkStats(page: Page) {
+async function exerciseStats(page: Page) {
   await page.getByTestId('tab-stats').tap();
   await expect(page.getByTestId('stats-all-time-count')).toHaveText('1');
   await tapButton(page, /^Season recap/);
@@ -124,14 +124,14 @@ async function walkStats(page: Page) {
  * Uses every screen of a fresh install in local mode, and ends on the Privacy screen.
  * Resolves to the addresses of the previews that it played and the links that it opened.
  */
-export async function walkThroughApp(page: Page): Promise<string[]> {
+export async function exerciseAllScreens(page: Page): Promise<string[]> {
   await page.goto('/');
-  await walkSearch(page);
-  await walkLibrary(page);
-  const tappedUrls = await walkDetail(page);
-  await walkSchedule(page);
-  await walkSettings(page);
-  await walkStats(page);
+  await exerciseSearch(page);
+  await exerciseLibrary(page);
+  const tappedUrls = await exerciseDetail(page);
+  await exerciseSchedule(page);
+  await exerciseSettings(page);
+  await exerciseStats(page);
   await page.getByTestId('tab-library').tap();
   await tapButton(page, 'Settings');
   await tapButton(page, 'Privacy');
