@@ -8,16 +8,14 @@ import type { AppConfig } from './appConfig';
 import type { AudioService } from './audio/AudioService';
 import { createAudioService } from './audio/createAudioService';
 import { type ClipboardService, deviceClipboard } from './clipboard';
-import { deviceFiles } from './files/deviceFiles';
-import type { FileService } from './files/FileService';
+import { deviceFiles, type FileService } from './files';
 import { deviceHaptics, type HapticsService } from './haptics';
 import { deviceImageCache, type ImageCache } from './imageCache';
 import { createLinkService, type LinkService } from './links/linkService';
 import { CONSTANT_HEADERS } from './network/constantHeaders';
 import { createNetworkLog, type NetworkLog } from './network/NetworkLog';
 import { deviceNetworkMonitor, type NetworkMonitor } from './network/networkMonitor';
-import { deviceSecureStorage } from './secureStorage/deviceSecureStorage';
-import type { SecureStorage } from './secureStorage/SecureStorage';
+import { deviceSecureStorage, type SecureStorage } from './secureStorage';
 import { deviceViewCapture, type ViewCapture } from './viewCapture';
 
 /** Everything with a side effect outside the process. The entry point injects it. */

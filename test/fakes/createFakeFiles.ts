@@ -1,4 +1,4 @@
-import type { FileService, OutputFile } from '@/services/files/FileService';
+import type { FileService, OutputFile } from '@/services/files';
 
 export function createFakeFiles() {
   /** Every file shared since `deleteTemporaryFiles` was last called. */
@@ -8,6 +8,7 @@ export function createFakeFiles() {
 
   const files: FileService = {
     shareFile: (file) => Promise.resolve(void sharedFiles.push(file)),
+    confirmFileSaved: () => Promise.resolve(true),
     pickFile() {
       const contents = pickQueue.shift();
       if (contents === undefined) return Promise.resolve(null);

@@ -23,6 +23,12 @@ export const storage = {
       'The stored library is deleted from this device for good. Save the raw data first if you may want it back.',
     confirm: 'Delete and start empty',
   },
+  confirmSave: {
+    title: 'Did you save the file?',
+    message: 'It is a backup only if you saved it or sent it somewhere.',
+    saved: 'Saved',
+    notSaved: 'Not saved',
+  },
   writeFailure: {
     title: 'Your latest changes are not saved yet',
     message: 'Storage may be full. Free some space and keep Mitacho open; it keeps trying.',

@@ -25,6 +25,12 @@ export const storage: Translation<typeof english> = {
       'この端末に保存されているライブラリを削除します。元には戻せません。必要なら先に元データを保存してください。',
     confirm: '削除して始める',
   },
+  confirmSave: {
+    title: 'ファイルを保存しましたか？',
+    message: '保存または送信していない場合、バックアップは残りません。',
+    saved: '保存した',
+    notSaved: '保存していない',
+  },
   writeFailure: {
     title: '最新の変更を保存できていません',
     message: '空き容量が足りない可能性があります。アプリを終了せずに容量を空けると、自動で保存されます。',

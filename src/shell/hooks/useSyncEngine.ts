@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { useEffect } from 'react';
 import { useStore } from 'react-redux';
 
@@ -8,6 +9,7 @@ import { selectSyncStatus } from '@/store/sync/syncSelectors';
 import { sessionRestarted } from '@/store/sync/syncStatusSlice';
 import { purgeExpiredTombstones } from '@/sync/engine/reconcileEntries';
 import { startSyncEngine } from '@/sync/engine/startSyncEngine';
+import { readSyncCode } from '@/sync/engine/syncAccount';
 
 const useAppStore = useStore.withTypes<AppStore>();
 
@@ -18,6 +20,8 @@ export function useSyncEngine(): void {
 
   useEffect(() => {
     store.dispatch(purgeExpiredTombstones());
+    // A read migrates a code that version 1.0 stored. After a failure, the next launch retries.
+    if (store.getState().library.syncProgress.uid) store.dispatch(readSyncCode()).catch(noop);
     return startSyncEngine(store, sync);
   }, [store, sync]);
 

@@ -1,4 +1,4 @@
-import type { OutputFile } from '@/services/files/FileService';
+import type { OutputFile } from '@/services/files';
 import { createBackupFile } from '@mitacho/core/backup/backupFile';
 import {
   type EntriesByAnimeId,

@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import type { TFunction } from 'i18next';
 
 import { createBackupFile } from '@mitacho/core/backup/backupFile';
 import { formatMalXml } from '@mitacho/core/backup/formatMalXml';
@@ -11,7 +12,7 @@ import type { AppThunk } from '../storeTypes';
 
 const FILE_DATE_FORMAT = 'YYYY-MM-DD';
 
-function shareBackup(): AppThunk<Promise<void>> {
+function shareBackup(t: TFunction): AppThunk<Promise<void>> {
   return async (dispatch, getState, { files }) => {
     const backupFile = createBackupFile(selectEntries(getState()), Date.now());
     await files.shareFile({
@@ -19,8 +20,7 @@ function shareBackup(): AppThunk<Promise<void>> {
       mimeType: 'application/json',
       contents: `${JSON.stringify(backupFile, null, 2)}\n`,
     });
-    // expo-sharing does not report whether the viewer cancelled the share sheet.
-    dispatch(backupExported(backupFile.exportedAt));
+    if (await files.confirmFileSaved(t)) dispatch(backupExported(backupFile.exportedAt));
   };
 }
 
@@ -34,6 +34,6 @@ function shareMalList(): AppThunk<Promise<void>> {
   };
 }
 
-export function shareLibraryFile(format: LibraryFileFormat): AppThunk<Promise<void>> {
-  return format === 'json' ? shareBackup() : shareMalList();
+export function shareLibraryFile(format: LibraryFileFormat, t: TFunction): AppThunk<Promise<void>> {
+  return format === 'json' ? shareBackup(t) : shareMalList();
 }

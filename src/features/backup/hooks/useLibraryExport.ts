@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { shareLibraryFile } from '@/store/backup/shareLibraryFile';
@@ -6,6 +7,7 @@ import { selectEntries } from '@/store/library/librarySelectors';
 import type { LibraryFileFormat } from '@mitacho/core/backup/planImport';
 
 export function useLibraryExport() {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const canExport = useAppSelector((state) => selectEntries(state).length > 0);
   const [phase, setPhase] = useState<'idle' | 'exporting' | 'failed'>('idle');
@@ -14,7 +16,7 @@ export function useLibraryExport() {
   async function exportLibrary(format: LibraryFileFormat): Promise<boolean> {
     setPhase('exporting');
     try {
-      await dispatch(shareLibraryFile(format));
+      await dispatch(shareLibraryFile(format, t));
       setPhase('idle');
       return true;
     } catch {

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/hooks/useServices';
 import { createRecoveryFile } from '@/storage/commits/createRecoveryFile';
@@ -7,6 +8,7 @@ import type { StoreLoader } from '@/storage/persistence/StoreLoader';
 type RecoveryAction = 'retry' | 'save' | 'discard';
 
 export function useRecoveryScreen(loader: StoreLoader) {
+  const { t } = useTranslation();
   const { files } = useServices();
   const [pendingAction, setPendingAction] = useState<RecoveryAction>();
   const [failedAction, setFailedAction] = useState<RecoveryAction>();
@@ -27,7 +29,7 @@ export function useRecoveryScreen(loader: StoreLoader) {
   async function shareRecoveryFile() {
     const { file, entryCount } = createRecoveryFile(await loader.readRawLibrary(), Date.now());
     await files.shareFile(file);
-    setSavedEntryCount(entryCount);
+    if (await files.confirmFileSaved(t)) setSavedEntryCount(entryCount);
   }
 
   return {

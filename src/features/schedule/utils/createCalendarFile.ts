@@ -1,6 +1,6 @@
 import ICAL from 'ical.js';
 
-import type { OutputFile } from '@/services/files/FileService';
+import type { OutputFile } from '@/services/files';
 
 export interface CalendarEvent {
   /** The same in every export, so that importing a file twice adds no duplicate. */

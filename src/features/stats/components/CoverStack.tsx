@@ -18,10 +18,11 @@ interface CoverStackProps {
   animeList: AnimeCache[];
   coverWidth: number;
   size?: CoverSize;
+  onCoverSettled?: (animeId: number) => void;
 }
 
 /** Overlapping covers, with the first in front and the others receding to both sides. */
-export function CoverStack({ animeList, coverWidth, size }: CoverStackProps) {
+export function CoverStack({ animeList, coverWidth, size, onCoverSettled }: CoverStackProps) {
   const covers = POSITIONS.slice(0, animeList.length).map(({ offset, scale }, rank) => ({
     rank,
     left: (offset - scale / 2) * coverWidth,
@@ -38,6 +39,7 @@ export function CoverStack({ animeList, coverWidth, size }: CoverStackProps) {
           key={rank}
           anime={animeList[rank]}
           size={size}
+          onSettled={onCoverSettled}
           style={[styles.cover, frame, bounds, { left: left - minLeft }]}
         />
       ))}

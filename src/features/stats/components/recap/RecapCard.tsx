@@ -17,7 +17,14 @@ function CardText(props: ComponentProps<typeof AppText>) {
   return <AppText allowFontScaling={false} variant="label" {...props} />;
 }
 
-export function RecapCard({ recap, width, ref }: { recap: Recap; width: number; ref?: Ref<View> }) {
+interface RecapCardProps {
+  recap: Recap;
+  width: number;
+  onCoverSettled?: (animeId: number) => void;
+  ref?: Ref<View>;
+}
+
+export function RecapCard({ recap, width, onCoverSettled, ref }: RecapCardProps) {
   const { t } = useTranslation();
   const formatTitle = useTitleFormatter();
   const { formatCategory, formatPeriod, formatSummary, formatValue } = useStatsFormatters();
@@ -36,7 +43,12 @@ export function RecapCard({ recap, width, ref }: { recap: Recap; width: number; 
         <CardText style={styles.period}>{formatPeriod(period)}</CardText>
       </View>
       <View style={styles.covers}>
-        <CoverStack animeList={topAnime} coverWidth={106 * scale} size="large" />
+        <CoverStack
+          animeList={topAnime}
+          coverWidth={106 * scale}
+          size="large"
+          onCoverSettled={onCoverSettled}
+        />
         {topAnime[0] && (
           <CardText numberOfLines={2} style={styles.topTitle}>
             {formatTitle(topAnime[0].animeId, topAnime[0])}

@@ -11,6 +11,7 @@ import type { Recap } from '@mitacho/core/stats/recap';
 
 import { RecapCard } from './RecapCard';
 import { getRecapVariant } from './recapVariant';
+import { useCoverReadiness } from '../../hooks/useCoverReadiness';
 import { useRecapSharing } from '../../hooks/useRecapSharing';
 import { useStatsFormatters } from '../../hooks/useStatsFormatters';
 
@@ -22,6 +23,7 @@ export function RecapSheet({ recap, onClose }: { recap: Recap; onClose: () => vo
   const formatTitle = useTitleFormatter();
   const { formatCategory, formatPeriod, formatSummary, joinPhrases } = useStatsFormatters();
   const { cardRef, phase, shareRecap } = useRecapSharing(recap.period);
+  const { areCoversReady, markCoverSettled } = useCoverReadiness(recap.topAnime);
   const previewWidth = Math.min(MAX_PREVIEW_WIDTH, useLayout().contentWidth - 2 * spacing.lg);
   const action = Platform.OS === 'web' ? 'download' : 'share';
   const description = joinPhrases(
@@ -39,7 +41,7 @@ export function RecapSheet({ recap, onClose }: { recap: Recap; onClose: () => vo
       <Button
         icon={`${action}-outline`}
         label={t(`stats.recap.${action}`)}
-        isBusy={phase === 'sharing'}
+        isBusy={!areCoversReady || phase === 'sharing'}
         onPress={() => void shareRecap()}
       />
     </>
@@ -50,7 +52,12 @@ export function RecapSheet({ recap, onClose }: { recap: Recap; onClose: () => vo
       <View accessible role="img" tabIndex={0} aria-label={description} style={styles.preview}>
         {/* This copy is captured, so that the image has one size on every screen. The preview covers it. */}
         <View style={styles.captureLayer}>
-          <RecapCard ref={cardRef} recap={recap} width={IMAGE_WIDTH_PIXELS / PixelRatio.get()} />
+          <RecapCard
+            ref={cardRef}
+            recap={recap}
+            width={IMAGE_WIDTH_PIXELS / PixelRatio.get()}
+            onCoverSettled={markCoverSettled}
+          />
         </View>
         <RecapCard recap={recap} width={previewWidth} />
       </View>

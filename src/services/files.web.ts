@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { FileService } from './FileService';
+import type { FileService } from './files';
 
 /** No event marks the end of a download, and revoking the URL at once cancels it in Safari. */
 const DOWNLOAD_URL_LIFETIME_MS = 60_000;
@@ -14,6 +14,8 @@ export const deviceFiles: FileService = {
     setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_URL_LIFETIME_MS);
     return Promise.resolve();
   },
+
+  confirmFileSaved: () => Promise.resolve(true),
 
   async pickFile() {
     const { assets } = await getDocumentAsync({ base64: false });

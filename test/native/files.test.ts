@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { deviceFiles } from '@/services/files/deviceFiles';
+import { deviceFiles } from '@/services/files';
 
 // The preset backs expo-file-system with an in-memory file system. The two system dialogs are mocked here.
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));

@@ -1,6 +1,0 @@
-/** Holds secrets. A key consists of letters, digits, ".", "-" and "_". */
-export interface SecureStorage {
-  getItem: (key: string) => Promise<string | null>;
-  setItem: (key: string, value: string) => Promise<void>;
-  removeItem: (key: string) => Promise<void>;
-}
