@@ -9,22 +9,27 @@ const typescriptEslint = require('typescript-eslint');
 const networkRules = require('./eslint.network.config');
 
 // Each layer may import only from the layers listed after it.
-const LAYERS = [
+const UPPER_LAYERS = [
   ['app'],
   ['shell'],
   ['features'],
   ['components', 'hooks'],
   ['sync/engine', 'storage/persistence'],
   ['store'],
-  ['services', 'sync/firebase', 'storage/commits', 'storage/adapters'],
 ];
 
-const layerZones = LAYERS.slice(1).map((directories, index) => ({
-  target: directories.map((directory) => `./src/${directory}`),
-  from: LAYERS.slice(0, index + 1)
+// Computed, so that a new file or directory in src/sync or src/storage always has a layer.
+const serviceLayer = ['sync', 'storage']
+  .flatMap((directory) => readdirSync(join(__dirname, 'src', directory)).map((name) => `${directory}/${name}`))
+  .filter((path) => !UPPER_LAYERS.flat().includes(path))
+  .concat('services', 'i18n', 'theme');
+
+const layerZones = [...UPPER_LAYERS.slice(1), serviceLayer].map((paths, index) => ({
+  target: paths.map((path) => `./src/${path}`),
+  from: UPPER_LAYERS.slice(0, index + 1)
     .flat()
-    .map((directory) => `./src/${directory}`),
-  message: `Imports run one way: ${LAYERS.map((layer) => layer.join(', ')).join(' > ')} > core.`,
+    .map((path) => `./src/${path}`),
+  message: `Imports run one way: ${UPPER_LAYERS.map((layer) => layer.join(', ')).join(' > ')} > services > core.`,
 }));
 
 const featureNames = readdirSync(join(__dirname, 'src/features'));
@@ -50,7 +55,8 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.cache', 'android', 'ios', 'playwright-report', 'test-results']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    // `ignoreExternal` only filters reports: without this, import/no-cycle parses every dependency.
+    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: [...layerZones, ...featureZones, ...packageZones] }],
@@ -83,6 +89,27 @@ module.exports = defineConfig([
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+    },
+  },
+  // The rule rebuilds the import graph for each entry point. A cycle is still reported in its other modules.
+  {
+    files: ['test/**/*.{test,spec,check}.{ts,tsx}', 'bench/*.bench.ts'],
+    rules: { 'import/no-cycle': 'off' },
+  },
+  // The ES2020 and ES2021.WeakRef libraries of tsconfig.app.json cannot be included without these.
+  {
+    files: ['index.ts', 'src/**', 'packages/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: [
+            'MemberExpression[object.name="Intl"][property.name=/^(DisplayNames|Locale|RelativeTimeFormat)$/]',
+            'Identifier[name=/^(Atomics|FinalizationRegistry|SharedArrayBuffer)$/]',
+          ].join(', '),
+          message: 'Hermes does not implement this built-in.',
+        },
+      ],
     },
   },
   // Playwright requires a destructuring pattern as the first parameter of a fixture.
