@@ -20,7 +20,9 @@ const UPPER_LAYERS = [
 
 // Computed, so that a new file or directory in src/sync or src/storage always has a layer.
 const serviceLayer = ['sync', 'storage']
-  .flatMap((directory) => readdirSync(join(__dirname, 'src', directory)).map((name) => `${directory}/${name}`))
+  .flatMap((directory) =>
+    readdirSync(join(__dirname, 'src', directory)).map((name) => `${directory}/${name}`),
+  )
   .filter((path) => !UPPER_LAYERS.flat().includes(path))
   .concat('services', 'i18n', 'theme');
 
