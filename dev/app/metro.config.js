@@ -1,7 +1,15 @@
+const { mkdirSync, readFileSync, writeFileSync } = require('node:fs');
 const { resolve } = require('node:path');
 
+const createDevPage = require('./createDevPage');
 const config = require('../../createMetroConfig')(__dirname);
 
-config.watchFolders = [resolve(__dirname, '../..')];
+const repositoryRoot = resolve(__dirname, '../..');
+config.watchFolders = [repositoryRoot];
+
+// Expo reads the page template only from a directory inside the project.
+const productionHtml = readFileSync(resolve(repositoryRoot, 'public/index.html'), 'utf8');
+mkdirSync(resolve(__dirname, 'public'), { recursive: true });
+writeFileSync(resolve(__dirname, 'public/index.html'), createDevPage(productionHtml));
 
 module.exports = config;

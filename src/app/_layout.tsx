@@ -1,4 +1,2 @@
-import '@/lazyScreens';
-
 export { ErrorScreen as ErrorBoundary } from '@/shell/layouts/ErrorScreen';
 export { default } from '@/shell/layouts/RootLayout';

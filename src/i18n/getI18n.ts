@@ -1,8 +1,8 @@
 import './pluralRules';
 import { createInstance, type i18n as I18n } from 'i18next';
 
-import { launchMessages as en } from './en/launchMessages';
-import { launchMessages as ja } from './ja/launchMessages';
+import { en } from './en';
+import { ja } from './ja';
 
 export type AppLanguage = 'en' | 'ja';
 

@@ -1,1 +1,3 @@
-export { ScheduleScreen as default } from '@/lazyScreens';
+import { getScreen } from '@/shell/screenLoader';
+
+export default getScreen('ScheduleScreen');

@@ -1,1 +1,3 @@
-export { StatsScreen as default } from '@/lazyScreens';
+import { getScreen } from '@/shell/screenLoader';
+
+export default getScreen('StatsScreen');

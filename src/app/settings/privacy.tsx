@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from '@/lazyScreens';
+import { getScreen } from '@/shell/screenLoader';
+
+export default getScreen('PrivacyScreen');

@@ -1,1 +1,3 @@
-export { StatsTitlesScreen as default } from '@/lazyScreens';
+import { getScreen } from '@/shell/screenLoader';
+
+export default getScreen('StatsTitlesScreen');

@@ -1,4 +1,27 @@
-import { launchMessages } from './launchMessages';
-import { screenMessages } from './screenMessages';
+import { backup } from './backup';
+import { common } from './common';
+import { detail } from './detail';
+import { entry } from './entry';
+import { library } from './library';
+import { privacy } from './privacy';
+import { schedule } from './schedule';
+import { search } from './search';
+import { settings } from './settings';
+import { stats } from './stats';
+import { storage } from './storage';
+import { sync } from './sync';
 
-export const en = { ...launchMessages, ...screenMessages };
+export const en = {
+  backup,
+  common,
+  detail,
+  entry,
+  library,
+  privacy,
+  schedule,
+  search,
+  settings,
+  stats,
+  storage,
+  sync,
+};

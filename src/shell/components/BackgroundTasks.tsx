@@ -7,8 +7,8 @@ import { selectEntries } from '@/store/library/librarySelectors';
 
 import { useKeyedHistoryEntry } from '../hooks/useKeyedHistoryEntry';
 import { useMetadataRefresh } from '../hooks/useMetadataRefresh';
-import { useModulePreload } from '../hooks/useModulePreload';
 import { useSyncEngine } from '../hooks/useSyncEngine';
+import { useScreenPreload } from '../screenLoader';
 
 const START_DELAY_MS = 300;
 
@@ -18,7 +18,7 @@ function RunningTasks() {
   // Any title enables the request, so that it reveals nothing about statuses.
   useScheduleRefresh(useAppSelector((state) => isLibraryOpen && selectEntries(state).length > 0));
   useSyncEngine();
-  useModulePreload(isLibraryOpen);
+  useScreenPreload();
   useKeyedHistoryEntry();
   return null;
 }

@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 
+import createDevPage from '../../../dev/app/createDevPage';
+
 function readPage(path: string): string {
   return readFileSync(resolve(__dirname, '../../..', path), 'utf8').replace(/<!--.*?-->/gs, '');
 }
@@ -16,7 +18,8 @@ test('the web page sends no referrer, and loads scripts and fonts only from its 
 });
 
 test('the page that the browser tests load differs only in the sources that development needs', () => {
-  expect(readPage('dev/app/public/index.html').replace(/ (http:|ws:|'unsafe-eval')/g, '')).toBe(
-    productionPage,
-  );
+  const devPage = createDevPage(productionPage);
+  expect(devPage).toContain("script-src 'self' 'unsafe-eval';");
+  expect(devPage).toContain("connect-src 'self' https: ws: http:;");
+  expect(devPage.replace(/ (http:|ws:|'unsafe-eval')/g, '')).toBe(productionPage);
 });

@@ -4,6 +4,7 @@ import type { IconName } from '@/components/Icon';
 import type { LibraryFileFormat } from '@mitacho/core/backup/planImport';
 
 import { DataRow } from './DataRow';
+import { ImportDialog } from './ImportDialog';
 import { useImportPicker } from '../hooks/useImportPicker';
 
 /** `format` selects only the wording: either row accepts either kind of file. */
@@ -21,7 +22,7 @@ export function ImportRow({ format, icon }: { format: LibraryFileFormat; icon: I
         hasFailed={hasFailed}
         onPress={() => void pickFile()}
       />
-      {pickedImport && <pickedImport.ImportDialog result={pickedImport.result} onClose={closeDialog} />}
+      {pickedImport && <ImportDialog result={pickedImport} onClose={closeDialog} />}
     </>
   );
 }

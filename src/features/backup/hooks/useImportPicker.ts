@@ -1,28 +1,20 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { useServices } from '@/hooks/useServices';
-import type { PickedFile } from '@mitacho/core/backup/parseImportFile';
-
-import { fileTransferModule } from '../fileTransferModule';
+import { type ImportFileResult, type PickedFile, readImportFile } from '@mitacho/core/backup/parseImportFile';
 
 async function readPickedFile(pickedFile: PickedFile) {
   try {
-    const { ImportDialog, readImportFile } = await fileTransferModule.load();
-    return { ImportDialog, result: await readImportFile(pickedFile) };
+    return await readImportFile(pickedFile);
   } finally {
     pickedFile.release();
   }
 }
 
-type PickedImport = Awaited<ReturnType<typeof readPickedFile>>;
-
 export function useImportPicker() {
   const { files } = useServices();
   const [phase, setPhase] = useState<'idle' | 'reading' | 'failed'>('idle');
-  const [pickedImport, setPickedImport] = useState<PickedImport | null>(null);
-
-  // On web, an import then works if the connection drops later. A failed download is retried on use.
-  useEffect(() => void fileTransferModule.load().catch(() => undefined), []);
+  const [pickedImport, setPickedImport] = useState<ImportFileResult | null>(null);
 
   async function pickFile() {
     try {

@@ -1,7 +1,6 @@
 import { mapValues } from 'es-toolkit';
 
 import { createStatsFormatters } from '@/features/stats/utils/createStatsFormatters';
-import { addScreenMessages } from '@/i18n/addScreenMessages';
 import { createFormatters } from '@/i18n/createFormatters';
 import { type AppLanguage, getI18n } from '@/i18n/getI18n';
 import { selectBreakdown, selectFinishCounts, selectRecap, selectTotals } from '@/store/stats/statsSelectors';
@@ -16,8 +15,6 @@ import { formatQueryParams, parseQueryParams } from '@mitacho/core/stats/titleQu
 
 import { buildAnime, buildEntry } from '../../../fakes/builders';
 import { createLibraryState } from '../../../fakes/createLibraryState';
-
-beforeAll(() => addScreenMessages());
 
 const getPeriod = (unit: CalendarUnit, year: number, month = 1) =>
   getPeriodOfDate({ year, month, day: 1 }, unit);
