@@ -3,12 +3,13 @@ import type { Page } from '@playwright/test';
 import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
 import {
-  dragFinger,
+  dispatchTouchGesture,
   expect,
   expectAccessible,
   longPressElement,
   saveScreenshots,
   selectTab,
+  startTapSeries,
   test,
 } from './support';
 import { seedLibrary } from './support/seedLibrary';
@@ -33,11 +34,9 @@ async function openWatchingRow(
 
 test('fast taps on +1 stay on one row and ask "Mark completed?" once', async ({ page }) => {
   const row = await openWatchingRow(page, { watchedEpisodes: 9 });
-  const incrementButton = row.getByRole('button', { name: /^\+1/ });
-  await incrementButton.tap();
+  const repeatTap = await startTapSeries(row.getByRole('button', { name: /^\+1/ }));
   await expect(row).toContainText('10 / 12');
-  const box = (await incrementButton.boundingBox())!;
-  for (let tapIndex = 0; tapIndex < 5; tapIndex += 1) await page.touchscreen.tap(box.x + 10, box.y + 20);
+  for (let tapIndex = 0; tapIndex < 5; tapIndex += 1) await repeatTap(120);
 
   await expect(page.getByRole('dialog', { name: 'Mark completed?' })).toHaveCount(1);
   await expect(page.getByTestId('library-row-2')).toContainText('3 / 12');
@@ -115,7 +114,7 @@ test('a sheet closes when its header is dragged down', async ({ page }) => {
     const heading = page.getByTestId('entry-sheet').getByRole('heading', { level: 1 });
     await heading.scrollIntoViewIfNeeded();
     const box = (await heading.boundingBox())!;
-    await dragFinger(
+    await dispatchTouchGesture(
       page,
       [0, 20, 60, 120, 180].map((offset) => ({ x: box.x + 40, y: box.y + offset })),
     );

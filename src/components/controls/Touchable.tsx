@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useImperativeHandle, useRef } from 'react';
 import {
   Platform,
   Pressable,
@@ -8,15 +8,32 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { consumeRepeatedTap, recordTap } from './doubleTap';
+
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
   onPress?: () => void;
+  /** Every tap of a quick series counts, as on +1. By default a double tap equals one tap. */
+  isRepeatable?: boolean;
 }
 
 const SPACE_ACTIVATED_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
 
 /** The base of every control: a button by default, dimmed while pressed or disabled. */
-export function Touchable({ role = 'button', style, onPress, onLongPress, ...props }: TouchableProps) {
+export function Touchable({
+  role = 'button',
+  style,
+  onPress,
+  onLongPress,
+  isRepeatable,
+  ...props
+}: TouchableProps) {
+  const label = props['aria-label'];
+  const repeatPressRef = useRef<(pressedLabel?: string) => void>(null);
+  // A different label means that a list has recycled this control for another item.
+  useImperativeHandle(repeatPressRef, () => (pressedLabel?: string) => {
+    if (isRepeatable && !props.disabled && label === pressedLabel) onPress?.();
+  });
   const wasLongPressRef = useRef(false);
   const longPressProps: PressableProps | null | undefined = onLongPress && {
     onLongPress(event) {
@@ -46,7 +63,11 @@ export function Touchable({ role = 'button', style, onPress, onLongPress, ...pro
       {...longPressProps}
       {...props}
       role={role}
-      onPress={() => onPress?.()}
+      onPress={(event) => {
+        if (consumeRepeatedTap(event)) return;
+        recordTap(event, () => repeatPressRef.current?.(label));
+        onPress?.();
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
     />
   );

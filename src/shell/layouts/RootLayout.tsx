@@ -1,6 +1,7 @@
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { doubleTapHandlers } from '@/components/controls/doubleTap';
 import { EntryOverlays } from '@/features/entry';
 import { WriteFailureBanner } from '@/features/recovery';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
@@ -23,7 +24,7 @@ export default function RootLayout() {
   useConnectivity();
   return (
     <ThemeProvider value={navigationTheme}>
-      <View style={styles.root}>
+      <View style={styles.root} {...doubleTapHandlers}>
         <WriteFailureBanner />
         <Stack
           screenLayout={renderScreenBoundary}

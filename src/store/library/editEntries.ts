@@ -7,10 +7,17 @@ import {
   restoreEntry,
 } from '@mitacho/core/library/entryRules';
 import { type EntryChange, MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/library/libraryEntry';
+import { parseWholeNumber } from '@mitacho/core/library/parseWholeNumber';
 import { formatTimestamp } from '@mitacho/core/primitives';
 
 import { entriesEdited } from './entriesSlice';
-import { type EditTarget, overlayOpened, undoStepDiscarded, undoStepRecorded } from './entryEditorSlice';
+import {
+  type EditTarget,
+  overlayOpened,
+  progressDraftChanged,
+  undoStepDiscarded,
+  undoStepRecorded,
+} from './entryEditorSlice';
 import { selectEntries, selectEntry } from './librarySelectors';
 import { selectMetadata } from '../metadata/metadataSelectors';
 import { metadataReceived } from '../metadata/metadataSlice';
@@ -45,6 +52,8 @@ function needsUndoStep(edit: EntryEdit, changes: EntryChange[]): boolean {
 /** The one path by which every screen changes entries. All `targets` form one undo step. */
 export function editEntries(targets: readonly EditTarget[], edit: EntryEdit): AppThunk {
   return (dispatch, getState) => {
+    // On phones a tap on another control does not blur the progress field, so its text is applied here.
+    dispatch(commitProgressDraft(editProgress));
     const state = getState();
     const nowMs = Date.now();
     const changes = targets.flatMap((target): EntryChange[] => {
@@ -71,11 +80,26 @@ export function editEntries(targets: readonly EditTarget[], edit: EntryEdit): Ap
   };
 }
 
+function editProgress(target: EditTarget, watchedEpisodes: number): AppThunk {
+  return editEntries([target], { type: 'progress', watchedEpisodes });
+}
+
+/** Discards a draft that is not a whole number. */
+export function commitProgressDraft(applyProgress = setProgress): AppThunk {
+  return (dispatch, getState) => {
+    const draft = getState().entryEditor.progressDraft;
+    if (!draft) return;
+    dispatch(progressDraftChanged(null));
+    const watchedEpisodes = parseWholeNumber(draft.text);
+    if (watchedEpisodes !== null) dispatch(applyProgress(draft.target, watchedEpisodes));
+  };
+}
+
 /** Sets the progress, and asks "Mark completed?" when this edit is the one that reaches the total. */
 export function setProgress(target: EditTarget, watchedEpisodes: number): AppThunk {
   return (dispatch, getState) => {
     const previousEntry = selectEntry(getState(), target.animeId);
-    dispatch(editEntries([target], { type: 'progress', watchedEpisodes }));
+    dispatch(editProgress(target, watchedEpisodes));
     const entry = selectEntry(getState(), target.animeId);
     const { episodesTotal } = createEditContext(getState(), target, Date.now());
     if (entry && entry !== previousEntry && isReadyToComplete(entry, episodesTotal)) {
@@ -110,6 +134,7 @@ export function undoLastEdit(): AppThunk {
       const currentEntry = library.entries[entry.animeId];
       return currentEntry ? [restoreEntry(currentEntry, previousEntry, nowMs)] : [];
     });
+    dispatch(progressDraftChanged(null));
     dispatch(entriesEdited(restoredEntries));
     dispatch(undoStepDiscarded());
   };

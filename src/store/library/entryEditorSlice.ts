@@ -25,9 +25,11 @@ export type EditorOverlay =
 interface EntryEditorState {
   overlay: EditorOverlay | null;
   undoStep: UndoStep | null;
+  /** Text in a progress field that has not been applied yet. */
+  progressDraft: { target: EditTarget; text: string } | null;
 }
 
-const initialState: EntryEditorState = { overlay: null, undoStep: null };
+const initialState: EntryEditorState = { overlay: null, undoStep: null, progressDraft: null };
 
 const entryEditorSlice = createSlice({
   name: 'entryEditor',
@@ -39,6 +41,9 @@ const entryEditorSlice = createSlice({
     overlayClosed(state) {
       state.overlay = null;
     },
+    progressDraftChanged(state, { payload }: PayloadAction<EntryEditorState['progressDraft']>) {
+      state.progressDraft = payload;
+    },
     undoStepRecorded(state, { payload }: PayloadAction<UndoStep>) {
       state.undoStep = payload;
     },
@@ -48,5 +53,6 @@ const entryEditorSlice = createSlice({
   },
 });
 
-export const { overlayOpened, overlayClosed, undoStepRecorded, undoStepDiscarded } = entryEditorSlice.actions;
+export const { overlayOpened, overlayClosed, progressDraftChanged, undoStepRecorded, undoStepDiscarded } =
+  entryEditorSlice.actions;
 export const entryEditorReducer = entryEditorSlice.reducer;

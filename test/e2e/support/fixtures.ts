@@ -1,6 +1,7 @@
 import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
 
 import { stack } from './stack';
+import { separateTapTimestamps } from './touch';
 import {
   createProviderControl,
   type ProviderControl,
@@ -27,6 +28,7 @@ interface Fixtures {
 
 async function prepareContext(context: BrowserContext, consoleErrors: ConsoleErrors): Promise<void> {
   consoleErrors.watchContext(context);
+  await separateTapTimestamps(context);
   // A mocked socket opens but receives nothing, so an edit to the source cannot reload a page mid-test.
   if (stack.isAlreadyRunning) await context.routeWebSocket(METRO_SOCKET_PATTERN, () => undefined);
 }

@@ -1,7 +1,11 @@
 import type { Page } from '@playwright/test';
+import { zip } from 'es-toolkit/array/zip';
 
 import { DATABASE_NAME, OBJECT_STORE_NAME } from '@/storage/adapters/createIndexedDbStorage';
+import { openAppStore } from '@/storage/persistence/openAppStore';
 
+import { createFakeServices } from '../../fakes/createFakeServices';
+import { createMemoryStorage } from '../../fakes/createMemoryStorage';
 import { createStoredItems, type LibrarySeed } from '../../fakes/createStoredItems';
 
 const BLANK_PAGE_PATH = '/blank-page-for-seeding';
@@ -48,18 +52,33 @@ export async function seedStoredItems(
   await Promise.all([page.waitForURL('about:blank'), page.evaluate(() => location.replace('about:blank'))]);
 }
 
-/** Returns the keys in the IndexedDB of the app that `page` has loaded. */
-export function readStoredKeys(page: Page): Promise<string[]> {
+/** Returns the contents of the IndexedDB of the app that `page` has loaded. */
+function readStoredItems(page: Page) {
   return page.evaluate(
     ({ databaseName, storeName }) =>
-      new Promise<string[]>((resolve) => {
+      new Promise<{ keys: string[]; values: string[] }>((resolve) => {
         const request = indexedDB.open(databaseName);
         request.onsuccess = () => {
-          const keysRequest = request.result.transaction(storeName).objectStore(storeName).getAllKeys();
-          keysRequest.onsuccess = () => resolve(keysRequest.result as string[]);
+          const objectStore = request.result.transaction(storeName).objectStore(storeName);
+          const keysRequest = objectStore.getAllKeys();
+          const valuesRequest = objectStore.getAll();
+          valuesRequest.onsuccess = () =>
+            resolve({ keys: keysRequest.result as string[], values: valuesRequest.result as string[] });
           request.result.close();
         };
       }),
     DATABASE,
   );
+}
+
+export async function readStoredKeys(page: Page): Promise<string[]> {
+  return (await readStoredItems(page)).keys;
+}
+
+/** Returns the stored entries by `animeId`, as the app would read them on its next launch. */
+export async function readStoredEntries(page: Page) {
+  const { keys, values } = await readStoredItems(page);
+  const storage = createMemoryStorage(new Map(zip(keys, values)));
+  const store = await openAppStore(createFakeServices({ storage }));
+  return store.getState().library.entries;
 }

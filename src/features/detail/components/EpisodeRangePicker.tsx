@@ -23,6 +23,7 @@ export function EpisodeRangePicker({ ranges, rangeIndex, onChange }: EpisodeRang
     <View style={styles.row}>
       <IconButton
         variant="outlined"
+        isRepeatable
         icon="chevron-back"
         label={t('detail.episodes.previousRange')}
         disabled={rangeIndex === 0}
@@ -36,6 +37,7 @@ export function EpisodeRangePicker({ ranges, rangeIndex, onChange }: EpisodeRang
       />
       <IconButton
         variant="outlined"
+        isRepeatable
         icon="chevron-forward"
         label={t('detail.episodes.nextRange')}
         disabled={rangeIndex === ranges.length - 1}

@@ -17,8 +17,8 @@ export function ProgressStepper({ target }: { target: EditTarget }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { entry, anime } = useEntryEditor(target);
-  const input = useProgressInput(target, entry);
   const watchedEpisodes = entry?.watchedEpisodes ?? 0;
+  const input = useProgressInput(target, watchedEpisodes);
   const episodesTotal = anime?.episodesTotal ?? null;
 
   function stepBy(delta: 1 | -1) {
@@ -29,6 +29,7 @@ export function ProgressStepper({ target }: { target: EditTarget }) {
   return (
     <View style={styles.row}>
       <IconButton
+        isRepeatable
         variant="outlined"
         icon="remove"
         label={t('entry.progress.decrease')}
@@ -57,6 +58,7 @@ export function ProgressStepper({ target }: { target: EditTarget }) {
         }
       />
       <IconButton
+        isRepeatable
         variant="tinted"
         icon="add"
         label={t('entry.progress.increase')}

@@ -1,42 +1,26 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect } from 'react';
 
-import { useAppDispatch } from '@/hooks/useStore';
-import { setProgress } from '@/store/library/editEntries';
-import type { EditTarget } from '@/store/library/entryEditorSlice';
-import { selectEntry } from '@/store/library/librarySelectors';
-import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { commitProgressDraft } from '@/store/library/editEntries';
+import { type EditTarget, progressDraftChanged } from '@/store/library/entryEditorSlice';
 import { parseWholeNumber } from '@mitacho/core/library/parseWholeNumber';
 
-interface Draft {
-  text: string;
-  /** The entry version on which the draft is based. Any other edit, such as a removal, supersedes the draft. */
-  baseEntry: LibraryEntry | undefined;
-}
-
-export function useProgressInput(target: EditTarget, entry: LibraryEntry | undefined) {
+export function useProgressInput(target: EditTarget, watchedEpisodes: number) {
   const dispatch = useAppDispatch();
-  const [lastDraft, setDraft] = useState<Draft>();
-  const draft = lastDraft?.baseEntry === entry ? lastDraft : undefined;
-  const typedEpisodes = draft ? parseWholeNumber(draft.text) : null;
-  const isInvalid = draft !== undefined && draft.text.trim() !== '' && typedEpisodes === null;
-
-  function commitDraft() {
-    if (!draft || isInvalid) return;
-    setDraft(undefined);
-    dispatch((_, getState) => {
-      const isCurrent = selectEntry(getState(), target.animeId) === draft.baseEntry;
-      if (isCurrent && typedEpisodes !== null) dispatch(setProgress(target, typedEpisodes));
-    });
-  }
+  const draft = useAppSelector((state) => state.entryEditor.progressDraft);
+  const overlay = useAppSelector((state) => state.entryEditor.overlay);
+  const text = draft?.target.animeId === target.animeId ? draft.text : String(watchedEpisodes);
+  const isInvalid = text.trim() !== '' && parseWholeNumber(text) === null;
 
   // A focused input receives no blur event when its sheet or screen closes.
-  const commitOnUnmount = useEffectEvent(commitDraft);
-  useEffect(() => () => commitOnUnmount(), []);
+  useEffect(() => () => dispatch(commitProgressDraft()), [dispatch, overlay]);
 
   return {
-    text: draft?.text ?? String(entry?.watchedEpisodes ?? 0),
+    text,
     isInvalid,
-    setText: (text: string) => setDraft({ text, baseEntry: entry }),
-    commitDraft,
+    setText: (typedText: string) => dispatch(progressDraftChanged({ target, text: typedText })),
+    commitDraft() {
+      if (!isInvalid) dispatch(commitProgressDraft());
+    },
   };
 }

@@ -54,6 +54,7 @@ export const LibraryItem = memo(function LibraryItem({
           label="+1"
           aria-label={t('library.addEpisode', { title })}
           style={styles.incrementButton}
+          isRepeatable
           onPress={() => {
             onBeforeIncrement(entry);
             dispatch(stepProgress({ animeId }, 1));

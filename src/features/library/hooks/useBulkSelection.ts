@@ -1,6 +1,4 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 
 import { useAppDispatch } from '@/hooks/useStore';
 import { editEntries } from '@/store/library/editEntries';
@@ -12,7 +10,6 @@ import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 export function useBulkSelection(visibleEntries: readonly LibraryEntry[]) {
   const dispatch = useAppDispatch();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<number> | null>(null);
-  const isSelecting = selectedIds !== null;
   const targets = selectedIds ? visibleEntries.filter(({ animeId }) => selectedIds.has(animeId)) : [];
   const isAllSelected = targets.length > 0 && targets.length === visibleEntries.length;
   const startSelection = useCallback(() => setSelectedIds(new Set()), []);
@@ -25,17 +22,6 @@ export function useBulkSelection(visibleEntries: readonly LibraryEntry[]) {
       return nextIds;
     });
   }, []);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        stopSelection();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting, stopSelection]),
-  );
 
   return {
     selectedIds,

@@ -1,6 +1,7 @@
 import { mapValues } from 'es-toolkit/object/mapValues';
+import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
-import { Animated } from 'react-native';
+import { Animated, BackHandler, Platform } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectEntriesByStatus } from '@/store/library/librarySelectors';
@@ -17,7 +18,7 @@ export function useLibraryScreen() {
   const activeIndex = LIBRARY_STATUSES.indexOf(activeStatus);
   const [pagerPosition] = useState(() => new Animated.Value(activeIndex));
   const query = useLibraryQuery();
-  const { matchingIds } = query;
+  const { matchingIds, isSearchOpen, toggleSearch } = query;
 
   const matchesByStatus = useMemo(
     () =>
@@ -28,6 +29,19 @@ export function useLibraryScreen() {
   );
   const selection = useBulkSelection(matchesByStatus[activeStatus]);
   const { stopSelection } = selection;
+
+  // Android's Back button closes the selection, then the search, before it leaves the screen.
+  const closeActiveMode = selection.selectedIds ? stopSelection : isSearchOpen && toggleSearch;
+  useFocusEffect(
+    useCallback(() => {
+      if (!closeActiveMode || Platform.OS !== 'android') return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        closeActiveMode();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [closeActiveMode]),
+  );
 
   const selectPage = useCallback(
     (pageIndex: number) => {

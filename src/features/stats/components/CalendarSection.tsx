@@ -53,6 +53,7 @@ export function CalendarSection() {
         {period.unit === 'all' && (
           <View style={styles.pager}>
             <IconButton
+              isRepeatable
               icon="chevron-back"
               label={t('stats.calendar.earlier')}
               disabled={pageIndex === pastYears.length}
@@ -62,6 +63,7 @@ export function CalendarSection() {
               {shownPeriod ? formatPeriod(shownPeriod) : t('stats.calendar.recentMonths')}
             </AppText>
             <IconButton
+              isRepeatable
               icon="chevron-forward"
               label={t('stats.calendar.later')}
               disabled={pageIndex === 0}

@@ -32,12 +32,14 @@ export function PeriodBar({ onChange }: { onChange: (period: Period) => void }) 
         <>
           <IconButton
             variant="outlined"
+            isRepeatable
             icon="chevron-back"
             label={t('stats.period.previous')}
             onPress={() => onChange(shiftPeriod(period, -1))}
           />
           <IconButton
             variant="outlined"
+            isRepeatable
             icon="chevron-forward"
             label={t('stats.period.next')}
             disabled={period.index >= getPeriodIndex(today, period.unit)}

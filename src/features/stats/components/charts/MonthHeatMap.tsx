@@ -1,9 +1,10 @@
 import { range } from 'es-toolkit/math/range';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
 
 import { AppText } from '@/components/AppText';
+import { Touchable } from '@/components/controls/Touchable';
 import { type ColorName, colors, COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, spacing } from '@/theme';
 import {
   DAYS_PER_WEEK,
@@ -80,8 +81,9 @@ export function MonthHeatMap({ month }: { month: HeatMapMonth }) {
           ))}
         </Svg>
         {activeCells.map(({ period, column, row }) => (
-          <Pressable
+          <Touchable
             key={period.index}
+            role="none"
             tabIndex={-1}
             style={[
               styles.cellTarget,
