@@ -11,6 +11,7 @@ import { REPOSITORY_ROOT } from '../../dev/stack/paths';
 import { TOOL_ENVIRONMENT } from '../../dev/toolEnvironment';
 
 const PLATFORMS = ['ios', 'android', 'web'];
+const MAX_FIRST_WEB_LOAD_KILOBYTES = 700;
 const OUTPUT_DIRECTORY = join(REPOSITORY_ROOT, '.cache/bundles');
 
 function exportApp(): void {
@@ -55,7 +56,9 @@ function checkPlatform(platform: string): string[] {
   const sourceCount = sumBy(bundles, ({ sources }) => sources.length);
   const gzipKilobytes = Math.round(sumBy(initialBundles, ({ code }) => gzipSync(code).length) / 1_000);
   console.log(`${platform}: ${sourceCount} source files, ${gzipKilobytes} kB (gzip) at launch`);
+  const exceedsBudget = platform === 'web' && gzipKilobytes > MAX_FIRST_WEB_LOAD_KILOBYTES;
   return [
+    ...(exceedsBudget ? [`web: the first load exceeds ${MAX_FIRST_WEB_LOAD_KILOBYTES} kB (gzip)`] : []),
     ...findMissingSources(bundles).map((prefix) => `${platform}: no source starts with ${prefix}`),
     ...bundles.flatMap(findBundleViolations),
   ];

@@ -4,7 +4,7 @@ import type { IconName } from '@/components/Icon';
 import type { LibraryFileFormat } from '@mitacho/core/backup/planImport';
 
 import { DataRow } from './DataRow';
-import { useLibraryExport } from '../hooks/useLibraryExport';
+import { useLibraryExport } from '@/hooks/useLibraryExport';
 
 interface ExportRowProps {
   format: LibraryFileFormat;

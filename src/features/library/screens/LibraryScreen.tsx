@@ -5,10 +5,10 @@ import { SearchField } from '@/components/controls/TextField';
 import { Pager } from '@/components/pager/Pager';
 import { usePagerHandle } from '@/components/pager/usePagerHandle';
 import { Screen } from '@/components/Screen';
-import { BackupSuggestion } from '@/features/backup';
 import { spacing } from '@/theme';
 import { LIBRARY_STATUSES } from '@mitacho/core/library/libraryEntry';
 
+import { BackupSuggestion } from '../components/BackupSuggestion';
 import { HeaderActions } from '../components/HeaderActions';
 import { LibraryToolbar } from '../components/LibraryToolbar';
 import { MetadataBanner } from '../components/MetadataBanner';

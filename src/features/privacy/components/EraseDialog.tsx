@@ -6,7 +6,7 @@ import { Button } from '@/components/controls/Button';
 import { OptionRow } from '@/components/controls/OptionRow';
 import { Banner } from '@/components/feedback/Banner';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
-import { useLibraryExport } from '@/features/backup';
+import { useLibraryExport } from '@/hooks/useLibraryExport';
 import { spacing } from '@/theme';
 
 import { useEraseDialog } from '../hooks/useEraseDialog';

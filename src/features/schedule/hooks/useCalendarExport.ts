@@ -5,6 +5,7 @@ import type { Airing } from '@mitacho/core/schedule/airings';
 
 import { useAiringTitleFormatter } from './useAiringTitleFormatter';
 import { useScheduleFormatters } from './useScheduleFormatters';
+import { createCalendarFile } from '../utils/createCalendarFile';
 
 export const ALARM_LEAD_MINUTES = 10;
 
@@ -22,7 +23,6 @@ export function useCalendarExport() {
       isSharingRef.current = true;
       setPhase('sharing');
       try {
-        const { createCalendarFile } = await import('../utils/createCalendarFile');
         const events = airings.map((airing) => ({
           uid: `mitacho-${airing.animeId ?? encodeURIComponent(airing.title)}-${airing.episodeNumber ?? 0}-${airing.startMs}`,
           summary: [formatAiringTitle(airing), formatEpisode(airing)].filter(Boolean).join(' '),

@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectIsBackupSuggested } from '@/store/backup/backupSelectors';
 import { backupSuggestionDismissed } from '@/store/backup/backupSlice';
 
-import { useLibraryExport } from '../hooks/useLibraryExport';
+import { useLibraryExport } from '@/hooks/useLibraryExport';
 
 export const BackupSuggestion = memo(function BackupSuggestion() {
   const { t } = useTranslation();
