@@ -105,6 +105,11 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         {
+          selector: 'Identifier[name="useEffectEvent"]',
+          message:
+            'React 19.2.3 never updates its callback inside memo or forwardRef. Use useLatestCallback.',
+        },
+        {
           selector: [
             'MemberExpression[object.name="Intl"][property.name=/^(DisplayNames|Locale|RelativeTimeFormat)$/]',
             'Identifier[name=/^(Atomics|FinalizationRegistry|SharedArrayBuffer)$/]',

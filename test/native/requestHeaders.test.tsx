@@ -51,6 +51,7 @@ test("a cover comes from the app's own function with constant headers, and is re
   );
   const uri = 'https://functions.example/serveCoverImage/1?size=small';
   expect(screen.UNSAFE_getByType(Image)).toHaveProperty('props.source', { uri, headers: EXPECTED_HEADERS });
+  expect(screen.UNSAFE_getByType(Image)).toHaveProperty('props.cachePolicy', 'memory-disk');
   expect(services.networkLog.getRecords()).toMatchObject([{ purpose: 'cover', url: uri }]);
 });
 

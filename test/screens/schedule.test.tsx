@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { AppState, RefreshControl } from 'react-native';
+import { range } from 'es-toolkit';
+import { AppState, RefreshControl, ScrollView } from 'react-native';
 
 import type { AnimeApi } from '@/services/api/animeApi';
 import { ApiError } from '@/services/api/ApiError';
@@ -71,6 +72,24 @@ test('opens on today, in time order, and opens only matched titles', async () =>
   expect(view.getPathname()).toBe('/schedule');
   await pressControl('button', /23:00/);
   expect(view.getPathname()).toBe('/anime/1');
+});
+
+test('"Go to now" scrolls to the row that is current at the time of the tap', async () => {
+  const slots = range(6, 24).map((hour) =>
+    buildSlot(`2027-01-09 ${String(hour).padStart(2, '0')}:00`, { animeId: hour }),
+  );
+  getSchedule.mockImplementation(() => Promise.resolve({ ...createResponse(), slots }));
+  jest.setSystemTime(parseJapanTime('2027-01-09 06:10'));
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo');
+  await renderSchedule();
+  await pressControl('button', 'Go to now');
+  expect(scrollTo).toHaveBeenLastCalledWith(expect.objectContaining({ y: 0 }));
+
+  await resumeAt('2027-01-09 09:10');
+  await pressControl('button', 'Go to now');
+  await advanceTime(1_000);
+  // Three rows of 120 points have ended.
+  expect(scrollTo).toHaveBeenLastCalledWith(expect.objectContaining({ y: 360 }));
 });
 
 test('expands other channels and filters without another request', async () => {

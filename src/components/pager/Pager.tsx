@@ -1,6 +1,7 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import PagerView from 'react-native-pager-view';
+import useLatestCallback from 'use-latest-callback';
 
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 
@@ -33,8 +34,8 @@ export function Pager({
     }
   }
 
-  const handleActiveIndex = useEffectEvent(scrollToPage);
-  useEffect(() => handleActiveIndex(activeIndex), [activeIndex]);
+  const handleActiveIndex = useLatestCallback(scrollToPage);
+  useEffect(() => handleActiveIndex(activeIndex), [activeIndex, handleActiveIndex]);
   useImperativeHandle(ref, () => ({
     showPage(pageIndex) {
       scrollToPage(pageIndex);

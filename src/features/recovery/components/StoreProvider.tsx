@@ -1,5 +1,6 @@
-import { type ReactNode, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { type ReactNode, useEffect, useSyncExternalStore } from 'react';
 import { Provider } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 
 import type { StoreLoader } from '@/storage/persistence/StoreLoader';
 
@@ -23,10 +24,10 @@ function AutomaticFlush() {
 export function StoreProvider({ loader, onSettled, children }: StoreProviderProps) {
   const loadState = useSyncExternalStore(loader.subscribe, loader.getState);
   const isSettled = loadState.phase !== 'loading';
-  const handleSettled = useEffectEvent(() => onSettled?.());
+  const handleSettled = useLatestCallback(() => onSettled?.());
   useEffect(() => {
     if (isSettled) handleSettled();
-  }, [isSettled]);
+  }, [isSettled, handleSettled]);
 
   if (loadState.phase === 'loading') return <LoadingScreen />;
   if (loadState.phase === 'failed') return <RecoveryScreen loader={loader} reason={loadState.reason} />;

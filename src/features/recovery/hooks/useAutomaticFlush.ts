@@ -1,5 +1,6 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectHasWriteFailed } from '@/store/storage/storageStatusSlice';
@@ -11,17 +12,17 @@ const RETRY_INTERVAL_MS = 10_000;
 export function useAutomaticFlush(): void {
   const dispatch = useAppDispatch();
   const hasWriteFailed = useAppSelector(selectHasWriteFailed);
-  const startFlush = useEffectEvent(() => void dispatch(tryFlushStorage()));
+  const startFlush = useLatestCallback(() => void dispatch(tryFlushStorage()));
 
   // Timers stop in the background, where the system can end the process.
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () => startFlush());
     return () => subscription.remove();
-  }, []);
+  }, [startFlush]);
 
   useEffect(() => {
     if (!hasWriteFailed) return;
     const intervalId = setInterval(() => startFlush(), RETRY_INTERVAL_MS);
     return () => clearInterval(intervalId);
-  }, [hasWriteFailed]);
+  }, [hasWriteFailed, startFlush]);
 }

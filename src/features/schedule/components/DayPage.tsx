@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { useLayout } from '@/hooks/useLayout';
 import { useListRenderProps } from '@/hooks/useListRenderProps';
@@ -42,7 +43,7 @@ export const DayPage = memo(function DayPage({
   const [isRefreshing, setIsRefreshing] = useState(false);
   const items = buildDayItems(rows, nowMs, isToday);
 
-  const scrollToNow = useEffectEvent(() => {
+  const scrollToNow = useLatestCallback(() => {
     const index = items.findIndex((item) => item.type === 'now');
     if (index > 0) void listRef.current?.scrollToIndex({ index, animated: false });
     else listRef.current?.scrollToTop({ animated: false });
@@ -50,7 +51,7 @@ export const DayPage = memo(function DayPage({
   // Another filter gives another list, in which the previous scroll offset is invalid.
   useEffect(() => {
     if (hasLoaded) scrollToNow();
-  }, [hasLoaded, isToday, scrollToNowCount, filter]);
+  }, [hasLoaded, isToday, scrollToNowCount, filter, scrollToNow]);
 
   function handleRefresh() {
     setIsRefreshing(true);
