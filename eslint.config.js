@@ -105,6 +105,10 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         {
+          selector: 'ImportDeclaration[source.value="es-toolkit"]',
+          message: 'Import es-toolkit/<category>/<function>: Metro bundles the whole index (18 kB, gzip).',
+        },
+        {
           selector: 'Identifier[name="useEffectEvent"]',
           message:
             'React 19.2.3 never updates its callback inside memo or forwardRef. Use useLatestCallback.',

@@ -6,7 +6,10 @@ const ADDED_SOURCES_BY_DIRECTIVE = {
   'media-src': 'http:',
 };
 
-/** Returns `productionHtml` with the Content Security Policy that development needs. */
+/**
+ * Returns `productionHtml` with the Content Security Policy that development needs.
+ * @param {string} productionHtml
+ */
 module.exports = function createDevPage(productionHtml) {
   return productionHtml.replace(/(?<=; )([a-z]+-src) [^;"]+/g, (directive, name) =>
     name in ADDED_SOURCES_BY_DIRECTIVE ? `${directive} ${ADDED_SOURCES_BY_DIRECTIVE[name]}` : directive,

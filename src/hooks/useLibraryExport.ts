@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppDispatch, useAppSelector } from './useStore';
 import { shareLibraryFile } from '@/store/backup/shareLibraryFile';
 import { selectEntries } from '@/store/library/librarySelectors';
 import type { LibraryFileFormat } from '@mitacho/core/backup/planImport';
+
+import { useAppDispatch, useAppSelector } from './useStore';
 
 export function useLibraryExport() {
   const { t } = useTranslation();

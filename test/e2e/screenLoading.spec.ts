@@ -1,4 +1,6 @@
 import { expect, getButton, saveScreenshots, test } from './support';
+import { seedLibrary } from './support/seedLibrary';
+import { buildEntry } from '../fakes/builders';
 
 const SCREENS_CHUNK_PATTERN = /\/screens-\w+\.js$/;
 
@@ -30,4 +32,21 @@ test('a screen whose download failed loads on retry', async ({ page, consoleErro
   await page.unroute(SCREENS_CHUNK_PATTERN);
   await getButton(page, 'Try again').tap();
   await expect(getButton(page, 'Export for MyAnimeList')).toBeVisible();
+});
+
+test('the app evaluates no string under the production script policy', async ({ page }) => {
+  await seedLibrary(page, { entries: [1, 457, 52991].map((animeId) => buildEntry(animeId)) });
+  const blockedUris: string[] = [];
+  await page.exposeFunction('reportBlockedUri', (uri: string) => blockedUris.push(uri));
+  await page.addInitScript(`
+    addEventListener('securitypolicyviolation', (event) => reportBlockedUri(event.blockedURI));
+    // The first change precedes the page's deferred scripts.
+    document.addEventListener('readystatechange', () => {
+      const policy = { httpEquiv: 'Content-Security-Policy', content: "script-src 'self'" };
+      document.head.append(Object.assign(document.createElement('meta'), policy));
+    }, { once: true });
+  `);
+  await page.goto('/anime/52991');
+  await expect(page.getByTestId('detail-cast')).toContainText('種﨑敦美');
+  expect(blockedUris).toEqual([]);
 });

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/Icon';
+import { useLibraryExport } from '@/hooks/useLibraryExport';
 import type { LibraryFileFormat } from '@mitacho/core/backup/planImport';
 
 import { DataRow } from './DataRow';
-import { useLibraryExport } from '@/hooks/useLibraryExport';
 
 interface ExportRowProps {
   format: LibraryFileFormat;

@@ -2,11 +2,10 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/feedback/Banner';
+import { useLibraryExport } from '@/hooks/useLibraryExport';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectIsBackupSuggested } from '@/store/backup/backupSelectors';
 import { backupSuggestionDismissed } from '@/store/backup/backupSlice';
-
-import { useLibraryExport } from '@/hooks/useLibraryExport';
 
 export const BackupSuggestion = memo(function BackupSuggestion() {
   const { t } = useTranslation();
