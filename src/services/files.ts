@@ -1,9 +1,10 @@
-import type { PickedFile } from '@mitacho/core/backup/parseImportFile';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { TFunction } from 'i18next';
 import { Alert, Platform } from 'react-native';
+
+import type { PickedFile } from '@mitacho/core/backup/parseImportFile';
 
 export interface OutputFile {
   name: string;
