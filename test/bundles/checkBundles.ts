@@ -6,13 +6,17 @@ import { gzipSync } from 'node:zlib';
 
 import { sumBy } from 'es-toolkit';
 
+import { exerciseBundle } from './exerciseBundle';
 import { type Bundle, findBundleViolations, findMissingSources } from './findBundleViolations';
+import { formatBundleError } from './formatBundleError';
 import { REPOSITORY_ROOT } from '../../dev/stack/paths';
 import { TOOL_ENVIRONMENT } from '../../dev/toolEnvironment';
 
-const PLATFORMS = ['ios', 'android', 'web'];
+const NATIVE_PLATFORMS = ['ios', 'android'];
+const PLATFORMS = [...NATIVE_PLATFORMS, 'web'];
 const MAX_FIRST_WEB_LOAD_KILOBYTES = 700;
 const OUTPUT_DIRECTORY = join(REPOSITORY_ROOT, '.cache/bundles');
+const SCRIPT_DIRECTORY = join(OUTPUT_DIRECTORY, '_expo/static/js');
 
 function exportApp(): void {
   // Metro's cache, in the temporary directory, would carry these inlined settings into a release export.
@@ -36,7 +40,7 @@ function exportApp(): void {
 }
 
 function readBundles(platform: string): Bundle[] {
-  const bundleDirectory = join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
+  const bundleDirectory = join(SCRIPT_DIRECTORY, platform);
   const indexHtml = readFileSync(join(OUTPUT_DIRECTORY, 'index.html'), 'utf8');
   const readText = (fileName: string) => readFileSync(join(bundleDirectory, fileName), 'utf8');
   return readdirSync(bundleDirectory)
@@ -64,7 +68,19 @@ function checkPlatform(platform: string): string[] {
   ];
 }
 
-exportApp();
-const violations = PLATFORMS.flatMap(checkPlatform);
-console.log(violations.length > 0 ? violations.join('\n') : 'The production bundles pass every check.');
-process.exitCode = violations.length > 0 ? 1 : 0;
+async function main(): Promise<void> {
+  exportApp();
+  const violations = PLATFORMS.flatMap(checkPlatform);
+  for (const { name, code } of NATIVE_PLATFORMS.flatMap(readBundles)) {
+    try {
+      await exerciseBundle({ name, code });
+      console.log(`${name}: launch, import, statistics and relaunch pass`);
+    } catch (error) {
+      violations.push(`${name}: ${formatBundleError(error, name, join(SCRIPT_DIRECTORY, `${name}.map`))}`);
+    }
+  }
+  console.log(violations.length > 0 ? violations.join('\n') : 'The production bundles pass every check.');
+  process.exitCode = violations.length > 0 ? 1 : 0;
+}
+
+void main();
