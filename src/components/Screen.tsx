@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/hooks/useLayout';
@@ -7,6 +7,7 @@ import { colors, contentWidths, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { BackButton } from './controls/BackButton';
+import { SCREEN_KEYBOARD_BEHAVIOR } from './keyboard';
 
 interface ScreenProps {
   title: string;
@@ -21,7 +22,7 @@ export function Screen({ title, isSubPage = false, headerActions, children }: Sc
   const { top, left, right } = useSafeAreaInsets();
   const { isWide } = useLayout();
   return (
-    <View role="main" style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+    <KeyboardAvoidingView behavior={SCREEN_KEYBOARD_BEHAVIOR} role="main" style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <View style={[styles.column, isSubPage && styles.textColumn]}>
         <View style={[styles.header, isWide && styles.wideHeader]}>
           {isSubPage && <BackButton />}
@@ -38,7 +39,7 @@ export function Screen({ title, isSubPage = false, headerActions, children }: Sc
         </View>
         {children}
       </View>
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

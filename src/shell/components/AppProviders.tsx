@@ -9,6 +9,7 @@ import type { Services } from '@/services/services';
 import type { StoreLoader } from '@/storage/persistence/StoreLoader';
 
 import { AppLanguageProvider, DeviceLanguageProvider } from './LanguageProvider';
+import { SheetHost } from '../sheets/SheetHost';
 
 interface AppProvidersProps {
   services: Services;
@@ -22,7 +23,7 @@ export function AppProviders({ services, storeLoader, children }: AppProvidersPr
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="light" />
         <DeviceLanguageProvider>
-          <StoreProvider loader={storeLoader} onSettled={hideSplashScreen}>
+          <StoreProvider loader={storeLoader} onSettled={hideSplashScreen} RecoveryLayout={SheetHost}>
             <AppLanguageProvider>{children}</AppLanguageProvider>
           </StoreProvider>
         </DeviceLanguageProvider>

@@ -10,6 +10,7 @@ import { colors } from '@/theme';
 import { BackgroundTasks } from '../components/BackgroundTasks';
 import { renderScreenBoundary } from '../components/InactiveScreenBoundary';
 import { useConnectivity } from '../hooks/useConnectivity';
+import { SheetHost } from '../sheets/SheetHost';
 
 const navigationTheme = {
   ...DarkTheme,
@@ -25,7 +26,7 @@ export default function RootLayout() {
   return (
     <ThemeProvider value={navigationTheme}>
       <View style={styles.root} {...doubleTapHandlers}>
-        <WriteFailureBanner />
+        <SheetHost><WriteFailureBanner />
         <Stack
           screenLayout={renderScreenBoundary}
           screenOptions={{
@@ -34,7 +35,7 @@ export default function RootLayout() {
             animation: isMotionReduced ? 'none' : 'default',
           }}
         />
-        <EntryOverlays />
+        <EntryOverlays /></SheetHost>
         <BackgroundTasks />
       </View>
     </ThemeProvider>

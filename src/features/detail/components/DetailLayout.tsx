@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CoverImage } from '@/components/anime/CoverImage';
+import { SCREEN_KEYBOARD_BEHAVIOR } from '@/components/keyboard';
 import { useLayout } from '@/hooks/useLayout';
 import { colors, contentWidths, radii, spacing, TOAST_CLEARANCE } from '@/theme';
 import type { AnimeCache } from '@mitacho/core/catalogue/anime';
@@ -36,7 +37,7 @@ export function DetailLayout({ anime, title, titleBlock, facts, actions, childre
   const cover = <CoverImage anime={anime} size="large" style={[styles.cover, isWide && styles.wideCover]} />;
 
   return (
-    <View
+    <KeyboardAvoidingView behavior={SCREEN_KEYBOARD_BEHAVIOR}
       role="main"
       testID="detail-screen"
       style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
@@ -75,7 +76,7 @@ export function DetailLayout({ anime, title, titleBlock, facts, actions, childre
           </View>
         </View>
       </Animated.ScrollView>
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
@@ -12,8 +13,19 @@ import { EntrySheet } from './EntrySheet';
 import { QuickAddSheet } from './StatusSheet';
 import { UndoToast } from './UndoToast';
 
-/** Mounted once above every screen. The toast and its timer wait while a sheet is open. */
+/** Mounted once above every screen, because `KeyboardAvoidingView` misses a keyboard that opened before it mounted. */
 export function EntryOverlays() {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+      <View style={styles.layer}>
+        <ActiveOverlay />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** The toast and its timer wait while a sheet is open. */
+function ActiveOverlay() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { overlay, undoStep } = useAppSelector((state) => state.entryEditor);
@@ -40,3 +52,5 @@ export function EntryOverlays() {
       );
   }
 }
+
+const styles = StyleSheet.create({ layer: { flex: 1, pointerEvents: 'box-none' } });

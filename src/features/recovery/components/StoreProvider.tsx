@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useSyncExternalStore } from 'react';
+import { type ComponentType, type ReactNode, useEffect, useSyncExternalStore } from 'react';
 import { Provider } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 
@@ -12,6 +12,8 @@ interface StoreProviderProps {
   loader: StoreLoader;
   /** Called once the children or the recovery screen are shown. */
   onSettled?: () => void;
+  /** Wraps the recovery screen, which is shown instead of the routes and their layout. */
+  RecoveryLayout: ComponentType<{ children: ReactNode }>;
   children: ReactNode;
 }
 
@@ -21,7 +23,7 @@ function AutomaticFlush() {
 }
 
 /** Renders `children` only with a store whose library has been read, so a failed read never looks empty. */
-export function StoreProvider({ loader, onSettled, children }: StoreProviderProps) {
+export function StoreProvider({ loader, onSettled, RecoveryLayout, children }: StoreProviderProps) {
   const loadState = useSyncExternalStore(loader.subscribe, loader.getState);
   const isSettled = loadState.phase !== 'loading';
   const handleSettled = useLatestCallback(() => onSettled?.());
@@ -30,7 +32,7 @@ export function StoreProvider({ loader, onSettled, children }: StoreProviderProp
   }, [isSettled, handleSettled]);
 
   if (loadState.phase === 'loading') return <LoadingScreen />;
-  if (loadState.phase === 'failed') return <RecoveryScreen loader={loader} reason={loadState.reason} />;
+  if (loadState.phase === 'failed') return <RecoveryLayout><RecoveryScreen loader={loader} reason={loadState.reason} /></RecoveryLayout>;
   return (
     <Provider store={loadState.store}>
       <AutomaticFlush />
