@@ -1,11 +1,12 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { Modal, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { AnimeRow } from '@/components/anime/AnimeRow';
 import { selectEntry } from '@/store/library/librarySelectors';
 import { segmentSelected } from '@/store/library/libraryViewSlice';
 
 import { advanceTime, renderApp } from './support/renderApp';
+import { triggerBackAction } from './support/triggerBackAction';
 import { buildAnime, buildEntry } from '../fakes/builders';
 import { createFakeNetworkMonitor } from '../fakes/createFakeNetworkMonitor';
 
@@ -97,7 +98,7 @@ it("keeps typed progress when the system's back action closes the sheet", async 
   await renderLibrary();
   pressControl('button', 'Edit テスト作品 1');
   fireEvent.changeText(screen.getByLabelText('Episodes watched'), '７');
-  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  await triggerBackAction();
   expect(screen.queryByTestId('entry-sheet')).toBeNull();
   expect(getRow(1).getByText('7 / 12')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useLayoutEffect, useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   type StyleProp,
@@ -39,6 +39,11 @@ export function TextField({
   ...props
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
+  // In a sheet, `value` arrives one commit late, and reverting the text in between would end IME composition.
+  const [pendingText, setPendingText] = useReducer((_: string | null, text: string | null) => text, null);
+  useLayoutEffect(() => {
+    if (pendingText !== null) setPendingText(null);
+  }, [pendingText]);
   return (
     <View style={[styles.container, containerStyle]}>
       {!isLabelHidden && (
@@ -65,6 +70,11 @@ export function TextField({
           placeholderTextColor={colors.secondaryText}
           selectionColor={colors.accent}
           {...props}
+          value={props.value === undefined ? undefined : (pendingText ?? props.value)}
+          onChangeText={(text) => {
+            setPendingText(text);
+            props.onChangeText?.(text);
+          }}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
