@@ -1,5 +1,6 @@
-import { type ReactNode, useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 export interface ModalLayerProps {
   title: string;
@@ -14,7 +15,7 @@ export function ModalLayer({ isTop, onClose, children }: ModalLayerProps) {
   // Blurs an input that is covered or leaving. It runs before a new `autoFocus` input reports its focus.
   useLayoutEffect(() => Keyboard.dismiss(), [isTop]);
 
-  const requestClose = useEffectEvent(onClose);
+  const requestClose = useLatestCallback(onClose);
   useEffect(() => {
     if (!isTop) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -22,7 +23,7 @@ export function ModalLayer({ isTop, onClose, children }: ModalLayerProps) {
       return true;
     });
     return () => subscription.remove();
-  }, [isTop]);
+  }, [isTop, requestClose]);
 
   return (
     <View
