@@ -22,7 +22,11 @@ export function Screen({ title, isSubPage = false, headerActions, children }: Sc
   const { top, left, right } = useSafeAreaInsets();
   const { isWide } = useLayout();
   return (
-    <KeyboardAvoidingView behavior={SCREEN_KEYBOARD_BEHAVIOR} role="main" style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+    <KeyboardAvoidingView
+      behavior={SCREEN_KEYBOARD_BEHAVIOR}
+      role="main"
+      style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
       <View style={[styles.column, isSubPage && styles.textColumn]}>
         <View style={[styles.header, isWide && styles.wideHeader]}>
           {isSubPage && <BackButton />}

@@ -1,17 +1,25 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Profiler, type ReactNode, useState } from 'react';
-import { AccessibilityInfo, Animated, DeviceEventEmitter, Dimensions, Keyboard, KeyboardAvoidingView, Platform } from 'react-native';
+import {
+  AccessibilityInfo,
+  Animated,
+  DeviceEventEmitter,
+  Dimensions,
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+} from 'react-native';
 
 import { TextField } from '@/components/controls/TextField';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
+import { AppProviders } from '@/shell/components/AppProviders';
 import { DeviceLanguageProvider } from '@/shell/components/LanguageProvider';
 import { SheetHost } from '@/shell/sheets/SheetHost';
+import { createStoreLoader } from '@/storage/persistence/StoreLoader';
 
 import { advanceTime, pressButton, renderApp } from './support/renderApp';
 import { triggerBackAction } from './support/triggerBackAction';
 import { buildAnime, buildEntry } from '../fakes/builders';
-import { AppProviders } from '@/shell/components/AppProviders';
-import { createStoreLoader } from '@/storage/persistence/StoreLoader';
 import { createFakeServices } from '../fakes/createFakeServices';
 
 const WINDOW_HEIGHT = 844;
@@ -41,7 +49,11 @@ function NoteSheet({ name, onClose }: { name: string; onClose: (name: string) =>
 async function renderSheets(...initialNames: string[]) {
   const onClose = jest.fn<void, [string]>();
   const createSheets = (names: string[]) => (
-    <>{names.map((name) => <NoteSheet key={name} name={name} onClose={onClose} />)}</>
+    <>
+      {names.map((name) => (
+        <NoteSheet key={name} name={name} onClose={onClose} />
+      ))}
+    </>
   );
   render(createSheets(initialNames), { wrapper: Wrapper });
   await advanceTime(300);
@@ -125,7 +137,11 @@ it('never commits stale text to an input, and still applies the value of its cal
 it('presents a dialog on the recovery screen, which has no store', async () => {
   const services = createFakeServices();
   jest.spyOn(services.storage, 'getItem').mockRejectedValue(new Error('Read failed'));
-  render(<AppProviders services={services} storeLoader={createStoreLoader(services)}>{null}</AppProviders>);
+  render(
+    <AppProviders services={services} storeLoader={createStoreLoader(services)}>
+      {null}
+    </AppProviders>,
+  );
   await advanceTime(10_000);
   await pressButton('Start with an empty library');
   expect(screen.getByText('Start with an empty library?')).toBeOnTheScreen();
@@ -140,7 +156,10 @@ describe('with the keyboard open', () => {
       .UNSAFE_getAllByType(KeyboardAvoidingView)
       .find((view) => within(view).queryByTestId(testID))!
       .find(({ type }) => typeof type === 'string');
-    fireEvent(container, 'layout', { persist: jest.fn(), nativeEvent: { layout: { y: 0, height: WINDOW_HEIGHT } } });
+    fireEvent(container, 'layout', {
+      persist: jest.fn(),
+      nativeEvent: { layout: { y: 0, height: WINDOW_HEIGHT } },
+    });
     DeviceEventEmitter.emit(Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow', {
       endCoordinates: { screenY: WINDOW_HEIGHT - KEYBOARD_HEIGHT, height: KEYBOARD_HEIGHT },
     });
@@ -157,7 +176,9 @@ describe('with the keyboard open', () => {
     await renderApp({ path: '/anime/1', entries: [buildEntry(1)], metadata: [buildAnime(1)] });
     fireEvent.press(await screen.findByRole('radio', { name: 'Completed' }));
     expect(await showKeyboardOver('undo-toast')).toHaveStyle({ paddingBottom: KEYBOARD_HEIGHT });
-    expect(await showKeyboardOver('detail-screen')).toHaveStyle({ paddingBottom: Platform.select({ android: KEYBOARD_HEIGHT }) });
+    expect(await showKeyboardOver('detail-screen')).toHaveStyle({
+      paddingBottom: Platform.select({ android: KEYBOARD_HEIGHT }),
+    });
   });
 });
 

@@ -26,16 +26,18 @@ export default function RootLayout() {
   return (
     <ThemeProvider value={navigationTheme}>
       <View style={styles.root} {...doubleTapHandlers}>
-        <SheetHost><WriteFailureBanner />
-        <Stack
-          screenLayout={renderScreenBoundary}
-          screenOptions={{
-            headerShown: false,
-            presentation: PRESENTATION,
-            animation: isMotionReduced ? 'none' : 'default',
-          }}
-        />
-        <EntryOverlays /></SheetHost>
+        <SheetHost>
+          <WriteFailureBanner />
+          <Stack
+            screenLayout={renderScreenBoundary}
+            screenOptions={{
+              headerShown: false,
+              presentation: PRESENTATION,
+              animation: isMotionReduced ? 'none' : 'default',
+            }}
+          />
+          <EntryOverlays />
+        </SheetHost>
         <BackgroundTasks />
       </View>
     </ThemeProvider>

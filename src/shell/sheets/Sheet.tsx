@@ -1,6 +1,14 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Animated, KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  Animated,
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createTiming } from '@/components/animation';
@@ -26,7 +34,19 @@ interface SheetProps extends BottomSheetProps {
   onExited: (id: string) => void;
 }
 
-export function Sheet({ id, isOpen, isTop, onExited, title, onClose, children, footer, hasListContent, isDialog, testID }: SheetProps) {
+export function Sheet({
+  id,
+  isOpen,
+  isTop,
+  onExited,
+  title,
+  onClose,
+  children,
+  footer,
+  hasListContent,
+  isDialog,
+  testID,
+}: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isCentered = useLayout().isWide || isDialog;
@@ -44,26 +64,46 @@ export function Sheet({ id, isOpen, isTop, onExited, title, onClose, children, f
   }, [id, isMotionReduced, isOpen, onExited, visibility]);
 
   useEffect(() => {
-    if (isTop && titleRef.current && Platform.OS !== 'web') AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+    if (isTop && titleRef.current && Platform.OS !== 'web')
+      AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
   }, [isTop]);
 
-  const slideOffset = visibility.interpolate({ inputRange: [0, 1], outputRange: [isCentered ? spacing.lg : height, 0] });
+  const slideOffset = visibility.interpolate({
+    inputRange: [0, 1],
+    outputRange: [isCentered ? spacing.lg : height, 0],
+  });
   return (
     <ModalLayer title={title} isOpen={isOpen} isTop={isTop} onClose={onClose}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, { opacity: visibility }]}>
         {!isDialog && (
-          <Touchable aria-hidden accessible={false} tabIndex={-1} testID="sheet-scrim" style={styles.fill} onPress={onClose} />
+          <Touchable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            testID="sheet-scrim"
+            style={styles.fill}
+            onPress={onClose}
+          />
         )}
       </Animated.View>
       <KeyboardAvoidingView behavior="padding" style={styles.viewport}>
-        <View style={[styles.viewport, isCentered && styles.centeredViewport, { marginTop: insets.top + spacing.xl }]}>
+        <View
+          style={[
+            styles.viewport,
+            isCentered && styles.centeredViewport,
+            { marginTop: insets.top + spacing.xl },
+          ]}
+        >
           <Animated.View
             testID={testID}
             style={[
               styles.surface,
               isCentered ? styles.centeredSurface : { paddingBottom: insets.bottom },
               hasListContent && styles.tallSurface,
-              { opacity: isCentered ? visibility : 1, transform: [{ translateY: slideOffset }, { translateY: dragOffset }] },
+              {
+                opacity: isCentered ? visibility : 1,
+                transform: [{ translateY: slideOffset }, { translateY: dragOffset }],
+              },
             ]}
             onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
           >
@@ -79,7 +119,11 @@ export function Sheet({ id, isOpen, isTop, onExited, title, onClose, children, f
             {hasListContent ? (
               <View style={styles.fill}>{children}</View>
             ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+                contentContainerStyle={styles.content}
+              >
                 {children}
               </ScrollView>
             )}

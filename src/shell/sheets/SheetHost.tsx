@@ -21,7 +21,9 @@ export function SheetHost({ children }: { children: ReactNode }) {
     setSheets((current) =>
       props && !current.some((sheet) => sheet.id === id)
         ? [...current, { id, props, isOpen: true }]
-        : current.map((sheet) => (sheet.id === id ? { id, props: props ?? sheet.props, isOpen: !!props } : sheet)),
+        : current.map((sheet) =>
+            sheet.id === id ? { id, props: props ?? sheet.props, isOpen: !!props } : sheet,
+          ),
     );
   }, []);
   const removeSheet = useCallback(
@@ -31,7 +33,11 @@ export function SheetHost({ children }: { children: ReactNode }) {
 
   return (
     <SheetHostContext value={setSheet}>
-      <View collapsable={false} style={styles.content} importantForAccessibility={topSheetId ? 'no-hide-descendants' : 'auto'}>
+      <View
+        collapsable={false}
+        style={styles.content}
+        importantForAccessibility={topSheetId ? 'no-hide-descendants' : 'auto'}
+      >
         {children}
       </View>
       {sheets.map(({ id, props, isOpen }) => (

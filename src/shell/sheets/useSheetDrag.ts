@@ -20,7 +20,8 @@ export function useSheetDrag(onClose: () => void) {
     onResponderGrant({ nativeEvent: { pageY, timestamp } }) {
       startRef.current = { pageY, timestamp };
     },
-    onResponderMove: ({ nativeEvent }) => dragOffset.setValue(Math.max(0, nativeEvent.pageY - startRef.current.pageY)),
+    onResponderMove: ({ nativeEvent }) =>
+      dragOffset.setValue(Math.max(0, nativeEvent.pageY - startRef.current.pageY)),
     onResponderRelease({ nativeEvent: { pageY, timestamp } }) {
       const isFlick = timestamp - startRef.current.timestamp < FLICK_DURATION_MS;
       if (pageY - startRef.current.pageY > (isFlick ? FLICK_DISTANCE : CLOSE_DISTANCE)) onClose();

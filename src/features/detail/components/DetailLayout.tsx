@@ -37,7 +37,8 @@ export function DetailLayout({ anime, title, titleBlock, facts, actions, childre
   const cover = <CoverImage anime={anime} size="large" style={[styles.cover, isWide && styles.wideCover]} />;
 
   return (
-    <KeyboardAvoidingView behavior={SCREEN_KEYBOARD_BEHAVIOR}
+    <KeyboardAvoidingView
+      behavior={SCREEN_KEYBOARD_BEHAVIOR}
       role="main"
       testID="detail-screen"
       style={[styles.screen, { paddingLeft: left, paddingRight: right }]}

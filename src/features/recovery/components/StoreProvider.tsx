@@ -32,7 +32,12 @@ export function StoreProvider({ loader, onSettled, RecoveryLayout, children }: S
   }, [isSettled, handleSettled]);
 
   if (loadState.phase === 'loading') return <LoadingScreen />;
-  if (loadState.phase === 'failed') return <RecoveryLayout><RecoveryScreen loader={loader} reason={loadState.reason} /></RecoveryLayout>;
+  if (loadState.phase === 'failed')
+    return (
+      <RecoveryLayout>
+        <RecoveryScreen loader={loader} reason={loadState.reason} />
+      </RecoveryLayout>
+    );
   return (
     <Provider store={loadState.store}>
       <AutomaticFlush />
