@@ -1,6 +1,6 @@
 import { registerApp } from '@/registerApp';
 import { parseAppConfig } from '@/services/appConfig';
-import { applyConnectionPolicy } from '@/services/network/applyConnectionPolicy';
+import { applyConnectionPolicy } from '@/services/requestPolicy';
 import { createServices } from '@/services/services';
 import { DEFAULT_CONNECTION } from '@/sync/firebase/FirebaseConnection';
 

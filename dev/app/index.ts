@@ -1,5 +1,5 @@
 import { registerApp } from '@/registerApp';
-import { applyConnectionPolicy } from '@/services/network/applyConnectionPolicy';
+import { applyConnectionPolicy } from '@/services/requestPolicy';
 import { createServices } from '@/services/services';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';

@@ -1,8 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import { useAppSelector } from '@/hooks/useStore';
-import type { RequestOptions } from '@/services/api/animeApi';
-import { getFailureCode, type RequestFailureCode } from '@/services/api/ApiError';
+import type { RequestOptions, getFailureCode, type RequestFailureCode } from '@/services/animeApi';
 import { selectIsOnline } from '@/store/network/networkSlice';
 
 export type RequestState<Data> =

@@ -3,18 +3,17 @@ import type { KeyValueStorage } from '@/storage/adapters/KeyValueStorage';
 import { createSyncService, type SyncModuleImporter } from '@/sync/createSyncService';
 import type { SyncService } from '@/sync/SyncClient';
 
-import { type AnimeApi, createAnimeApi } from './api/animeApi';
+import { type AnimeApi, createAnimeApi } from './animeApi';
 import type { AppConfig } from './appConfig';
-import type { AudioService } from './audio/AudioService';
-import { createAudioService } from './audio/createAudioService';
+import { type AudioService, createAudioService } from './audio';
 import { type ClipboardService, deviceClipboard } from './clipboard';
 import { deviceFiles, type FileService } from './files';
 import { deviceHaptics, type HapticsService } from './haptics';
 import { deviceImageCache, type ImageCache } from './imageCache';
-import { createLinkService, type LinkService } from './links/linkService';
-import { CONSTANT_HEADERS } from './network/constantHeaders';
-import { createNetworkLog, type NetworkLog } from './network/NetworkLog';
-import { deviceNetworkMonitor, type NetworkMonitor } from './network/networkMonitor';
+import { createLinkService, type LinkService } from './links';
+import { createNetworkLog, type NetworkLog } from './networkLog';
+import { deviceNetworkMonitor, type NetworkMonitor } from './networkMonitor';
+import { CONSTANT_HEADERS } from './requestPolicy';
 import { deviceSecureStorage, type SecureStorage } from './secureStorage';
 import { deviceViewCapture, type ViewCapture } from './viewCapture';
 

@@ -1,4 +1,4 @@
-import { combineReducers } from '@reduxjs/toolkit';
+import { createAction, combineReducers } from '@reduxjs/toolkit';
 
 import { backupReducer } from './backup/backupSlice';
 import { importSnapshotReducer } from './backup/importSnapshotSlice';
@@ -9,7 +9,6 @@ import { metadataRefreshReducer } from './metadata/metadataRefreshSlice';
 import { metadataReducer } from './metadata/metadataSlice';
 import { openedAnimeReducer } from './metadata/openedAnimeSlice';
 import { networkReducer } from './network/networkSlice';
-import { appStateReset, slicesReplaced } from './rootActions';
 import { scheduleCacheReducer } from './schedule/scheduleCacheSlice';
 import { scheduleFilterReducer } from './schedule/scheduleFilterSlice';
 import { scheduleRequestReducer } from './schedule/scheduleRequestSlice';
@@ -18,6 +17,12 @@ import { settingsReducer } from './settings/settingsSlice';
 import { storageStatusReducer } from './storage/storageStatusSlice';
 import { syncProgressReducer } from './sync/syncProgressSlice';
 import { syncStatusReducer } from './sync/syncStatusSlice';
+
+/** Returns every slice to its initial state. */
+export const appStateReset = createAction('root/appStateReset');
+
+/** Replaces whole slices, by their key in the root state. */
+export const slicesReplaced = createAction<Record<string, unknown>>('root/slicesReplaced');
 
 const slicesReducer = combineReducers({
   // The viewer's data, committed atomically.

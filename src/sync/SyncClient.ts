@@ -1,5 +1,22 @@
 import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
+export type SyncErrorCode =
+  'offline' | 'unreachable' | 'busy' | 'refused' | 'signedOut' | 'unknownCode' | 'invalidData' | 'unexpected';
+
+export class SyncError extends Error {
+  override readonly name = 'SyncError';
+  readonly code: SyncErrorCode;
+
+  constructor(code: SyncErrorCode, cause?: unknown) {
+    super(`Sync failed with code "${code}"`, { cause });
+    this.code = code;
+  }
+}
+
+export function getSyncErrorCode(error: unknown): SyncErrorCode {
+  return error instanceof SyncError ? error.code : 'unexpected';
+}
+
 /** A server time in microseconds. Every document written up to it has been received. */
 export type SyncCursor = number;
 

@@ -1,10 +1,10 @@
 import type { AppConfig } from '@/services/appConfig';
-import type { NetworkLog } from '@/services/network/NetworkLog';
+import type { NetworkLog } from '@/services/networkLog';
 import type { KeyValueStorage } from '@/storage/adapters/KeyValueStorage';
 
 import { removeStoredSignIn } from './removeStoredSignIn';
 import type { SyncClient, SyncService } from './SyncClient';
-import { SyncError } from './SyncError';
+import { SyncError } from './SyncClient';
 
 export interface SyncClientOptions {
   config: AppConfig;

@@ -1,5 +1,5 @@
-import type { AnimeApi } from '@/services/api/animeApi';
-import { ApiError } from '@/services/api/ApiError';
+import type { AnimeApi } from '@/services/animeApi';
+import { ApiError } from '@/services/animeApi';
 import type { AnimeCache } from '@mitacho/core/catalogue/anime';
 import { MAX_SEARCH_RESULT_COUNT } from '@mitacho/core/catalogue/catalogueApi';
 import { normalizeText } from '@mitacho/core/search/normalizeText';

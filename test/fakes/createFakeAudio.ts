@@ -1,4 +1,4 @@
-import type { AudioService, PlaybackEvent } from '@/services/audio/AudioService';
+import type { AudioService, PlaybackEvent } from '@/services/audio';
 
 export function createFakeAudio() {
   const listenerByUrl = new Map<string, (event: PlaybackEvent) => void>();

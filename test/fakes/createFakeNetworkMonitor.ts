@@ -1,4 +1,4 @@
-import type { NetworkMonitor } from '@/services/network/networkMonitor';
+import type { NetworkMonitor } from '@/services/networkMonitor';
 
 export function createFakeNetworkMonitor(isInitiallyOnline = true) {
   const listeners = new Set<(isOnline: boolean) => void>();

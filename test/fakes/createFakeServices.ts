@@ -1,4 +1,4 @@
-import { createNetworkLog } from '@/services/network/NetworkLog';
+import { createNetworkLog } from '@/services/networkLog';
 import type { Services } from '@/services/services';
 
 import { createFakeAnimeApi } from './createFakeAnimeApi';

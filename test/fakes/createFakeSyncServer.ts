@@ -1,5 +1,5 @@
 import type { RemoteLibrary, SyncCursor } from '@/sync/SyncClient';
-import { SyncError } from '@/sync/SyncError';
+import { SyncError } from '@/sync/SyncClient';
 import { type LibraryEntry, libraryEntrySchema } from '@mitacho/core/library/libraryEntry';
 import { SYNC_CODE_LENGTH } from '@mitacho/core/sync/syncCode';
 import { TOMBSTONE_RETENTION_MS } from '@mitacho/core/sync/syncProtocol';

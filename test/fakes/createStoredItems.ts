@@ -1,6 +1,6 @@
 import { openAppStore } from '@/storage/persistence/openAppStore';
 import { entriesReconciled } from '@/store/library/entriesSlice';
-import { slicesReplaced } from '@/store/rootActions';
+import { slicesReplaced } from '@/store/rootReducer';
 import { flushStorage } from '@/store/storage/storageThunks';
 import type { RootState } from '@/store/storeTypes';
 import type { AnimeCache } from '@mitacho/core/catalogue/anime';

@@ -1,7 +1,7 @@
 import { canOpenURL, openURL } from 'expo-linking';
 
-import { createLinkService } from '@/services/links/linkService';
-import { createNetworkLog } from '@/services/network/NetworkLog';
+import { createLinkService } from '@/services/links';
+import { createNetworkLog } from '@/services/networkLog';
 
 jest.mock('expo-linking', () => ({ canOpenURL: jest.fn(), openURL: jest.fn() }));
 

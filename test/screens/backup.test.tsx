@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
-import { ApiError } from '@/services/api/ApiError';
+import { ApiError } from '@/services/animeApi';
 import { selectEntries } from '@/store/library/librarySelectors';
 import { settingsChanged } from '@/store/settings/settingsSlice';
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
-import type { AnimeApi } from '@/services/api/animeApi';
-import { ApiError } from '@/services/api/ApiError';
+import type { AnimeApi } from '@/services/animeApi';
+import { ApiError } from '@/services/animeApi';
 import { writeCachedDetail } from '@/storage/detailCache';
 import { selectEntry } from '@/store/library/librarySelectors';
 import { DAY_MS } from '@mitacho/core/duration';

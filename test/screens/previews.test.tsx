@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import type { AnimeApi } from '@/services/api/animeApi';
-import { ApiError } from '@/services/api/ApiError';
+import type { AnimeApi } from '@/services/animeApi';
+import { ApiError } from '@/services/animeApi';
 
 import { advanceTime, pressButton, renderApp } from './support/renderApp';
 import { buildAnime } from '../fakes/builders';

@@ -6,7 +6,7 @@ import { selectEntries } from '@/store/library/librarySelectors';
 import { searchRecorded } from '@/store/search/recentSearchesSlice';
 import { settingsChanged } from '@/store/settings/settingsSlice';
 import { accountLinked } from '@/store/sync/syncProgressSlice';
-import { SyncError } from '@/sync/SyncError';
+import { SyncError } from '@/sync/SyncClient';
 
 import { advanceTime, pressText, renderApp } from './support/renderApp';
 import { buildAnime, buildEntry } from '../fakes/builders';

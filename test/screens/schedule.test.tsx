@@ -2,8 +2,8 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { AppState, RefreshControl, ScrollView } from 'react-native';
 
-import type { AnimeApi } from '@/services/api/animeApi';
-import { ApiError } from '@/services/api/ApiError';
+import type { AnimeApi } from '@/services/animeApi';
+import { ApiError } from '@/services/animeApi';
 import { scheduleReceived } from '@/store/schedule/scheduleCacheSlice';
 import { formatTimestamp } from '@mitacho/core/primitives';
 

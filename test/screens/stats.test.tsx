@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
-import { ApiError } from '@/services/api/ApiError';
+import { ApiError } from '@/services/animeApi';
 import { entriesEdited } from '@/store/library/entriesSlice';
 import { selectStatsTitles } from '@/store/stats/statsSelectors';
 import { createCompletionFields, type PartialDate } from '@mitacho/core/library/completionDate';

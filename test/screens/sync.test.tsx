@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { editEntries } from '@/store/library/editEntries';
 import { selectEntries } from '@/store/library/librarySelectors';
-import { SyncError } from '@/sync/SyncError';
+import { SyncError } from '@/sync/SyncClient';
 
 import { advanceTime, renderApp } from './support/renderApp';
 import { buildEntry } from '../fakes/builders';

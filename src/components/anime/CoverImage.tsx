@@ -4,7 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
-import { CONSTANT_HEADERS } from '@/services/network/constantHeaders';
+import { CONSTANT_HEADERS } from '@/services/requestPolicy';
 import { selectIsOnline } from '@/store/network/networkSlice';
 import { colors, COVER_ASPECT_RATIO, radii } from '@/theme';
 import type { AnimeCache, CoverSize } from '@mitacho/core/catalogue/anime';

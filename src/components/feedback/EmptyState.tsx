@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { RequestFailureCode } from '@/services/api/ApiError';
+import type { RequestFailureCode } from '@/services/animeApi';
 import { colors, radii, spacing } from '@/theme';
 
 import { AppText } from '../AppText';

@@ -8,9 +8,8 @@ import {
   manifestVersionSchema,
 } from './manifest';
 import { type Commit, getCurrentVersion, type Partition } from './Partition';
-import { computeChecksum, decodeShard } from './shardCodec';
 import { StorageReadError } from '../storageErrors';
-import { clearTables, getTable } from './tablePaths';
+import { computeChecksum, decodeShard, clearTables, getTable } from './shardCodec';
 
 function parseManifest(partition: Partition, text: string): Manifest {
   const json: unknown = JSON.parse(text);

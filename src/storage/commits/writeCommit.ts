@@ -6,7 +6,7 @@ import { findKeysByPrefix } from '../storageKeys';
 import { getShardKeyPrefix, listShardKeys, type Manifest } from './manifest';
 import { type Commit, getCurrentVersion, type Partition } from './Partition';
 import { planShards } from './planShards';
-import { clearTables, getTable } from './tablePaths';
+import { clearTables, getTable } from './shardCodec';
 
 const SHARD_ID_LENGTH = 12;
 

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
 import type { AppStore } from '@/store/createAppStore';
-import { appStateReset, slicesReplaced } from '@/store/rootActions';
+import { appStateReset, slicesReplaced } from '@/store/rootReducer';
 import { selectHasWriteFailed, writeFailureChanged } from '@/store/storage/storageStatusSlice';
 
 import type { KeyValueStorage } from '../adapters/KeyValueStorage';

@@ -1,5 +1,4 @@
-import { slicesReplaced } from '@/store/rootActions';
-import { initialRootState } from '@/store/rootReducer';
+import { slicesReplaced, initialRootState } from '@/store/rootReducer';
 import { eraseStorage, flushStorage } from '@/store/storage/storageThunks';
 import type { AppThunk } from '@/store/storeTypes';
 import { eraseSyncData } from '@/sync/engine/syncAccount';

@@ -1,4 +1,4 @@
-import { getFailureCode } from '@/services/api/ApiError';
+import { getFailureCode } from '@/services/animeApi';
 import { DAY_MS, isExpired } from '@mitacho/core/duration';
 import { getBroadcastTime } from '@mitacho/core/schedule/broadcastTime';
 

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { RequestFailureCode } from '@/services/api/ApiError';
+import type { RequestFailureCode } from '@/services/animeApi';
 
 export type ScheduleRequestState =
   { phase: 'idle' | 'loading' | 'retrying' } | { phase: 'failed'; code: RequestFailureCode };

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { SyncErrorCode } from '@/sync/SyncError';
+import type { SyncErrorCode } from '@/sync/SyncClient';
 
 import { selectIsOnline } from '../network/networkSlice';
 import type { RootState } from '../storeTypes';

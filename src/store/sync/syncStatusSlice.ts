@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { SyncErrorCode } from '@/sync/SyncError';
+import type { SyncErrorCode } from '@/sync/SyncClient';
 
 export type SyncConnection =
   | { type: 'connecting' }

@@ -1,7 +1,7 @@
 import { connectionChanged, sessionRestarted } from '@/store/sync/syncStatusSlice';
 
 import type { RemoteChanges, SyncService } from '../SyncClient';
-import { getSyncErrorCode, SyncError } from '../SyncError';
+import { getSyncErrorCode, SyncError } from '../SyncClient';
 import { createChangeBuffer } from './createChangeBuffer';
 import { needsWholeRead, readWholeLibrary } from './readWholeLibrary';
 import { startUploader } from './startUploader';

@@ -7,7 +7,7 @@ import { MINUTE_MS } from '@mitacho/core/duration';
 import type { Settings } from '@mitacho/core/settings';
 
 import type { SyncService } from '../SyncClient';
-import { getSyncErrorCode } from '../SyncError';
+import { getSyncErrorCode } from '../SyncClient';
 import { runSyncSession } from './runSyncSession';
 import type { SyncStore } from './SyncSession';
 

@@ -5,7 +5,7 @@ import { selectPendingVersions } from '@/store/sync/syncSelectors';
 import { sessionRestarted } from '@/store/sync/syncStatusSlice';
 import { MINUTE_MS } from '@mitacho/core/duration';
 
-import { getSyncErrorCode, SyncError } from '../SyncError';
+import { getSyncErrorCode, SyncError } from '../SyncClient';
 import type { ChangeBuffer, WriteResult } from './createChangeBuffer';
 import { isPending } from './reconcileEntries';
 import type { SyncSession } from './SyncSession';

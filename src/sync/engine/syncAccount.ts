@@ -14,7 +14,7 @@ import {
 
 import { purgeEntries } from './reconcileEntries';
 import type { SyncClient } from '../SyncClient';
-import { getSyncErrorCode, SyncError } from '../SyncError';
+import { getSyncErrorCode, SyncError } from '../SyncClient';
 
 const SYNC_CODE_KEY = 'syncCode';
 

@@ -6,7 +6,7 @@ import { readCompleted, versionsSettled } from '@/store/sync/syncProgressSlice';
 import { selectPendingVersions } from '@/store/sync/syncSelectors';
 import { formatTimestamp } from '@mitacho/core/primitives';
 
-import { getSyncErrorCode, SyncError } from '../SyncError';
+import { getSyncErrorCode, SyncError } from '../SyncClient';
 import { mergeRemoteEntries } from './reconcileEntries';
 import { WRITE_BATCH_SIZE, WRITE_TIMEOUT_MS } from './startUploader';
 import type { SyncSession } from './SyncSession';

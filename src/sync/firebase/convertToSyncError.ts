@@ -1,7 +1,7 @@
 import { FirebaseError } from 'firebase/app';
 import { ZodError } from 'zod';
 
-import { SyncError, type SyncErrorCode } from '../SyncError';
+import { SyncError, type SyncErrorCode } from '../SyncClient';
 
 /** Keyed by Firebase's error code without its "auth/" or "functions/" prefix. */
 const SYNC_ERROR_CODES: Record<string, SyncErrorCode> = {

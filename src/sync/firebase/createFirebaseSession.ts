@@ -10,7 +10,7 @@ import {
   type User,
 } from 'firebase/auth';
 
-import type { NetworkLog } from '@/services/network/NetworkLog';
+import type { NetworkLog } from '@/services/networkLog';
 
 import type { FirebaseConnection } from './FirebaseConnection';
 

@@ -1,7 +1,7 @@
 import { initializeFirestore, setLogLevel } from 'firebase/firestore';
 import { getFunctions, httpsCallableFromURL } from 'firebase/functions';
 
-import type { RequestPurpose } from '@/services/network/NetworkLog';
+import type { RequestPurpose } from '@/services/networkLog';
 import { MINUTE_MS } from '@mitacho/core/duration';
 import {
   redeemSyncCodeResponseSchema,

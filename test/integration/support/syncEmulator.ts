@@ -7,7 +7,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import pRetry from 'p-retry';
 
-import { createNetworkLog } from '@/services/network/NetworkLog';
+import { createNetworkLog } from '@/services/networkLog';
 import { joinWithCode, startSyncing } from '@/sync/engine/syncAccount';
 import { createFirebaseSyncClient } from '@/sync/firebase/createFirebaseSyncClient';
 import type { CloudLibrary } from '@/sync/SyncClient';

@@ -1,5 +1,5 @@
 import { groupRequests } from '@/features/privacy/utils/groupRequests';
-import { createNetworkLog, MAX_RECORD_COUNT_PER_PURPOSE } from '@/services/network/NetworkLog';
+import { createNetworkLog, MAX_RECORD_COUNT_PER_PURPOSE } from '@/services/networkLog';
 
 test('many covers push out older covers, but not a search', () => {
   const { recordRequest, getRecords } = createNetworkLog();

@@ -2,8 +2,8 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import { createAnimeApi } from '@/services/api/animeApi';
-import { createNetworkLog } from '@/services/network/NetworkLog';
+import { createAnimeApi } from '@/services/animeApi';
+import { createNetworkLog } from '@/services/networkLog';
 
 const EMPTY_RESULT = { results: [], totalCount: 0 };
 /** Separates the backoff timers from the request timeout. */

@@ -4,7 +4,7 @@ import { importEntries, undoImport } from '@/store/backup/importEntries';
 import { undoLastEdit } from '@/store/library/editEntries';
 import { isPending } from '@/sync/engine/reconcileEntries';
 import { joinWithCode, pauseSync, resumeSync } from '@/sync/engine/syncAccount';
-import { SyncError } from '@/sync/SyncError';
+import { SyncError } from '@/sync/SyncClient';
 import { DAY_MS } from '@mitacho/core/duration';
 import { LIBRARY_STATUSES, type LibraryEntry } from '@mitacho/core/library/libraryEntry';
 

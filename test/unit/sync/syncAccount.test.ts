@@ -9,7 +9,7 @@ import {
   replaceSyncCode,
   startSyncing,
 } from '@/sync/engine/syncAccount';
-import { SyncError } from '@/sync/SyncError';
+import { SyncError } from '@/sync/SyncClient';
 
 import { advanceTime, installFakeClock, startLinkedPhones, startPhone } from './syncHelpers';
 import { buildEntry } from '../../fakes/builders';

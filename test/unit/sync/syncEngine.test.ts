@@ -4,7 +4,7 @@ import { entriesEdited } from '@/store/library/entriesSlice';
 import { syncRetryRequested } from '@/store/sync/syncStatusSlice';
 import { MAX_CONCURRENT_WRITES, WRITE_TIMEOUT_MS } from '@/sync/engine/startUploader';
 import { deleteCloudData, pauseSync, resumeSync } from '@/sync/engine/syncAccount';
-import { SyncError } from '@/sync/SyncError';
+import { SyncError } from '@/sync/SyncClient';
 import { DAY_MS } from '@mitacho/core/duration';
 
 import { advanceTime, installFakeClock, START_TIME_MS, startLinkedPhones, startPhone } from './syncHelpers';

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useApiRequest } from '@/hooks/useApiRequest';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/hooks/useStore';
-import type { RequestOptions } from '@/services/api/animeApi';
+import type { RequestOptions } from '@/services/animeApi';
 import { type CachedDetail, readCachedDetail, writeCachedDetail } from '@/storage/detailCache';
 import { storeLibraryMetadata } from '@/store/metadata/refreshMetadata';
 import { DAY_MS, isExpired } from '@mitacho/core/duration';

@@ -5,7 +5,7 @@ import { useApiRequest } from '@/hooks/useApiRequest';
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
-import type { RequestOptions } from '@/services/api/animeApi';
+import type { RequestOptions } from '@/services/animeApi';
 import type { EditTarget } from '@/store/library/entryEditorSlice';
 import { selectMetadata } from '@/store/metadata/metadataSelectors';
 

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 
 import { useApiRequest } from '@/hooks/useApiRequest';
 import { useServices } from '@/hooks/useServices';
-import type { RequestOptions } from '@/services/api/animeApi';
+import type { RequestOptions } from '@/services/animeApi';
 import type { ThemeSong } from '@mitacho/core/catalogue/animeDetail';
 
 import { getSongKey } from '../utils/getSongKey';

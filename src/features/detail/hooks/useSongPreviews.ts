@@ -3,8 +3,8 @@ import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useServices } from '@/hooks/useServices';
-import type { RequestFailureCode } from '@/services/api/ApiError';
-import type { PlaybackEvent } from '@/services/audio/AudioService';
+import type { RequestFailureCode } from '@/services/animeApi';
+import type { PlaybackEvent } from '@/services/audio';
 import type { ThemeSong } from '@mitacho/core/catalogue/animeDetail';
 
 import { usePreviewLookup } from './usePreviewLookup';

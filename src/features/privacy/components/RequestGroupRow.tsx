@@ -7,7 +7,7 @@ import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/controls/Touchable';
 import { Icon, type IconName } from '@/components/Icon';
 import { Tag } from '@/components/Tag';
-import type { RequestPurpose } from '@/services/network/NetworkLog';
+import type { RequestPurpose } from '@/services/networkLog';
 import { colors, radii, spacing } from '@/theme';
 
 import type { RequestGroup } from '../utils/groupRequests';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { eraseAllData } from '@/storage/persistence/removeLocalData';
 import { selectHasCloudCopy } from '@/store/sync/syncSelectors';
-import { SyncError } from '@/sync/SyncError';
+import { SyncError } from '@/sync/SyncClient';
 
 export function useEraseDialog(onErased: () => void) {
   const { t } = useTranslation();

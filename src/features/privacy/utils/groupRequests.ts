@@ -1,4 +1,4 @@
-import type { NetworkLogRecord, RequestPurpose } from '@/services/network/NetworkLog';
+import type { NetworkLogRecord, RequestPurpose } from '@/services/networkLog';
 
 export interface RequestGroup {
   /** The id of the oldest record, which stays the same when a newer one joins the group. */

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 
 import { useApiRequest } from '@/hooks/useApiRequest';
 import { useServices } from '@/hooks/useServices';
-import type { RequestOptions } from '@/services/api/animeApi';
+import type { RequestOptions } from '@/services/animeApi';
 import {
   hasSearchCriteria,
   MAX_KEYWORD_LENGTH,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch } from '@/hooks/useStore';
 import type { AppThunk } from '@/store/storeTypes';
-import { getSyncErrorCode, type SyncErrorCode } from '@/sync/SyncError';
+import { getSyncErrorCode, type SyncErrorCode } from '@/sync/SyncClient';
 
 interface OperationCallbacks {
   onSuccess?: () => void;

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-import { ApiError } from '@/services/api/ApiError';
+import { ApiError } from '@/services/animeApi';
 import { createAppStore } from '@/store/createAppStore';
 import { entriesEdited } from '@/store/library/entriesSlice';
 import { refreshMetadata } from '@/store/metadata/refreshMetadata';

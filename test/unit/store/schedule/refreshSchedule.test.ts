@@ -1,5 +1,5 @@
-import type { AnimeApi } from '@/services/api/animeApi';
-import { ApiError } from '@/services/api/ApiError';
+import type { AnimeApi } from '@/services/animeApi';
+import { ApiError } from '@/services/animeApi';
 import { openAppStore } from '@/storage/persistence/openAppStore';
 import { connectivityChanged } from '@/store/network/networkSlice';
 import { isScheduleOutdated, refreshSchedule } from '@/store/schedule/refreshSchedule';

@@ -2,6 +2,14 @@ import { Platform } from 'react-native';
 
 import type { FirebaseConnection } from '@/sync/firebase/FirebaseConnection';
 
+/**
+ * Replaces the system's defaults, which reveal the OS version and the language list.
+ * A browser controls both headers itself.
+ */
+export const CONSTANT_HEADERS = Platform.select<Record<string, string>>({
+  native: { 'User-Agent': 'Mitacho', 'Accept-Language': 'ja' },
+});
+
 function formatOrigins(urls: string[]): string {
   return urls.map((url) => new URL(url).origin).join(' ');
 }

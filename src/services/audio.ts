@@ -1,14 +1,23 @@
 import { type AudioStatus, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
-import type { PlaybackEvent } from './AudioService';
-import { CONSTANT_HEADERS } from '../network/constantHeaders';
+import type { NetworkLog } from './networkLog';
+import { CONSTANT_HEADERS } from './requestPolicy';
+
+export type PlaybackEvent =
+  /** `fraction` is from 0 to 1. */
+  { type: 'progress'; fraction: number } | { type: 'ended' } | { type: 'failed' };
+
+export interface AudioService {
+  /** Streams at most the first 30 seconds of `url`. Returns the stop function, which emits no event. */
+  playPreview: (url: string, listener: (event: PlaybackEvent) => void) => () => void;
+}
 
 const PREVIEW_DURATION_SECONDS = 30;
 const STATUS_INTERVAL_MS = 200;
 const STALL_TIMEOUT_MS = 15_000;
 
 /** Returns the stop function. */
-export function startPlayback(url: string, listener: (event: PlaybackEvent) => void): () => void {
+function startPlayback(url: string, listener: (event: PlaybackEvent) => void): () => void {
   // A rejection leaves the system's default mode, in which the preview still plays.
   setAudioModeAsync({
     playsInSilentMode: true,
@@ -63,4 +72,18 @@ export function startPlayback(url: string, listener: (event: PlaybackEvent) => v
   }
 
   return stopPlayback;
+}
+
+export function createAudioService(networkLog: NetworkLog): AudioService {
+  return {
+    playPreview(url, listener) {
+      networkLog.recordRequest({ purpose: 'previewAudio', method: 'GET', url });
+      try {
+        return startPlayback(url, listener);
+      } catch {
+        listener({ type: 'failed' });
+        return () => undefined;
+      }
+    },
+  };
 }
