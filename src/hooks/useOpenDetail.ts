@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useCallback } from 'react';
 
-import { detailOpened } from '@/store/metadata/openedAnimeSlice';
+import { metadataApi } from '@/store/metadata/refreshMetadata';
 import type { AnimeCache } from '@mitacho/core/catalogue/anime';
 
 import { useAppDispatch } from './useStore';
@@ -12,7 +12,7 @@ export function useOpenDetail() {
   const dispatch = useAppDispatch();
   return useCallback(
     (animeId: number, anime?: AnimeCache) => {
-      if (anime) dispatch(detailOpened(anime));
+      if (anime) dispatch(metadataApi.util.upsertQueryEntries([{ endpointName: 'getAnime', arg: animeId, value: anime }]));
       router.push(`/anime/${animeId}`);
     },
     [dispatch, router],

@@ -2,6 +2,7 @@ import { configureStore, type Reducer } from '@reduxjs/toolkit';
 
 import type { Services } from '@/services/services';
 
+import { baseApi } from './api/baseApi';
 import { rootReducer } from './rootReducer';
 import type { Persistence, RootState } from './storeTypes';
 
@@ -25,7 +26,9 @@ export function createAppStore(
         thunk: { extraArgument: { ...services, persistence } },
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(baseApi.middleware),
+    // Batching defers notifications by a frame, which delays each step of a dependent query.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: false }),
   });
 }
 

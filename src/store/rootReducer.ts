@@ -1,17 +1,15 @@
 import { createAction, combineReducers } from '@reduxjs/toolkit';
 
+import { baseApi, requestProgressReducer } from './api/baseApi';
 import { backupReducer } from './backup/backupSlice';
 import { importSnapshotReducer } from './backup/importSnapshotSlice';
 import { entriesReducer } from './library/entriesSlice';
 import { entryEditorReducer } from './library/entryEditorSlice';
 import { libraryViewReducer } from './library/libraryViewSlice';
-import { metadataRefreshReducer } from './metadata/metadataRefreshSlice';
 import { metadataReducer } from './metadata/metadataSlice';
-import { openedAnimeReducer } from './metadata/openedAnimeSlice';
 import { networkReducer } from './network/networkSlice';
 import { scheduleCacheReducer } from './schedule/scheduleCacheSlice';
 import { scheduleFilterReducer } from './schedule/scheduleFilterSlice';
-import { scheduleRequestReducer } from './schedule/scheduleRequestSlice';
 import { recentSearchesReducer } from './search/recentSearchesSlice';
 import { settingsReducer } from './settings/settingsSlice';
 import { storageStatusReducer } from './storage/storageStatusSlice';
@@ -41,18 +39,18 @@ const slicesReducer = combineReducers({
   metadata: metadataReducer,
   scheduleCache: scheduleCacheReducer,
   // Held in memory only.
+  api: baseApi.reducer,
   entryEditor: entryEditorReducer,
-  metadataRefresh: metadataRefreshReducer,
   network: networkReducer,
-  openedAnime: openedAnimeReducer,
-  scheduleRequest: scheduleRequestReducer,
+  requestProgress: requestProgressReducer,
   storageStatus: storageStatusReducer,
   syncStatus: syncStatusReducer,
 });
 
 export const rootReducer: typeof slicesReducer = (state, action) => {
   // Connectivity describes the device and is reported only when it changes, so a reset keeps it.
-  if (appStateReset.match(action)) return slicesReducer({ network: state?.network }, action);
+  // `resetApiState` clears the query cache: here, a mounted Search screen would send its keyword again.
+  if (appStateReset.match(action)) return slicesReducer({ network: state?.network, api: state?.api }, action);
   if (slicesReplaced.match(action)) return slicesReducer({ ...state, ...action.payload }, action);
   return slicesReducer(state, action);
 };

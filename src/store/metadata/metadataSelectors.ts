@@ -3,7 +3,6 @@ import type { RootState } from '../storeTypes';
 
 export const selectMetadataByAnimeId = (state: RootState) => state.metadata.byAnimeId;
 export const selectMetadata = (state: RootState, animeId: number) => state.metadata.byAnimeId[animeId];
-export const selectMetadataRefresh = (state: RootState) => state.metadataRefresh;
 
 /** Returns whether a library title has never been looked up in the catalogue. */
 export function selectHasMissingMetadata(state: RootState): boolean {

@@ -1,10 +1,26 @@
-import { getFailureCode } from '@/services/animeApi';
 import { DAY_MS, isExpired } from '@mitacho/core/duration';
 import { getBroadcastTime } from '@mitacho/core/schedule/broadcastTime';
 
 import { scheduleReceived } from './scheduleCacheSlice';
-import { scheduleRequestChanged } from './scheduleRequestSlice';
-import type { AppThunk } from '../storeTypes';
+import { baseApi } from '../api/baseApi';
+import { createQueryFn, selectRequestState } from '../api/queries';
+import type { AppThunk, RootState } from '../storeTypes';
+
+const { loadSchedule } = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    // The persisted slice holds the schedule. The cache entry keeps the status of the latest request.
+    loadSchedule: build.query({
+      keepUnusedDataFor: Infinity,
+      queryFn: createQueryFn(async ({ animeApi, dispatch, options }) => {
+        dispatch(scheduleReceived(await animeApi.getSchedule(options)));
+        return null;
+      }),
+    }),
+  }),
+}).endpoints;
+
+const selectScheduleQuery = loadSchedule.select(undefined);
+export const selectScheduleRequest = (state: RootState) => selectRequestState(state, selectScheduleQuery);
 
 /** A schedule is outdated after 24 hours, and as soon as the broadcast week in which it was fetched ends. */
 export function isScheduleOutdated(fetchedAt: string | null, nowMs: number): boolean {
@@ -14,19 +30,9 @@ export function isScheduleOutdated(fetchedAt: string | null, nowMs: number): boo
 
 /** Fetches the schedule when it is outdated or `isForced` is set. Never rejects: a failure keeps the cache. */
 export function refreshSchedule({ isForced = false } = {}): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { animeApi }) => {
-    const { network, scheduleCache, scheduleRequest } = getState();
-    if (!network.isOnline || scheduleRequest.phase === 'loading' || scheduleRequest.phase === 'retrying')
-      return;
-    if (!isForced && !isScheduleOutdated(scheduleCache.fetchedAt, Date.now())) return;
-
-    dispatch(scheduleRequestChanged({ phase: 'loading' }));
-    try {
-      const onRateLimit = () => dispatch(scheduleRequestChanged({ phase: 'retrying' }));
-      dispatch(scheduleReceived(await animeApi.getSchedule({ onRateLimit })));
-      dispatch(scheduleRequestChanged({ phase: 'idle' }));
-    } catch (error) {
-      dispatch(scheduleRequestChanged({ phase: 'failed', code: getFailureCode(error) }));
-    }
+  return async (dispatch, getState) => {
+    const { network, scheduleCache } = getState();
+    if (network.isOnline && (isForced || isScheduleOutdated(scheduleCache.fetchedAt, Date.now())))
+      await dispatch(loadSchedule.initiate(undefined, { forceRefetch: true, subscribe: false }));
   };
 }

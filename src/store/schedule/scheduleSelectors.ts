@@ -8,7 +8,6 @@ import type { RootState } from '../storeTypes';
 type StartMsByAnimeId = ReadonlyMap<number, number>;
 
 export const selectScheduleFetchedAt = (state: RootState) => state.scheduleCache.fetchedAt;
-export const selectScheduleRequest = (state: RootState) => state.scheduleRequest;
 export const selectChannelFilter = (state: RootState) => state.scheduleFilter.channelFilter;
 export const selectIsLibraryOnly = (state: RootState) => state.scheduleFilter.isLibraryOnly;
 

@@ -138,7 +138,8 @@ test('erasing removes every key, and an edit that was not yet written does not r
   await store.dispatch(eraseStorage());
   await store.dispatch(flushStorage());
   expect(storage.values.size).toBe(0);
-  expect(store.getState()).toEqual(expect.objectContaining(initialRootState));
+  const api = { ...initialRootState.api, config: { ...initialRootState.api.config, middlewareRegistered: true } };
+  expect(store.getState()).toEqual(expect.objectContaining({ ...initialRootState, api }));
 });
 
 test('data as version 1 stored it is still read', async () => {

@@ -6,14 +6,13 @@ import { Button } from '@/components/controls/Button';
 import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectImportedMetadataCounts } from '@/store/backup/backupSelectors';
-import { selectMetadataRefresh } from '@/store/metadata/metadataSelectors';
-import { refreshMetadata } from '@/store/metadata/refreshMetadata';
+import { refreshMetadata, selectMetadataRefresh } from '@/store/metadata/refreshMetadata';
 import type { RootState } from '@/store/storeTypes';
 import { spacing } from '@/theme';
 
 function selectProgressPhase(state: RootState) {
   if (!state.network.isOnline) return 'offline';
-  return selectMetadataRefresh(state).phase === 'failed' ? 'failed' : 'loading';
+  return selectMetadataRefresh(state).type === 'failed' ? 'failed' : 'loading';
 }
 
 /** Renders nothing once the catalogue has answered for every imported title. */

@@ -1,15 +1,13 @@
-import { useCallback, useEffect, useState } from 'react';
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { useEffect, useState } from 'react';
 
-import { useApiRequest } from '@/hooks/useApiRequest';
+import { useOnlineQuery } from '@/hooks/useOnlineQuery';
 import { useServices } from '@/hooks/useServices';
-import { useAppDispatch } from '@/hooks/useStore';
-import type { RequestOptions } from '@/services/animeApi';
-import { type CachedDetail, readCachedDetail, writeCachedDetail } from '@/storage/detailCache';
-import { storeLibraryMetadata } from '@/store/metadata/refreshMetadata';
+import { type CachedDetail, readCachedDetail } from '@/storage/detailCache';
 import { DAY_MS, isExpired } from '@mitacho/core/duration';
-import { formatTimestamp } from '@mitacho/core/primitives';
 
-import { listIncompleteSections, mergeDetails } from '../utils/detailSections';
+import { getDetail } from '../detailApi';
+import { listIncompleteSections } from '../utils/detailSections';
 
 const DETAIL_MAX_AGE_MS = 7 * DAY_MS;
 
@@ -19,8 +17,7 @@ function isCurrent({ receivedAt, detail }: CachedDetail): boolean {
 
 /** Returns the cached copy as soon as it is read, and requests a new one when it is old or incomplete. */
 export function useAnimeDetail(animeId: number) {
-  const { animeApi, storage } = useServices();
-  const dispatch = useAppDispatch();
+  const { storage } = useServices();
   const [cacheRead, setCacheRead] = useState<{ copy: CachedDetail | null; needsRequest: boolean }>();
   useEffect(() => {
     void readCachedDetail(storage, animeId).then((copy) =>
@@ -28,22 +25,9 @@ export function useAnimeDetail(animeId: number) {
     );
   }, [animeId, storage]);
 
-  const sendRequest = useCallback(
-    async (options: RequestOptions) => {
-      const freshDetail = await animeApi.getDetail(animeId, options);
-      const previousCopy = await readCachedDetail(storage, animeId);
-      const copy = {
-        receivedAt: formatTimestamp(Date.now()),
-        detail: mergeDetails(freshDetail, previousCopy?.detail),
-      };
-      setCacheRead({ copy, needsRequest: true });
-      dispatch(storeLibraryMetadata([copy.detail.anime]));
-      // A full disk costs only the offline copy.
-      writeCachedDetail(storage, copy).catch(() => undefined);
-    },
-    [animeApi, animeId, dispatch, storage],
-  );
-  const { state, retry } = useApiRequest(cacheRead?.needsRequest ? sendRequest : undefined);
+  const { state, retry } = useOnlineQuery(getDetail, cacheRead?.needsRequest ? animeId : skipToken);
+  // The latest copy stays on screen while a retry is pending, has failed or is offline.
+  if (state.type === 'loaded' && state.data !== cacheRead?.copy) setCacheRead({ copy: state.data, needsRequest: true });
 
   return {
     detail: cacheRead?.copy?.detail,

@@ -1,30 +1,24 @@
-import { useMemo, useState } from 'react';
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { useState } from 'react';
 
-import { useApiRequest } from '@/hooks/useApiRequest';
-import { useServices } from '@/hooks/useServices';
-import type { RequestOptions } from '@/services/animeApi';
+import { useOnlineQuery } from '@/hooks/useOnlineQuery';
 import type { ThemeSong } from '@mitacho/core/catalogue/animeDetail';
 
-import { getSongKey } from '../utils/getSongKey';
+import { getPreview } from '../detailApi';
 
 /** All viewers share the music catalogue's quota, so the other songs are looked up when tapped. */
 const PREFETCHED_SONG_COUNT = 4;
 
+export const getSongKey = ({ kind, order, song }: ThemeSong) => `${kind}${order} ${song}`;
+
 /** Looks up one song at a time: `selectedSong` first, then the first songs of the list. A failure pauses the queue. */
 export function usePreviewLookup(songs: ThemeSong[], selectedSong: ThemeSong | undefined) {
-  const { animeApi } = useServices();
   const [resultByKey, setResultByKey] = useState<Record<string, ThemeSong>>({});
   const pendingSong = [selectedSong, ...songs.slice(0, PREFETCHED_SONG_COUNT)].find(
     (song) => song && !resultByKey[getSongKey(song)],
   );
-  const sendRequest = useMemo(
-    () =>
-      pendingSong &&
-      (async (options: RequestOptions) => {
-        const result = await animeApi.getPreview(pendingSong, options);
-        setResultByKey((results) => ({ ...results, [getSongKey(pendingSong)]: result }));
-      }),
-    [animeApi, pendingSong],
-  );
-  return { resultByKey, request: useApiRequest(sendRequest) };
+  const request = useOnlineQuery(getPreview, pendingSong ?? skipToken);
+  if (pendingSong && request.state.type === 'loaded')
+    setResultByKey({ ...resultByKey, [getSongKey(pendingSong)]: request.state.data });
+  return { resultByKey, request };
 }

@@ -7,8 +7,7 @@ import type { RequestFailureCode } from '@/services/animeApi';
 import type { PlaybackEvent } from '@/services/audio';
 import type { ThemeSong } from '@mitacho/core/catalogue/animeDetail';
 
-import { usePreviewLookup } from './usePreviewLookup';
-import { getSongKey } from '../utils/getSongKey';
+import { getSongKey, usePreviewLookup } from './usePreviewLookup';
 
 export type PreviewState =
   | { type: 'idle' }

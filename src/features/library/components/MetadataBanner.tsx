@@ -1,19 +1,20 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 
 import { Banner } from '@/components/feedback/Banner';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { selectHasMissingMetadata, selectMetadataRefresh } from '@/store/metadata/metadataSelectors';
-import { refreshMetadata } from '@/store/metadata/refreshMetadata';
+import { selectHasMissingMetadata } from '@/store/metadata/metadataSelectors';
+import { refreshMetadata, selectMetadataRefresh } from '@/store/metadata/refreshMetadata';
 
 /** Shown only while rows lack their titles. A routine refresh of known titles shows no banner. */
 export const MetadataBanner = memo(function MetadataBanner() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { phase, loadedCount, totalCount } = useAppSelector(selectMetadataRefresh);
-  const isVisible = useAppSelector((state) => phase !== 'idle' && selectHasMissingMetadata(state));
+  const { type, loadedCount, totalCount } = useAppSelector(selectMetadataRefresh, shallowEqual);
+  const isVisible = useAppSelector((state) => (type === 'loading' || type === 'failed') && selectHasMissingMetadata(state));
   if (!isVisible) return null;
-  if (phase === 'loading')
+  if (type === 'loading')
     return (
       <Banner
         icon="cloud-download-outline"

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 
 import { AnimeRowSkeleton } from '@/components/anime/AnimeRow';
 import { Banner } from '@/components/feedback/Banner';
@@ -6,13 +7,13 @@ import { EmptyState, RequestErrorState } from '@/components/feedback/EmptyState'
 import { ScreenScrollView } from '@/components/Screen';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectIsOnline } from '@/store/network/networkSlice';
-import { selectScheduleRequest } from '@/store/schedule/scheduleSelectors';
+import { selectScheduleRequest } from '@/store/schedule/refreshSchedule';
 
 /** The body of the screen while no schedule is cached. */
 export function FirstLoadState({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
-  const request = useAppSelector(selectScheduleRequest);
+  const request = useAppSelector(selectScheduleRequest, shallowEqual);
 
   function renderContent() {
     if (!isOnline)
@@ -23,7 +24,7 @@ export function FirstLoadState({ onRetry }: { onRetry: () => void }) {
           message={t('schedule.status.needsConnectionHint')}
         />
       );
-    if (request.phase !== 'failed') return <AnimeRowSkeleton rowCount={4} />;
+    if (request.type !== 'failed') return <AnimeRowSkeleton rowCount={4} />;
     if (request.code === 'provider-not-configured')
       return (
         <EmptyState
@@ -39,7 +40,7 @@ export function FirstLoadState({ onRetry }: { onRetry: () => void }) {
 
   return (
     <ScreenScrollView>
-      {request.phase === 'retrying' && (
+      {request.type === 'loading' && request.isRateLimited && (
         <Banner tone="warning" icon="hourglass-outline" title={t('common.retrying')} />
       )}
       {renderContent()}

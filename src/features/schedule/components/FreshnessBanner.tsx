@@ -1,19 +1,19 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 
 import { Banner } from '@/components/feedback/Banner';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectIsOnline } from '@/store/network/networkSlice';
-import { isScheduleOutdated } from '@/store/schedule/refreshSchedule';
-import { selectScheduleRequest } from '@/store/schedule/scheduleSelectors';
+import { isScheduleOutdated, selectScheduleRequest } from '@/store/schedule/refreshSchedule';
 
 import { useScheduleFormatters } from '../hooks/useScheduleFormatters';
 
-const TITLE_KEY_BY_PHASE = {
+const TITLE_KEY_BY_REQUEST_TYPE = {
   idle: 'schedule.status.outdated',
-  loading: 'schedule.status.outdated',
-  retrying: 'common.retrying',
+  loaded: 'schedule.status.outdated',
+  loading: 'common.retrying',
   failed: 'schedule.status.refreshFailed',
 } as const;
 
@@ -35,10 +35,10 @@ export const FreshnessBanner = memo(function FreshnessBanner({
   const { formatDateTime } = useFormatters();
   const { formatDay } = useScheduleFormatters();
   const isOnline = useAppSelector(selectIsOnline);
-  const { phase } = useAppSelector(selectScheduleRequest);
+  const request = useAppSelector(selectScheduleRequest, shallowEqual);
   // A routine refresh shows no banner, which would move the list twice.
-  if (isOnline && (phase === 'loading' || (phase === 'idle' && !isScheduleOutdated(fetchedAt, nowMs))))
-    return null;
+  const needsBanner = request.type === 'loading' ? request.isRateLimited : request.type === 'failed' || isScheduleOutdated(fetchedAt, nowMs);
+  if (isOnline && !needsBanner) return null;
 
   const message = t('schedule.status.cachedWeek', {
     week: formatDay({ weekStart, weekday: 0 }),
@@ -57,10 +57,10 @@ export const FreshnessBanner = memo(function FreshnessBanner({
     <Banner
       tone="warning"
       icon="alert-circle-outline"
-      title={t(TITLE_KEY_BY_PHASE[phase])}
+      title={t(TITLE_KEY_BY_REQUEST_TYPE[request.type])}
       message={message}
       action={
-        phase === 'retrying' ? undefined : { label: t('common.actions.retry'), onPress: () => void onRetry() }
+        request.type === 'loading' ? undefined : { label: t('common.actions.retry'), onPress: () => void onRetry() }
       }
     />
   );

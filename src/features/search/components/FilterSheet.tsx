@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
-import type { ApiRequest } from '@/hooks/useApiRequest';
+import type { OnlineQuery } from '@/hooks/useOnlineQuery';
 import { radii, spacing } from '@/theme';
 import type { SearchFacets } from '@mitacho/core/catalogue/catalogueApi';
 
@@ -19,7 +19,7 @@ const SKELETON_CHIP_WIDTHS = [84, 104, 72, 96, 80, 112, 88, 76];
 
 interface FilterSheetProps extends Omit<FilterPickerProps, 'facets'> {
   filterName: FilterName;
-  facetsRequest: ApiRequest<SearchFacets>;
+  facetsRequest: OnlineQuery<SearchFacets>;
 }
 
 /** A choice applies at once, so every way of closing the sheet keeps it. */

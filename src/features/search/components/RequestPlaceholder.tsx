@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, RequestErrorState } from '@/components/feedback/EmptyState';
-import type { ApiRequest } from '@/hooks/useApiRequest';
+import type { OnlineQuery } from '@/hooks/useOnlineQuery';
 
 interface RequestPlaceholderProps {
-  request: ApiRequest<unknown>;
+  request: OnlineQuery<unknown>;
   errorTitle: string;
   skeleton: ReactNode;
 }

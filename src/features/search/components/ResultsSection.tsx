@@ -5,7 +5,7 @@ import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { KEYBOARD_DISMISS_MODE } from '@/components/keyboard';
 import { ScreenScrollView } from '@/components/Screen';
-import type { ApiRequest } from '@/hooks/useApiRequest';
+import type { OnlineQuery } from '@/hooks/useOnlineQuery';
 import { hasSearchFilter } from '@mitacho/core/catalogue/catalogueApi';
 
 import { RequestPlaceholder } from './RequestPlaceholder';
@@ -13,7 +13,7 @@ import { ResultList } from './ResultList';
 import type { SearchResults } from '../hooks/useSearchResults';
 
 interface ResultsSectionProps {
-  request: ApiRequest<SearchResults>;
+  request: OnlineQuery<unknown>;
   results: SearchResults | undefined;
   onClearFilters: () => void;
 }

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/feedback/Banner';
-import type { ApiRequest } from '@/hooks/useApiRequest';
+import type { OnlineQuery } from '@/hooks/useOnlineQuery';
 import { spacing } from '@/theme';
 
 interface SearchBannerProps {
   isOnline: boolean;
   /** The request whose data the screen shows. */
-  request: ApiRequest<unknown>;
+  request: OnlineQuery<unknown>;
   isPartial: boolean;
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { KEYBOARD_DISMISS_MODE } from '@/components/keyboard';
 import { ScreenScrollView } from '@/components/Screen';
-import type { ApiRequest } from '@/hooks/useApiRequest';
+import type { OnlineQuery } from '@/hooks/useOnlineQuery';
 import { spacing, TOAST_CLEARANCE } from '@/theme';
 import type { PopularAnime } from '@mitacho/core/catalogue/catalogueApi';
 
@@ -15,7 +15,7 @@ import { RequestPlaceholder } from './RequestPlaceholder';
 const PERIODS = ['thisSeason', 'allTime'] as const;
 
 interface SuggestionsProps {
-  popularRequest: ApiRequest<PopularAnime>;
+  popularRequest: OnlineQuery<PopularAnime>;
   onSelectKeyword: (keyword: string) => void;
 }
 

@@ -1,14 +1,15 @@
-import { useCallback, useEffect, useState } from 'react';
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { useEffect, useMemo, useState } from 'react';
 
-import { useApiRequest } from '@/hooks/useApiRequest';
-import { useServices } from '@/hooks/useServices';
-import type { RequestOptions } from '@/services/animeApi';
+import { useOnlineQuery } from '@/hooks/useOnlineQuery';
 import {
   hasSearchCriteria,
   MAX_KEYWORD_LENGTH,
   type SearchFilters,
   type SearchResponse,
 } from '@mitacho/core/catalogue/catalogueApi';
+
+import { searchAnime } from '../searchApi';
 
 export const SEARCH_DEBOUNCE_MS = 400;
 
@@ -21,7 +22,6 @@ const getQueryKey = (keyword: string, filters: SearchFilters) => JSON.stringify(
 
 /** @param keyword Trimmed. */
 export function useSearchResults(keyword: string, filters: SearchFilters) {
-  const { animeApi } = useServices();
   const queryKey = getQueryKey(keyword, filters);
   const [debouncedKey, setDebouncedKey] = useState<string>();
   if (debouncedKey !== undefined && debouncedKey !== queryKey) setDebouncedKey(undefined);
@@ -31,19 +31,12 @@ export function useSearchResults(keyword: string, filters: SearchFilters) {
     return () => clearTimeout(timer);
   }, [queryKey]);
 
-  const sendRequest = useCallback(
-    async (options: RequestOptions): Promise<SearchResults> => ({
-      ...(await animeApi.searchAnime({ ...(keyword && { keyword }), ...filters }, options)),
-      keyword,
-      filters,
-    }),
-    [animeApi, filters, keyword],
-  );
   const hasCriteria = hasSearchCriteria({ keyword, ...filters });
   const isKeywordTooLong = keyword.length > MAX_KEYWORD_LENGTH;
-  const request = useApiRequest(
-    hasCriteria && !isKeywordTooLong && debouncedKey === queryKey ? sendRequest : undefined,
-  );
+  const canSend = hasCriteria && !isKeywordTooLong && debouncedKey === queryKey;
+  const request = useOnlineQuery(searchAnime, canSend ? { ...(keyword && { keyword }), ...filters } : skipToken);
+  const response = request.state.type === 'loaded' ? request.state.data : undefined;
+  const freshResults = useMemo(() => response && { ...response, keyword, filters }, [response, keyword, filters]);
 
   // Rows stay while the viewer extends or shortens the keyword, so a keystroke does not flash the skeleton.
   const [lastResults, setLastResults] = useState<SearchResults>();
@@ -53,8 +46,7 @@ export function useSearchResults(keyword: string, filters: SearchFilters) {
     lastResults?.filters === filters &&
     lastResults.results.length > 0 &&
     (keyword.startsWith(lastResults.keyword) || lastResults.keyword.startsWith(keyword));
-  const staleResults = isRefinement ? lastResults : undefined;
-  const results = request.state.type === 'loaded' ? request.state.data : staleResults;
+  const results = isRefinement ? lastResults : freshResults;
   if (results !== lastResults) setLastResults(results);
 
   return {

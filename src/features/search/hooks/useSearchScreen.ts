@@ -1,19 +1,18 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useApiRequest } from '@/hooks/useApiRequest';
-import { useServices } from '@/hooks/useServices';
+import { useOnlineQuery } from '@/hooks/useOnlineQuery';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectIsOnline } from '@/store/network/networkSlice';
 import { searchRecorded } from '@/store/search/recentSearchesSlice';
 import type { SearchFilters } from '@mitacho/core/catalogue/catalogueApi';
 
 import { useSearchResults } from './useSearchResults';
+import { getPopularAnime, getSearchFacets } from '../searchApi';
 import type { FilterName } from '../utils/searchFilters';
 
 export function useSearchScreen() {
   const dispatch = useAppDispatch();
-  const { animeApi } = useServices();
   const isOnline = useAppSelector(selectIsOnline);
   // Kept exactly as typed: rewriting the value of an input ends an IME composition.
   const [inputText, setInputText] = useState('');
@@ -28,8 +27,8 @@ export function useSearchScreen() {
     filters,
     openFilterName,
     search,
-    facetsRequest: useApiRequest(animeApi.getSearchFacets),
-    popularRequest: useApiRequest(animeApi.getPopularAnime),
+    facetsRequest: useOnlineQuery(getSearchFacets, undefined),
+    popularRequest: useOnlineQuery(getPopularAnime, undefined),
     submitKeyword: (text: string) => {
       Keyboard.dismiss();
       setInputText(text);

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/feedback/Banner';
 import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { selectMetadataRefresh } from '@/store/metadata/metadataSelectors';
-import { refreshMetadata } from '@/store/metadata/refreshMetadata';
+import { refreshMetadata, selectMetadataRefresh } from '@/store/metadata/refreshMetadata';
 import { selectIsOnline } from '@/store/network/networkSlice';
 import { selectPendingMetadataCount } from '@/store/stats/statsSelectors';
 import { spacing } from '@/theme';
@@ -17,7 +17,7 @@ export function MetadataBanner() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
-  const { phase, loadedCount, totalCount } = useAppSelector(selectMetadataRefresh);
+  const { type, loadedCount, totalCount } = useAppSelector(selectMetadataRefresh, shallowEqual);
   const count = selectPendingMetadataCount(useStatsContext().state);
   if (count === 0) return null;
 
@@ -31,7 +31,7 @@ export function MetadataBanner() {
         message={t('stats.metadata.offlineMessage')}
       />
     );
-  if (phase === 'failed') {
+  if (type === 'failed') {
     return (
       <Banner
         icon="alert-circle-outline"
@@ -49,7 +49,7 @@ export function MetadataBanner() {
         title={t('stats.metadata.loading', { count })}
         message={t('stats.metadata.loadingMessage')}
       />
-      <ProgressBar fraction={phase === 'loading' ? loadedCount / totalCount : 0} />
+      <ProgressBar fraction={type === 'loading' ? loadedCount / totalCount : 0} />
     </View>
   );
 }

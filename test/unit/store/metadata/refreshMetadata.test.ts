@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { ApiError } from '@/services/animeApi';
 import { createAppStore } from '@/store/createAppStore';
 import { entriesEdited } from '@/store/library/entriesSlice';
-import { refreshMetadata } from '@/store/metadata/refreshMetadata';
+import { refreshMetadata, selectMetadataRefresh } from '@/store/metadata/refreshMetadata';
 import type { AnimeCache } from '@mitacho/core/catalogue/anime';
 import { DAY_MS } from '@mitacho/core/duration';
 
@@ -31,7 +31,7 @@ it('loads in batches after a failure, and never rewrites an entry', async () => 
   const { entries } = store.getState().library;
   getMetadata.mockRejectedValueOnce(new ApiError('network'));
   await store.dispatch(refreshMetadata());
-  expect(store.getState().metadataRefresh.phase).toBe('failed');
+  expect(selectMetadataRefresh(store.getState()).type).toBe('failed');
 
   await store.dispatch(refreshMetadata());
   expect(getMetadata.mock.calls.map(([animeIds]) => animeIds.length)).toEqual([500, 500, 500, 100]);

@@ -2,7 +2,7 @@ import type { AnimeApi } from '@/services/animeApi';
 import { ApiError } from '@/services/animeApi';
 import { openAppStore } from '@/storage/persistence/openAppStore';
 import { connectivityChanged } from '@/store/network/networkSlice';
-import { isScheduleOutdated, refreshSchedule } from '@/store/schedule/refreshSchedule';
+import { isScheduleOutdated, refreshSchedule, selectScheduleRequest } from '@/store/schedule/refreshSchedule';
 import { libraryOnlyToggled, regionSelected } from '@/store/schedule/scheduleFilterSlice';
 import { flushStorage } from '@/store/storage/storageThunks';
 import { formatTimestamp } from '@mitacho/core/primitives';
@@ -51,12 +51,11 @@ test('a failed refresh reports its backoff and its code, and keeps the cache', a
     return Promise.reject(new ApiError('rate-limited'));
   });
   const refresh = store.dispatch(refreshSchedule({ isForced: true }));
-  expect(store.getState().scheduleRequest).toEqual({ phase: 'retrying' });
+  expect(selectScheduleRequest(store.getState())).toEqual({ type: 'loading', isRateLimited: true });
   await refresh;
-  expect(store.getState()).toMatchObject({
-    scheduleRequest: { phase: 'failed', code: 'rate-limited' },
-    scheduleCache: { slots: SLOTS },
-  });
+  expect(selectScheduleRequest(store.getState())).toEqual({ type: 'failed', code: 'rate-limited' });
+  expect(store.getState().scheduleCache.slots).toEqual(SLOTS);
+  expect(store.getState().requestProgress).toEqual({});
 });
 
 test('the cache and the filter survive a restart', async () => {
