@@ -1,7 +1,7 @@
+import type { NamedResource } from '@mitacho/core/catalogue/anime';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { AnimeRow } from '@/components/anime/AnimeRow';
 import { AppText } from '@/components/AppText';
 import { Tag } from '@/components/Tag';
@@ -14,7 +14,14 @@ import { searchRecorded } from '@/store/search/recentSearchesSlice';
 import { spacing } from '@/theme';
 import type { AnimeCache } from '@mitacho/core/catalogue/anime';
 
-import { selectRowGenres } from '../utils/selectRowGenres';
+const ROW_GENRE_COUNT = 3;
+
+/** Returns every filtered genre, followed by as many others as a row has room for. */
+export function selectRowGenres(genres: NamedResource[], filteredIds: number[] = []): NamedResource[] {
+  const filteredGenres = genres.filter(({ id }) => filteredIds.includes(id));
+  const otherGenres = genres.filter(({ id }) => !filteredIds.includes(id));
+  return [...filteredGenres, ...otherGenres].slice(0, Math.max(ROW_GENRE_COUNT, filteredGenres.length));
+}
 
 export const ROW_MARGIN = spacing.md / 2;
 

@@ -1,7 +1,13 @@
+import { useRouter } from 'expo-router';
+import { formatQueryParams } from '@mitacho/core/stats/titleQueryParams';
 import { Touchable, type TouchableProps } from '@/components/controls/Touchable';
 import type { TitleQuery } from '@mitacho/core/stats/titleQuery';
 
-import { useOpenTitles } from '../hooks/useOpenTitles';
+export function useOpenTitles() {
+  const router = useRouter();
+  return (query: TitleQuery) =>
+    router.navigate({ pathname: '/stats/titles', params: formatQueryParams(query) });
+}
 
 /** Opens the list of the titles that match `query`. */
 export function TitlesLink({ query, ...props }: Omit<TouchableProps, 'onPress'> & { query: TitleQuery }) {

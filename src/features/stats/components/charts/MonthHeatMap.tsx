@@ -15,7 +15,7 @@ import {
 } from '@mitacho/core/stats/heatMap';
 import { getPeriodKey } from '@mitacho/core/stats/period';
 
-import { useOpenTitles } from '../../hooks/useOpenTitles';
+import { useOpenTitles } from '../TitlesLink';
 import { useStatsFormatters } from '../../hooks/useStatsFormatters';
 import { TitlesLink } from '../TitlesLink';
 
