@@ -12,7 +12,10 @@ export function useOpenDetail() {
   const dispatch = useAppDispatch();
   return useCallback(
     (animeId: number, anime?: AnimeCache) => {
-      if (anime) dispatch(metadataApi.util.upsertQueryEntries([{ endpointName: 'getAnime', arg: animeId, value: anime }]));
+      if (anime)
+        dispatch(
+          metadataApi.util.upsertQueryEntries([{ endpointName: 'getAnime', arg: animeId, value: anime }]),
+        );
       router.push(`/anime/${animeId}`);
     },
     [dispatch, router],

@@ -24,7 +24,9 @@ export const { getDetail, getPreview } = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getDetail: build.query({ queryFn: createQueryFn(loadDetail) }),
     getPreview: build.query({
-      queryFn: createQueryFn(({ animeApi, options }, song: PreviewRequest) => animeApi.getPreview(song, options)),
+      queryFn: createQueryFn(({ animeApi, options }, song: PreviewRequest) =>
+        animeApi.getPreview(song, options),
+      ),
     }),
   }),
 }).endpoints;

@@ -5,7 +5,9 @@ import type { SearchRequest } from '@mitacho/core/catalogue/catalogueApi';
 export const { searchAnime, getSearchFacets, getPopularAnime } = baseApi.injectEndpoints({
   endpoints: (build) => ({
     searchAnime: build.query({
-      queryFn: createQueryFn(({ animeApi, options }, request: SearchRequest) => animeApi.searchAnime(request, options)),
+      queryFn: createQueryFn(({ animeApi, options }, request: SearchRequest) =>
+        animeApi.searchAnime(request, options),
+      ),
     }),
     getSearchFacets: build.query({
       queryFn: createQueryFn(({ animeApi, options }) => animeApi.getSearchFacets(options)),

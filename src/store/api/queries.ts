@@ -18,7 +18,10 @@ export interface QueryContext extends ThunkContext {
 export function createQueryFn<Data, Argument = void>(
   loadData: (context: QueryContext, argument: Argument) => Promise<Data>,
 ) {
-  return async (argument: Argument, queryApi: BaseQueryApi): Promise<{ data: Data } | { error: QueryError }> => {
+  return async (
+    argument: Argument,
+    queryApi: BaseQueryApi,
+  ): Promise<{ data: Data } | { error: QueryError }> => {
     const { dispatch, extra, signal, queryCacheKey = '' } = queryApi;
     const getState = queryApi.getState as () => RootState;
     function reportProgress(progress: RequestProgress) {

@@ -44,7 +44,8 @@ export function storeLibraryMetadata(results: AnimeCache[], notFoundAnimeIds: nu
 async function loadOutdatedMetadata({ animeApi, dispatch, getState, options, reportProgress }: QueryContext) {
   // Entries can be added while a batch is in flight, so the remaining ids are computed again after each.
   const requestedIds = new Set<number>();
-  const findRemainingIds = () => findOutdatedAnimeIds(getState(), Date.now()).filter((id) => !requestedIds.has(id));
+  const findRemainingIds = () =>
+    findOutdatedAnimeIds(getState(), Date.now()).filter((id) => !requestedIds.has(id));
   for (let animeIds = findRemainingIds(); animeIds.length > 0; animeIds = findRemainingIds()) {
     reportProgress({ loadedCount: requestedIds.size, totalCount: requestedIds.size + animeIds.length });
     const batch = animeIds.slice(0, MAX_METADATA_BATCH_SIZE);
@@ -60,7 +61,10 @@ async function loadOutdatedMetadata({ animeApi, dispatch, getState, options, rep
 export const metadataApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     // The persisted slice holds the metadata. The cache entry keeps the status of the latest refresh.
-    loadLibraryMetadata: build.query({ keepUnusedDataFor: Infinity, queryFn: createQueryFn(loadOutdatedMetadata) }),
+    loadLibraryMetadata: build.query({
+      keepUnusedDataFor: Infinity,
+      queryFn: createQueryFn(loadOutdatedMetadata),
+    }),
     getAnime: build.query({
       // In seconds. A row inserts its title before Detail has mounted and subscribed.
       keepUnusedDataFor: 60,

@@ -138,7 +138,10 @@ test('erasing removes every key, and an edit that was not yet written does not r
   await store.dispatch(eraseStorage());
   await store.dispatch(flushStorage());
   expect(storage.values.size).toBe(0);
-  const api = { ...initialRootState.api, config: { ...initialRootState.api.config, middlewareRegistered: true } };
+  const api = {
+    ...initialRootState.api,
+    config: { ...initialRootState.api.config, middlewareRegistered: true },
+  };
   expect(store.getState()).toEqual(expect.objectContaining({ ...initialRootState, api }));
 });
 

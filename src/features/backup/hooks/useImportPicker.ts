@@ -1,39 +1,18 @@
-import { useState } from 'react';
-
+import { useAsyncOperation } from '@/hooks/useAsyncOperation';
 import { useServices } from '@/hooks/useServices';
-import { type ImportFileResult, type PickedFile, readImportFile } from '@mitacho/core/backup/parseImportFile';
-
-async function readPickedFile(pickedFile: PickedFile) {
-  try {
-    return await readImportFile(pickedFile);
-  } finally {
-    pickedFile.release();
-  }
-}
+import { type ImportFileResult, readImportFile } from '@mitacho/core/backup/parseImportFile';
 
 export function useImportPicker() {
   const { files } = useServices();
-  const [phase, setPhase] = useState<'idle' | 'reading' | 'failed'>('idle');
-  const [pickedImport, setPickedImport] = useState<ImportFileResult | null>(null);
+  const { result, isPending, hasFailed, runOperation, resetOperation } =
+    useAsyncOperation<ImportFileResult>();
 
-  async function pickFile() {
-    try {
-      // Some browsers never report a cancelled picker, so the row is not busy until a file is chosen.
-      const pickedFile = await files.pickFile();
-      if (!pickedFile) return;
-      setPhase('reading');
-      setPickedImport(await readPickedFile(pickedFile));
-      setPhase('idle');
-    } catch {
-      setPhase('failed');
-    }
-  }
+  // Some browsers never report a cancelled picker, so the operation starts only when a file is chosen.
+  const pickFile = () =>
+    files.pickFile().then(
+      (file) => file && runOperation(() => readImportFile(file).finally(() => file.release())),
+      (error: Error) => runOperation(() => Promise.reject(error)),
+    );
 
-  return {
-    pickedImport,
-    isReading: phase === 'reading',
-    hasFailed: phase === 'failed',
-    pickFile,
-    closeDialog: () => setPickedImport(null),
-  };
+  return { pickedImport: result, isReading: isPending, hasFailed, pickFile, closeDialog: resetOperation };
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,6 +6,7 @@ import { Button } from '@/components/controls/Button';
 import { Touchable } from '@/components/controls/Touchable';
 import { Icon, type IconName } from '@/components/Icon';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
+import { useAsyncOperation } from '@/hooks/useAsyncOperation';
 import { useServices } from '@/hooks/useServices';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
@@ -21,10 +21,10 @@ interface ExternalLinkProps {
 export function ExternalLink({ url, label, accessibleLabel = label, buttonIcon }: ExternalLinkProps) {
   const { t } = useTranslation();
   const { links } = useServices();
-  const [hasFailed, setHasFailed] = useState(false);
+  const { hasFailed, runOperation, resetOperation } = useAsyncOperation();
   const linkProps = {
     'aria-label': accessibleLabel,
-    onPress: () => void links.openLink(url).catch(() => setHasFailed(true)),
+    onPress: () => void runOperation(() => links.openLink(url)),
   };
   return (
     <>
@@ -39,7 +39,7 @@ export function ExternalLink({ url, label, accessibleLabel = label, buttonIcon }
         </Touchable>
       )}
       {hasFailed && (
-        <BottomSheet isDialog title={t('detail.links.failed')} onClose={() => setHasFailed(false)}>
+        <BottomSheet isDialog title={t('detail.links.failed')} onClose={resetOperation}>
           <AppText selectable color="bodyText">
             {url}
           </AppText>

@@ -27,7 +27,8 @@ export function useAnimeDetail(animeId: number) {
 
   const { state, retry } = useOnlineQuery(getDetail, cacheRead?.needsRequest ? animeId : skipToken);
   // The latest copy stays on screen while a retry is pending, has failed or is offline.
-  if (state.type === 'loaded' && state.data !== cacheRead?.copy) setCacheRead({ copy: state.data, needsRequest: true });
+  if (state.type === 'loaded' && state.data !== cacheRead?.copy)
+    setCacheRead({ copy: state.data, needsRequest: true });
 
   return {
     detail: cacheRead?.copy?.detail,

@@ -12,7 +12,9 @@ export const MetadataBanner = memo(function MetadataBanner() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { type, loadedCount, totalCount } = useAppSelector(selectMetadataRefresh, shallowEqual);
-  const isVisible = useAppSelector((state) => (type === 'loading' || type === 'failed') && selectHasMissingMetadata(state));
+  const isVisible = useAppSelector(
+    (state) => (type === 'loading' || type === 'failed') && selectHasMissingMetadata(state),
+  );
   if (!isVisible) return null;
   if (type === 'loading')
     return (

@@ -1,19 +1,31 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
 import { SettingsRow } from '@/components/controls/SettingsGroup';
 import { Icon } from '@/components/Icon';
+import { useAsyncOperation } from '@/hooks/useAsyncOperation';
+import { useAppDispatch } from '@/hooks/useStore';
+import { clearCachedData } from '@/storage/persistence/removeLocalData';
 
 import { EraseDialog } from './EraseDialog';
 import { Divider, PrivacySection } from './PrivacySection';
-import { useDataActions } from '../hooks/useDataActions';
 
 export function DataActions({ onDataRemoved }: { onDataRemoved: () => void }) {
   const { t } = useTranslation();
-  const { phase, clearCaches, openEraseDialog, closeEraseDialog, handleErased } =
-    useDataActions(onDataRemoved);
+  const dispatch = useAppDispatch();
+  const cacheRemoval = useAsyncOperation();
+  const [erasurePhase, setErasurePhase] = useState<'idle' | 'confirming' | 'erased'>('idle');
+  const clearCaches = () => dispatch(clearCachedData()).finally(onDataRemoved);
   const doneIcon = <Icon name="checkmark-circle" size={24} color="success" />;
   const failedIcon = <Icon name="alert-circle" size={24} color="danger" />;
+
+  // A failed erasure may have removed part of the data, so cancelling calls `onDataRemoved` too.
+  function closeEraseDialog(phase: 'idle' | 'erased') {
+    setErasurePhase(phase);
+    cacheRemoval.resetOperation();
+    onDataRemoved();
+  }
 
   // Each row shows its own result, because a banner below the last section would be outside the viewport.
   return (
@@ -26,10 +38,13 @@ export function DataActions({ onDataRemoved }: { onDataRemoved: () => void }) {
             description={t(
               Platform.OS === 'web' ? 'privacy.clear.descriptionOnWeb' : 'privacy.clear.description',
             )}
-            isBusy={phase === 'clearing'}
-            onPress={clearCaches}
-            {...(phase === 'cleared' && { description: t('privacy.clear.done'), trailing: doneIcon })}
-            {...(phase === 'clearFailed' && { description: t('privacy.clear.failed'), trailing: failedIcon })}
+            isBusy={cacheRemoval.isPending}
+            onPress={() => void cacheRemoval.runOperation(clearCaches)}
+            {...(cacheRemoval.status === 'succeeded' && {
+              description: t('privacy.clear.done'),
+              trailing: doneIcon,
+            })}
+            {...(cacheRemoval.hasFailed && { description: t('privacy.clear.failed'), trailing: failedIcon })}
           />
           <Divider />
           <SettingsRow
@@ -37,12 +52,14 @@ export function DataActions({ onDataRemoved }: { onDataRemoved: () => void }) {
             icon="trash-outline"
             label={t('privacy.erase.label')}
             description={t('privacy.erase.description')}
-            onPress={openEraseDialog}
-            {...(phase === 'erased' && { description: t('privacy.erase.done'), trailing: doneIcon })}
+            onPress={() => setErasurePhase('confirming')}
+            {...(erasurePhase === 'erased' && { description: t('privacy.erase.done'), trailing: doneIcon })}
           />
         </View>
       </PrivacySection>
-      {phase === 'confirmingErasure' && <EraseDialog onErased={handleErased} onCancel={closeEraseDialog} />}
+      {erasurePhase === 'confirming' && (
+        <EraseDialog onErased={() => closeEraseDialog('erased')} onCancel={() => closeEraseDialog('idle')} />
+      )}
     </>
   );
 }

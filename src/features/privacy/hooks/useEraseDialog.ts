@@ -1,34 +1,42 @@
+import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAsyncOperation } from '@/hooks/useAsyncOperation';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { eraseAllData } from '@/storage/persistence/removeLocalData';
+import { baseApi } from '@/store/api/baseApi';
 import { selectHasCloudCopy } from '@/store/sync/syncSelectors';
 import { SyncError } from '@/sync/SyncClient';
 
 export function useEraseDialog(onErased: () => void) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const hasCloudCopy = useAppSelector(selectHasCloudCopy);
   const [deleteCloudCopy, setDeleteCloudCopy] = useState(false);
-  const [isErasing, setIsErasing] = useState(false);
-  const [failure, setFailure] = useState<{ title: string; message?: string }>();
+  const { isPending, hasFailed, error, runOperation } = useAsyncOperation();
 
-  async function confirmErasure() {
-    setIsErasing(true);
-    setFailure(undefined);
-    try {
-      await dispatch(eraseAllData({ deleteCloudCopy }));
-      onErased();
-    } catch (error) {
-      setIsErasing(false);
-      setFailure(
-        error instanceof SyncError
-          ? { title: t('privacy.erase.cloudFailed'), message: t(`sync.errors.${error.code}`) }
-          : { title: t('privacy.erase.failed') },
-      );
-    }
+  async function eraseData() {
+    await dispatch(eraseAllData({ deleteCloudCopy }));
+    // The screens below this one hold typed text, so they are remounted. The query cache is reset in the
+    // same render; any earlier, and Search would send its keyword again.
+    const routes = [{ name: '(tabs)' }, ...(navigation.getState()?.routes.slice(-1) ?? [])];
+    navigation.dispatch({ type: 'RESET', payload: { index: 1, routes } });
+    dispatch(baseApi.util.resetApiState());
+    onErased();
   }
 
-  return { hasCloudCopy, deleteCloudCopy, setDeleteCloudCopy, isErasing, failure, confirmErasure };
+  const failure =
+    error instanceof SyncError
+      ? { title: t('privacy.erase.cloudFailed'), message: t(`sync.errors.${error.code}`) }
+      : { title: t('privacy.erase.failed') };
+  return {
+    hasCloudCopy,
+    deleteCloudCopy,
+    setDeleteCloudCopy,
+    isErasing: isPending,
+    failure: hasFailed && failure,
+    confirmErasure: () => runOperation(eraseData),
+  };
 }

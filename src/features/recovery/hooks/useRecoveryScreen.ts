@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAsyncOperation } from '@/hooks/useAsyncOperation';
 import { useServices } from '@/hooks/useServices';
 import { createRecoveryFile } from '@/storage/commits/createRecoveryFile';
 import type { StoreLoader } from '@/storage/persistence/StoreLoader';
@@ -10,20 +11,16 @@ type RecoveryAction = 'retry' | 'save' | 'discard';
 export function useRecoveryScreen(loader: StoreLoader) {
   const { t } = useTranslation();
   const { files } = useServices();
-  const [pendingAction, setPendingAction] = useState<RecoveryAction>();
-  const [failedAction, setFailedAction] = useState<RecoveryAction>();
+  const { isPending, hasFailed, runOperation } = useAsyncOperation();
+  const [lastAction, setLastAction] = useState<RecoveryAction>();
   const [savedEntryCount, setSavedEntryCount] = useState<number>();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function runAction(action: RecoveryAction, task: () => Promise<unknown>) {
-    setPendingAction(action);
-    setFailedAction(undefined);
-    void task()
-      .catch(() => setFailedAction(action))
-      .finally(() => {
-        setPendingAction(undefined);
-        setIsConfirmingDiscard(false);
-      });
+    void runOperation(() => {
+      setLastAction(action);
+      return task().finally(() => setIsConfirmingDiscard(false));
+    });
   }
 
   async function shareRecoveryFile() {
@@ -33,8 +30,8 @@ export function useRecoveryScreen(loader: StoreLoader) {
   }
 
   return {
-    pendingAction,
-    failedAction,
+    pendingAction: isPending ? lastAction : undefined,
+    failedAction: hasFailed ? lastAction : undefined,
     savedEntryCount,
     isConfirmingDiscard,
     setIsConfirmingDiscard,

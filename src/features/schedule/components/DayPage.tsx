@@ -3,6 +3,7 @@ import { memo, useEffect, useRef, useState } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
+import { useAsyncOperation } from '@/hooks/useAsyncOperation';
 import { useLayout } from '@/hooks/useLayout';
 import { useListRenderProps } from '@/hooks/useListRenderProps';
 import { useAppSelector } from '@/hooks/useStore';
@@ -40,7 +41,7 @@ export const DayPage = memo(function DayPage({
   const listRenderProps = useListRenderProps();
   const filter = useAppSelector((state) => state.scheduleFilter);
   const [hasLoaded, setHasLoaded] = useState(false);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { isPending: isRefreshing, runOperation } = useAsyncOperation();
   const items = buildDayItems(rows, nowMs, isToday);
 
   const scrollToNow = useLatestCallback(() => {
@@ -53,10 +54,7 @@ export const DayPage = memo(function DayPage({
     if (hasLoaded) scrollToNow();
   }, [hasLoaded, isToday, scrollToNowCount, filter, scrollToNow]);
 
-  function handleRefresh() {
-    setIsRefreshing(true);
-    void actions.reloadSchedule().then(() => setIsRefreshing(false));
-  }
+  const handleRefresh = () => void runOperation(actions.reloadSchedule);
 
   return (
     <FlashList

@@ -37,7 +37,10 @@ export const FreshnessBanner = memo(function FreshnessBanner({
   const isOnline = useAppSelector(selectIsOnline);
   const request = useAppSelector(selectScheduleRequest, shallowEqual);
   // A routine refresh shows no banner, which would move the list twice.
-  const needsBanner = request.type === 'loading' ? request.isRateLimited : request.type === 'failed' || isScheduleOutdated(fetchedAt, nowMs);
+  const needsBanner =
+    request.type === 'loading'
+      ? request.isRateLimited
+      : request.type === 'failed' || isScheduleOutdated(fetchedAt, nowMs);
   if (isOnline && !needsBanner) return null;
 
   const message = t('schedule.status.cachedWeek', {
@@ -60,7 +63,9 @@ export const FreshnessBanner = memo(function FreshnessBanner({
       title={t(TITLE_KEY_BY_REQUEST_TYPE[request.type])}
       message={message}
       action={
-        request.type === 'loading' ? undefined : { label: t('common.actions.retry'), onPress: () => void onRetry() }
+        request.type === 'loading'
+          ? undefined
+          : { label: t('common.actions.retry'), onPress: () => void onRetry() }
       }
     />
   );

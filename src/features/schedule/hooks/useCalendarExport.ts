@@ -1,5 +1,6 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback } from 'react';
 
+import { useAsyncOperation } from '@/hooks/useAsyncOperation';
 import { useServices } from '@/hooks/useServices';
 import type { Airing } from '@mitacho/core/schedule/airings';
 
@@ -13,16 +14,11 @@ export function useCalendarExport() {
   const { files } = useServices();
   const formatAiringTitle = useAiringTitleFormatter();
   const { formatEpisode } = useScheduleFormatters();
-  const [phase, setPhase] = useState<'idle' | 'sharing' | 'failed'>('idle');
-  // A second tap can arrive before `phase` has rendered, and a second share sheet would be rejected.
-  const isSharingRef = useRef(false);
+  const { runOperation, ...operation } = useAsyncOperation();
 
   const shareAirings = useCallback(
-    async (airings: Airing[]) => {
-      if (isSharingRef.current) return;
-      isSharingRef.current = true;
-      setPhase('sharing');
-      try {
+    (airings: Airing[]) =>
+      runOperation(() => {
         const events = airings.map((airing) => ({
           uid: `mitacho-${airing.animeId ?? encodeURIComponent(airing.title)}-${airing.episodeNumber ?? 0}-${airing.startMs}`,
           summary: [formatAiringTitle(airing), formatEpisode(airing)].filter(Boolean).join(' '),
@@ -31,15 +27,10 @@ export function useCalendarExport() {
           endMs: airing.endMs,
           alarmLeadMinutes: ALARM_LEAD_MINUTES,
         }));
-        await files.shareFile(createCalendarFile(events, Date.now()));
-        setPhase('idle');
-      } catch {
-        setPhase('failed');
-      }
-      isSharingRef.current = false;
-    },
-    [files, formatAiringTitle, formatEpisode],
+        return files.shareFile(createCalendarFile(events, Date.now()));
+      }),
+    [files, formatAiringTitle, formatEpisode, runOperation],
   );
 
-  return { phase, shareAirings, dismissFailure: () => setPhase('idle') };
+  return { ...operation, shareAirings };
 }

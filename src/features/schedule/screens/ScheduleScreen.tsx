@@ -75,12 +75,12 @@ export default function ScheduleScreen() {
           nowMs={nowMs}
           onRetry={actions.reloadSchedule}
         />
-        {calendarExport.phase === 'failed' && (
+        {calendarExport.hasFailed && (
           <Banner
             tone="danger"
             icon="alert-circle-outline"
             title={t('schedule.calendar.failed')}
-            onDismiss={calendarExport.dismissFailure}
+            onDismiss={calendarExport.resetOperation}
           />
         )}
       </View>
@@ -109,7 +109,7 @@ export default function ScheduleScreen() {
         <WeekCalendarDialog
           rows={rowsByWeekday.flat()}
           nowMs={nowMs}
-          isSharing={calendarExport.phase === 'sharing'}
+          isSharing={calendarExport.isPending}
           onShare={calendarExport.shareAirings}
           onClose={closeSheet}
         />

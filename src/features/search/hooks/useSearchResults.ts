@@ -34,9 +34,15 @@ export function useSearchResults(keyword: string, filters: SearchFilters) {
   const hasCriteria = hasSearchCriteria({ keyword, ...filters });
   const isKeywordTooLong = keyword.length > MAX_KEYWORD_LENGTH;
   const canSend = hasCriteria && !isKeywordTooLong && debouncedKey === queryKey;
-  const request = useOnlineQuery(searchAnime, canSend ? { ...(keyword && { keyword }), ...filters } : skipToken);
+  const request = useOnlineQuery(
+    searchAnime,
+    canSend ? { ...(keyword && { keyword }), ...filters } : skipToken,
+  );
   const response = request.state.type === 'loaded' ? request.state.data : undefined;
-  const freshResults = useMemo(() => response && { ...response, keyword, filters }, [response, keyword, filters]);
+  const freshResults = useMemo(
+    () => response && { ...response, keyword, filters },
+    [response, keyword, filters],
+  );
 
   // Rows stay while the viewer extends or shortens the keyword, so a keystroke does not flash the skeleton.
   const [lastResults, setLastResults] = useState<SearchResults>();

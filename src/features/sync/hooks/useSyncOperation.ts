@@ -26,6 +26,7 @@ export function useSyncOperation({ onSuccess, onSignedOut }: OperationCallbacks)
     isBusy: isPending,
     errorMessage: hasFailed ? t(`sync.errors.${getSyncErrorCode(error)}`) : undefined,
     clearError: resetOperation,
-    startOperation: (thunk: AppThunk<Promise<void>>) => void runOperation(() => dispatch(thunk).then(onSuccess, handleError)),
+    startOperation: (thunk: AppThunk<Promise<void>>) =>
+      void runOperation(() => dispatch(thunk).then(onSuccess, handleError)),
   };
 }

@@ -1,18 +1,20 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { Banner } from '@/components/feedback/Banner';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
+import { useAsyncOperation } from '@/hooks/useAsyncOperation';
 import { useLayout } from '@/hooks/useLayout';
+import { useServices } from '@/hooks/useServices';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
 import { radii, spacing } from '@/theme';
-import type { Recap } from '@mitacho/core/stats/recap';
+import { getRecapFileName, type Recap } from '@mitacho/core/stats/recap';
 
 import { RecapCard } from './RecapCard';
 import { getRecapVariant } from './recapVariant';
 import { useCoverReadiness } from '../../hooks/useCoverReadiness';
-import { useRecapSharing } from '../../hooks/useRecapSharing';
 import { useStatsFormatters } from '../../hooks/useStatsFormatters';
 
 const IMAGE_WIDTH_PIXELS = 1080;
@@ -22,7 +24,9 @@ export function RecapSheet({ recap, onClose }: { recap: Recap; onClose: () => vo
   const { t } = useTranslation();
   const formatTitle = useTitleFormatter();
   const { formatCategory, formatPeriod, formatSummary, joinPhrases } = useStatsFormatters();
-  const { cardRef, phase, shareRecap } = useRecapSharing(recap.period);
+  const { files, viewCapture } = useServices();
+  const cardRef = useRef<View>(null);
+  const { isPending, hasFailed, runOperation } = useAsyncOperation();
   const { areCoversReady, markCoverSettled } = useCoverReadiness(recap.topAnime);
   const previewWidth = Math.min(MAX_PREVIEW_WIDTH, useLayout().contentWidth - 2 * spacing.lg);
   const action = Platform.OS === 'web' ? 'download' : 'share';
@@ -33,16 +37,20 @@ export function RecapSheet({ recap, onClose }: { recap: Recap; onClose: () => vo
     ...recap.topAnime.map((anime) => formatTitle(anime.animeId, anime)),
   );
 
+  async function shareRecap() {
+    if (!cardRef.current) return;
+    const contents = await viewCapture.capturePng(cardRef.current);
+    await files.shareFile({ name: getRecapFileName(recap.period), mimeType: 'image/png', contents });
+  }
+
   const footer = (
     <>
-      {phase === 'failed' && (
-        <Banner icon="alert-circle-outline" tone="danger" title={t('stats.recap.failed')} />
-      )}
+      {hasFailed && <Banner icon="alert-circle-outline" tone="danger" title={t('stats.recap.failed')} />}
       <Button
         icon={`${action}-outline`}
         label={t(`stats.recap.${action}`)}
-        isBusy={!areCoversReady || phase === 'sharing'}
-        onPress={() => void shareRecap()}
+        isBusy={!areCoversReady || isPending}
+        onPress={() => void runOperation(shareRecap)}
       />
     </>
   );
