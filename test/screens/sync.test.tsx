@@ -4,7 +4,7 @@ import { editEntries } from '@/store/library/editEntries';
 import { selectEntries } from '@/store/library/librarySelectors';
 import { SyncError } from '@/sync/SyncClient';
 
-import { advanceTime, renderApp } from './support/renderApp';
+import { advanceTime, pressButton, renderApp } from './support/renderApp';
 import { buildEntry } from '../fakes/builders';
 import { createFakeNetworkMonitor } from '../fakes/createFakeNetworkMonitor';
 import { createFakeSyncService } from '../fakes/createFakeSyncService';
@@ -44,6 +44,7 @@ it('loads no client before "Start syncing", then shows a code that can be copied
   await pressText('Replace code');
   await pressText('Replace code');
   expect(screen.getByTestId('sync-code')).toHaveTextContent(/^TEST-2/);
+  await pressButton('Close');
   expect(getStatusLabel()).toHaveTextContent('Synced');
 });
 
@@ -69,6 +70,7 @@ it('names the fault in a typed code, and keeps the cloud entry by default on joi
 it('reports pending edits, an error with its reason, and a deleted account', async () => {
   const { sync, networkMonitor, store, getStatuses } = await renderSetupSheet();
   await pressText('Start syncing');
+  await pressButton('Close');
   act(() => {
     networkMonitor.setOnline(false);
     store.dispatch(editEntries([{ animeId: 1 }, { animeId: 2 }], { type: 'status', status: 'watching' }));
@@ -93,10 +95,12 @@ it('reports pending edits, an error with its reason, and a deleted account', asy
 it('deletes the cloud data after a confirmation, and keeps the library', async () => {
   const { sync, getStatuses } = await renderSetupSheet();
   await pressText('Start syncing');
+  await pressButton('Close');
   await pressText('Delete cloud data');
   expect(sync.server.accounts.size).toBe(1);
   await pressText('Delete cloud data');
   expect(screen.getByText('Cloud data deleted')).toBeOnTheScreen();
+  await pressButton('Close');
   expect(screen.getByTestId('storage-mode-local')).toBeChecked();
   expect([sync.server.accounts.size, getStatuses()]).toEqual([0, ['want', 'want']]);
 });
