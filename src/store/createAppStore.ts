@@ -1,4 +1,4 @@
-import { configureStore, type Reducer } from '@reduxjs/toolkit';
+import { configureStore, nanoid, type Reducer } from '@reduxjs/toolkit';
 
 import type { Services } from '@/services/services';
 
@@ -23,7 +23,7 @@ export function createAppStore(
     // Both checks traverse the whole library on every action.
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
-        thunk: { extraArgument: { ...services, persistence } },
+        thunk: { extraArgument: { ...services, persistence, writerId: nanoid(8) } },
         immutableCheck: false,
         serializableCheck: false,
       }).concat(baseApi.middleware),

@@ -10,7 +10,7 @@ export interface Persistence {
   eraseStorage: () => Promise<void>;
 }
 
-export type ThunkContext = Services & { persistence: Persistence };
+export type ThunkContext = Services & { persistence: Persistence; writerId: string };
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, ThunkContext, UnknownAction>;

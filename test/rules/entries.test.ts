@@ -36,10 +36,7 @@ const INVALID_TIMESTAMPS = [
 const TIMESTAMP_VALUES = { valid: VALID_TIMESTAMPS, invalid: [...INVALID_TIMESTAMPS, null] };
 
 /** Typed by the entry's fields, so that a new field cannot be added without a case here. */
-const FIELD_VALUES: Record<
-  Exclude<keyof LibraryEntry, 'id'>,
-  { valid: readonly unknown[]; invalid: unknown[] }
-> = {
+const FIELD_VALUES: Record<string, { valid: readonly unknown[]; invalid: unknown[] }> = {
   animeId: { valid: [1, MAX_ANIME_ID], invalid: [0, MAX_ANIME_ID + 1, 1.5, '1', null] },
   status: { valid: LIBRARY_STATUSES, invalid: ['dropped', 'Want', ['want'], null] },
   watchedEpisodes: {

@@ -4,12 +4,11 @@ import {
   type ImportSource,
   planImport,
 } from '@mitacho/core/backup/planImport';
-import { restoreEntry } from '@mitacho/core/library/entryRules';
-import type { EntryChange, LibraryEntry } from '@mitacho/core/library/libraryEntry';
+import type { EntryChange } from '@mitacho/core/library/libraryEntry';
 
 import { selectImportUndo } from './backupSelectors';
 import { type ImportSnapshot, importSnapshotReplaced } from './importSnapshotSlice';
-import { entriesEdited } from '../library/entriesSlice';
+import { type RestoredEntry, restoreEntries } from '../library/restoreEntries';
 import { undoStepDiscarded } from '../library/entryEditorSlice';
 import type { AppThunk } from '../storeTypes';
 
@@ -26,9 +25,9 @@ function createSnapshot(changes: readonly EntryChange[]): ImportSnapshot {
 }
 
 /** Actions dispatched in one synchronous turn are stored in one atomic commit. */
-function commitEntries(entries: LibraryEntry[], snapshot: ImportSnapshot): AppThunk {
+function commitEntries(entries: RestoredEntry[], snapshot: ImportSnapshot): AppThunk {
   return (dispatch) => {
-    dispatch(entriesEdited(entries));
+    dispatch(restoreEntries(entries));
     dispatch(importSnapshotReplaced(snapshot));
     // The last edit's undo step holds entries from before this commit.
     dispatch(undoStepDiscarded());
@@ -43,20 +42,25 @@ export function importEntries(source: ImportSource, mode: ImportMode): AppThunk<
   return (dispatch, getState) => {
     const plan = planImport(getState().library.entries, source, mode, Date.now());
     if (plan.changes.length > 0 && !plan.exceedsEntryLimit) {
-      const entries = plan.changes.map(({ entry }) => entry);
+      const entries = plan.changes.map(({ entry }) => ({
+        animeId: entry.animeId,
+        entry: entry.deleted ? null : entry,
+      }));
       dispatch(commitEntries(entries, createSnapshot(plan.changes)));
     }
     return plan;
   };
 }
 
-/** Reverts the entries that are unchanged since the last import, as new edits. */
+/** Reverts the entries that are unchanged since the last import. */
 export function undoImport(): AppThunk {
   return (dispatch, getState) => {
     const { changes, exceedsEntryLimit } = selectImportUndo(getState());
     if (exceedsEntryLimit) return;
-    const nowMs = Date.now();
-    const entries = changes.map(({ previousEntry, entry }) => restoreEntry(entry, previousEntry, nowMs));
+    const entries = changes.map(({ previousEntry, entry }) => ({
+      animeId: entry.animeId,
+      entry: previousEntry,
+    }));
     dispatch(commitEntries(entries, {}));
   };
 }

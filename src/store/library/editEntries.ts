@@ -1,13 +1,8 @@
 import { getAiredDate } from '@mitacho/core/library/completionDate';
-import {
-  applyEntryEdit,
-  type EditContext,
-  type EntryEdit,
-  isReadyToComplete,
-  restoreEntry,
-} from '@mitacho/core/library/entryRules';
+import { applyEntryEdit, type EntryEdit } from '@mitacho/core/library/entryRules';
 import { type EntryChange, MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/library/libraryEntry';
 import { parseWholeNumber } from '@mitacho/core/library/parseWholeNumber';
+import { getCurrentProgress, isReadyToComplete } from '@mitacho/core/library/progress';
 import { formatTimestamp } from '@mitacho/core/primitives';
 
 import { entriesEdited } from './entriesSlice';
@@ -19,18 +14,23 @@ import {
   undoStepRecorded,
 } from './entryEditorSlice';
 import { selectEntries, selectEntry } from './librarySelectors';
+import { restoreEntries } from './restoreEntries';
 import { selectMetadata } from '../metadata/metadataSelectors';
 import { metadataReceived } from '../metadata/metadataSlice';
 import type { AppThunk, RootState } from '../storeTypes';
 
-function createEditContext(state: RootState, target: EditTarget, nowMs: number): EditContext {
+function getTitleContext(state: RootState, target: EditTarget) {
   const anime = target.anime ?? selectMetadata(state, target.animeId);
   return {
     animeId: target.animeId,
     episodesTotal: anime?.episodesTotal ?? null,
     airedDate: anime && getAiredDate(anime),
-    nowMs,
   };
+}
+
+function selectCurrentProgress(state: RootState, target: EditTarget): number {
+  const entry = selectEntry(state, target.animeId);
+  return entry ? getCurrentProgress(entry, getTitleContext(state, target).episodesTotal) : 0;
 }
 
 function exceedsEntryLimit(state: RootState, changes: EntryChange[]): boolean {
@@ -51,18 +51,20 @@ function needsUndoStep(edit: EntryEdit, changes: EntryChange[]): boolean {
 
 /** The one path by which every screen changes entries. All `targets` form one undo step. */
 export function editEntries(targets: readonly EditTarget[], edit: EntryEdit): AppThunk {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { writerId }) => {
     // On phones a tap on another control does not blur the progress field, so its text is applied here.
     dispatch(commitProgressDraft(editProgress));
     const state = getState();
     const nowMs = Date.now();
+    const clockOffsetMs = state.library.syncProgress.clockOffsetMs ?? 0;
     const changes = targets.flatMap((target): EntryChange[] => {
       const { animeId } = target;
-      const entry = applyEntryEdit(
-        state.library.entries[animeId],
-        edit,
-        createEditContext(state, target, nowMs),
-      );
+      const entry = applyEntryEdit(state.library.entries[animeId], edit, {
+        ...getTitleContext(state, target),
+        nowMs,
+        clockOffsetMs,
+        writerId,
+      });
       return entry ? [{ previousEntry: selectEntry(state, animeId) ?? null, entry }] : [];
     });
     if (changes.length === 0) return;
@@ -80,8 +82,8 @@ export function editEntries(targets: readonly EditTarget[], edit: EntryEdit): Ap
   };
 }
 
-function editProgress(target: EditTarget, watchedEpisodes: number): AppThunk {
-  return editEntries([target], { type: 'progress', watchedEpisodes });
+function editProgress(target: EditTarget, watchedEpisodes: number, isDated = false): AppThunk {
+  return editEntries([target], { type: 'progress', watchedEpisodes, isDated });
 }
 
 /** Discards a draft that is not a whole number. */
@@ -96,12 +98,12 @@ export function commitProgressDraft(applyProgress = setProgress): AppThunk {
 }
 
 /** Sets the progress, and asks "Mark completed?" when this edit is the one that reaches the total. */
-export function setProgress(target: EditTarget, watchedEpisodes: number): AppThunk {
+export function setProgress(target: EditTarget, watchedEpisodes: number, isDated = false): AppThunk {
   return (dispatch, getState) => {
     const previousEntry = selectEntry(getState(), target.animeId);
-    dispatch(editProgress(target, watchedEpisodes));
+    dispatch(editProgress(target, watchedEpisodes, isDated));
     const entry = selectEntry(getState(), target.animeId);
-    const { episodesTotal } = createEditContext(getState(), target, Date.now());
+    const { episodesTotal } = getTitleContext(getState(), target);
     if (entry && entry !== previousEntry && isReadyToComplete(entry, episodesTotal)) {
       dispatch(overlayOpened({ type: 'completionPrompt', animeId: target.animeId }));
     }
@@ -112,7 +114,7 @@ export function setProgress(target: EditTarget, watchedEpisodes: number): AppThu
 export function stepProgress(target: EditTarget, delta: 1 | -1): AppThunk {
   return (dispatch, getState, { haptics }) => {
     haptics.playImpact();
-    dispatch(setProgress(target, (selectEntry(getState(), target.animeId)?.watchedEpisodes ?? 0) + delta));
+    dispatch(setProgress(target, selectCurrentProgress(getState(), target) + delta, true));
   };
 }
 
@@ -120,22 +122,21 @@ export function stepProgress(target: EditTarget, delta: 1 | -1): AppThunk {
 export function toggleEpisode(target: EditTarget, episodeNumber: number): AppThunk {
   return (dispatch, getState, { haptics }) => {
     haptics.playImpact();
-    const isLastWatched = selectEntry(getState(), target.animeId)?.watchedEpisodes === episodeNumber;
-    dispatch(setProgress(target, isLastWatched ? episodeNumber - 1 : episodeNumber));
+    const isLastWatched = selectCurrentProgress(getState(), target) === episodeNumber;
+    dispatch(setProgress(target, isLastWatched ? episodeNumber - 1 : episodeNumber, true));
   };
 }
 
 /** Restores each entry of the last undo step in full. */
 export function undoLastEdit(): AppThunk {
   return (dispatch, getState) => {
-    const { library, entryEditor } = getState();
-    const nowMs = Date.now();
-    const restoredEntries = (entryEditor.undoStep?.changes ?? []).flatMap(({ previousEntry, entry }) => {
-      const currentEntry = library.entries[entry.animeId];
-      return currentEntry ? [restoreEntry(currentEntry, previousEntry, nowMs)] : [];
-    });
     dispatch(progressDraftChanged(null));
-    dispatch(entriesEdited(restoredEntries));
+    const changes = getState().entryEditor.undoStep?.changes ?? [];
+    dispatch(
+      restoreEntries(
+        changes.map(({ previousEntry, entry }) => ({ animeId: entry.animeId, entry: previousEntry })),
+      ),
+    );
     dispatch(undoStepDiscarded());
   };
 }

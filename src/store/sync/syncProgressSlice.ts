@@ -15,6 +15,8 @@ export const syncProgressStateSchema = z.object({
   cursor: z.int().min(0),
   /** Null until the first complete read of the linked account. */
   lastReadAt: timestampSchema.nullable(),
+  /** The server's clock minus the phone's, as last measured. */
+  clockOffsetMs: z.int().optional(),
 });
 
 export type SyncProgress = z.infer<typeof syncProgressStateSchema>;

@@ -3,7 +3,8 @@ import type { AppThunk, RootState } from '@/store/storeTypes';
 import { versionsSettled } from '@/store/sync/syncProgressSlice';
 import { selectPendingVersions } from '@/store/sync/syncSelectors';
 import type { ConflictChoice } from '@/store/sync/syncStatusSlice';
-import { getNextUpdatedAt, hasSameContent } from '@mitacho/core/library/entryRules';
+import { hasSameContent } from '@mitacho/core/library/fieldGroups';
+import { supersedeCloudVersion } from '@mitacho/core/library/restoreVersion';
 import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 import { mergeEntries } from '@mitacho/core/library/mergeEntries';
 import { formatTimestamp } from '@mitacho/core/primitives';
@@ -81,10 +82,7 @@ export function resolveSharedTitles(remoteEntries: LibraryEntry[], choice: Confl
     if (choice === 'cloud') return;
     const keptEntries = sharedTitles
       .filter(({ isConflict }) => isConflict)
-      .map(({ localEntry, remoteEntry }) => ({
-        ...localEntry,
-        updatedAt: getNextUpdatedAt(mergeEntries(localEntry, remoteEntry), Date.now()),
-      }));
+      .flatMap(({ localEntry, remoteEntry }) => supersedeCloudVersion(localEntry, remoteEntry) ?? []);
     dispatch(entriesEdited(keptEntries));
   };
 }

@@ -1,8 +1,11 @@
+import { omitBy } from 'es-toolkit/object/omitBy';
 import { z } from 'zod';
 
 import { createEntryId } from '../library/entryId';
-import { type LibraryEntry, libraryEntrySchema } from '../library/libraryEntry';
-import { formatTimestamp, timestampSchema } from '../primitives';
+import { assignFields } from '../library/fieldGroups';
+import { knownEntrySchema, type LibraryEntry, libraryEntrySchema } from '../library/libraryEntry';
+import { revertToOriginalEditTimes } from '../library/restoreVersion';
+import { animeIdSchema, formatTimestamp, timestampSchema } from '../primitives';
 
 export const BACKUP_FORMAT = 'anime-library';
 export const BACKUP_VERSION = 1;
@@ -34,30 +37,35 @@ export const backupEnvelopeSchema = z.object({
 });
 
 /** Reads an entry as any writer of the format may produce it, and returns it as the app stores it. */
-export const backupEntrySchema = libraryEntrySchema
-  .extend({
+export const backupEntrySchema = z
+  .looseObject({
     id: z.string(),
+    animeId: animeIdSchema,
     addedAt: instantSchema,
     statusChangedAt: instantSchema,
     completedAt: instantSchema.nullable(),
     updatedAt: instantSchema,
-    userScore: libraryEntrySchema.shape.userScore.nullable(),
-    inactiveReason: libraryEntrySchema.shape.inactiveReason.nullable(),
-    completedAtPrecision: libraryEntrySchema.shape.completedAtPrecision.nullable(),
   })
-  .transform(({ userScore, inactiveReason, completedAtPrecision, ...entry }): LibraryEntry => ({
-    ...entry,
-    id: createEntryId(entry.animeId),
-    ...(userScore ? { userScore } : {}),
-    ...(inactiveReason && entry.status === 'watching' ? { inactiveReason } : {}),
-    ...(completedAtPrecision && entry.completedAt ? { completedAtPrecision } : {}),
-  }));
+  .transform((fields): unknown => ({
+    ...omitBy(
+      fields,
+      (value, name) => value === null && name !== 'completedAt' && name in knownEntrySchema.shape,
+    ),
+    id: createEntryId(fields.animeId),
+  }))
+  .pipe(libraryEntrySchema)
+  .transform((entry) =>
+    assignFields(entry, {
+      inactiveReason: entry.status === 'watching' ? entry.inactiveReason : undefined,
+      completedAtPrecision: entry.completedAt ? entry.completedAtPrecision : undefined,
+    }),
+  );
 
 export function createBackupFile(entries: readonly LibraryEntry[], nowMs: number): BackupFile {
   return {
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
     exportedAt: formatTimestamp(nowMs),
-    entries: entries.filter((entry) => !entry.deleted),
+    entries: entries.filter((entry) => !entry.deleted).map(revertToOriginalEditTimes),
   };
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { createCompletionFields } from '../library/completionDate';
 import { createEntryId } from '../library/entryId';
-import { type LibraryEntry, libraryEntrySchema, MAX_USER_SCORE } from '../library/libraryEntry';
+import { type LibraryEntry, knownEntrySchema, MAX_USER_SCORE } from '../library/libraryEntry';
 import { animeIdSchema, formatTimestamp } from '../primitives';
 import { parseMalDate } from './malDate';
 import { parseMalStatus } from './malStatus';
@@ -30,7 +30,7 @@ const numberFieldSchema = createFieldSchema((text) =>
 const malRecordSchema = z.object({
   series_animedb_id: numberFieldSchema.pipe(animeIdSchema),
   my_status: createFieldSchema(parseMalStatus),
-  my_watched_episodes: numberFieldSchema.pipe(libraryEntrySchema.shape.watchedEpisodes),
+  my_watched_episodes: numberFieldSchema.pipe(knownEntrySchema.shape.watchedEpisodes),
   my_score: numberFieldSchema.pipe(z.number().max(MAX_USER_SCORE)),
   my_finish_date: createFieldSchema(parseMalDate),
   // The start date only orders the library by date added, so an invalid one does not reject the file.

@@ -1,5 +1,6 @@
 import { DAY_MS } from '../duration';
-import { getNextUpdatedAt, hasSameContent, restoreEntry } from '../library/entryRules';
+import { createTombstone, hasSameContent } from '../library/fieldGroups';
+import { formatTimestamp } from '../primitives';
 import {
   type EntriesByAnimeId,
   type EntryChange,
@@ -54,16 +55,14 @@ function clampTimestamps(entry: LibraryEntry, maxTimestamp: string): LibraryEntr
     : { ...clampedEntry, completedAtPrecision };
 }
 
-/** Stores `fileEntry` as a new edit, so that sync cannot reverse it. */
 const overwriteEntry: EntryResolver = (storedEntry, fileEntry, nowMs) => {
   if (storedEntry && hasSameContent(storedEntry, fileEntry)) return null;
-  const updatedAt = getNextUpdatedAt(storedEntry, nowMs);
-  return { ...clampTimestamps(fileEntry, updatedAt), updatedAt };
+  return clampTimestamps(fileEntry, formatTimestamp(nowMs));
 };
 
 const keepNewerEntry: EntryResolver = (storedEntry, fileEntry, nowMs) => {
   if (mergeEntries(storedEntry, fileEntry) === storedEntry) return null;
-  const entry = clampTimestamps(fileEntry, getNextUpdatedAt(storedEntry, nowMs));
+  const entry = clampTimestamps(fileEntry, formatTimestamp(nowMs));
   // An entry dated in the future is also newer than the clamped copy that an earlier merge stored.
   const isAlreadyMerged =
     storedEntry &&
@@ -111,7 +110,7 @@ export function planImport(
     const fileAnimeIds = new Set(source.entries.map((entry) => entry.animeId));
     for (const previousEntry of currentEntries) {
       if (fileAnimeIds.has(previousEntry.animeId)) continue;
-      changes.push({ previousEntry, entry: restoreEntry(previousEntry, null, nowMs) });
+      changes.push({ previousEntry, entry: createTombstone(previousEntry.animeId) });
     }
   }
 

@@ -4,6 +4,16 @@ import { animeIdSchema, calendarDateSchema, httpUrlSchema, timestampSchema } fro
 import { SEASONS } from './season';
 
 export const MEDIA_TYPES = ['tv', 'movie', 'ova', 'ona', 'special', 'music', 'other'] as const;
+export const AIRING_STATUSES = ['upcoming', 'airing', 'finished'] as const;
+export const SOURCE_MATERIALS = [
+  'original',
+  'manga',
+  'light-novel',
+  'novel',
+  'visual-novel',
+  'game',
+  'other',
+] as const;
 export const COVER_SIZES = ['small', 'large'] as const;
 export const TITLE_LANGUAGES = ['ja', 'romaji', 'en'] as const;
 
@@ -31,6 +41,18 @@ export const animeCacheSchema = z.object({
   episodeDurationMinutes: z.number().positive().optional(),
   /** The last air date, or the release date of a single-episode title. */
   airedTo: calendarDateSchema.optional(),
+  /** The first air date, when the day is known. */
+  airedFrom: calendarDateSchema.optional(),
+  airingStatus: z.enum(AIRING_STATUSES).optional(),
+  /** Such as Isekai and School. Their ids share one range with the genres and demographics. */
+  themes: z.array(namedResourceSchema).optional(),
+  demographics: z.array(namedResourceSchema).optional(),
+  sourceMaterial: z.enum(SOURCE_MATERIALS).optional(),
+  /** The mean score of the catalogue's users, rounded to one decimal place. */
+  communityScore: z.number().min(1).max(10).optional(),
+  anilistId: z.int().positive().optional(),
+  /** The kana reading of `titleJa`. */
+  titleReading: z.string().optional(),
   /** The encyclopedia article that `synopsisJa` is an excerpt of. */
   synopsisSource: z.object({ title: z.string(), url: httpUrlSchema }).optional(),
 });

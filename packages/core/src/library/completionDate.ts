@@ -17,6 +17,25 @@ export function getLocalDate(epochMs: number): Required<PartialDate> {
   return { year: date.getFullYear(), month: date.getMonth() + 1, day: date.getDate() };
 }
 
+/** Returns `YYYY`, `YYYY-MM` or `YYYY-MM-DD`, as entries store a calendar date. */
+export function formatPartialDate({ year, month, day }: PartialDate): string {
+  return [year, month, day]
+    .flatMap((part) => (part === undefined ? [] : String(part).padStart(2, '0')))
+    .join('-');
+}
+
+/** The inverse of `formatPartialDate`. */
+export function parsePartialDate(text: string): PartialDate {
+  const year = Number(text.slice(0, 4));
+  if (text.length === 4) return { year };
+  const month = Number(text.slice(5, 7));
+  return text.length === 7 ? { year, month } : { year, month, day: Number(text.slice(8)) };
+}
+
+export function formatLocalDate(epochMs: number): string {
+  return formatPartialDate(getLocalDate(epochMs));
+}
+
 export function getUtcDate(isoText: string): Required<PartialDate> {
   const date = new Date(isoText);
   return { year: date.getUTCFullYear(), month: date.getUTCMonth() + 1, day: date.getUTCDate() };

@@ -1,151 +1,146 @@
-import { createCompletionFields, isFutureDate, type PartialDate } from './completionDate';
-import { createEntryId } from './entryId';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+
+import { formatPartialDate, isFutureDate, type PartialDate } from './completionDate';
+import {
+  assembleEntry,
+  assignFields,
+  createTombstone,
+  getEditTime,
+  getLastEditTime,
+  normalizeEntry,
+  readGroup,
+} from './fieldGroups';
 import {
   type InactiveReason,
-  isWatchedStatus,
   type LibraryEntry,
-  libraryEntrySchema,
   type LibraryStatus,
-  MAX_WATCHED_EPISODES,
+  MAX_NOTE_LENGTH,
+  MAX_TOP_RANK,
 } from './libraryEntry';
+import { joinNoteVersions } from './noteVersions';
+import { changeTags } from './tags';
+import {
+  abandonRewatch,
+  type EpisodeRange,
+  finishRewatch,
+  setEpisodeDate,
+  setFinishDate,
+  setInactiveReason,
+  setProgress,
+  setRewatchCount,
+  setStatus,
+  startRewatch,
+  type ViewingContext,
+} from './viewingRules';
 import { formatTimestamp } from '../primitives';
 
 export type EntryEdit =
   | { type: 'status'; status: LibraryStatus }
-  | { type: 'progress'; watchedEpisodes: number }
-  | { type: 'score'; userScore: number | null }
-  | { type: 'completionDate'; date: PartialDate | 'aired' | null }
+  /** Applies to the active rewatch when there is one. `isDated` logs the added episodes today. */
+  | { type: 'progress'; watchedEpisodes: number; isDated?: boolean }
+  | { type: 'episodeDate'; range: EpisodeRange; date: string | null }
+  | { type: 'startDate'; date: PartialDate | null }
+  | { type: 'completionDate'; date: PartialDate | 'aired' | null; rewatchIndex?: number }
   | { type: 'inactiveReason'; inactiveReason: InactiveReason | null }
   | { type: 'rewatch' }
+  | { type: 'rewatchEnd'; state: 'finished' | 'abandoned' }
+  | { type: 'rewatchCount'; count: number }
+  | { type: 'score'; userScore: number | null }
+  /** Gives a title its position in `rankedAnimeIds`, or no rank when it is absent. */
+  | { type: 'topRank'; rankedAnimeIds: number[] }
+  | { type: 'note'; note: string }
+  | { type: 'tags'; addedTags: string[]; removedTags: string[] }
   | { type: 'remove' };
 
-export interface EditContext {
+export interface EditContext extends ViewingContext {
   animeId: number;
-  episodesTotal: number | null;
   airedDate?: PartialDate;
-  nowMs: number;
+  /** The server's clock minus the phone's, as last measured. It corrects edit times, and no date. */
+  clockOffsetMs: number;
+  /** Distinguishes concurrent editors of a note. It is random for each launch, and identifies no device. */
+  writerId: string;
 }
 
-const CONTENT_FIELDS = libraryEntrySchema.keyof().exclude(['updatedAt']).options;
-
-/** Compares every field except `updatedAt`. */
-export function hasSameContent(left: LibraryEntry, right: LibraryEntry): boolean {
-  return CONTENT_FIELDS.every((field) => left[field] === right[field]);
-}
-
-/** Always exceeds `previous.updatedAt`, so that a wrong clock cannot block later edits. */
-export function getNextUpdatedAt(previous: LibraryEntry | undefined, nowMs: number): string {
-  return formatTimestamp(previous ? Math.max(nowMs, Date.parse(previous.updatedAt) + 1) : nowMs);
-}
-
-export function clampProgress(watchedEpisodes: number, episodesTotal: number | null): number {
-  return Math.max(0, Math.min(Math.trunc(watchedEpisodes), episodesTotal ?? MAX_WATCHED_EPISODES));
-}
-
-function createEntry({ animeId, nowMs }: EditContext): LibraryEntry {
-  const timestamp = formatTimestamp(nowMs);
-  return {
-    id: createEntryId(animeId),
-    animeId,
-    status: 'want',
-    watchedEpisodes: 0,
-    addedAt: timestamp,
-    statusChangedAt: timestamp,
-    completedAt: null,
-    updatedAt: timestamp,
-    deleted: false,
-  };
-}
-
-function clearInactiveReason({ inactiveReason, ...entry }: LibraryEntry): LibraryEntry {
-  return entry;
-}
-
-function setStatus(entry: LibraryEntry, status: LibraryStatus, context: EditContext): LibraryEntry {
-  const timestamp = formatTimestamp(context.nowMs);
-  const statusChangedAt = status === entry.status ? entry.statusChangedAt : timestamp;
-  const updatedEntry = { ...clearInactiveReason(entry), status, statusChangedAt };
-  if (!isWatchedStatus(status)) return updatedEntry;
-  return {
-    ...updatedEntry,
-    watchedEpisodes: context.episodesTotal ?? entry.watchedEpisodes,
-    // On a title that is already watched, null means "unknown" and must not become today.
-    completedAt: isWatchedStatus(entry.status) ? entry.completedAt : (entry.completedAt ?? timestamp),
-  };
-}
-
-function setProgress(entry: LibraryEntry, requestedEpisodes: number, context: EditContext): LibraryEntry {
-  const watchedEpisodes = clampProgress(requestedEpisodes, context.episodesTotal);
-  const startsWatching = watchedEpisodes > entry.watchedEpisodes && !isWatchedStatus(entry.status);
-  return { ...(startsWatching ? setStatus(entry, 'watching', context) : entry), watchedEpisodes };
-}
-
-function computeEditedEntry(entry: LibraryEntry, edit: EntryEdit, context: EditContext): LibraryEntry {
+function computeEditedEntry(
+  entry: LibraryEntry,
+  edit: Exclude<EntryEdit, { type: 'remove' }>,
+  context: EditContext,
+): LibraryEntry {
   switch (edit.type) {
     case 'status':
       return setStatus(entry, edit.status, context);
     case 'progress':
-      return setProgress(entry, edit.watchedEpisodes, context);
-    case 'score': {
-      const { userScore, ...unscoredEntry } = entry;
-      return edit.userScore === null ? unscoredEntry : { ...entry, userScore: edit.userScore };
-    }
+      return setProgress(entry, edit.watchedEpisodes, edit.isDated ?? false, context);
+    case 'episodeDate':
+      return setEpisodeDate(entry, edit.range, edit.date, context);
+    case 'startDate':
+      if (edit.date && isFutureDate(edit.date, context.nowMs)) return entry;
+      return assignFields(entry, { startedOn: edit.date ? formatPartialDate(edit.date) : undefined });
     case 'completionDate': {
       const date = edit.date === 'aired' ? context.airedDate : edit.date;
-      if (!isWatchedStatus(entry.status) || date === undefined) return entry;
-      if (date && isFutureDate(date, context.nowMs)) return entry;
-      const { completedAtPrecision, ...otherFields } = entry;
-      return { ...otherFields, ...createCompletionFields(date) };
+      return date === undefined ? entry : setFinishDate(entry, date, edit.rewatchIndex, context.nowMs);
     }
-    case 'inactiveReason': {
-      const activeEntry = setStatus(entry, 'watching', context);
-      return edit.inactiveReason ? { ...activeEntry, inactiveReason: edit.inactiveReason } : activeEntry;
-    }
+    case 'inactiveReason':
+      return setInactiveReason(entry, edit.inactiveReason ?? undefined, context);
     case 'rewatch':
-      return { ...setStatus(entry, 'watching', context), watchedEpisodes: 0 };
-    case 'remove':
-      return { ...entry, deleted: true };
+      return startRewatch(entry);
+    case 'rewatchEnd':
+      return edit.state === 'finished' ? finishRewatch(entry, context) : abandonRewatch(entry);
+    case 'rewatchCount':
+      return setRewatchCount(entry, edit.count, context.episodesTotal);
+    case 'score':
+      return assignFields(entry, { userScore: edit.userScore ?? undefined });
+    case 'topRank':
+      return assignFields(entry, {
+        topRank: edit.rankedAnimeIds.slice(0, MAX_TOP_RANK).indexOf(entry.animeId) + 1 || undefined,
+      });
+    case 'note':
+      // A merged note above the limit can still be shortened.
+      if (edit.note.length > Math.max(MAX_NOTE_LENGTH, entry.note?.length ?? 0)) return entry;
+      return assignFields(entry, { note: edit.note.trim() === '' ? undefined : edit.note });
+    case 'tags':
+      return assignFields(entry, { tags: changeTags(entry.tags, edit.addedTags, edit.removedTags) });
   }
 }
 
+/** Always exceeds `previousEditTime`, so that a wrong clock cannot block later edits. */
+function getNextEditTime(previousEditTime: string, { nowMs, clockOffsetMs }: EditContext): string {
+  return formatTimestamp(Math.max(nowMs + clockOffsetMs, Date.parse(previousEditTime) + 1));
+}
+
 /**
- * Applies the status and progress rules. Returns null when `edit` changes nothing.
- * Only a status or a positive progress adds a title that is absent or removed.
+ * Applies a real edit, which is the only kind of change that takes the current time, and only in the field
+ * groups that it changes. Returns null when `edit` changes nothing. Only a status or a positive progress adds
+ * a title that is absent or removed.
  */
 export function applyEntryEdit(
   storedEntry: LibraryEntry | undefined,
   edit: EntryEdit,
   context: EditContext,
 ): LibraryEntry | null {
-  const currentEntry = storedEntry?.deleted ? undefined : storedEntry;
+  const previousEntry = storedEntry ?? createTombstone(context.animeId);
   const canAddTitle = edit.type === 'status' || (edit.type === 'progress' && edit.watchedEpisodes >= 1);
-  if (!currentEntry && !canAddTitle) return null;
+  if (previousEntry.deleted && !canAddTitle) return null;
+  if (edit.type === 'remove') {
+    const editTime = getNextEditTime(getLastEditTime(previousEntry, getEditTime), context);
+    return createTombstone(context.animeId, editTime, previousEntry.id);
+  }
 
-  const editedEntry = computeEditedEntry(currentEntry ?? createEntry(context), edit, context);
-  const nextEntry = {
-    ...editedEntry,
-    watchedEpisodes: clampProgress(editedEntry.watchedEpisodes, context.episodesTotal),
-    updatedAt: getNextUpdatedAt(storedEntry, context.nowMs),
-  };
-  return currentEntry && hasSameContent(currentEntry, nextEntry) ? null : nextEntry;
-}
-
-/**
- * Returns `previousEntry` as a new edit of `currentEntry`, so that sync cannot reverse it.
- * A null `previousEntry` means that the title was absent, and gives a tombstone.
- */
-export function restoreEntry(
-  currentEntry: LibraryEntry,
-  previousEntry: LibraryEntry | null,
-  nowMs: number,
-): LibraryEntry {
-  return {
-    ...(previousEntry ?? { ...currentEntry, deleted: true }),
-    updatedAt: getNextUpdatedAt(currentEntry, nowMs),
-  };
-}
-
-/** Returns whether the viewer is asked "Mark completed?" for `entry`. */
-export function isReadyToComplete(entry: LibraryEntry, episodesTotal: number | null): boolean {
-  return entry.status === 'watching' && episodesTotal !== null && entry.watchedEpisodes >= episodesTotal;
+  const timestamp = formatTimestamp(context.nowMs);
+  const currentEntry = previousEntry.deleted
+    ? { ...normalizeEntry(previousEntry), deleted: false, addedAt: timestamp, statusChangedAt: timestamp }
+    : previousEntry;
+  const editedEntry = computeEditedEntry(currentEntry, edit, context);
+  let hasChanged = false;
+  const nextEntry = assembleEntry(editedEntry, (group) => {
+    const previousVersion = readGroup(previousEntry, group);
+    const { content } = readGroup(editedEntry, group);
+    if (isEqual(content, previousVersion.content)) return previousVersion;
+    hasChanged = true;
+    const editTime = getNextEditTime(previousVersion.editTime, context);
+    const noteVersion =
+      group === 'note' ? joinNoteVersions([previousVersion], { [context.writerId]: editTime }) : undefined;
+    return { content, editTime, originalEditTime: editTime, noteVersion };
+  });
+  return hasChanged ? nextEntry : null;
 }

@@ -1,9 +1,72 @@
-import type { LibraryEntry } from './libraryEntry';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
-/** Last writer wins for two versions of one title. An equal `updatedAt` keeps `currentEntry`. */
+import {
+  assembleEntry,
+  getUngroupedFields,
+  type GroupVersion,
+  isSameVersion,
+  readGroup,
+} from './fieldGroups';
+import type { FieldGroup, LibraryEntry } from './libraryEntry';
+import { includesNoteVersion, joinNoteTexts, joinNoteVersions } from './noteVersions';
+
+/** A total order that every phone computes alike. The value that holds more comes last. */
+function compareValues(left: unknown, right: unknown): number {
+  const leftJson = JSON.stringify(left);
+  const rightJson = JSON.stringify(right);
+  return leftJson.length - rightJson.length || Number(leftJson > rightJson) - Number(leftJson < rightJson);
+}
+
+/** Orders by edit time. On a tie, a removal comes first, since it holds the least. */
+function compareVersions(left: GroupVersion, right: GroupVersion): number {
+  return (
+    compareValues(left.editTime, right.editTime) ||
+    compareValues(left.originalEditTime, right.originalEditTime) ||
+    Number(right.content.deleted === true) - Number(left.content.deleted === true) ||
+    (isEqual(left.content, right.content) ? 0 : compareValues(left.content, right.content))
+  );
+}
+
+function mergeNotes(older: GroupVersion, newer: GroupVersion): GroupVersion {
+  const olderText = older.content.note;
+  const newerText = newer.content.note;
+  if (olderText === undefined || newerText === undefined || isEqual(older, newer)) return newer;
+  let note = newerText;
+  if (!includesNoteVersion(newer, older))
+    note = includesNoteVersion(older, newer) ? olderText : joinNoteTexts(olderText, newerText);
+  return { ...newer, content: { note }, noteVersion: joinNoteVersions([older, newer]) };
+}
+
+function mergeGroup(left: LibraryEntry, right: LibraryEntry, group: FieldGroup): GroupVersion {
+  const leftVersion = readGroup(left, group);
+  const rightVersion = readGroup(right, group);
+  const isLeftNewer = compareVersions(leftVersion, rightVersion) >= 0;
+  const newer = isLeftNewer ? leftVersion : rightVersion;
+  return group === 'note' ? mergeNotes(isLeftNewer ? rightVersion : leftVersion, newer) : newer;
+}
+
+function mergeUngroupedFields(left: LibraryEntry, right: LibraryEntry): Partial<LibraryEntry> {
+  const leftFields = getUngroupedFields(left);
+  const rightFields = getUngroupedFields(right);
+  const order = compareValues(left.updatedAt, right.updatedAt) || compareValues(leftFields, rightFields);
+  return order >= 0 ? { ...rightFields, ...leftFields } : { ...leftFields, ...rightFields };
+}
+
+/**
+ * Merges two versions of one title, for sync, joining, import and browser tabs: in each field group the
+ * newer edit wins, and concurrent notes keep both texts. The order of the arguments does not affect the
+ * result. Returns `currentEntry` itself when `incomingEntry` adds nothing.
+ */
 export function mergeEntries(
   currentEntry: LibraryEntry | undefined,
   incomingEntry: LibraryEntry,
 ): LibraryEntry {
-  return currentEntry && currentEntry.updatedAt >= incomingEntry.updatedAt ? currentEntry : incomingEntry;
+  if (!currentEntry) return incomingEntry;
+  if (isEqual(currentEntry, incomingEntry)) return currentEntry;
+  const mergedEntry = assembleEntry(
+    currentEntry,
+    (group) => mergeGroup(currentEntry, incomingEntry, group),
+    mergeUngroupedFields(currentEntry, incomingEntry),
+  );
+  return isSameVersion(currentEntry, mergedEntry) ? currentEntry : mergedEntry;
 }
