@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import type { AnimeApi } from '@/services/animeApi';
 import { ApiError } from '@/services/animeApi';
@@ -136,4 +137,19 @@ it('keeps loaded rows offline, and sends a cancelled request again on reconnecti
   }
   expect(searchAnime.mock.calls.map(([, options]) => options?.signal?.aborted)).toEqual([true, false]);
   expect(screen.getByTestId('search-result-52991')).toBeOnTheScreen();
+});
+
+it('neither keeps nor resends a keyword or an opened title after "Erase everything"', async () => {
+  const { store, getRequests } = await renderSearch();
+  await typeKeyword('frieren');
+  await pressText('葬送のフリーレン');
+  act(() => router.push('/settings/privacy'));
+  for (const text of ['Erase everything', 'Erase']) {
+    fireEvent.press(await screen.findByText(text));
+    await advanceTime(1_000);
+  }
+  await advanceTime(0);
+  expect(screen.getByText('Everything was erased')).toBeOnTheScreen();
+  expect(getRequests()).toEqual([{ keyword: 'frieren' }]);
+  expect(JSON.stringify(store.getState())).not.toMatch(/frieren/i);
 });

@@ -21,8 +21,10 @@ export function useEraseDialog(onErased: () => void) {
     await dispatch(eraseAllData({ deleteCloudCopy }));
     // The screens below this one hold typed text, so they are remounted. The query cache is reset in the
     // same render; any earlier, and Search would send its keyword again.
-    const routes = [{ name: '(tabs)' }, ...(navigation.getState()?.routes.slice(-1) ?? [])];
-    navigation.dispatch({ type: 'RESET', payload: { index: 1, routes } });
+    const state = navigation.getState();
+    const routes = [{ name: '(tabs)' }, ...(state?.routes.slice(-1) ?? [])];
+    // After a reset to a partial state, the navigator restores its previous routes.
+    navigation.dispatch({ type: 'RESET', payload: { ...state, index: 1, routes } });
     dispatch(baseApi.util.resetApiState());
     onErased();
   }

@@ -1,7 +1,7 @@
-import type { NamedResource } from '@mitacho/core/catalogue/anime';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { AnimeRow } from '@/components/anime/AnimeRow';
 import { AppText } from '@/components/AppText';
 import { Tag } from '@/components/Tag';
@@ -12,7 +12,7 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
 import { searchRecorded } from '@/store/search/recentSearchesSlice';
 import { spacing } from '@/theme';
-import type { AnimeCache } from '@mitacho/core/catalogue/anime';
+import type { NamedResource, AnimeCache } from '@mitacho/core/catalogue/anime';
 
 const ROW_GENRE_COUNT = 3;
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { Banner } from '@/components/feedback/Banner';
 import { ProgressBar } from '@/components/feedback/ProgressBar';

@@ -1,7 +1,8 @@
 import { useRouter } from 'expo-router';
-import { formatQueryParams } from '@mitacho/core/stats/titleQueryParams';
+
 import { Touchable, type TouchableProps } from '@/components/controls/Touchable';
 import type { TitleQuery } from '@mitacho/core/stats/titleQuery';
+import { formatQueryParams } from '@mitacho/core/stats/titleQueryParams';
 
 export function useOpenTitles() {
   const router = useRouter();

@@ -15,9 +15,8 @@ import {
 } from '@mitacho/core/stats/heatMap';
 import { getPeriodKey } from '@mitacho/core/stats/period';
 
-import { useOpenTitles } from '../TitlesLink';
 import { useStatsFormatters } from '../../hooks/useStatsFormatters';
-import { TitlesLink } from '../TitlesLink';
+import { useOpenTitles, TitlesLink } from '../TitlesLink';
 
 const CELL_SIZE = 10;
 const LEVEL_COLORS: ColorName[] = ['accent', 'accentText', 'accentBright'];
