@@ -3,7 +3,7 @@ import { createAction, combineReducers } from '@reduxjs/toolkit';
 import { baseApi, requestProgressReducer } from './api/baseApi';
 import { backupReducer } from './backup/backupSlice';
 import { importSnapshotReducer } from './backup/importSnapshotSlice';
-import { entriesReducer } from './library/entriesSlice';
+import { entriesEdited, entriesReducer } from './library/entriesSlice';
 import { entryEditorReducer } from './library/entryEditorSlice';
 import { libraryViewReducer } from './library/libraryViewSlice';
 import { metadataReducer } from './metadata/metadataSlice';
@@ -13,7 +13,7 @@ import { scheduleFilterReducer } from './schedule/scheduleFilterSlice';
 import { recentSearchesReducer } from './search/recentSearchesSlice';
 import { settingsReducer } from './settings/settingsSlice';
 import { storageStatusReducer } from './storage/storageStatusSlice';
-import { syncProgressReducer } from './sync/syncProgressSlice';
+import { syncProgressReducer, titlesQueued } from './sync/syncProgressSlice';
 import { syncStatusReducer } from './sync/syncStatusSlice';
 
 /** Returns every slice to its initial state. */
@@ -52,6 +52,12 @@ export const rootReducer: typeof slicesReducer = (state, action) => {
   // `resetApiState` clears the query cache: here, a mounted Search screen would send its keyword again.
   if (appStateReset.match(action)) return slicesReducer({ network: state?.network, api: state?.api }, action);
   if (slicesReplaced.match(action)) return slicesReducer({ ...state, ...action.payload }, action);
+  if (entriesEdited.match(action) && state?.library.syncProgress.uid) {
+    // An edit replaces the version that the cloud holds, which only the state before it has.
+    const { entries } = state.library;
+    const titles = action.payload.map(({ animeId }) => ({ animeId, cloudEntry: entries[animeId] ?? null }));
+    return slicesReducer(slicesReducer(state, titlesQueued(titles)), action);
+  }
   return slicesReducer(state, action);
 };
 

@@ -22,7 +22,7 @@ export function createStateWriter(storage: KeyValueStorage, partitions: OpenPart
     // A tab that erases notifies the others. Data removed without a notification is written again.
     if (cause === 'conflict' && !partition.hasCommit()) return;
     const localState = store.getState()[partition.key];
-    const mergedState = mergeStates(partition.key, baseState, localState, partition.getStoredState());
+    const mergedState = mergeStates(baseState, localState, partition.getStoredState());
     if (mergedState !== localState) store.dispatch(slicesReplaced({ [partition.key]: mergedState }));
   }
 

@@ -1,7 +1,6 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 
-import type { RootState } from '@/store/storeTypes';
 import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 import { mergeEntries } from '@mitacho/core/library/mergeEntries';
 
@@ -36,21 +35,7 @@ function mergeProperties(base: Properties, local: Properties, stored: Properties
   return merged;
 }
 
-/** An acknowledgement clears only the version that was sent, which is that of the merged entry. */
-function alignPendingVersions(library: RootState['library']): RootState['library'] {
-  const pendingVersions = Object.fromEntries(
-    Object.keys(library.syncProgress.pendingVersions).flatMap((animeId) => {
-      const entry = library.entries[Number(animeId)];
-      return entry ? [[animeId, entry.updatedAt]] : [];
-    }),
-  );
-  return { ...library, syncProgress: { ...library.syncProgress, pendingVersions } };
-}
-
-/** Returns `local` itself when `stored` holds no change to the slice at `key`. */
-export function mergeStates(key: keyof RootState, base: object, local: object, stored: object): unknown {
-  const merged = mergeValues(base, local, stored);
-  return key === 'library' && merged !== local
-    ? alignPendingVersions(merged as RootState['library'])
-    : merged;
+/** Returns `local` itself when `stored` holds no change. */
+export function mergeStates(base: object, local: object, stored: object): unknown {
+  return mergeValues(base, local, stored);
 }

@@ -14,6 +14,7 @@ import { timestampSchema } from '@mitacho/core/primitives';
 import { settingsSchema } from '@mitacho/core/settings';
 
 import type { Partition } from '../commits/Partition';
+import { migrateSyncProgress } from '../migrations/migrateSyncProgress';
 import { LIBRARY_KEY } from '../storageKeys';
 
 type ObjectSliceKey = {
@@ -33,8 +34,12 @@ export const LIBRARY_PARTITION: RootPartition = {
   rowSchemasByPath: {
     entries: libraryEntrySchema,
     'syncProgress.pendingVersions': syncProgressStateSchema.shape.pendingVersions.valueType,
+    'syncProgress.sentEntries': libraryEntrySchema,
+    'syncProgress.revisions': syncProgressStateSchema.shape.revisions.valueType,
+    'syncProgress.unreadableTitles': syncProgressStateSchema.shape.unreadableTitles.valueType,
     importSnapshot: importSnapshotRecordSchema,
   },
+  migrations: [migrateSyncProgress],
 };
 
 /** Every persisted slice, in the order of writing: the viewer's data gets the remaining disk space first. */

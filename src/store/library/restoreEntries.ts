@@ -1,8 +1,11 @@
+import { isSameVersion } from '@mitacho/core/library/fieldGroups';
 import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 import { supersedeCloudVersion } from '@mitacho/core/library/restoreVersion';
 
 import { entriesEdited, entriesReconciled } from './entriesSlice';
 import type { AppThunk } from '../storeTypes';
+import { selectCloudEntry, selectPossibleCloudEntry } from '../sync/cloudVersions';
+import { titlesDequeued } from '../sync/syncProgressSlice';
 
 export interface RestoredEntry {
   animeId: number;
@@ -10,19 +13,27 @@ export interface RestoredEntry {
   entry: LibraryEntry | null;
 }
 
-/** The one path for changes that are not real edits: undo, import, restore points and joining. */
+/**
+ * The one path for changes that are not real edits: undo, import, restore points and joining. A change that
+ * was never sent is reverted exactly, and leaves no tombstone and nothing pending.
+ */
 export function restoreEntries(restoredEntries: readonly RestoredEntry[]): AppThunk {
   return (dispatch, getState) => {
-    const { entries: storedEntries, syncProgress } = getState().library;
-    const entries: LibraryEntry[] = [];
+    const state = getState();
+    const editedEntries: LibraryEntry[] = [];
+    const revertedEntries: LibraryEntry[] = [];
     const purgedAnimeIds: number[] = [];
     for (const { animeId, entry } of restoredEntries) {
-      const cloudEntry = syncProgress.uid === null ? null : (storedEntries[animeId] ?? null);
-      const nextEntry = supersedeCloudVersion(entry, cloudEntry);
-      if (nextEntry) entries.push(nextEntry);
-      else purgedAnimeIds.push(animeId);
+      const nextEntry = supersedeCloudVersion(entry, selectPossibleCloudEntry(state, animeId));
+      const cloudEntry = selectCloudEntry(state, animeId);
+      if (!nextEntry) purgedAnimeIds.push(animeId);
+      else if (cloudEntry && isSameVersion(nextEntry, cloudEntry)) revertedEntries.push(cloudEntry);
+      else editedEntries.push(nextEntry);
     }
-    dispatch(entriesReconciled({ entries: [], purgedAnimeIds }));
-    dispatch(entriesEdited(entries));
+    if (revertedEntries.length + purgedAnimeIds.length > 0) {
+      dispatch(entriesReconciled({ entries: revertedEntries, purgedAnimeIds }));
+      dispatch(titlesDequeued([...purgedAnimeIds, ...revertedEntries.map(({ animeId }) => animeId)]));
+    }
+    if (editedEntries.length > 0) dispatch(entriesEdited(editedEntries));
   };
 }

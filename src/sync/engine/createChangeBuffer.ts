@@ -1,13 +1,13 @@
 import { throttle } from 'es-toolkit/function/throttle';
 
 import { settingsChanged } from '@/store/settings/settingsSlice';
-import { readCompleted, versionsSettled } from '@/store/sync/syncProgressSlice';
+import { readCompleted } from '@/store/sync/syncProgressSlice';
 import { selectPendingCount } from '@/store/sync/syncSelectors';
 import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 import { formatTimestamp } from '@mitacho/core/primitives';
 
 import type { RemoteChanges, SyncCursor } from '../SyncClient';
-import { isPending, mergeRemoteEntries } from './reconcileEntries';
+import { isPending, mergeRemoteEntries, versionsSettled } from './reconcileEntries';
 import type { SyncSession } from './SyncSession';
 
 /** Each store update renders and writes to disk, so a bulk transfer is applied in steps. */
@@ -44,7 +44,7 @@ export function createChangeBuffer({ store, signal }: SyncSession) {
     store.dispatch(mergeRemoteEntries(newerEntries));
     if (writeResults.length > 0)
       store.dispatch(versionsSettled(writeResults.map(({ sentEntry }) => sentEntry)));
-    if (cursor !== null) store.dispatch(readCompleted({ cursor, readAt: timestamp }));
+    if (cursor !== null) store.dispatch(readCompleted({ purgedCount: 0, cursor, readAt: timestamp }));
     if (selectPendingCount(store.getState()) === 0)
       store.dispatch(settingsChanged({ lastSyncAt: timestamp }));
     for (const { onApplied } of writeResults) onApplied();

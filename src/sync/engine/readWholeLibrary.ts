@@ -49,6 +49,6 @@ export async function readWholeLibrary({ store, client, library, signal }: SyncS
   }
   store.dispatch(purgeEntries(findRemovedEntries(state)));
   store.dispatch(mergeRemoteEntries(entries));
-  store.dispatch(readCompleted({ cursor, readAt }));
+  store.dispatch(readCompleted({ purgedCount: 0, cursor, readAt }));
   return true;
 }

@@ -1,6 +1,6 @@
 import { entriesEdited, entriesReconciled } from '@/store/library/entriesSlice';
 import type { AppThunk, RootState } from '@/store/storeTypes';
-import { versionsSettled } from '@/store/sync/syncProgressSlice';
+import { FIRST_REVISION, versionsConfirmed } from '@/store/sync/syncProgressSlice';
 import { selectPendingVersions } from '@/store/sync/syncSelectors';
 import type { ConflictChoice } from '@/store/sync/syncStatusSlice';
 import { hasSameContent } from '@mitacho/core/library/fieldGroups';
@@ -12,6 +12,21 @@ import { TOMBSTONE_RETENTION_MS } from '@mitacho/core/sync/syncProtocol';
 
 export function isPending(state: RootState, animeId: number): boolean {
   return animeId in selectPendingVersions(state);
+}
+
+export function versionsSettled(entries: LibraryEntry[]): AppThunk {
+  return (dispatch, getState) => {
+    const storedEntries = getState().library.entries;
+    dispatch(
+      versionsConfirmed(
+        entries.map((cloudEntry) => ({
+          cloudEntry,
+          revision: FIRST_REVISION,
+          isPending: storedEntries[cloudEntry.animeId] !== cloudEntry,
+        })),
+      ),
+    );
+  };
 }
 
 /** Removes `entries` without leaving tombstones, so no removal is sent. */

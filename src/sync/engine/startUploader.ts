@@ -1,6 +1,7 @@
 import { debounce } from 'es-toolkit/function/debounce';
 import pLimit from 'p-limit';
 
+import { writesStarted } from '@/store/sync/syncProgressSlice';
 import { selectPendingVersions } from '@/store/sync/syncSelectors';
 import { sessionRestarted } from '@/store/sync/syncStatusSlice';
 import { MINUTE_MS } from '@mitacho/core/duration';
@@ -34,6 +35,7 @@ export function startUploader(
     const state = store.getState();
     const sentEntry = state.library.entries[animeId];
     if (signal.aborted || !sentEntry || !isPending(state, animeId)) return 'skipped';
+    store.dispatch(writesStarted([sentEntry]));
     try {
       await library.writeEntry(sentEntry);
       return { sentEntry, newerEntry: null };

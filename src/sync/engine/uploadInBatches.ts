@@ -2,12 +2,12 @@ import { chunk } from 'es-toolkit/array/chunk';
 import { delay } from 'es-toolkit/promise/delay';
 import pLimit from 'p-limit';
 
-import { readCompleted, versionsSettled } from '@/store/sync/syncProgressSlice';
+import { readCompleted, writesStarted } from '@/store/sync/syncProgressSlice';
 import { selectPendingVersions } from '@/store/sync/syncSelectors';
 import { formatTimestamp } from '@mitacho/core/primitives';
 
 import { getSyncErrorCode, SyncError } from '../SyncClient';
-import { mergeRemoteEntries } from './reconcileEntries';
+import { mergeRemoteEntries, versionsSettled } from './reconcileEntries';
 import { WRITE_BATCH_SIZE, WRITE_TIMEOUT_MS } from './startUploader';
 import type { SyncSession } from './SyncSession';
 
@@ -24,6 +24,7 @@ export async function uploadInBatches({ store, library, signal }: SyncSession): 
   await pLimit(MAX_CONCURRENT_BATCHES).map(chunk(animeIds, WRITE_BATCH_SIZE), async (batchIds) => {
     if (signal.aborted) return;
     const entries = batchIds.flatMap((animeId) => store.getState().library.entries[animeId] ?? []);
+    store.dispatch(writesStarted(entries));
     const timeoutController = new AbortController();
     try {
       await Promise.race([
@@ -44,5 +45,5 @@ export async function uploadInBatches({ store, library, signal }: SyncSession): 
   const { entries, cursor } = await library.readAllEntries(store.getState().library.syncProgress.cursor);
   if (signal.aborted) return;
   store.dispatch(mergeRemoteEntries(entries));
-  store.dispatch(readCompleted({ cursor, readAt }));
+  store.dispatch(readCompleted({ purgedCount: 0, cursor, readAt }));
 }

@@ -8,6 +8,8 @@ export const DATE_PRECISIONS = ['day', 'month', 'year'] as const;
 export const FIELD_GROUPS = ['viewing', 'rating', 'note', 'tags'] as const;
 
 export const MAX_LIBRARY_ENTRY_COUNT = 20_000;
+/** Sync can join two full libraries, and a backup of the result must still be accepted. */
+export const MAX_SYNCED_ENTRY_COUNT = 2 * MAX_LIBRARY_ENTRY_COUNT;
 export const MAX_WATCHED_EPISODES = 999_999;
 export const MAX_USER_SCORE = 10;
 export const MAX_TOP_RANK = 10;
