@@ -52,10 +52,10 @@ export const rootReducer: typeof slicesReducer = (state, action) => {
   // `resetApiState` clears the query cache: here, a mounted Search screen would send its keyword again.
   if (appStateReset.match(action)) return slicesReducer({ network: state?.network, api: state?.api }, action);
   if (slicesReplaced.match(action)) return slicesReducer({ ...state, ...action.payload }, action);
-  if (entriesEdited.match(action) && state?.library.syncProgress.uid) {
+  if (entriesEdited.match(action) && state?.library?.syncProgress?.uid) {
     // An edit replaces the version that the cloud holds, which only the state before it has.
     const { entries } = state.library;
-    const titles = action.payload.map(({ animeId }) => ({ animeId, cloudEntry: entries[animeId] ?? null }));
+    const titles = action.payload.map(({ animeId }) => ({ animeId, cloudEntry: entries?.[animeId] ?? null }));
     return slicesReducer(slicesReducer(state, titlesQueued(titles)), action);
   }
   return slicesReducer(state, action);

@@ -138,7 +138,9 @@ it('drops a purged title from a phone that was away for 40 days, and keeps its u
 
   // The emulator's clock cannot advance, so the stored times are moved back.
   const { cursor } = phoneB.getState().library.syncProgress;
-  phoneB.dispatch(readCompleted({ cursor, readAt: formatTimestamp(Date.now() - 40 * DAY_MS) }));
+  phoneB.dispatch(
+    readCompleted({ purgedCount: 0, cursor, readAt: formatTimestamp(Date.now() - 40 * DAY_MS) }),
+  );
   await getEntryReference(phoneA, 1).update({
     serverUpdatedAt: Timestamp.fromMillis(Date.now() - 39 * DAY_MS),
   });

@@ -1,5 +1,6 @@
 import { backup } from './backup';
 import { common } from './common';
+import { comparison } from './comparison';
 import { detail } from './detail';
 import { entry } from './entry';
 import { library } from './library';
@@ -14,6 +15,7 @@ import { sync } from './sync';
 export const ja = {
   backup,
   common,
+  comparison,
   detail,
   entry,
   library,
