@@ -1,4 +1,4 @@
-/** Keyed by the catalogue's genre id. The catalogue itself has English names only. */
+/** Genres, themes and demographics, by the catalogue's id. The catalogue itself has English names only. */
 export const JAPANESE_GENRE_NAMES: Readonly<Record<number, string>> = {
   1: 'アクション',
   2: '冒険',

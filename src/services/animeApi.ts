@@ -23,6 +23,7 @@ import {
   type SearchResponse,
   searchResponseSchema,
 } from '@mitacho/core/catalogue/catalogueApi';
+import { parseLeniently } from '@mitacho/core/catalogue/parseLeniently';
 import { type ScheduleResponse, scheduleResponseSchema } from '@mitacho/core/schedule/schedule';
 
 import type { NetworkLog, RequestPurpose } from './networkLog';
@@ -97,7 +98,7 @@ async function sendApiRequest<Result>(
   const response = await client
     .request<unknown>({ url, method, signal, data: body })
     .catch((error: unknown) => Promise.reject(convertToApiError(error)));
-  const result = schema.safeParse(response.data);
+  const result = parseLeniently(schema, response.data);
   if (!result.success)
     throw new ApiError('invalid-response', `Response of ${purpose} does not match its schema`);
   return result.data;

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
 import type { JikanRecord } from './JikanRecord';
-import { GENRE_IDS, type SampleTitle } from '../samples/SampleTitle';
+import { DEMOGRAPHIC_IDS, GENRE_IDS, type SampleTitle, THEME_IDS } from '../samples/SampleTitle';
 
 export function formatJikanTimestamp(date: string | null): string | null {
   return date && `${date}T00:00:00+00:00`;
@@ -18,6 +18,10 @@ function formatDuration({ episodeMinutes, episodeCount }: SampleTitle): string {
   if (!episodeMinutes) return 'Unknown';
   const hourText = episodeMinutes >= 60 ? `${Math.floor(episodeMinutes / 60)} hr ` : '';
   return `${hourText}${episodeMinutes % 60} min${episodeCount === 1 ? '' : ' per ep'}`;
+}
+
+function createResources<Name extends string>(idsByName: Record<Name, number>, names: Name[] = []) {
+  return names.map((name) => ({ mal_id: idsByName[name], type: 'anime', name }));
 }
 
 /** Returns the record of `title` in the `/anime` list. */
@@ -46,7 +50,11 @@ export function createJikanRecord(title: SampleTitle): JikanRecord {
     season: hasSeason ? title.season : null,
     year: hasSeason ? title.year : null,
     studios: title.studios.map(({ id, name }) => ({ mal_id: id, type: 'anime', name })),
-    genres: title.genres.map((name) => ({ mal_id: GENRE_IDS[name], type: 'anime', name })),
+    genres: createResources(GENRE_IDS, title.genres),
     explicit_genres: [],
+    themes: createResources(THEME_IDS, title.themes),
+    demographics: createResources(DEMOGRAPHIC_IDS, title.demographics),
+    source: title.source ?? 'Unknown',
+    score: title.score ?? null,
   };
 }

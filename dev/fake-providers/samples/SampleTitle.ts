@@ -23,6 +23,59 @@ export const GENRE_IDS = {
   Gourmet: 47,
 } as const;
 
+export const THEME_IDS = {
+  Mythology: 6,
+  'Strategy Game': 11,
+  Historical: 13,
+  'Martial Arts': 17,
+  Mecha: 18,
+  Music: 19,
+  Parody: 20,
+  Samurai: 21,
+  School: 23,
+  Space: 29,
+  'Super Power': 31,
+  Vampire: 32,
+  Harem: 35,
+  Military: 38,
+  Detective: 39,
+  Psychological: 40,
+  'Adult Cast': 50,
+  CGDCT: 52,
+  Childcare: 53,
+  Delinquents: 55,
+  'Gag Humor': 57,
+  Gore: 58,
+  'High Stakes Game': 59,
+  Isekai: 62,
+  Iyashikei: 63,
+  'Love Polygon': 64,
+  'Mahou Shoujo': 66,
+  Medical: 67,
+  'Organized Crime': 68,
+  Reincarnation: 72,
+  'Reverse Harem': 73,
+  Showbiz: 75,
+  Survival: 76,
+  'Team Sports': 77,
+  'Time Travel': 78,
+  'Video Game': 79,
+  'Urban Fantasy': 82,
+  Villainess: 83,
+} as const;
+
+export const DEMOGRAPHIC_IDS = {
+  Kids: 15,
+  Shoujo: 25,
+  Shounen: 27,
+  Seinen: 42,
+  Josei: 43,
+} as const;
+
+function createNameListSchema<Name extends string>(idsByName: Record<Name, number>) {
+  return z.array(z.custom<Name>((name) => String(name) in idsByName));
+}
+
 export const sampleTitleSchema = z.object({
   animeId: z.int(),
   titleJa: z.string(),
@@ -37,7 +90,11 @@ export const sampleTitleSchema = z.object({
   episodeCount: z.int().nullable(),
   episodeMinutes: z.int().nullable(),
   memberCount: z.int(),
-  genres: z.array(z.custom<keyof typeof GENRE_IDS>((name) => String(name) in GENRE_IDS)),
+  genres: createNameListSchema(GENRE_IDS),
+  themes: createNameListSchema(THEME_IDS).optional(),
+  demographics: createNameListSchema(DEMOGRAPHIC_IDS).optional(),
+  source: z.string().optional(),
+  score: z.number().optional(),
   studios: z.array(z.object({ id: z.int(), name: z.string() })),
   /** The ids of related titles by the catalogue's name of the relation. */
   relations: z.record(z.string(), z.array(z.int())).default({}),

@@ -17,11 +17,17 @@ export interface CatalogueTitle extends Pick<
   | 'episodesTotal'
   | 'mediaType'
   | 'episodeDurationMinutes'
+  | 'airedFrom'
   | 'airedTo'
+  | 'themes'
+  | 'demographics'
+  | 'sourceMaterial'
+  | 'communityScore'
+  | 'anilistId'
 > {
   synonyms: string[];
-  /** The first air date as `YYYY-MM-DD`, when the day is known. */
-  airedFrom?: string;
+  /** The date of the change file that lists the title. Absent in an index that release 1.0 stored. */
+  changedOn?: string;
   /** The number of the catalogue's users who list the title, which measures popularity. */
   memberCount: number;
   airingStatus: 'upcoming' | 'airing' | 'finished';

@@ -5,6 +5,7 @@ import { MINUTE_MS } from '@mitacho/core/duration';
 
 import type { CatalogueProvider, CatalogueTitle } from './CatalogueProvider';
 import type { CatalogueStore } from './CatalogueStore';
+import { getAnilistId } from '../idMapping/getAnilistId';
 import { logInfo } from '../logger';
 import { OperatorError } from '../OperatorError';
 import { ProviderError } from '../providers/ProviderError';
@@ -71,7 +72,10 @@ export async function refreshCatalogue(
     onProgress({ fetchedPageCount: pageNumber, pageCount, titleCount: titlesById.size, invalidRecordCount });
   }
 
-  const titles = [...titlesById.values()];
+  const titles = [...titlesById.values()].map((title) => ({
+    ...title,
+    anilistId: getAnilistId(title.animeId),
+  }));
   const currentTitleCount = (await store.readManifest())?.titleCount ?? 0;
   const expectedTitleCount = Math.max(1, currentTitleCount, titles.length + invalidRecordCount);
   if (titles.length < expectedTitleCount * MIN_TITLE_COUNT_RATIO)

@@ -40,6 +40,11 @@ export const jikanAnimeSchema = z.object({
   studios: resourceListSchema,
   genres: resourceListSchema,
   explicit_genres: resourceListSchema,
+  // Only statistics use these, so a malformed one does not cost the title.
+  themes: resourceListSchema.catch([]),
+  demographics: resourceListSchema.catch([]),
+  source: optionalTextSchema.catch(null),
+  score: z.number().min(1).max(10).nullable().catch(null),
 });
 
 export const jikanFullAnimeSchema = jikanAnimeSchema.extend({

@@ -20,6 +20,23 @@ const MEDIA_TYPE_BY_NAME = new Map<string, MediaType>([
   ['TV Special', 'special'],
   ['Music', 'music'],
 ]);
+const SOURCE_MATERIAL_BY_NAME = new Map<string, CatalogueTitle['sourceMaterial']>([
+  ['original', 'original'],
+  ['manga', 'manga'],
+  ['4-koma manga', 'manga'],
+  ['web manga', 'manga'],
+  ['light novel', 'light-novel'],
+  ['novel', 'novel'],
+  ['web novel', 'novel'],
+  ['visual novel', 'visual-novel'],
+  ['game', 'game'],
+  ['card game', 'game'],
+]);
+
+function getSourceMaterial({ source }: JikanAnime): CatalogueTitle['sourceMaterial'] {
+  const name = source?.toLowerCase() ?? 'unknown';
+  return name === 'unknown' ? undefined : (SOURCE_MATERIAL_BY_NAME.get(name) ?? 'other');
+}
 
 /** @param duration For example "1 hr 55 min", "24 min per ep", "30 sec" or "Unknown". */
 function parseDurationMinutes(duration: string | null): number | undefined {
@@ -70,6 +87,11 @@ export function mapJikanAnime(record: JikanAnime): CatalogueTitle {
     synonyms: uniq(record.title_synonyms.map((synonym) => synonym.trim()).filter(Boolean)),
     ...getSeason(record, aired.from),
     genres,
+    themes: mapResources(record.themes),
+    demographics: mapResources(record.demographics),
+    sourceMaterial: getSourceMaterial(record),
+    // The second decimal place changes daily, and would put most titles into every change file.
+    communityScore: record.score === null ? undefined : round(record.score, 1),
     studios: mapResources(record.studios),
     episodesTotal: record.episodes && record.episodes > 0 ? record.episodes : null,
     mediaType: record.type ? (MEDIA_TYPE_BY_NAME.get(record.type) ?? 'other') : undefined,
