@@ -70,8 +70,8 @@ export async function separateTapTimestamps(context: BrowserContext): Promise<vo
     let offsetMs = 0;
     addEventListener(
       'pointerdown',
-      () => {
-        if (!document.body.hasAttribute(attributeName)) offsetMs += 1_000;
+      ({ pointerType }) => {
+        if (pointerType === 'touch' && !document.body.hasAttribute(attributeName)) offsetMs += 1_000;
         document.body.removeAttribute(attributeName);
       },
       { capture: true },

@@ -19,7 +19,7 @@ export function useProgressInput(target: EditTarget, watchedEpisodes: number) {
     text,
     isInvalid,
     setText: (typedText: string) => dispatch(progressDraftChanged({ target, text: typedText })),
-    commitDraft() {
+    commitDraft: () => {
       if (!isInvalid) dispatch(commitProgressDraft());
     },
   };

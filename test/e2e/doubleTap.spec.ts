@@ -1,0 +1,200 @@
+import type { Locator, Page } from '@playwright/test';
+import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
+
+import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
+
+import { expect, getButton, startTapSeries, test } from './support';
+import { readStoredEntries, seedLibrary } from './support/seedLibrary';
+import { buildAnime, buildEntry } from '../fakes/builders';
+
+const FRIEREN_ID = 52991;
+const STEPPER_NAME_PATTERN = /^(\+1|One episode)/;
+const CONTROL_SELECTOR = ['button', 'checkbox', 'link', 'radio', 'switch', 'tab']
+  .map((role) => `[role="${role}"]:not([aria-disabled="true"])`)
+  .join();
+
+async function openApp(page: Page, path: string, animeIds: number[], overrides?: Partial<LibraryEntry>) {
+  await seedLibrary(page, {
+    entries: animeIds.map((id) => buildEntry(id, { status: 'watching', watchedEpisodes: 3, ...overrides })),
+    metadata: animeIds.map((id) => buildAnime(id)),
+    preferences: { libraryView: { activeStatus: 'watching' } },
+  });
+  await page.goto(path);
+}
+
+/** Waits until the document has not changed for several frames. */
+async function waitUntilSettled(page: Page) {
+  await page.evaluate(async () => {
+    let idleFrameCount = 0;
+    const observer = new MutationObserver(() => (idleFrameCount = 0));
+    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+    // A playing preview never stops changing the document.
+    for (let frameIndex = 0; idleFrameCount < 5 && frameIndex < 120; frameIndex += 1) {
+      await new Promise(requestAnimationFrame);
+      idleFrameCount += 1;
+    }
+    observer.disconnect();
+  });
+}
+
+async function readAppState(page: Page) {
+  await waitUntilSettled(page);
+  return {
+    entries: await readStoredEntries(page),
+    path: new URL(page.url()).pathname,
+    dialogCount: await page.getByRole('dialog').count(),
+  };
+}
+
+type AppState = Awaited<ReturnType<typeof readAppState>>;
+
+const countEpisodes = ({ entries }: AppState) =>
+  sumBy(Object.values(entries), (entry) => entry.watchedEpisodes);
+
+/** Expects that a second tap repeats the step of a stepper, and changes nothing after any other control. */
+async function expectSafeDoubleTap(control: Locator, name: string, intervalMs: number) {
+  const page = control.page();
+  const initialState = await readAppState(page);
+  const repeatTap = await startTapSeries(control);
+  const singleTapState = await readAppState(page);
+  await repeatTap(intervalMs);
+  const doubleTapState = await readAppState(page);
+  if (STEPPER_NAME_PATTERN.test(name)) {
+    expect(Math.abs(countEpisodes(doubleTapState) - countEpisodes(initialState)), name).toBe(2);
+  } else {
+    expect(doubleTapState, name).toEqual(singleTapState);
+  }
+}
+
+/** Numbers the controls whose center can be tapped without scrolling, and returns their names. */
+function indexControls(page: Page) {
+  return page.locator(CONTROL_SELECTOR).evaluateAll((elements) => {
+    const names: string[] = [];
+    for (const element of elements) {
+      delete element.dataset.controlIndex;
+      const { x, y, width, height } = element.getBoundingClientRect();
+      if (!element.contains(document.elementFromPoint(x + width / 2, y + height / 2))) continue;
+      element.dataset.controlIndex = String(names.length);
+      names.push(element.ariaLabel ?? element.textContent);
+    }
+    return names;
+  });
+}
+
+const SCREENS = [
+  { title: 'Library', path: '/', readyTestId: `library-row-${FRIEREN_ID}` },
+  { title: 'the entry sheet', path: '/', readyTestId: 'entry-sheet', openerName: /^Edit/ },
+  { title: 'Detail', path: `/anime/${FRIEREN_ID}`, readyTestId: 'detail-episode-3' },
+  { title: 'Search', path: '/search', readyTestId: 'search-popular-allTime' },
+  { title: 'Schedule', path: '/schedule', readyTestId: 'schedule-slot' },
+  { title: 'Stats', path: '/stats', readyTestId: 'stats-all-time-count' },
+  { title: 'Settings', path: '/settings', readyTestId: 'storage-mode-cloud' },
+];
+
+for (const { title, path, readyTestId, openerName } of SCREENS) {
+  test(`a double tap on each control of ${title} equals one tap, or two on a stepper`, async ({ page }) => {
+    async function resetScreen() {
+      await openApp(page, path, [FRIEREN_ID], { status: path === '/stats' ? 'completed' : 'watching' });
+      if (openerName) await getButton(page, openerName).tap();
+      await expect(page.getByTestId(readyTestId).first()).toBeAttached();
+      await waitUntilSettled(page);
+    }
+    const readScreen = async () => JSON.stringify([await readStoredEntries(page), await indexControls(page)]);
+
+    await resetScreen();
+    const controls = await indexControls(page);
+    expect(controls.length).toBeGreaterThan(4);
+    let initialScreen = await readScreen();
+    for (const [index, name] of controls.entries()) {
+      if ((await readScreen()) !== initialScreen) {
+        await resetScreen();
+        initialScreen = await readScreen();
+      }
+      await expectSafeDoubleTap(page.locator(`[data-control-index="${index}"]`), name, index % 2 ? 120 : 300);
+    }
+  });
+}
+
+for (const intervalMs of [120, 300]) {
+  test.describe(`with taps ${intervalMs} ms apart`, () => {
+    async function doubleTapElement(target: Locator) {
+      const repeatTap = await startTapSeries(target);
+      await repeatTap(intervalMs);
+      return readAppState(target.page());
+    }
+
+    test('⋯ only opens the sheet, on every row', async ({ page }) => {
+      await openApp(page, '/', range(1, 7));
+      await expect(getButton(page, /^Edit/)).toHaveCount(6);
+      const initialState = await readAppState(page);
+      for (const button of await getButton(page, /^Edit/).all()) {
+        expect(await doubleTapElement(button)).toEqual({ ...initialState, dialogCount: 1 });
+        await page.keyboard.press('Escape');
+        await expect(page.getByTestId('entry-sheet')).toHaveCount(0);
+      }
+    });
+
+    test('a row only opens Detail', async ({ page, consoleErrors }) => {
+      // The sample catalogue lacks these titles.
+      consoleErrors.allowFailedRequests();
+      await openApp(page, '/', range(1, 7));
+      const initialState = await readAppState(page);
+      for (const animeId of range(1, 7)) {
+        const row = page.getByTestId(`library-row-${animeId}`);
+        expect(await doubleTapElement(row)).toEqual({ ...initialState, path: `/anime/${animeId}` });
+        await getButton(page, /^Back$/).tap();
+      }
+    });
+
+    test('Remove does not reach the tab bar under the sheet', async ({ page }) => {
+      await openApp(page, '/', [1]);
+      await getButton(page, /^Edit/).tap();
+      await waitUntilSettled(page);
+      expect(await doubleTapElement(getButton(page, 'Remove from library'))).toMatchObject({
+        entries: { 1: { deleted: true } },
+        path: '/',
+      });
+    });
+
+    test('+1 counts twice although Undo has covered it', async ({ page }) => {
+      await openApp(page, '/', range(1, 5), { inactiveReason: 'on-hold' });
+      await expect(getButton(page, /^\+1/)).toHaveCount(4);
+      const button = page.getByTestId('library-row-4').getByRole('button', { name: /^\+1/ });
+      await waitUntilSettled(page);
+      const box = (await button.boundingBox())!;
+      const centerY = box.y + box.height / 2;
+      await page.setViewportSize({ ...page.viewportSize()!, height: Math.round(centerY) + 100 });
+
+      expect((await doubleTapElement(button)).entries[4]?.watchedEpisodes).toBe(5);
+      const undoBox = (await getButton(page, 'Undo').boundingBox())!;
+      expect(Math.abs(undoBox.y + undoBox.height / 2 - centerY)).toBeLessThan(undoBox.height / 2);
+    });
+  });
+}
+
+test('a double click toggles once, and two key presses toggle twice', async ({ page }) => {
+  await openApp(page, '/', [1]);
+  await getButton(page, 'Select titles').dblclick();
+  const checkbox = page.getByRole('checkbox', { name: /テスト作品/ });
+  await checkbox.dblclick();
+  await expect(checkbox).toBeChecked();
+  await checkbox.press('Enter');
+  await expect(checkbox).not.toBeChecked();
+  await checkbox.press('Enter');
+  await expect(checkbox).toBeChecked();
+});
+
+test('a second tap does not focus a field that the first has uncovered', async ({ page }) => {
+  await openApp(page, '/search', [1]);
+  const input = page.getByTestId('search-input');
+  await input.fill('frieren');
+  await input.blur();
+  const repeatTap = await startTapSeries(getButton(page, /^Clear$/));
+  await expect(input).toHaveValue('');
+  await repeatTap(300);
+  await waitUntilSettled(page);
+  await expect(input).not.toBeFocused();
+  await input.tap();
+  await expect(input).toBeFocused();
+});
