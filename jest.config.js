@@ -1,5 +1,6 @@
 // These packages publish ES modules only, so Babel has to transform them for Jest.
 const ES_MODULE_PACKAGES = [
+  '@noble',
   '@reduxjs',
   '@shopify/flash-list',
   'dom-serializer',

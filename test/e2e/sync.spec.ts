@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { SYNC_FUNCTION_NAMES } from '@mitacho/core/sync/syncProtocol';
+
 import { expect, expectAccessible, getButton, saveScreenshots, selectTab, stack, test } from './support';
 import { findRequestViolations, recordRequests } from './support/requestAllowList';
 import { readStoredKeys, seedLibrary } from './support/seedLibrary';
@@ -10,7 +12,7 @@ const LIBRARY = {
   metadata: [buildAnime(1)],
   preferences: { libraryView: { activeStatus: 'watching' as const } },
 };
-const SYNC_FUNCTION_PATTERN = /\/(createSyncCode|redeemSyncCode|verifySyncSession|deleteCloudData)$/;
+const SYNC_FUNCTION_PATTERN = new RegExp(`/(${SYNC_FUNCTION_NAMES.join('|')})$`);
 
 // About one emulator listener in 600 stalls. A retry has new clients.
 test.describe.configure({ retries: 1 });

@@ -1,6 +1,7 @@
 import type { CloudLibrary, SyncClient } from '@/sync/SyncClient';
 
-import { createFakeSyncServer, type FakeSignIn } from './createFakeSyncServer';
+import { createFakeAccountClient } from './createFakeAccounts';
+import { createFakeSyncServer } from './createFakeSyncServer';
 
 export type SyncRequestName = keyof SyncClient | keyof CloudLibrary;
 
@@ -15,7 +16,7 @@ export interface SyncHooks {
 export function createFakeSyncService(server = createFakeSyncServer()) {
   const hooks: SyncHooks = {};
   const usage = { loadCount: 0, readDocumentCount: 0, requestNames: [] as SyncRequestName[] };
-  let signIn: FakeSignIn | null = null;
+  const { accountClient, getSignIn } = createFakeAccountClient(server, sendRequest);
 
   /** As in the SDK, a request on a closed connection is not sent and never settles. */
   async function sendRequest<Result>(
@@ -40,18 +41,19 @@ export function createFakeSyncService(server = createFakeSyncServer()) {
     let unsubscribe: (() => void) | undefined;
     const isOpen = () => !isClosed;
     function readEntries(cursor: number) {
-      const result = server.readEntries(signIn, cursor);
-      usage.readDocumentCount += result.entries.length;
+      const result = server.readEntries(getSignIn(), cursor);
+      usage.readDocumentCount += result.documents.length;
       return result;
     }
     const findEntry = (entryId: string) =>
-      server.readEntries(signIn, 0).entries.find(({ id }) => id === entryId) ?? null;
+      server.readEntries(getSignIn(), 0).documents.find(({ entry }) => entry?.id === entryId) ?? null;
     return {
       readAllEntries: (cursor = 0) => sendRequest('readAllEntries', () => readEntries(cursor), isOpen),
       readEntry: (entryId) => sendRequest('readEntry', () => findEntry(entryId), isOpen),
-      writeEntry: (entry) => sendRequest('writeEntry', () => server.writeEntries(signIn, [entry]), isOpen),
+      writeEntry: (entry) =>
+        sendRequest('writeEntry', () => server.writeEntries(getSignIn(), [entry]), isOpen),
       writeEntries: (entries) =>
-        sendRequest('writeEntries', () => server.writeEntries(signIn, entries), isOpen),
+        sendRequest('writeEntries', () => server.writeEntries(getSignIn(), entries), isOpen),
       subscribe(startCursor, onChanges, onError) {
         let cursor = startCursor;
         let delivery = Promise.resolve();
@@ -75,26 +77,7 @@ export function createFakeSyncService(server = createFakeSyncServer()) {
     };
   }
 
-  const client: SyncClient = {
-    getUid: () => Promise.resolve(signIn?.uid ?? null),
-    async createAccount() {
-      const account = await sendRequest('createAccount', () => server.createAccount());
-      signIn = account.signIn;
-      return { uid: signIn.uid, code: account.code };
-    },
-    async redeemSyncCode(code) {
-      signIn = await sendRequest('redeemSyncCode', () => server.redeemSyncCode(code));
-      return signIn.uid;
-    },
-    replaceSyncCode: () => sendRequest('replaceSyncCode', () => server.replaceSyncCode(signIn)),
-    verifySession: () => sendRequest('verifySession', () => server.verifySession(signIn)),
-    deleteCloudData: () => sendRequest('deleteCloudData', () => server.deleteCloudData(signIn)),
-    signOut() {
-      signIn = null;
-      return Promise.resolve();
-    },
-    openLibrary,
-  };
+  const client: SyncClient = { ...accountClient, openLibrary };
 
   function loadClient() {
     usage.loadCount += 1;

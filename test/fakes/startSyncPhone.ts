@@ -9,7 +9,7 @@ import type { AppDispatch } from '@/store/storeTypes';
 import { selectSyncStatus } from '@/store/sync/syncSelectors';
 import { purgeExpiredTombstones } from '@/sync/engine/reconcileEntries';
 import { startSyncEngine } from '@/sync/engine/startSyncEngine';
-import { readSyncCode } from '@/sync/engine/syncAccount';
+import { readSyncCode } from '@/sync/engine/storedSyncCodes';
 import type { EntryEdit } from '@mitacho/core/library/entryRules';
 import type { LibraryEntry, LibraryStatus } from '@mitacho/core/library/libraryEntry';
 

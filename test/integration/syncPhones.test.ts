@@ -75,9 +75,9 @@ it('sends an edit made while its previous write is in flight', async () => {
   const onWriteStarted = jest.fn();
   const { phoneA, phoneB } = await startLinkedPhones([buildEntry(1)], (library) => ({
     ...library,
-    writeEntry(entry) {
-      const write = library.writeEntry(entry);
-      onWriteStarted(entry.status);
+    writeEntry(entryWrite) {
+      const write = library.writeEntry(entryWrite);
+      onWriteStarted(entryWrite.entry.status);
       return write;
     },
   }));
@@ -160,7 +160,7 @@ it('reads no entry document at a launch with nothing changed, and then only the 
       library.subscribe(
         cursor,
         (changes) => {
-          readAnimeIds.push(...changes.entries.map(({ animeId }) => animeId));
+          readAnimeIds.push(...changes.documents.map(({ animeId }) => animeId));
           onChanges(changes);
         },
         onError,

@@ -50,7 +50,9 @@ it('loads no client before "Start syncing", then shows a code that can be copied
 
 it('names the fault in a typed code, and keeps the cloud entry by default on joining', async () => {
   const { sync, getStatuses } = await renderSetupSheet();
-  sync.server.writeEntries(sync.server.createAccount().signIn, [buildEntry(1, { status: 'completed' })]);
+  sync.server.writeEntries(sync.server.createAccount().signIn, [
+    { entry: buildEntry(1, { status: 'completed' }), revision: 1 },
+  ]);
   await pressText('I have a sync code');
   for (const [code, expectedText] of [
     ['TEST', /This one has 4/],

@@ -9,11 +9,20 @@ export interface SyncContext {
 }
 
 export interface ActiveLibrary {
-  codeHash: string;
+  /** The verifier itself, as release 1.0 stored it. `migrateCodeHashes` replaces it with `verifierHash`. */
+  codeHash?: string;
+  verifierHash?: string;
+  /** This and `wrappedKey` are absent until an updated phone opens an account of release 1.0. */
+  proofHash?: string;
+  wrappedKey?: string;
   /** Starts at 0 and increases with each replacement of the code. */
   codeVersion: number;
   /** The session that created the current code. It stays valid, although it predates that code. */
   issuerSessionId: string;
+  /** While present, the rules refuse every write. */
+  suspendedAt?: Timestamp;
+  purgedCount?: number;
+  purgedCursor?: number;
 }
 
 /** The server-only document `libraries/{uid}`. */

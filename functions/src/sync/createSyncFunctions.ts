@@ -2,12 +2,20 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { type CallableRequest, HttpsError, onCall } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
+import type { z } from 'zod';
 
-import type { SyncFunctionName } from '@mitacho/core/sync/syncProtocol';
+import {
+  codeCredentialsSchema,
+  codeRegistrationSchema,
+  findCloudCopyRequestSchema,
+  keyRegistrationSchema,
+  type SyncFunctionName,
+} from '@mitacho/core/sync/syncProtocol';
 
-import { deleteCloudData, finishDeletions } from './deleteCloudData';
-import { purgeTombstones } from './purgeTombstones';
-import { createSyncCode, redeemSyncCode } from './syncCodes';
+import { expireUnusedAccounts, updateSuspensions } from './accountLimits';
+import { deleteCloudData, findCloudCopy, finishDeletions } from './deleteCloudData';
+import { emptyVersion1Tombstones, purgeTombstones } from './purgeTombstones';
+import { createLibraryKey, migrateCodeHashes, redeemSyncCode, registerSyncCode } from './syncCodes';
 import type { SyncContext } from './SyncContext';
 import { getSession, verifySyncSession } from './syncSession';
 import { logError, logInfo, runLoggedJob } from '../logger';
@@ -31,17 +39,42 @@ function createCallable(handleRequest: SyncHandler) {
   });
 }
 
-async function runDailyPurge() {
+function parseRequest<Data>(schema: z.ZodType<Data>, request: CallableRequest<unknown>): Data {
+  const result = schema.safeParse(request.data);
+  if (result.success) return result.data;
+  const names = result.error.issues.map(({ path }) => path.join('.') || 'data');
+  throw new HttpsError('invalid-argument', `Missing or malformed: ${names.join(', ')}`);
+}
+
+/** A task that fails does not stop the others. */
+async function runDailyMaintenance() {
   const context = getContext();
-  const accountCount = await finishDeletions(context, Date.now());
-  const tombstoneCount = await purgeTombstones(context.firestore, Date.now());
-  logInfo('Tombstone purge finished', { accountCount, tombstoneCount });
+  const tasks = Object.entries({
+    migratedCodeCount: migrateCodeHashes(context.firestore),
+    deletedAccountCount: finishDeletions(context, Date.now()),
+    purgedTombstoneCount: purgeTombstones(context.firestore, Date.now()),
+    emptiedTombstoneCount: emptyVersion1Tombstones(context.firestore, Date.now()),
+    suspendedLibraryCount: updateSuspensions(context.firestore),
+    expiredAccountCount: expireUnusedAccounts(context, Date.now()),
+  }).map(async ([name, task]) => [name, await task] as const);
+  await Promise.allSettled(tasks);
+  logInfo('Sync maintenance finished', Object.fromEntries(await Promise.all(tasks)));
 }
 
 export function createSyncFunctions() {
   const callables = {
-    createSyncCode: createCallable((context, request) => createSyncCode(context, getSession(request))),
-    redeemSyncCode: createCallable((context, request) => redeemSyncCode(context, request.data)),
+    registerSyncCode: createCallable((context, request) =>
+      registerSyncCode(context, getSession(request), parseRequest(codeRegistrationSchema, request)),
+    ),
+    redeemSyncCode: createCallable((context, request) =>
+      redeemSyncCode(context, parseRequest(codeCredentialsSchema, request)),
+    ),
+    createLibraryKey: createCallable((context, request) =>
+      createLibraryKey(context, getSession(request), parseRequest(keyRegistrationSchema, request)),
+    ),
+    findCloudCopy: createCallable((context, request) =>
+      findCloudCopy(context, parseRequest(findCloudCopyRequestSchema, request)),
+    ),
     verifySyncSession: createCallable((context, request) => verifySyncSession(context, getSession(request))),
     deleteCloudData: createCallable((context, request) => deleteCloudData(context, getSession(request))),
   } satisfies Record<SyncFunctionName, unknown>;
@@ -49,7 +82,7 @@ export function createSyncFunctions() {
     ...callables,
     purgeTombstones: onSchedule(
       { schedule: '47 4 * * *', timeZone: 'Asia/Tokyo', maxInstances: 1, timeoutSeconds: 1_800, secrets: [] },
-      () => runLoggedJob('Tombstone purge failed', runDailyPurge),
+      () => runLoggedJob('Sync maintenance failed', runDailyMaintenance),
     ),
   };
 }

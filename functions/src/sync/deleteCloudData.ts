@@ -17,16 +17,22 @@ async function deleteUserAndEntries({ auth, firestore }: SyncContext, uid: strin
   return { hadUser };
 }
 
-/** Idempotent. The marker replaces the code hash, and makes the rules refuse tokens that are still valid. */
+/** Idempotent. The marker replaces the hashes and the key, and makes the rules refuse tokens that are still valid. */
 export async function deleteCloudData(context: SyncContext, session: SyncSession): Promise<void> {
   const reference = getLibraries(context.firestore).doc(session.uid);
   await context.firestore.runTransaction(async (transaction) => {
     const library = (await transaction.get(reference)).data();
     if (library && 'deletedAt' in library) return;
-    assertActiveSession(library, session);
+    if (library) assertActiveSession(library, session);
     transaction.set(reference, { deletedAt: FieldValue.serverTimestamp() });
   });
   await deleteUserAndEntries(context, session.uid);
+}
+
+/** Needs no token, because the phones of a deleted account have none. A uid cannot be guessed. */
+export async function findCloudCopy({ firestore }: SyncContext, { uid }: { uid: string }) {
+  const library = (await getLibraries(firestore).doc(uid).get()).data();
+  return { exists: library !== undefined && !('deletedAt' in library) };
 }
 
 /** Finishes interrupted deletions, and resolves to the number of markers removed. */

@@ -1,50 +1,104 @@
-import { createHash, randomInt, randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 
+import { FieldValue, Filter, type Firestore, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
 
-import { SYNC_CODE_ALPHABET, SYNC_CODE_LENGTH } from '@mitacho/core/sync/syncCode';
-import { syncCodeMessageSchema } from '@mitacho/core/sync/syncProtocol';
+import type { CodeCredentials, CodeRegistration, KeyRegistration } from '@mitacho/core/sync/syncProtocol';
 
-import { getLibraries, type SyncContext } from './SyncContext';
+import { processPages, updateUnchangedDocuments } from './bulkOperations';
+import { type ActiveLibrary, getLibraries, type SyncContext } from './SyncContext';
 import { assertActiveSession, type SessionClaims, type SyncSession } from './syncSession';
 
-function generateCode(): string {
-  const getRandomCharacter = () => SYNC_CODE_ALPHABET[randomInt(SYNC_CODE_ALPHABET.length)];
-  return Array.from({ length: SYNC_CODE_LENGTH }, getRandomCharacter).join('');
+/** A credential derives from 100 random bits, so its hash needs neither a salt nor key stretching. */
+function hashCredential(credential: string): string {
+  return createHash('sha256').update(credential).digest('hex');
 }
 
-/** A code has 100 random bits, so its hash needs neither a salt nor key stretching. */
-function hashCode(code: string): string {
-  return createHash('sha256').update(code).digest('hex');
+function getKeyFields({ verifier, proof, wrappedKey }: KeyRegistration) {
+  return { ...getVerifierFields(verifier), proofHash: hashCredential(proof), wrappedKey };
 }
 
-/** Replaces any earlier code, which ends every session of the account except `session`. */
-export async function createSyncCode({ firestore }: SyncContext, session: SyncSession) {
-  const code = generateCode();
+function getVerifierFields(verifier: string) {
+  return { verifierHash: hashCredential(verifier), codeHash: FieldValue.delete() };
+}
+
+function migrateLibraries(firestore: Firestore, libraries: QueryDocumentSnapshot[]): Promise<number> {
+  return updateUnchangedDocuments(firestore, libraries, (library) =>
+    getVerifierFields(library.get('codeHash') as string),
+  );
+}
+
+/** Hashes each verifier that release 1.0 stored as `codeHash`, and resolves to their number. */
+export function migrateCodeHashes(firestore: Firestore): Promise<number> {
+  return processPages(getLibraries(firestore).orderBy('codeHash'), (page) =>
+    migrateLibraries(firestore, page),
+  );
+}
+
+/** Creates the library document, or replaces its code, which ends every session except `session`. */
+export async function registerSyncCode(
+  { firestore }: SyncContext,
+  session: SyncSession,
+  registration: CodeRegistration,
+): Promise<void> {
   const reference = getLibraries(firestore).doc(session.uid);
   await firestore.runTransaction(async (transaction) => {
     const library = (await transaction.get(reference)).data();
-    assertActiveSession(library, session);
-    transaction.set(reference, {
-      codeHash: hashCode(code),
-      codeVersion: library ? library.codeVersion + 1 : 0,
-      issuerSessionId: session.sessionId,
-    });
+    if (library) assertActiveSession(library, session);
+    if ((library?.wrappedKey ?? null) !== registration.previousWrappedKey) {
+      throw new HttpsError('aborted', 'previousWrappedKey differs from the stored key');
+    }
+    // A second library with the verifier of a 1.0 database copy would capture its owner's sign-ins.
+    if (!(await transaction.get(queryByVerifier(firestore, registration.verifier))).empty) {
+      throw new HttpsError('already-exists', 'verifier is in use');
+    }
+    const codeVersion = library ? library.codeVersion + 1 : 0;
+    transaction.set(
+      reference,
+      { ...getKeyFields(registration), codeVersion, issuerSessionId: session.sessionId },
+      { merge: true },
+    );
   });
-  return { code };
 }
 
-export async function redeemSyncCode({ auth, firestore }: SyncContext, requestData: unknown) {
-  const { data } = syncCodeMessageSchema.safeParse(requestData);
-  if (!data) {
-    throw new HttpsError('invalid-argument', `code must be ${SYNC_CODE_LENGTH} Crockford base32 characters`);
+/** Gives an account of release 1.0 its key, unless it has one. Resolves to the stored key. */
+export function createLibraryKey(
+  { firestore }: SyncContext,
+  session: SyncSession,
+  registration: KeyRegistration,
+) {
+  const reference = getLibraries(firestore).doc(session.uid);
+  const { verifier, wrappedKey } = registration;
+  return firestore.runTransaction(async (transaction) => {
+    const library = (await transaction.get(reference)).data();
+    assertActiveSession(library, session);
+    if (library.wrappedKey) return { wrappedKey: library.wrappedKey };
+    // No other phone could unwrap a key that was wrapped with the wrong code.
+    if (library.codeHash !== verifier && library.verifierHash !== hashCredential(verifier)) {
+      throw new HttpsError('permission-denied', 'verifier does not match the account', {
+        parameter: 'verifier',
+      });
+    }
+    transaction.update(reference, getKeyFields(registration));
+    return { wrappedKey };
+  });
+}
+
+function queryByVerifier(firestore: Firestore, verifier: string) {
+  const filter = Filter.or(
+    Filter.where('verifierHash', '==', hashCredential(verifier)),
+    Filter.where('codeHash', '==', verifier),
+  );
+  return getLibraries(firestore).where(filter).limit(1);
+}
+
+export async function redeemSyncCode({ auth, firestore }: SyncContext, { verifier, proof }: CodeCredentials) {
+  const [snapshot] = (await queryByVerifier(firestore, verifier).get()).docs;
+  const library = snapshot?.data() as ActiveLibrary | undefined;
+  if (!snapshot || !library || (library.proofHash && library.proofHash !== hashCredential(proof))) {
+    throw new HttpsError('not-found', 'verifier and proof match no account', { parameter: 'verifier' });
   }
-  const matches = await getLibraries(firestore).where('codeHash', '==', hashCode(data.code)).limit(1).get();
-  const [snapshot] = matches.docs;
-  if (!snapshot) throw new HttpsError('not-found', 'code matches no account', { parameter: 'code' });
-  const claims: SessionClaims = {
-    codeVersion: snapshot.get('codeVersion') as number,
-    sessionId: randomUUID(),
-  };
+  if (library.codeHash) await migrateLibraries(firestore, [snapshot]);
+  const claims: SessionClaims = { codeVersion: library.codeVersion, sessionId: randomUUID() };
   return { customToken: await auth.createCustomToken(snapshot.id, claims) };
 }

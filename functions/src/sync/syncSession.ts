@@ -1,5 +1,7 @@
 import { type CallableRequest, HttpsError } from 'firebase-functions/v2/https';
 
+import type { VerifySyncSessionResponse } from '@mitacho/core/sync/syncProtocol';
+
 import { type ActiveLibrary, getLibraries, type LibraryDocument, type SyncContext } from './SyncContext';
 
 /** The claims of a custom token. They persist when its ID token is refreshed. */
@@ -32,13 +34,21 @@ function isActiveSession(library: LibraryDocument, session: SyncSession): boolea
 export function assertActiveSession(
   library: LibraryDocument | undefined,
   session: SyncSession,
-): asserts library is ActiveLibrary | undefined {
-  if (library && !isActiveSession(library, session)) {
-    throw new HttpsError('unauthenticated', 'The account is deleted or its sync code was replaced');
+): asserts library is ActiveLibrary {
+  if (!library || !isActiveSession(library, session)) {
+    throw new HttpsError('unauthenticated', 'The account has no library, or its sync code was replaced');
   }
 }
 
-export async function verifySyncSession({ firestore }: SyncContext, session: SyncSession): Promise<void> {
-  const snapshot = await getLibraries(firestore).doc(session.uid).get();
-  assertActiveSession(snapshot.data(), session);
+export async function verifySyncSession(
+  { firestore }: SyncContext,
+  session: SyncSession,
+): Promise<VerifySyncSessionResponse> {
+  const library = (await getLibraries(firestore).doc(session.uid).get()).data();
+  assertActiveSession(library, session);
+  if (library.suspendedAt) {
+    throw new HttpsError('resource-exhausted', 'The library is suspended', { reason: 'documentCount' });
+  }
+  const { wrappedKey = null, purgedCount = 0, purgedCursor = 0 } = library;
+  return { wrappedKey, status: { serverTimeMs: Date.now(), purgedCount, purgedCursor } };
 }

@@ -86,6 +86,12 @@ export const sync = {
     refused: 'The sync service refused the request.',
     signedOut: 'This phone no longer has access. The cloud data was deleted, or its sync code was replaced.',
     unknownCode: 'No library has this code. Check it for typing mistakes, and that it has not been replaced.',
+    codeRequired:
+      'This phone no longer has the sync code, which unlocks your library. Enter it under “Enter a sync code”, or replace it under “Sync code”.',
+    keyUnavailable:
+      'The cloud copy is encrypted, so replacing its code needs the current one. If no phone has it, delete the cloud data and start syncing again from this phone’s library.',
+    suspended:
+      'Sync is suspended because the cloud copy is far over the title limit. Delete the cloud data and start syncing again.',
     invalidData: 'The cloud holds data that this version cannot read. Please update the app.',
     unexpected: 'Something went wrong with sync. Your library has not been changed.',
   },

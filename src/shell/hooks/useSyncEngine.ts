@@ -9,7 +9,7 @@ import { selectSyncStatus } from '@/store/sync/syncSelectors';
 import { sessionRestarted } from '@/store/sync/syncStatusSlice';
 import { purgeExpiredTombstones } from '@/sync/engine/reconcileEntries';
 import { startSyncEngine } from '@/sync/engine/startSyncEngine';
-import { readSyncCode } from '@/sync/engine/syncAccount';
+import { readSyncCode } from '@/sync/engine/storedSyncCodes';
 
 const useAppStore = useStore.withTypes<AppStore>();
 

@@ -53,7 +53,8 @@ export function createChangeBuffer({ store, signal }: SyncSession) {
   const scheduleBatch = throttle(applyBatch, APPLY_INTERVAL_MS, { signal });
 
   return {
-    addRemoteChanges({ entries, cursor }: RemoteChanges) {
+    addRemoteChanges({ documents, cursor }: RemoteChanges) {
+      const entries = documents.flatMap(({ entry }) => entry ?? []);
       if (entries.length === 0 && cursor === null) return;
       for (const entry of entries) batch.entriesByAnimeId.set(entry.animeId, entry);
       batch.cursor = cursor ?? batch.cursor;

@@ -26,7 +26,8 @@ export function needsWholeRead(state: RootState): boolean {
 /** Resolves to false, with the library unchanged, when the session ended or the viewer has to choose. */
 export async function readWholeLibrary({ store, client, library, signal }: SyncSession): Promise<boolean> {
   const readAt = formatTimestamp(Date.now());
-  const { entries, cursor } = await library.readAllEntries();
+  const { documents, cursor } = await library.readAllEntries();
+  const entries = documents.flatMap(({ entry }) => entry ?? []);
   const remoteAnimeIds = new Set(entries.map(({ animeId }) => animeId));
   const findRemovedEntries = (state: RootState) =>
     Object.values(state.library.entries).filter(

@@ -1,7 +1,7 @@
 import { connectionChanged, sessionRestarted } from '@/store/sync/syncStatusSlice';
 
 import type { RemoteChanges, SyncService } from '../SyncClient';
-import { getSyncErrorCode, SyncError } from '../SyncClient';
+import { diagnoseSessionError, unlockLinkedLibrary } from './accountSession';
 import { createChangeBuffer } from './createChangeBuffer';
 import { needsWholeRead, readWholeLibrary } from './readWholeLibrary';
 import { startUploader } from './startUploader';
@@ -38,19 +38,17 @@ export async function runSyncSession(
   signal: AbortSignal,
 ): Promise<void> {
   const client = await sync.loadClient();
-  const uid = await client.getUid();
-  if (signal.aborted) return;
-  if (uid === null || uid !== store.getState().library.syncProgress.uid) throw new SyncError('signedOut');
-
-  const session = { store, client, signal, library: client.openLibrary(uid) };
-  signal.addEventListener('abort', session.library.close);
+  const { uid } = store.getState().library.syncProgress;
+  if (signal.aborted || uid === null) return;
   try {
+    await store.dispatch(unlockLinkedLibrary(client));
+    if (signal.aborted) return;
+    const session = { store, client, signal, library: client.openLibrary(uid) };
+    signal.addEventListener('abort', session.library.close);
     if (needsWholeRead(store.getState()) && !(await readWholeLibrary(session))) return;
     await uploadInBatches(session);
     if (!signal.aborted) await exchangeChanges(session);
   } catch (error) {
-    // The rules report no cause for a denial. The function distinguishes a revoked sign-in from other causes.
-    if (!signal.aborted && getSyncErrorCode(error) === 'refused') await client.verifySession();
-    throw (await client.getUid()) === uid ? error : new SyncError('signedOut', error);
+    throw await store.dispatch(diagnoseSessionError(client, error, signal));
   }
 }

@@ -5,6 +5,7 @@ import { writesStarted } from '@/store/sync/syncProgressSlice';
 import { selectPendingVersions } from '@/store/sync/syncSelectors';
 import { sessionRestarted } from '@/store/sync/syncStatusSlice';
 import { MINUTE_MS } from '@mitacho/core/duration';
+import { mergeEntries } from '@mitacho/core/library/mergeEntries';
 
 import { getSyncErrorCode, SyncError } from '../SyncClient';
 import type { ChangeBuffer, WriteResult } from './createChangeBuffer';
@@ -37,11 +38,16 @@ export function startUploader(
     if (signal.aborted || !sentEntry || !isPending(state, animeId)) return 'skipped';
     store.dispatch(writesStarted([sentEntry]));
     try {
-      await library.writeEntry(sentEntry);
+      const stored = await library.readEntry(sentEntry.id);
+      if (stored?.entry === null) return 'refused';
+      await library.writeEntry({
+        entry: mergeEntries(stored?.entry, sentEntry),
+        revision: (stored?.revision ?? 0) + 1,
+      });
       return { sentEntry, newerEntry: null };
     } catch (error) {
       if (signal.aborted || getSyncErrorCode(error) !== 'refused') throw error;
-      const newerEntry = await library.readEntry(sentEntry.id);
+      const newerEntry = (await library.readEntry(sentEntry.id))?.entry;
       return newerEntry && newerEntry.updatedAt > sentEntry.updatedAt ? { sentEntry, newerEntry } : 'refused';
     }
   }

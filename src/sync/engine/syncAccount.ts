@@ -1,3 +1,6 @@
+import { noop } from 'es-toolkit/function/noop';
+import pLimit, { type LimitFunction } from 'p-limit';
+
 import { selectEntries } from '@/store/library/librarySelectors';
 import { selectIsOnline } from '@/store/network/networkSlice';
 import { settingsChanged } from '@/store/settings/settingsSlice';
@@ -12,11 +15,20 @@ import {
   syncRetryRequested,
 } from '@/store/sync/syncStatusSlice';
 
+import { redeemStoredCode } from './accountSession';
 import { purgeEntries } from './reconcileEntries';
+import {
+  readCandidateCodes,
+  readPendingCode,
+  readSyncCode,
+  storePendingCode,
+  storeSyncCode,
+} from './storedSyncCodes';
 import type { SyncClient } from '../SyncClient';
 import { getSyncErrorCode, SyncError } from '../SyncClient';
 
-const SYNC_CODE_KEY = 'syncCode';
+/** A cancelled operation can still be running when the next starts, and both use the client's one sign-in. */
+const operationQueues = new WeakMap<SyncClient, LimitFunction>();
 
 /** Suspends the sync session while `operation` runs, because `operation` may change the sign-in. */
 function runAccountOperation<Result>(
@@ -26,16 +38,14 @@ function runAccountOperation<Result>(
     if (!selectIsOnline(getState())) throw new SyncError('offline');
     dispatch(accountOperationStarted());
     try {
-      return await operation(await sync.loadClient());
+      const client = await sync.loadClient();
+      const runExclusively = operationQueues.get(client) ?? pLimit(1);
+      operationQueues.set(client, runExclusively);
+      return await runExclusively(operation, client);
     } finally {
       dispatch(accountOperationFinished());
     }
   };
-}
-
-/** Resolves to null when this phone holds no code. */
-export function readSyncCode(): AppThunk<Promise<string | null>> {
-  return (_dispatch, _getState, { secureStorage }) => secureStorage.getItem(SYNC_CODE_KEY);
 }
 
 /** Turns sync on again for the linked account. */
@@ -52,8 +62,9 @@ export function pauseSync() {
 }
 
 function linkAccount(uid: string, code: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { secureStorage }) => {
-    await secureStorage.setItem(SYNC_CODE_KEY, code);
+  return async (dispatch, getState) => {
+    // Of two stored codes, the session keeps the valid one.
+    if (!(await dispatch(readCandidateCodes())).includes(code)) await dispatch(storeSyncCode(code));
     const state = getState();
     if (uid !== state.library.syncProgress.uid) {
       // These removals were not made in the account's library, and must not remove its titles.
@@ -67,36 +78,42 @@ function linkAccount(uid: string, code: string): AppThunk<Promise<void>> {
   };
 }
 
-/** The only path that creates an account. */
-export function startSyncing(): AppThunk<Promise<void>> {
+/** Returns to the sign-in of the linked account, or to none, after an operation that did not link its own. */
+function restoreSignIn(client: SyncClient): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { sync }) => {
+    const { uid } = getState().library.syncProgress;
+    if ((await client.getUid()) === uid) return;
+    await sync.removeSignIn();
+    // After a failure the status offers Reconnect.
+    if (uid !== null) await dispatch(redeemStoredCode(client)).catch(noop);
+  };
+}
+
+/** The only path that creates an account. Once `signal` is aborted, sync stays as it was. */
+export function startSyncing(signal?: AbortSignal): AppThunk<Promise<void>> {
   return (dispatch) =>
     dispatch(
       runAccountOperation(async (client) => {
+        if (signal?.aborted) return;
         const { uid, code } = await client.createAccount();
-        await dispatch(linkAccount(uid, code));
+        if (!signal?.aborted) return dispatch(linkAccount(uid, code));
+        // The account is empty, so a failed deletion leaves no entry behind.
+        await client.deleteCloudData().catch(noop);
+        await dispatch(restoreSignIn(client));
       }),
     );
 }
 
-/** `code` is in canonical form. */
-export function joinWithCode(code: string): AppThunk<Promise<void>> {
+/** `code` is in canonical form. Once `signal` is aborted, sync stays as it was. */
+export function joinWithCode(code: string, signal?: AbortSignal): AppThunk<Promise<void>> {
   return (dispatch) =>
     dispatch(
-      runAccountOperation(async (client) => dispatch(linkAccount(await client.redeemSyncCode(code), code))),
+      runAccountOperation(async (client) => {
+        if (signal?.aborted) return;
+        const uid = await client.redeemSyncCode(code);
+        await dispatch(signal?.aborted ? restoreSignIn(client) : linkAccount(uid, code));
+      }),
     );
-}
-
-/** Rejects with `signedOut` when the stored code is missing or no longer valid. */
-function redeemStoredCode(client: SyncClient): AppThunk<Promise<{ uid: string; code: string }>> {
-  return async (dispatch) => {
-    const code = await dispatch(readSyncCode());
-    if (code === null) throw new SyncError('signedOut');
-    try {
-      return { uid: await client.redeemSyncCode(code), code };
-    } catch (error) {
-      throw getSyncErrorCode(error) === 'unknownCode' ? new SyncError('signedOut', error) : error;
-    }
-  };
 }
 
 /** Signs in again with the code stored on this phone. */
@@ -110,48 +127,53 @@ export function reconnectAccount(): AppThunk<Promise<void>> {
     );
 }
 
-/** Runs `operation` as the linked account, and never as another one. */
-function runSignedInOperation<Result>(
-  operation: (client: SyncClient) => Promise<Result>,
-): AppThunk<Promise<Result>> {
-  return (dispatch, getState) =>
-    dispatch(
-      runAccountOperation(async (client) => {
-        const { uid } = getState().library.syncProgress;
-        const isSignedIn =
-          (await client.getUid()) === uid || (await dispatch(redeemStoredCode(client))).uid === uid;
-        if (uid === null || !isSignedIn) throw new SyncError('signedOut');
-        return operation(client);
-      }),
-    );
+/** Rejects with `signedOut` unless `client` ends up signed in to the linked account. */
+function signInToLinkedAccount(client: SyncClient): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { uid } = getState().library.syncProgress;
+    const isSignedIn =
+      uid !== null &&
+      ((await client.getUid()) === uid || (await dispatch(redeemStoredCode(client))).uid === uid);
+    if (!isSignedIn) throw new SyncError('signedOut');
+  };
 }
 
+/** Both codes stay stored until the server confirms one, because a failure does not show which is valid. */
 export function replaceSyncCode(): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { secureStorage }) =>
+  return (dispatch) =>
     dispatch(
-      runSignedInOperation(async (client) => {
-        // If the response is lost, the old code is already revoked and must not be shown again.
-        await secureStorage.removeItem(SYNC_CODE_KEY);
-        await secureStorage.setItem(SYNC_CODE_KEY, await client.replaceSyncCode());
+      runAccountOperation(async (client) => {
+        await dispatch(signInToLinkedAccount(client));
+        const newCode = (await dispatch(readPendingCode()))?.code ?? client.generateSyncCode();
+        await dispatch(storePendingCode(newCode));
+        await client.replaceSyncCode(await dispatch(readSyncCode()), newCode);
+        await dispatch(storeSyncCode(newCode));
       }),
     );
 }
 
 /** Stops sync, and removes the code and the sign-in from this phone. Sends no request. */
-function unlinkAccount(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { secureStorage, sync }) => {
+export function unlinkAccount(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { sync }) => {
     dispatch(settingsChanged({ storageMode: 'local', lastSyncAt: null }));
     dispatch(accountUnlinked());
-    await Promise.all([secureStorage.removeItem(SYNC_CODE_KEY), sync.removeSignIn()]);
+    await Promise.all([dispatch(storeSyncCode(null)), sync.removeSignIn()]);
   };
 }
 
-/** Deletes the documents, the code and the user. Every phone keeps its library. */
+/** Deletes the documents, the code and the user. Every phone keeps its library. Idempotent. */
 export function deleteCloudData(): AppThunk<Promise<void>> {
-  return (dispatch) =>
+  return (dispatch, getState) =>
     dispatch(
-      runSignedInOperation(async (client) => {
-        await client.deleteCloudData();
+      runAccountOperation(async (client) => {
+        const { uid } = getState().library.syncProgress;
+        try {
+          await dispatch(signInToLinkedAccount(client));
+          await client.deleteCloudData();
+        } catch (error) {
+          // Another phone, or a request whose response was lost, may have deleted the copy.
+          if (uid !== null && (await client.hasCloudCopy(uid))) throw error;
+        }
         await dispatch(unlinkAccount());
       }),
     );

@@ -28,7 +28,7 @@ export async function uploadInBatches({ store, library, signal }: SyncSession): 
     const timeoutController = new AbortController();
     try {
       await Promise.race([
-        library.writeEntries(entries),
+        library.writeEntries(entries.map((entry) => ({ entry, revision: 1 }))),
         delay(WRITE_TIMEOUT_MS, timeoutController).then(() => Promise.reject(new SyncError('unreachable'))),
       ]);
       if (!signal.aborted) store.dispatch(versionsSettled(entries));
@@ -42,8 +42,8 @@ export async function uploadInBatches({ store, library, signal }: SyncSession): 
   // The listener would receive all of these documents again in one snapshot, which blocks the UI.
   if (signal.aborted) return;
   const readAt = formatTimestamp(Date.now());
-  const { entries, cursor } = await library.readAllEntries(store.getState().library.syncProgress.cursor);
+  const { documents, cursor } = await library.readAllEntries(store.getState().library.syncProgress.cursor);
   if (signal.aborted) return;
-  store.dispatch(mergeRemoteEntries(entries));
+  store.dispatch(mergeRemoteEntries(documents.flatMap(({ entry }) => entry ?? [])));
   store.dispatch(readCompleted({ purgedCount: 0, cursor, readAt }));
 }

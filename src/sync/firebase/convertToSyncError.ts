@@ -10,12 +10,14 @@ const SYNC_ERROR_CODES: Record<string, SyncErrorCode> = {
   internal: 'unreachable',
   'network-request-failed': 'unreachable',
   unavailable: 'unreachable',
+  aborted: 'busy',
   'quota-exceeded': 'busy',
   'resource-exhausted': 'busy',
   'too-many-requests': 'busy',
   'admin-restricted-operation': 'refused',
   'operation-not-allowed': 'refused',
   'permission-denied': 'refused',
+  'invalid-argument': 'refused',
   'invalid-refresh-token': 'signedOut',
   'invalid-user-token': 'signedOut',
   unauthenticated: 'signedOut',
@@ -23,11 +25,19 @@ const SYNC_ERROR_CODES: Record<string, SyncErrorCode> = {
   'user-token-expired': 'signedOut',
 };
 
+/** The sync functions attach details to these errors. The platform uses the same codes without details. */
+const FUNCTION_ERROR_CODES: Record<string, SyncErrorCode> = {
+  'functions/not-found': 'unknownCode',
+  'functions/permission-denied': 'codeRequired',
+  'functions/resource-exhausted': 'suspended',
+};
+
 function getCode(error: unknown): SyncErrorCode {
   if (error instanceof ZodError) return 'invalidData';
   if (!(error instanceof FirebaseError)) return 'unexpected';
-  // A function that is not deployed also answers "not-found", but without details.
-  if (error.code === 'functions/not-found' && 'details' in error && error.details) return 'unknownCode';
+  const functionErrorCode =
+    'details' in error && error.details ? FUNCTION_ERROR_CODES[error.code] : undefined;
+  if (functionErrorCode) return functionErrorCode;
   return SYNC_ERROR_CODES[error.code.replace(/^\w+\//, '')] ?? 'unexpected';
 }
 

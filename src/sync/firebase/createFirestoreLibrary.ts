@@ -16,30 +16,42 @@ import {
   writeBatch,
 } from 'firebase/firestore';
 
-import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 import { ENTRIES_COLLECTION, LIBRARIES_COLLECTION } from '@mitacho/core/sync/syncProtocol';
 
 import { withSyncErrors } from './convertToSyncError';
-import { createCursorFilter, getCommittedTime, getServerTime, parseEntryDocument } from './entryDocuments';
+import {
+  createCursorFilter,
+  decodeEntryDocument,
+  encodeEntryDocument,
+  getCommittedTime,
+  getServerTime,
+} from './entryDocuments';
 import { subscribeToEntries } from './subscribeToEntries';
-import type { CloudLibrary, SyncCursor } from '../SyncClient';
+import type { LibraryKey } from '../encryption/syncKeys';
+import {
+  type CloudLibrary,
+  type EntryWrite,
+  type RemoteDocument,
+  type SyncCursor,
+  SyncError,
+} from '../SyncClient';
 
 /** The SDK decodes a page in one task, during which the UI cannot respond. */
 const PAGE_SIZE = 250;
+/** Below Firestore's limit of 10 MiB for a request. */
+const MAX_REQUEST_LENGTH = 8_000_000;
 
 interface RequestRecorder {
   recordRead: () => void;
   recordWrite: (body: string) => void;
 }
 
-const convertToDocument = (entry: LibraryEntry) => ({ ...entry, serverUpdatedAt: serverTimestamp() });
-
 export function createFirestoreLibrary(
   firestore: Firestore,
-  uid: string,
+  key: LibraryKey,
   { recordRead, recordWrite }: RequestRecorder,
 ): CloudLibrary {
-  const entries = collection(firestore, LIBRARIES_COLLECTION, uid, ENTRIES_COLLECTION);
+  const entries = collection(firestore, LIBRARIES_COLLECTION, key.uid, ENTRIES_COLLECTION);
   let unsubscribe: (() => void) | undefined;
 
   /** Without a connection getDocs resolves to an empty result, whereas this rejects. */
@@ -48,10 +60,24 @@ export function createFirestoreLibrary(
     return getDocsFromServer(query(entries, ...constraints));
   }
 
+  /** Returns the reference and the data of each document, and records the request as it is sent. */
+  function prepareWrites(writes: EntryWrite[]) {
+    const documents = writes.map((write) => ({ id: write.entry.id, ...encodeEntryDocument(key, write) }));
+    const body = JSON.stringify(
+      documents.map((data) => ({ ...data, encryptedFields: data.encryptedFields.toBase64() })),
+    );
+    if (body.length > MAX_REQUEST_LENGTH) throw new SyncError('refused');
+    recordWrite(body);
+    return documents.map((data) => ({
+      reference: doc(entries, data.id),
+      data: { ...data, serverUpdatedAt: serverTimestamp() },
+    }));
+  }
+
   return {
     readAllEntries: withSyncErrors(async (cursor: SyncCursor = 0) => {
       // A document that is written during the read moves to a later page and replaces its first copy.
-      const entriesById = new Map<string, LibraryEntry>();
+      const documentsById = new Map<string, RemoteDocument>();
       let newestServerTime = 0;
       let pageEnd: QueryDocumentSnapshot | undefined;
       do {
@@ -63,35 +89,32 @@ export function createFirestoreLibrary(
           limit(PAGE_SIZE),
         );
         for (const document of docs) {
-          entriesById.set(document.id, parseEntryDocument(document));
+          const decodedDocument = decodeEntryDocument(key, document);
+          if (decodedDocument) documentsById.set(document.id, decodedDocument);
           newestServerTime = getServerTime(document);
         }
         pageEnd = docs[PAGE_SIZE - 1];
       } while (pageEnd);
       return {
-        entries: [...entriesById.values()],
+        documents: [...documentsById.values()],
         cursor: Math.max(cursor, getCommittedTime(newestServerTime)),
       };
     }),
     readEntry: withSyncErrors(async (entryId: string) => {
       recordRead();
-      const snapshot = await getDocFromServer(doc(entries, entryId));
-      return snapshot.exists() ? parseEntryDocument(snapshot) : null;
+      return decodeEntryDocument(key, await getDocFromServer(doc(entries, entryId)));
     }),
-    writeEntry: withSyncErrors(async (entry: LibraryEntry) => {
-      recordWrite(JSON.stringify(entry));
-      await setDoc(doc(entries, entry.id), convertToDocument(entry));
+    writeEntry: withSyncErrors(async (write: EntryWrite) => {
+      for (const { reference, data } of prepareWrites([write])) await setDoc(reference, data);
     }),
-
-    writeEntries: withSyncErrors(async (batchEntries: LibraryEntry[]) => {
-      recordWrite(JSON.stringify(batchEntries));
+    writeEntries: withSyncErrors(async (writes: EntryWrite[]) => {
       const batch = writeBatch(firestore);
-      for (const entry of batchEntries) batch.set(doc(entries, entry.id), convertToDocument(entry));
+      for (const { reference, data } of prepareWrites(writes)) batch.set(reference, data);
       await batch.commit();
     }),
     subscribe(startCursor, onChanges, onError) {
       recordRead();
-      unsubscribe = subscribeToEntries({ entries, readFromServer, startCursor, onChanges, onError });
+      unsubscribe = subscribeToEntries({ entries, key, readFromServer, startCursor, onChanges, onError });
     },
     close() {
       unsubscribe?.();

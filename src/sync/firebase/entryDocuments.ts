@@ -1,8 +1,12 @@
-import { type DocumentSnapshot, Timestamp, where } from 'firebase/firestore';
+import { Bytes, type DocumentSnapshot, Timestamp, where } from 'firebase/firestore';
+import { z } from 'zod';
 
-import { type LibraryEntry, libraryEntrySchema } from '@mitacho/core/library/libraryEntry';
+import { animeIdSchema } from '@mitacho/core/primitives';
+import { convertToCursor, DOCUMENT_SCHEMA_VERSION } from '@mitacho/core/sync/syncProtocol';
 
-import type { SyncCursor } from '../SyncClient';
+import { decryptEntry, encryptEntry } from '../encryption/entryEncryption';
+import type { LibraryKey } from '../encryption/syncKeys';
+import type { EntryWrite, RemoteDocument, SyncCursor } from '../SyncClient';
 
 const MICROSECONDS_PER_SECOND = 1_000_000;
 
@@ -12,14 +16,42 @@ const MICROSECONDS_PER_SECOND = 1_000_000;
  */
 export const MAX_COMMIT_DELAY_MS = 2_000;
 
-/** Throws for a document that this version cannot represent, since skipping it would lose the change. */
-export function parseEntryDocument(snapshot: DocumentSnapshot): LibraryEntry {
-  return libraryEntrySchema.parse(snapshot.data());
+/** The fields that every schema version shares. The defaults describe version 1. */
+const documentHeaderSchema = z.object({
+  animeId: animeIdSchema,
+  revision: z.int().optional().catch(undefined),
+  schemaVersion: z.int().catch(1),
+});
+
+/** Returns every field of the document except `serverUpdatedAt`. */
+export function encodeEntryDocument(key: LibraryKey, { entry, revision }: EntryWrite) {
+  const { plainFields, encryptedFields } = encryptEntry(key, entry);
+  return {
+    ...plainFields,
+    schemaVersion: DOCUMENT_SCHEMA_VERSION,
+    revision,
+    encryptedFields: Bytes.fromUint8Array(encryptedFields),
+  };
+}
+
+/** Returns null for a document that is absent or names no title. */
+export function decodeEntryDocument(key: LibraryKey, snapshot: DocumentSnapshot): RemoteDocument | null {
+  const plainFields: Record<string, unknown> = snapshot.data() ?? {};
+  const { data: header } = documentHeaderSchema.safeParse(plainFields);
+  if (!header) return null;
+  const encryptedFields =
+    plainFields.encryptedFields instanceof Bytes ? plainFields.encryptedFields.toUint8Array() : undefined;
+  const isComplete = plainFields.id === snapshot.id && (header.schemaVersion === 1 || encryptedFields);
+  const revision = header.revision ?? Math.floor(getServerTime(snapshot) / 1_000);
+  return {
+    ...header,
+    revision,
+    entry: isComplete ? decryptEntry(key, { plainFields, encryptedFields }) : null,
+  };
 }
 
 export function getServerTime(snapshot: DocumentSnapshot): SyncCursor {
-  const { seconds, nanoseconds } = snapshot.get('serverUpdatedAt') as Timestamp;
-  return seconds * MICROSECONDS_PER_SECOND + Math.floor(nanoseconds / 1_000);
+  return convertToCursor(snapshot.get('serverUpdatedAt') as Timestamp);
 }
 
 /** Returns the time up to which all writes were committed when one with `serverTime` was seen. */

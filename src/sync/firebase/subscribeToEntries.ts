@@ -10,15 +10,17 @@ import {
 import { convertToSyncError } from './convertToSyncError';
 import {
   createCursorFilter,
+  decodeEntryDocument,
   getCommittedTime,
   getServerTime,
   MAX_COMMIT_DELAY_MS,
-  parseEntryDocument,
 } from './entryDocuments';
+import type { LibraryKey } from '../encryption/syncKeys';
 import type { RemoteChanges, SyncCursor } from '../SyncClient';
 
 interface SubscriptionOptions {
   entries: CollectionReference;
+  key: LibraryKey;
   readFromServer: (...constraints: QueryConstraint[]) => Promise<QuerySnapshot>;
   startCursor: SyncCursor;
   onChanges: (changes: RemoteChanges) => void;
@@ -27,7 +29,7 @@ interface SubscriptionOptions {
 
 /** Returns the unsubscribe function. */
 export function subscribeToEntries(options: SubscriptionOptions): () => void {
-  const { entries, readFromServer, startCursor, onChanges, onError } = options;
+  const { entries, key, readFromServer, startCursor, onChanges, onError } = options;
   let cursor = startCursor;
   let newestServerTime = startCursor;
   let isComplete = false;
@@ -57,7 +59,7 @@ export function subscribeToEntries(options: SubscriptionOptions): () => void {
     await probeServer();
     if (!isSubscribed || !isComplete) return;
     cursor = Math.max(cursor, serverTime);
-    onChanges({ entries: [], cursor });
+    onChanges({ documents: [], cursor });
   }
 
   function handleSnapshot(snapshot: QuerySnapshot) {
@@ -66,7 +68,7 @@ export function subscribeToEntries(options: SubscriptionOptions): () => void {
       .docChanges({ includeMetadataChanges: true })
       .filter(({ type, doc }) => type !== 'removed' && !doc.metadata.hasPendingWrites)
       .map(({ doc }) => doc);
-    const changedEntries = documents.map(parseEntryDocument);
+    const decodedDocuments = documents.flatMap((document) => decodeEntryDocument(key, document) ?? []);
     for (const document of documents) newestServerTime = Math.max(newestServerTime, getServerTime(document));
 
     const { fromCache, hasPendingWrites } = snapshot.metadata;
@@ -78,7 +80,7 @@ export function subscribeToEntries(options: SubscriptionOptions): () => void {
     }
     // A listener that loses the server reports no error. It only marks its snapshots as cached.
     if (fromCache) probeServer().catch(handleError);
-    onChanges({ entries: changedEntries, cursor: isComplete ? cursor : null });
+    onChanges({ documents: decodedDocuments, cursor: isComplete ? cursor : null });
   }
 
   const removeListener = onSnapshot(

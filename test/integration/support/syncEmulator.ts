@@ -10,8 +10,8 @@ import pRetry from 'p-retry';
 import { createNetworkLog } from '@/services/networkLog';
 import { joinWithCode, startSyncing } from '@/sync/engine/syncAccount';
 import { createFirebaseSyncClient } from '@/sync/firebase/createFirebaseSyncClient';
-import type { CloudLibrary } from '@/sync/SyncClient';
-import { type LibraryEntry, libraryEntrySchema } from '@mitacho/core/library/libraryEntry';
+import type { CloudLibrary, SyncClient } from '@/sync/SyncClient';
+import { knownEntrySchema, type LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
 import { createEmulatorConnection } from '../../../dev/app/connectEmulators';
 import { PROJECT_ID } from '../../../dev/stack/addresses';
@@ -27,6 +27,14 @@ export function waitUntilSynced(phone: SyncPhone, expectedLibrary?: object): Pro
   return waitUntil(() => {
     expect(phone.getStatus()).toEqual({ type: 'synced' });
     if (expectedLibrary) expect(phone.getLibrary()).toEqual(expectedLibrary);
+  });
+}
+
+export function postToFunction(name: string, data: unknown): Promise<Response> {
+  return fetch(`${emulatorStack.functionsUrl}/${name}`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify({ data }),
   });
 }
 
@@ -89,10 +97,17 @@ export function installSyncEmulator() {
     return { phoneA, phoneB };
   }
 
-  async function readCloudEntries(uid: string) {
-    const { docs } = await server.firestore.collection(`libraries/${uid}/entries`).orderBy('animeId').get();
-    return docs.map((snapshot) => libraryEntrySchema.parse(snapshot.data()));
+  /** Opens the library of a `client` that is signed in. */
+  async function openUnlockedLibrary(client: SyncClient, { uid, code }: { uid: string; code: string }) {
+    await client.unlockLibrary([code]);
+    return client.openLibrary(uid);
   }
 
-  return { server, createClient, startPhone, startLinkedPhones, readCloudEntries };
+  /** Resolves to the plain fields of each document. */
+  async function readCloudEntries(uid: string) {
+    const { docs } = await server.firestore.collection(`libraries/${uid}/entries`).orderBy('animeId').get();
+    return docs.map((snapshot) => knownEntrySchema.parse(snapshot.data()));
+  }
+
+  return { server, createClient, startPhone, startLinkedPhones, openUnlockedLibrary, readCloudEntries };
 }

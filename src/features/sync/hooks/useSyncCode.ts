@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/hooks/useStore';
-import { readSyncCode } from '@/sync/engine/syncAccount';
+import { readSyncCode } from '@/sync/engine/storedSyncCodes';
 import { formatSyncCode } from '@mitacho/core/sync/syncCode';
 
 /** `code` is undefined while secure storage is read, and null when this phone holds none. */
