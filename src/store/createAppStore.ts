@@ -8,6 +8,7 @@ import type { Persistence, RootState } from './storeTypes';
 
 const NO_PERSISTENCE: Persistence = {
   flushWrites: () => Promise.resolve(),
+  saveRestorePoint: () => Promise.resolve(),
   eraseStorage: () => Promise.resolve(),
 };
 

@@ -15,6 +15,8 @@ import { settingsReducer } from './settings/settingsSlice';
 import { storageStatusReducer } from './storage/storageStatusSlice';
 import { syncProgressReducer, titlesQueued } from './sync/syncProgressSlice';
 import { syncStatusReducer } from './sync/syncStatusSlice';
+import { recentChangesReducer } from './undo/recentChangesSlice';
+import { undoToastReducer } from './undo/undoToastSlice';
 
 /** Returns every slice to its initial state. */
 export const appStateReset = createAction('root/appStateReset');
@@ -38,6 +40,7 @@ const slicesReducer = combineReducers({
   // Caches.
   metadata: metadataReducer,
   scheduleCache: scheduleCacheReducer,
+  recentChanges: recentChangesReducer,
   // Held in memory only.
   api: baseApi.reducer,
   entryEditor: entryEditorReducer,
@@ -45,6 +48,7 @@ const slicesReducer = combineReducers({
   requestProgress: requestProgressReducer,
   storageStatus: storageStatusReducer,
   syncStatus: syncStatusReducer,
+  undoToast: undoToastReducer,
 });
 
 export const rootReducer: typeof slicesReducer = (state, action) => {

@@ -11,6 +11,7 @@ import { settings } from './settings';
 import { stats } from './stats';
 import { storage } from './storage';
 import { sync } from './sync';
+import { undo } from './undo';
 
 export const en = {
   backup,
@@ -26,4 +27,5 @@ export const en = {
   stats,
   storage,
   sync,
+  undo,
 };

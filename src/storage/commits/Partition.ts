@@ -1,7 +1,8 @@
 import type { z } from 'zod';
 
-import type { Manifest } from './manifest';
+import type { Manifest, ShardReference } from './manifest';
 
+/** Must not mutate `state`. A table that it returns by identity keeps its shards and is not validated again. */
 export type Migration = (state: Record<string, unknown>) => Record<string, unknown>;
 
 /** A top-level slice of the state that is read, validated and committed as a unit. */
@@ -25,10 +26,16 @@ export interface Commit {
   state: object;
   manifest: Manifest | null;
   manifestText: string | null;
+  /** The tables that a migration replaced in memory, so that their shards are out of date. */
+  migratedPaths?: string[];
 }
 
 export function getCurrentVersion({ migrations = [] }: Partition): number {
   return migrations.length + 1;
+}
+
+export function getReusableShards({ manifest, migratedPaths }: Commit, path: string): ShardReference[] {
+  return migratedPaths?.includes(path) ? [] : (manifest?.shardsByPath[path] ?? []);
 }
 
 export function createEmptyCommit(initialState: object): Commit {

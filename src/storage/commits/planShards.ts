@@ -4,18 +4,19 @@ import type { z } from 'zod';
 
 import type { ShardReference } from './manifest';
 import { computeChecksum, encodeShard, type Table } from './shardCodec';
+import type { ShardKeys } from './shardValues';
 
 const MAX_SHARD_ROW_COUNT = 500;
-/** A UTF-16 code unit takes at most 3 bytes in UTF-8, so a shard stays below 1 MB. */
-const MAX_SHARD_LENGTH = 330_000;
+/** Bounds the text that one edit encodes and writes again. Only a shard of one row is longer. */
+const MAX_SHARD_LENGTH = 100_000;
 
 interface ShardPlanInput {
   table: Table;
   rowSchema: z.ZodType;
   storedTable: Table;
   storedShards: ShardReference[];
-  /** Receives the text of a shard that has to be written, and returns its new key. */
-  addShard: (text: string) => string;
+  /** Receives the text of a shard that has to be written, and returns its new keys. */
+  addShard: (text: string) => ShardKeys;
 }
 
 /**
@@ -32,11 +33,10 @@ export function planShards(input: ShardPlanInput): ShardReference[] {
     return chunk(ids, Math.ceil(ids.length / shardCount)).flatMap((shardIds) => {
       const [firstId = 0] = shardIds;
       const text = encodeShard(table, shardIds);
-      if (text.length <= MAX_SHARD_LENGTH) {
-        return { key: addShard(text), firstId, rowCount: shardIds.length, checksum: computeChecksum(text) };
+      if (text.length <= MAX_SHARD_LENGTH || shardIds.length === 1) {
+        return { ...addShard(text), firstId, rowCount: shardIds.length, checksum: computeChecksum(text) };
       }
-      if (shardIds.length === 1) throw new Error(`Row id=${firstId} exceeds length=${MAX_SHARD_LENGTH}`);
-      return createShards(shardIds, 2);
+      return createShards(shardIds, Math.ceil(text.length / MAX_SHARD_LENGTH));
     });
   }
 

@@ -1,15 +1,19 @@
+import { partition as partitionArray } from 'es-toolkit/array/partition';
+
 import type { KeyValueStorage } from '../adapters/KeyValueStorage';
 import { findKeysByPrefix } from '../storageKeys';
 import {
   getShardKeyPrefix,
   listShardKeys,
+  listValueKeys,
   type Manifest,
   manifestSchema,
   manifestVersionSchema,
 } from './manifest';
 import { type Commit, getCurrentVersion, type Partition } from './Partition';
 import { StorageReadError } from '../storageErrors';
-import { computeChecksum, decodeShard, clearTables, getTable } from './shardCodec';
+import { decodeShard, clearTables, getTable } from './shardCodec';
+import { joinShardValues } from './shardValues';
 
 function parseManifest(partition: Partition, text: string): Manifest {
   const json: unknown = JSON.parse(text);
@@ -26,24 +30,37 @@ function parseManifest(partition: Partition, text: string): Manifest {
   return manifest;
 }
 
-function decodeState(partition: Partition, manifest: Manifest, shardTexts: (string | null)[]): object {
-  const { schema, migrations = [] } = partition;
-  const tables = Object.entries(manifest.shardsByPath);
-  const pendingMigrations = migrations.slice(manifest.version - 1);
-  const baseState = pendingMigrations.length === 0 ? schema.parse(manifest.state) : manifest.state;
-  const state = clearTables(baseState, Object.keys(manifest.shardsByPath));
-  const textByKey = new Map(listShardKeys(manifest).map((key, index) => [key, shardTexts[index]]));
+function migrateState(partition: Partition, manifest: Manifest, storedState: Record<string, unknown>) {
+  const { schema, migrations = [], rowSchemasByPath = {} } = partition;
+  const migratedState = migrations
+    .slice(manifest.version - 1)
+    .reduce((state, migrate) => migrate(state), storedState);
+  const [keptPaths, migratedPaths] = partitionArray(
+    Object.keys(rowSchemasByPath),
+    (path) => path in manifest.shardsByPath && getTable(migratedState, path) === getTable(storedState, path),
+  );
+  const state = clearTables(schema.parse(clearTables(migratedState, keptPaths)), keptPaths);
+  for (const path of keptPaths) Object.assign(getTable(state, path), getTable(storedState, path));
+  return { state, migratedPaths };
+}
 
-  for (const [path, shards] of tables) {
-    for (const { key, checksum } of shards) {
-      const text = textByKey.get(key);
-      if (!text || computeChecksum(text) !== checksum)
-        throw new Error(`Shard key=${key} does not match checksum=${checksum}`);
+function decodeState(partition: Partition, manifest: Manifest, values: (string | null)[]) {
+  const isCurrent = manifest.version === getCurrentVersion(partition);
+  const baseState = isCurrent ? partition.schema.parse(manifest.state) : manifest.state;
+  const state = clearTables(baseState, Object.keys(manifest.shardsByPath));
+  const valueByKey = new Map(listShardKeys(manifest).map((key, index) => [key, values[index]]));
+
+  for (const [path, shards] of Object.entries(manifest.shardsByPath)) {
+    for (const shard of shards) {
+      const text = joinShardValues(
+        shard,
+        listValueKeys(shard).map((key) => valueByKey.get(key)),
+      );
+      if (text === null) throw new Error(`Shard key=${shard.key} does not match checksum=${shard.checksum}`);
       decodeShard(text, getTable(state, path));
     }
   }
-  if (pendingMigrations.length === 0) return state;
-  return schema.parse(pendingMigrations.reduce((oldState, migrate) => migrate(oldState), state));
+  return isCurrent ? { state } : migrateState(partition, manifest, state);
 }
 
 /** Resolves to null when nothing is stored. Rejects with a `StorageReadError`, and never writes. */
@@ -63,7 +80,7 @@ export async function readCommit(storage: KeyValueStorage, partition: Partition)
     }
     const manifest = parseManifest(partition, manifestText);
     const shardTexts = await storage.getItems(listShardKeys(manifest)).catch(rejectAsUnreadable);
-    return { state: decodeState(partition, manifest, shardTexts), manifest, manifestText };
+    return { ...decodeState(partition, manifest, shardTexts), manifest, manifestText };
   } catch (error) {
     if (error instanceof StorageReadError) throw error;
     // Another browser tab may have committed, and removed the old shards, between the two reads.

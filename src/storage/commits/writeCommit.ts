@@ -1,14 +1,12 @@
-import { nanoid } from '@reduxjs/toolkit';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { KeyValueStorage, StorageItem } from '../adapters/KeyValueStorage';
 import { findKeysByPrefix } from '../storageKeys';
-import { getShardKeyPrefix, listShardKeys, type Manifest } from './manifest';
-import { type Commit, getCurrentVersion, type Partition } from './Partition';
+import { getShardKeyPrefix, listShardKeys, type Manifest, serializeManifest } from './manifest';
+import { type Commit, getCurrentVersion, getReusableShards, type Partition } from './Partition';
 import { planShards } from './planShards';
 import { clearTables, getTable } from './shardCodec';
-
-const SHARD_ID_LENGTH = 12;
+import { appendShardValues } from './shardValues';
 
 function planCommit(partition: Partition, lastCommit: Commit, state: object) {
   const { rowSchemasByPath = {} } = partition;
@@ -19,20 +17,14 @@ function planCommit(partition: Partition, lastCommit: Commit, state: object) {
     shardsByPath: {},
   };
   partition.schema.parse(manifest.state);
-  // The shards of an older version hold rows that were migrated in memory only.
-  const reusableManifest = lastCommit.manifest?.version === manifest.version ? lastCommit.manifest : null;
 
   for (const [path, rowSchema] of Object.entries(rowSchemasByPath)) {
     manifest.shardsByPath[path] = planShards({
       table: getTable(state, path),
       rowSchema,
       storedTable: getTable(lastCommit.state, path),
-      storedShards: reusableManifest?.shardsByPath[path] ?? [],
-      addShard(text) {
-        const key = getShardKeyPrefix(partition.key) + nanoid(SHARD_ID_LENGTH);
-        newShards.push([key, text]);
-        return key;
-      },
+      storedShards: getReusableShards(lastCommit, path),
+      addShard: (text) => appendShardValues(newShards, partition.key, text),
     });
   }
   return { manifest, newShards };
@@ -52,7 +44,7 @@ async function replaceManifest(
   const { manifest, newShards } = planCommit(partition, lastCommit, state);
   if (isEqual(manifest, lastCommit.manifest)) return { ...lastCommit, state };
 
-  const manifestText = JSON.stringify(manifest);
+  const manifestText = serializeManifest(manifest);
   const isCommitted = await storage.compareAndSet({
     key: partition.key,
     expectedValue: lastCommit.manifestText,

@@ -3,11 +3,14 @@ import pLimit from 'p-limit';
 import type { AppStore } from '@/store/createAppStore';
 import { appStateReset, slicesReplaced } from '@/store/rootReducer';
 import { selectHasWriteFailed, writeFailureChanged } from '@/store/storage/storageStatusSlice';
+import type { EntriesByAnimeId } from '@mitacho/core/library/libraryEntry';
 
 import type { KeyValueStorage } from '../adapters/KeyValueStorage';
 import { DETAIL_CACHE_KEY_PREFIX, removeKeysByPrefix } from '../storageKeys';
 import { mergeStates } from './mergeStates';
 import type { OpenPartition } from './openPartition';
+import type { RestorePointReason } from '../restorePoints/RestorePoint';
+import { writeRestorePoint } from '../restorePoints/writeRestorePoint';
 import { StorageWriteError } from '../storageErrors';
 
 const MAX_CONFLICT_COUNT = 10;
@@ -15,6 +18,7 @@ const MAX_CONFLICT_COUNT = 10;
 /** Runs every operation on the stored state, one at a time. */
 export function createStateWriter(storage: KeyValueStorage, partitions: OpenPartition[], store: AppStore) {
   const runExclusive = pLimit(1);
+  let eraseCount = 0;
 
   async function mergeStoredState(partition: OpenPartition, cause: 'conflict' | 'notification') {
     const baseState = partition.getStoredState();
@@ -75,9 +79,20 @@ export function createStateWriter(storage: KeyValueStorage, partitions: OpenPart
     );
   }
 
+  function saveRestorePoint(entries: EntriesByAnimeId, reason: RestorePointReason) {
+    const library = partitions.find(({ kind }) => kind === 'library');
+    const requestedEraseCount = eraseCount;
+    return runExclusive(async () => {
+      // `entries` must not outlive an erasure that was queued before this write.
+      if (eraseCount === requestedEraseCount)
+        await writeRestorePoint(storage, entries, reason, library?.getCommit());
+    });
+  }
+
   async function eraseStorage() {
     await storage.removeItems(await storage.getAllKeys());
     partitions.forEach((partition) => partition.resetState());
+    eraseCount += 1;
     store.dispatch(appStateReset());
   }
 
@@ -85,6 +100,7 @@ export function createStateWriter(storage: KeyValueStorage, partitions: OpenPart
     writeChanges: () => runExclusive(writeChanges),
     mergeChangedKeys: (keys: readonly string[]) => runExclusive(mergeChangedKeys, keys),
     removeOrphanedShards: () => runExclusive(removeOrphanedShards),
+    saveRestorePoint,
     eraseStorage: () => runExclusive(eraseStorage),
   };
 }

@@ -38,6 +38,7 @@ export async function openAppStore(services: Services): Promise<AppStore> {
   const reducer = persistReducer<RootState>(persistConfig, rootReducer) as unknown as Reducer<RootState>;
   const store = createAppStore(services, reducer, {
     flushWrites: () => writer.writeChanges(),
+    saveRestorePoint: (entries, reason) => writer.saveRestorePoint(entries, reason),
     eraseStorage: () => writer.eraseStorage(),
   });
   const writer: StateWriter = createStateWriter(storage, partitions, store);

@@ -43,6 +43,7 @@ export async function openPartition(storage: KeyValueStorage, partition: RootPar
     key,
     kind,
     getStoredState: () => lastCommit.state,
+    getCommit: () => lastCommit,
     hasCommit: () => lastCommit.manifest !== null,
     /** Resolves to false when another writer has committed since this one last read or wrote. */
     async writeState(state: object): Promise<boolean> {

@@ -14,7 +14,7 @@ import { timestampSchema } from '@mitacho/core/primitives';
 import { settingsSchema } from '@mitacho/core/settings';
 
 import type { Partition } from '../commits/Partition';
-import { migrateSyncProgress } from '../migrations/migrateSyncProgress';
+import { LIBRARY_MIGRATIONS } from '../migrations/libraryMigrations';
 import { LIBRARY_KEY } from '../storageKeys';
 
 type ObjectSliceKey = {
@@ -26,6 +26,7 @@ export type RootPartition = Partition<ObjectSliceKey>;
 export const LIBRARY_PARTITION: RootPartition = {
   key: LIBRARY_KEY,
   kind: 'library',
+  migrations: LIBRARY_MIGRATIONS,
   schema: z.object({
     entries: z.record(z.string(), libraryEntrySchema),
     syncProgress: syncProgressStateSchema,
@@ -39,8 +40,15 @@ export const LIBRARY_PARTITION: RootPartition = {
     'syncProgress.unreadableTitles': syncProgressStateSchema.shape.unreadableTitles.valueType,
     importSnapshot: importSnapshotRecordSchema,
   },
-  migrations: [migrateSyncProgress],
 };
+
+/** The entries in `changes` are validated as rows of the library. */
+const recentChangeSchema = z.object({
+  id: z.int(),
+  changedAt: timestampSchema,
+  edit: z.object({ type: z.string() }),
+  changes: z.array(z.unknown()).min(1),
+});
 
 /** Every persisted slice, in the order of writing: the viewer's data gets the remaining disk space first. */
 export const PARTITIONS: RootPartition[] = [
@@ -50,6 +58,12 @@ export const PARTITIONS: RootPartition[] = [
   { key: 'recentSearches', kind: 'preference', schema: recentSearchesStateSchema },
   { key: 'scheduleFilter', kind: 'preference', schema: scheduleFilterStateSchema },
   { key: 'backup', kind: 'preference', schema: backupStateSchema },
+  {
+    key: 'recentChanges',
+    kind: 'cache',
+    schema: z.object({ byId: z.record(z.string(), recentChangeSchema) }),
+    rowSchemasByPath: { byId: recentChangeSchema },
+  },
   {
     key: 'metadata',
     kind: 'cache',

@@ -9,7 +9,6 @@ import type { EntryChange } from '@mitacho/core/library/libraryEntry';
 import { selectImportUndo } from './backupSelectors';
 import { type ImportSnapshot, importSnapshotReplaced } from './importSnapshotSlice';
 import { type RestoredEntry, restoreEntries } from '../library/restoreEntries';
-import { undoStepDiscarded } from '../library/entryEditorSlice';
 import type { AppThunk } from '../storeTypes';
 
 function createSnapshot(changes: readonly EntryChange[]): ImportSnapshot {
@@ -30,7 +29,6 @@ function commitEntries(entries: RestoredEntry[], snapshot: ImportSnapshot): AppT
     dispatch(restoreEntries(entries));
     dispatch(importSnapshotReplaced(snapshot));
     // The last edit's undo step holds entries from before this commit.
-    dispatch(undoStepDiscarded());
   };
 }
 

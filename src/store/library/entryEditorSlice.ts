@@ -1,18 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { AnimeCache } from '@mitacho/core/catalogue/anime';
-import type { EntryEdit } from '@mitacho/core/library/entryRules';
-import type { EntryChange } from '@mitacho/core/library/libraryEntry';
 
 /** A title to edit. `anime` is needed only when the library may not hold its metadata yet. */
 export interface EditTarget {
   animeId: number;
   anime?: AnimeCache;
-}
-
-export interface UndoStep {
-  edit: EntryEdit;
-  changes: EntryChange[];
 }
 
 export type EditorOverlay =
@@ -24,12 +17,11 @@ export type EditorOverlay =
 
 interface EntryEditorState {
   overlay: EditorOverlay | null;
-  undoStep: UndoStep | null;
   /** Text in a progress field that has not been applied yet. */
   progressDraft: { target: EditTarget; text: string } | null;
 }
 
-const initialState: EntryEditorState = { overlay: null, undoStep: null, progressDraft: null };
+const initialState: EntryEditorState = { overlay: null, progressDraft: null };
 
 const entryEditorSlice = createSlice({
   name: 'entryEditor',
@@ -44,15 +36,8 @@ const entryEditorSlice = createSlice({
     progressDraftChanged(state, { payload }: PayloadAction<EntryEditorState['progressDraft']>) {
       state.progressDraft = payload;
     },
-    undoStepRecorded(state, { payload }: PayloadAction<UndoStep>) {
-      state.undoStep = payload;
-    },
-    undoStepDiscarded(state) {
-      state.undoStep = null;
-    },
   },
 });
 
-export const { overlayOpened, overlayClosed, progressDraftChanged, undoStepRecorded, undoStepDiscarded } =
-  entryEditorSlice.actions;
+export const { overlayOpened, overlayClosed, progressDraftChanged } = entryEditorSlice.actions;
 export const entryEditorReducer = entryEditorSlice.reducer;

@@ -59,7 +59,7 @@ describe('a library that cannot be read', () => {
     ['a changed status', 'shard', (text) => text.replace('"want"', '"watching"'), 'corrupt'],
     ['a missing column', 'shard', (text) => text.replace('"status"', '"other"'), 'corrupt'],
     ['a duplicate id', 'shard', (text) => text.replace('"ids":[1,2', '"ids":[2,2'), 'corrupt'],
-    ['a newer version', 'manifest', () => '{"version":2,"layout":"unknown"}', 'newerVersion'],
+    ['a newer version', 'manifest', () => '{"version":3,"layout":"unknown"}', 'newerVersion'],
   ])('%s in the %s stops the launch and overwrites nothing', async (_name, target, damageText, reason) => {
     const storage = await createSeededStorage(seed);
     const key = target === 'manifest' ? 'library' : findKeys(storage, 'library:')[0]!;

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { importEntries, undoImport } from '@/store/backup/importEntries';
-import { undoLastEdit } from '@/store/library/editEntries';
+import { undoLastEdit } from '../../fakes/undoLastEdit';
 import { isPending } from '@/sync/engine/reconcileEntries';
 import { joinWithCode, pauseSync, resumeSync } from '@/sync/engine/syncAccount';
 import { SyncError } from '@/sync/SyncClient';

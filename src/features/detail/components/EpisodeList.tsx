@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { toggleEpisode } from '@/store/library/editEntries';
+import { toggleEpisode } from '@/store/library/editProgress';
 import type { EditTarget } from '@/store/library/entryEditorSlice';
 import { selectEntry } from '@/store/library/librarySelectors';
 import type { Episode } from '@mitacho/core/catalogue/animeDetail';

@@ -28,12 +28,13 @@ export function EntryOverlays() {
 function ActiveOverlay() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { overlay, undoStep } = useAppSelector((state) => state.entryEditor);
+  const overlay = useAppSelector((state) => state.entryEditor.overlay);
+  const toast = useAppSelector((state) => state.undoToast);
   const closeOverlay = () => void dispatch(overlayClosed());
 
   if (!overlay) {
-    const firstChange = undoStep?.changes[0];
-    return firstChange && <UndoToast undoStep={undoStep} firstChange={firstChange} />;
+    const firstChange = toast?.change.changes[0];
+    return firstChange && <UndoToast {...toast} firstChange={firstChange} />;
   }
   switch (overlay.type) {
     case 'entry':

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/controls/IconButton';
 import { TextField } from '@/components/controls/TextField';
 import { useAppDispatch } from '@/hooks/useStore';
-import { stepProgress } from '@/store/library/editEntries';
+import { stepProgress } from '@/store/library/editProgress';
 import type { EditTarget } from '@/store/library/entryEditorSlice';
 import { spacing } from '@/theme';
 

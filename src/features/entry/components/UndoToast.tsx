@@ -1,5 +1,4 @@
 import { useSegments } from 'expo-router';
-import type { TFunction } from 'i18next';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
@@ -9,47 +8,38 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
 import { useLayout } from '@/hooks/useLayout';
 import { useAppDispatch } from '@/hooks/useStore';
-import { undoLastEdit } from '@/store/library/editEntries';
-import { overlayOpened, type UndoStep, undoStepDiscarded } from '@/store/library/entryEditorSlice';
+import { overlayOpened } from '@/store/library/entryEditorSlice';
+import { undoChange } from '@/store/undo/undoChange';
+import { type UndoToastContent, undoToastDismissed, undoToastShown } from '@/store/undo/undoToastSlice';
 import { colors, contentWidths, radii, shadows, spacing } from '@/theme';
-import type { EntryEdit } from '@mitacho/core/library/entryRules';
 import { type EntryChange, isWatchedStatus } from '@mitacho/core/library/libraryEntry';
 
 import { useEntryEditor } from '../hooks/useEntryEditor';
+import { describeChange } from '../utils/describeChange';
 
 const TOAST_DURATION_MS = 10_000;
 const TAB_BAR_CLEARANCE = 72;
 
-function describeEdit(t: TFunction, edit: EntryEdit, { previousEntry, entry }: EntryChange): string {
-  if (edit.type === 'remove') return t('entry.toast.removed');
-  if (edit.type === 'completionDate') return t('entry.toast.completionDate');
-  if (
-    edit.type === 'progress' &&
-    previousEntry?.status === entry.status &&
-    previousEntry.inactiveReason === entry.inactiveReason
-  )
-    return t('entry.toast.progress', { watchedEpisodes: entry.watchedEpisodes });
-  const status = entry.inactiveReason
-    ? t(`common.inactiveReason.${entry.inactiveReason}`)
-    : t(`common.status.${entry.status}`);
-  return t(previousEntry ? 'entry.toast.moved' : 'entry.toast.added', { status });
-}
-
-export function UndoToast({ undoStep, firstChange }: { undoStep: UndoStep; firstChange: EntryChange }) {
+export function UndoToast({ change, outcome, firstChange }: UndoToastContent & { firstChange: EntryChange }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { bottom } = useSafeAreaInsets();
   const { hasTopNavigation } = useLayout();
   const isAboveTabBar = useSegments()[0] === '(tabs)' && !hasTopNavigation;
-  const { edit, changes } = undoStep;
+  const { edit, changes } = change;
   const { title } = useEntryEditor({ animeId: firstChange.entry.animeId });
-  const message = describeEdit(t, edit, firstChange);
+  const message = outcome ? t(`undo.outcome.${outcome}`) : describeChange(t, change);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
-    const timer = setTimeout(() => dispatch(undoStepDiscarded()), TOAST_DURATION_MS);
+    const timer = setTimeout(() => dispatch(undoToastDismissed()), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [dispatch, message, undoStep]);
+  }, [dispatch, message, change]);
+
+  function handleUndo() {
+    const result = dispatch(undoChange(change.id));
+    if (result && result !== 'reverted') dispatch(undoToastShown({ change, outcome: result }));
+  }
 
   return (
     <View style={[styles.container, { bottom: bottom + (isAboveTabBar ? TAB_BAR_CLEARANCE : spacing.md) }]}>
@@ -61,7 +51,7 @@ export function UndoToast({ undoStep, firstChange }: { undoStep: UndoStep; first
           </AppText>
         </View>
         <View style={styles.actions}>
-          {edit.type === 'status' && isWatchedStatus(edit.status) && (
+          {!outcome && edit.type === 'status' && isWatchedStatus(edit.status) && (
             <Button
               variant="text"
               label={t('entry.toast.changeDate')}
@@ -75,7 +65,7 @@ export function UndoToast({ undoStep, firstChange }: { undoStep: UndoStep; first
               }
             />
           )}
-          <Button variant="text" label={t('common.actions.undo')} onPress={() => dispatch(undoLastEdit())} />
+          {!outcome && <Button variant="text" label={t('common.actions.undo')} onPress={handleUndo} />}
         </View>
       </View>
     </View>

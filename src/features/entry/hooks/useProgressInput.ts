@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { commitProgressDraft } from '@/store/library/editEntries';
+import { commitProgressDraft } from '@/store/library/editProgress';
 import { type EditTarget, progressDraftChanged } from '@/store/library/entryEditorSlice';
 import { parseWholeNumber } from '@mitacho/core/library/parseWholeNumber';
 

@@ -15,7 +15,7 @@ import { AiringStatus } from '@/features/schedule';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useAppDispatch } from '@/hooks/useStore';
-import { stepProgress } from '@/store/library/editEntries';
+import { stepProgress } from '@/store/library/editProgress';
 import type { LibraryLayout } from '@/store/library/libraryViewSlice';
 import { spacing, statusColorNames } from '@/theme';
 import { isWatchedStatus, type LibraryEntry } from '@mitacho/core/library/libraryEntry';

@@ -1,0 +1,25 @@
+export const undo = {
+  title: 'Recent changes',
+  hint: 'Your last {{limit, number}} changes on this device. Undoing one keeps what you changed afterwards.',
+  emptyTitle: 'No changes to undo',
+  emptyMessage: 'When you add, edit or remove a title, the change is listed here.',
+  undoLabel: 'Undo: {{change}}, {{subject}}',
+  severalTitles: '{{title}} and {{otherCount, number}} more',
+  outcome: {
+    reverted: 'Undone',
+    partial: 'Partly undone. Later changes were kept.',
+    superseded: 'Not undone, to keep a later change.',
+  },
+  change: {
+    episodeDate: 'Watch date changed',
+    startDate: 'Start date changed',
+    rewatch: 'Rewatch started',
+    rewatchEnd: { finished: 'Rewatch finished', abandoned: 'Rewatch stopped' },
+    rewatchCount: 'Rewatch count changed',
+    score: 'Score set to {{score}}',
+    scoreCleared: 'Score cleared',
+    topRank: 'Top 10 changed',
+    note: 'Note edited',
+    tags: 'Tags changed',
+  },
+} as const;

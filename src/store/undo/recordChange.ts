@@ -1,0 +1,62 @@
+import { HOUR_MS } from '@mitacho/core/duration';
+import type { EntryEdit } from '@mitacho/core/library/entryRules';
+import { isSameVersion } from '@mitacho/core/library/fieldGroups';
+import { getCurrentProgress } from '@mitacho/core/library/progress';
+import type { RevertibleChange } from '@mitacho/core/library/revertChange';
+import { formatTimestamp } from '@mitacho/core/primitives';
+
+import { needsUndoToast } from './needsUndoToast';
+import { changeRecorded, type RecentChange, selectRecentChanges } from './recentChangesSlice';
+import { undoToastShown } from './undoToastSlice';
+import type { AppThunk } from '../storeTypes';
+
+/** Last week's episode and today's stay separate changes. */
+const MAX_COALESCING_INTERVAL_MS = HOUR_MS;
+
+/**
+ * Returns the title's change when `change` is a keystroke in a note, or +1s that changed nothing else. One that
+ * also added or moved the title stays apart, so that its Undo does not take the later episodes.
+ */
+function getCoalescibleChange({ edit, changes }: RecentChange): RevertibleChange | undefined {
+  const [change] = changes;
+  if (changes.length !== 1 || !change?.previousEntry) return undefined;
+  const { previousEntry, entry } = change;
+  const isAdvance =
+    edit.type === 'progress' &&
+    edit.isDated &&
+    previousEntry.status === entry.status &&
+    previousEntry.inactiveReason === entry.inactiveReason &&
+    getCurrentProgress(entry, null) > getCurrentProgress(previousEntry, null);
+  return edit.type === 'note' || isAdvance ? change : undefined;
+}
+
+/** Returns null when `change` does not continue `lastChange`. */
+function coalesceChanges(lastChange: RecentChange, change: RecentChange): RecentChange | null {
+  const earlier = getCoalescibleChange(lastChange);
+  const later = getCoalescibleChange(change);
+  const isContinuation =
+    earlier &&
+    later?.previousEntry &&
+    lastChange.edit.type === change.edit.type &&
+    Date.parse(change.changedAt) - Date.parse(lastChange.changedAt) < MAX_COALESCING_INTERVAL_MS &&
+    isSameVersion(earlier.entry, later.previousEntry);
+  return isContinuation
+    ? { ...change, id: lastChange.id, changes: [{ ...earlier, entry: later.entry }] }
+    : null;
+}
+
+/** Adds a real edit to the recent changes. */
+export function recordChange(edit: EntryEdit, changes: RevertibleChange[]): AppThunk {
+  return (dispatch, getState) => {
+    const nowMs = Date.now();
+    const [lastChange] = selectRecentChanges(getState());
+    // Seconds keep the ids of two browser tabs apart, and within the range of keys that an object orders.
+    const id = Math.max(Math.floor(nowMs / 1_000), (lastChange?.id ?? 0) + 1);
+    const change: RecentChange = { id, changedAt: formatTimestamp(nowMs), edit, changes };
+    const hasToast = needsUndoToast(edit, changes);
+    // The change that the toast names must not grow while its Undo is offered.
+    const canCoalesce = !hasToast && lastChange && getState().undoToast?.change.id !== lastChange.id;
+    dispatch(changeRecorded((canCoalesce ? coalesceChanges(lastChange, change) : null) ?? change));
+    if (hasToast) dispatch(undoToastShown({ change }));
+  };
+}
