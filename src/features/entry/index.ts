@@ -1,3 +1,4 @@
+export { DateSheet } from './components/dates/DateSheet';
 export { EntryOverlays } from './components/EntryOverlays';
 export { LibraryStatusTag } from './components/LibraryStatusTag';
 export { ProgressStepper } from './components/ProgressStepper';

@@ -21,11 +21,15 @@ export const entry = {
   },
   completionDate: {
     label: 'Finish date',
-    today: 'Today',
-    aired: 'When it aired',
     airedPerTitle: 'Each title gets its own last air date',
-    unknown: 'Unknown',
     unknownHint: 'Counts in all time, and in no season',
+  },
+  date: {
+    current: 'Currently {{date}}',
+    today: 'Today',
+    yesterday: 'Yesterday',
+    aired: 'When it aired',
+    unknown: 'Unknown',
     custom: 'Another date',
     hint: 'Leave the day or the month empty if you don’t remember it.',
     year: 'Year',
@@ -35,7 +39,13 @@ export const entry = {
       year: 'Enter the year with four digits.',
       month: 'Enter a month from 1 to 12.',
       day: 'That month has no such day.',
-      future: 'The finish date can’t be in the future.',
+      future: 'The date can’t be in the future.',
+      incomplete: 'Enter the month and the day too.',
+    },
+    beforePremiere: {
+      title: 'Before it aired?',
+      message: 'You chose {{date}}, but {{title}} first aired later ({{premiere}}).',
+      confirm: 'Use this date',
     },
   },
   toast: {

@@ -3,6 +3,7 @@ import { common } from './common';
 import { comparison } from './comparison';
 import { detail } from './detail';
 import { entry } from './entry';
+import { history } from './history';
 import { library } from './library';
 import { privacy } from './privacy';
 import { schedule } from './schedule';
@@ -19,6 +20,7 @@ export const en = {
   comparison,
   detail,
   entry,
+  history,
   library,
   privacy,
   schedule,

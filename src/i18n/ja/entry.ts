@@ -23,12 +23,16 @@ export const entry: Translation<typeof english> = {
     cancel: 'あとで',
   },
   completionDate: {
-    label: '観終えた日',
-    today: '今日',
-    aired: '放送当時',
+    label: '視聴完了日',
     airedPerTitle: '作品ごとの最終放送日になります',
+    unknownHint: '通算には数え、どのシーズンにも数えません',
+  },
+  date: {
+    current: '現在の日付：{{date}}',
+    today: '今日',
+    yesterday: '昨日',
+    aired: '放送当時',
     unknown: '不明',
-    unknownHint: '通算には数え、どの季節にも数えません',
     custom: '日付を指定',
     hint: '覚えていなければ、月や日は空欄のままで構いません。',
     year: '年',
@@ -39,6 +43,12 @@ export const entry: Translation<typeof english> = {
       month: '月は1〜12で入力してください。',
       day: 'その月には存在しない日です。',
       future: '未来の日付は指定できません。',
+      incomplete: '月と日も入力してください。',
+    },
+    beforePremiere: {
+      title: '放送開始より前の日付です',
+      message: '『{{title}}』の放送開始は{{premiere}}です。{{date}}で記録しますか？',
+      confirm: 'この日付で記録',
     },
   },
   toast: {

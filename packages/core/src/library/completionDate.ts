@@ -90,3 +90,26 @@ export function getAiredDate({ airedTo, year }: AnimeCache): PartialDate | undef
   if (airedTo) return getUtcDate(airedTo);
   return year === null ? undefined : { year };
 }
+
+/** Returns the first air date, or the release year alone when that date is unknown. */
+export function getPremiereDate({ airedFrom, year }: AnimeCache): PartialDate | undefined {
+  if (airedFrom) return parsePartialDate(airedFrom);
+  return year === null ? undefined : { year };
+}
+
+/** Compares at the lower of the two precisions, so 2023 is not before October 2023. */
+export function isDateBefore(date: PartialDate, otherDate: PartialDate): boolean {
+  const text = formatPartialDate(date);
+  return text < formatPartialDate(otherDate).slice(0, text.length);
+}
+
+export function getPreviousDate({ year, month, day }: Required<PartialDate>): Required<PartialDate> {
+  return getUtcDate(new Date(Date.UTC(year, month - 1, day - 1)).toISOString());
+}
+
+/** Returns the finish date of the rewatch at `rewatchIndex`, or of the first viewing without it. */
+export function getFinishDate(entry: LibraryEntry, rewatchIndex?: number): PartialDate | null {
+  if (rewatchIndex === undefined) return getCompletionDate(entry);
+  const finishedOn = entry.rewatches?.[rewatchIndex]?.finishedOn;
+  return finishedOn ? parsePartialDate(finishedOn) : null;
+}

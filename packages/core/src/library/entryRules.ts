@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 
-import { formatPartialDate, isFutureDate, type PartialDate } from './completionDate';
+import { formatPartialDate, isFutureDate, parsePartialDate, type PartialDate } from './completionDate';
 import {
   assembleEntry,
   assignFields,
@@ -38,7 +38,8 @@ export type EntryEdit =
   | { type: 'status'; status: LibraryStatus }
   /** Applies to the active rewatch when there is one. `isDated` logs the added episodes today. */
   | { type: 'progress'; watchedEpisodes: number; isDated?: boolean }
-  | { type: 'episodeDate'; range: EpisodeRange; date: string | null }
+  /** With `includesFinish`, the finish date of that viewing becomes `date` too. */
+  | { type: 'episodeDate'; range: EpisodeRange; date: string | null; includesFinish?: boolean }
   | { type: 'startDate'; date: PartialDate | null }
   | { type: 'completionDate'; date: PartialDate | 'aired' | null; rewatchIndex?: number }
   | { type: 'inactiveReason'; inactiveReason: InactiveReason | null }
@@ -71,8 +72,12 @@ function computeEditedEntry(
       return setStatus(entry, edit.status, context);
     case 'progress':
       return setProgress(entry, edit.watchedEpisodes, edit.isDated ?? false, context);
-    case 'episodeDate':
-      return setEpisodeDate(entry, edit.range, edit.date, context);
+    case 'episodeDate': {
+      const movedEntry = setEpisodeDate(entry, edit.range, edit.date, context);
+      if (!edit.includesFinish) return movedEntry;
+      const finishDate = edit.date === null ? null : parsePartialDate(edit.date);
+      return setFinishDate(movedEntry, finishDate, edit.range.rewatchIndex, context.nowMs);
+    }
     case 'startDate':
       if (edit.date && isFutureDate(edit.date, context.nowMs)) return entry;
       return assignFields(entry, { startedOn: edit.date ? formatPartialDate(edit.date) : undefined });

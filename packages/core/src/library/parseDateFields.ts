@@ -7,7 +7,7 @@ export const DATE_FIELD_NAMES = ['year', 'month', 'day'] as const;
 
 type DateFieldName = (typeof DATE_FIELD_NAMES)[number];
 export type DateFields = Record<DateFieldName, string>;
-export type DateError = DateFieldName | 'future';
+export type DateError = DateFieldName | 'future' | 'incomplete';
 
 const MAX_YEAR = 9999;
 
@@ -16,15 +16,17 @@ function parseInRange(text: string, minimum: number, maximum: number): number | 
   return value !== null && value >= minimum && value <= maximum ? value : undefined;
 }
 
-/** An empty `day` gives a month, and an empty `day` and `month` give a year. */
+/** Without `requiresDay`, an empty `day` gives a month, and an empty `day` and `month` give a year. */
 export function parseDateFields(
   fields: DateFields,
   nowMs: number,
+  requiresDay = false,
 ): { date: PartialDate } | { error: DateError } {
   const year = parseInRange(fields.year, MIN_COMPLETION_YEAR, MAX_YEAR);
   if (year === undefined) return { error: 'year' };
   const date: PartialDate = { year };
   const hasDay = fields.day.trim() !== '';
+  if (requiresDay && !hasDay) return { error: 'incomplete' };
   if (hasDay || fields.month.trim() !== '') {
     date.month = parseInRange(fields.month, 1, 12);
     if (date.month === undefined) return { error: 'month' };

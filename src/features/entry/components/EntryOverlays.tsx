@@ -7,8 +7,8 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { overlayClosed } from '@/store/library/entryEditorSlice';
 import { MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/library/libraryEntry';
 
-import { CompletionDateSheet } from './CompletionDateSheet';
 import { CompletionPrompt } from './CompletionPrompt';
+import { CompletionDateSheet } from './dates/CompletionDateSheet';
 import { EntrySheet } from './EntrySheet';
 import { QuickAddSheet } from './StatusSheet';
 import { UndoToast } from './UndoToast';

@@ -51,7 +51,7 @@ export function EntrySheet({ target, onClose }: { target: EditTarget; onClose: (
       {entry && isWatchedStatus(entry.status) && (
         <SelectField
           label={t('entry.completionDate.label')}
-          value={completionDate ? formatDate(completionDate) : t('entry.completionDate.unknown')}
+          value={completionDate ? formatDate(completionDate) : t('entry.date.unknown')}
           onPress={() => dispatch(overlayOpened({ type: 'completionDate', animeIds: [target.animeId] }))}
         />
       )}

@@ -1,0 +1,25 @@
+export const history = {
+  title: 'History',
+  episode: 'Episode {{first}}',
+  episodeRange: 'Episodes {{first}}–{{last}}',
+  finished: 'Finished',
+  rewatch: 'Rewatch',
+  totals: { episodes: 'Episodes', finishes: 'Finished', days: 'Days' },
+  moveToYesterday: 'Move to yesterday: {{record}}',
+  moveToYesterdayShort: 'Yesterday',
+  changeDate: 'Change date: {{record}}',
+  dateSheet: {
+    title: 'Move to another day',
+    previousDay: 'The day before',
+    clear: 'Clear date',
+    clearHint: 'Stays watched, and leaves the history',
+  },
+  filter: { range: '{{from}} – {{to}}', from: 'From {{from}}', to: 'Until {{to}}', clear: 'Show all' },
+  empty: {
+    title: 'No history yet',
+    message: 'Tap +1 after an episode, and it is listed here under its day.',
+    filtered: 'Nothing watched on these days',
+    invalidFilter: 'This link has no valid dates',
+  },
+  undatedNote: 'Episodes without a date, such as those typed as a number, are not listed.',
+} as const;

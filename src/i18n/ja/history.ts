@@ -1,0 +1,28 @@
+import type { history as english } from '../en/history';
+import type { Translation } from '../Translation';
+
+export const history: Translation<typeof english> = {
+  title: '視聴履歴',
+  episode: '第{{first}}話',
+  episodeRange: '第{{first}}〜{{last}}話',
+  finished: '視聴完了',
+  rewatch: '再視聴',
+  totals: { episodes: '話数', finishes: '視聴完了', days: '日数' },
+  moveToYesterday: '昨日に移動：{{record}}',
+  moveToYesterdayShort: '昨日に',
+  changeDate: '日付を変更：{{record}}',
+  dateSheet: {
+    title: '別の日に移動',
+    previousDay: '1日前',
+    clear: '日付を消す',
+    clearHint: '視聴済みのまま、履歴から外します',
+  },
+  filter: { range: '{{from}}〜{{to}}', from: '{{from}}以降', to: '{{to}}まで', clear: 'すべて表示' },
+  empty: {
+    title: '視聴履歴はまだありません',
+    message: '観たあとに「+1」を押すと、その日の記録としてここに並びます。',
+    filtered: 'この期間の記録はありません',
+    invalidFilter: 'リンクの日付が正しくありません',
+  },
+  undatedNote: '数字で入力した話数など、日付のないエピソードは表示されません。',
+};
