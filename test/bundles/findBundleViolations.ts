@@ -40,7 +40,8 @@ function findSourceViolation(source: string, isFirstWebLoad: boolean): string | 
     return 'is a Firebase package that sync does not need';
   if (TRACKING_PACKAGE_PATTERN.test(PACKAGE_NAME_PATTERN.exec(source)?.[1] ?? ''))
     return 'is an analytics, ads, crash or messaging SDK';
-  const isLazySource = firebasePackage ?? (screenFeature && !FIRST_SCREEN_FEATURES.includes(screenFeature));
+  const isSyncSource = firebasePackage !== undefined || source.includes('/node_modules/@noble/');
+  const isLazySource = isSyncSource || (screenFeature && !FIRST_SCREEN_FEATURES.includes(screenFeature));
   return isFirstWebLoad && isLazySource ? 'belongs outside the first web load' : undefined;
 }
 

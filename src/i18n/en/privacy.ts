@@ -100,10 +100,12 @@ export const privacy = {
     confirmTitle: 'Erase everything?',
     confirmMessage:
       'Your library, settings, search history and cached data are removed from this device. This cannot be undone.',
+    unsentHint: 'Erasing loses these changes. Sync or export a backup first to keep them.',
     exportFirst: 'Export a backup first',
     cloudQuestion: 'And the cloud copy?',
     keepCloud: 'Keep the cloud copy',
-    keepCloudDescription: 'Other phones keep syncing. This one forgets the sync code, so note it down first.',
+    keepCloudDescription:
+      'Other phones keep syncing. This one forgets the sync code below, so note it down first.',
     deleteCloud: 'Delete the cloud copy too',
     deleteCloudDescription: 'Other phones stop syncing and keep their own libraries.',
     confirm: 'Erase',

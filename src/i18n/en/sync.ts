@@ -25,6 +25,9 @@ export const sync = {
   },
   setup: {
     stored: 'The cloud stores your titles with their status, progress, score and dates.',
+    encrypted: 'Notes, tags and watch history are encrypted on this phone. Only your sync code unlocks them.',
+    upload: 'Upload this library',
+    uploadHint: 'The cloud copy was deleted or cannot be found. Start a new one from this phone.',
     notStored: 'No name, email or password. A sync code links your phones.',
     start: 'Start syncing',
     join: 'I have a sync code',
@@ -54,6 +57,8 @@ export const sync = {
     copied: 'Copied',
     copyFailed: 'The code could not be copied. Select it, or write it down.',
     missing: 'This phone does not have the current code. Look it up on another phone, or replace it.',
+    unconfirmed: 'Replacing the code was interrupted',
+    unconfirmedHint: 'The code may already be {{code}}. Keep both until this phone has synced again.',
     replace: 'Replace code',
     replaceTitle: 'Replace the sync code?',
     replaceMessage:
@@ -69,6 +74,17 @@ export const sync = {
     phone: 'Keep this phone’s version',
     phoneHint: 'Your other phones take what this phone recorded.',
     action: 'Merge libraries',
+  },
+  unlink: {
+    action: 'Unlink this phone',
+    rowHint: 'Forget the sync code, and keep the library.',
+    title: 'Unlink this phone?',
+    message:
+      'This phone stops syncing and forgets the code below, so note it down first. Your library stays on this phone and in the cloud.',
+    confirm: 'Unlink',
+    unsent_one: '{{count, number}} title has unsent changes',
+    unsent_other: '{{count, number}} titles have unsent changes',
+    unsentHint: 'They stay on this phone, and will not reach your other phones.',
   },
   deletion: {
     action: 'Delete cloud data',

@@ -99,11 +99,12 @@ export const privacy: Translation<typeof english> = {
     description: 'インストール直後の状態に戻します。',
     confirmTitle: 'すべて消去しますか？',
     confirmMessage: 'ライブラリ、設定、検索履歴、キャッシュをこの端末から消去します。元には戻せません。',
+    unsentHint: '消去すると、この変更は失われます。残すには、先に同期かバックアップをしてください。',
     exportFirst: '先にバックアップする',
     cloudQuestion: 'クラウドのデータはどうしますか？',
     keepCloud: 'クラウドには残す',
     keepCloudDescription:
-      'ほかの端末は同期を続けます。同期コードはこの端末から消えるため、先に控えてください。',
+      'ほかの端末は同期を続けます。下の同期コードはこの端末から消えるため、先に控えてください。',
     deleteCloud: 'クラウドからも削除する',
     deleteCloudDescription: 'ほかの端末は同期が止まり、それぞれのライブラリは残ります。',
     confirm: '消去する',

@@ -27,6 +27,9 @@ export const sync: Translation<typeof english> = {
   },
   setup: {
     stored: 'クラウドには、作品ごとのステータス、視聴話数、評価、日付を保存します。',
+    encrypted: 'メモ、タグ、視聴履歴は端末で暗号化します。同期コードがなければ読めません。',
+    upload: 'ライブラリをアップロード',
+    uploadHint: 'クラウドのデータは削除されたか、見つかりません。この端末の内容で作り直せます。',
     notStored: '名前、メールアドレス、パスワードは不要です。端末どうしは同期コードでつなぎます。',
     start: '同期を始める',
     join: '同期コードを持っている',
@@ -56,6 +59,9 @@ export const sync: Translation<typeof english> = {
     copied: 'コピーしました',
     copyFailed: 'コピーできませんでした。コードを選択するか、書き写してください。',
     missing: 'この端末には現在のコードがありません。ほかの端末で確認するか、再発行してください。',
+    unconfirmed: 'コードの再発行が中断されました',
+    unconfirmedHint:
+      'すでに {{code}} に変わっている可能性があります。次に同期できるまで、両方を控えてください。',
     replace: 'コードを再発行',
     replaceTitle: '同期コードを再発行しますか？',
     replaceMessage:
@@ -70,6 +76,16 @@ export const sync: Translation<typeof english> = {
     phone: 'この端末の内容を残す',
     phoneHint: 'この端末での記録を、ほかの端末に反映します。',
     action: 'ライブラリを統合',
+  },
+  unlink: {
+    action: 'この端末の同期を解除',
+    rowHint: '同期コードを端末から消し、ライブラリは残します。',
+    title: 'この端末の同期を解除しますか？',
+    message:
+      '同期を停止し、下の同期コードをこの端末から消します。先に控えてください。ライブラリは、この端末にもクラウドにも残ります。',
+    confirm: '解除する',
+    unsent_other: '{{count, number}}作品に未送信の変更があります',
+    unsentHint: 'この端末には残りますが、ほかの端末には届きません。',
   },
   deletion: {
     action: 'クラウドのデータを削除',

@@ -10,8 +10,9 @@ export function unlockLinkedLibrary(client: SyncClient): AppThunk<Promise<Accoun
   return async (dispatch, getState) => {
     const uid = await client.getUid();
     if (uid === null || uid !== getState().library.syncProgress.uid) throw new SyncError('signedOut');
+    const requestedAtMs = Date.now();
     const { code, status } = await client.unlockLibrary(await dispatch(readCandidateCodes()));
-    await dispatch(settlePendingCode(code));
+    await dispatch(settlePendingCode(code, requestedAtMs));
     return status;
   };
 }

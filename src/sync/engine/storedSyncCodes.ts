@@ -44,11 +44,14 @@ export function storeSyncCode(code: string | null): AppThunk<Promise<void>> {
   };
 }
 
-/** Ends a pending replacement, given that the server has just accepted `validCode`. */
-export function settlePendingCode(validCode: string): AppThunk<Promise<void>> {
+/** Ends a pending replacement, given that the server accepted `validCode` in a request sent at `requestedAtMs`. */
+export function settlePendingCode(validCode: string, requestedAtMs: number): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const pending = await dispatch(readPendingCode());
-    if (pending && (pending.code === validCode || Date.now() - pending.sentAtMs > PENDING_CODE_RETENTION_MS))
+    if (
+      pending &&
+      (pending.code === validCode || requestedAtMs - pending.sentAtMs > PENDING_CODE_RETENTION_MS)
+    )
       await dispatch(storeSyncCode(validCode));
   };
 }

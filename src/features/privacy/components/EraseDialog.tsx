@@ -6,6 +6,7 @@ import { Button } from '@/components/controls/Button';
 import { OptionRow } from '@/components/controls/OptionRow';
 import { Banner } from '@/components/feedback/Banner';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
+import { SyncCodeCard, UnsentChangesWarning } from '@/features/sync';
 import { useLibraryExport } from '@/hooks/useLibraryExport';
 import { spacing } from '@/theme';
 
@@ -48,6 +49,7 @@ export function EraseDialog({ onErased, onCancel }: { onErased: () => void; onCa
       onClose={() => !isErasing && onCancel()}
     >
       <AppText color="bodyText">{t('privacy.erase.confirmMessage')}</AppText>
+      <UnsentChangesWarning consequence={t('privacy.erase.unsentHint')} />
       {canExport && (
         <Button
           variant="secondary"
@@ -73,6 +75,7 @@ export function EraseDialog({ onErased, onCancel }: { onErased: () => void; onCa
           ))}
         </View>
       )}
+      {hasCloudCopy && !deleteCloudCopy && <SyncCodeCard buttonVariant="secondary" />}
     </BottomSheet>
   );
 }

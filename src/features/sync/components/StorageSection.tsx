@@ -9,8 +9,16 @@ import { useStorageSection } from '../hooks/useStorageSection';
 
 export function StorageSection() {
   const { t } = useTranslation();
-  const { isCloudMode, isSyncing, canDeleteCloudData, sheetName, setSheetName, selectMode } =
-    useStorageSection();
+  const {
+    isCloudMode,
+    isSyncing,
+    hasCloudCopy,
+    isCodeRequired,
+    canDeleteCloudData,
+    sheetName,
+    setSheetName,
+    selectMode,
+  } = useStorageSection();
   return (
     <>
       <SettingsGroup title={t('sync.title')}>
@@ -31,7 +39,25 @@ export function StorageSection() {
             icon="enter-outline"
             label={t('sync.join.title')}
             description={t('sync.join.rowHint')}
-            onPress={() => setSheetName('switchLibrary')}
+            onPress={() => setSheetName(isCodeRequired ? 'join' : 'switchLibrary')}
+          />
+        )}
+        {isCloudMode && !hasCloudCopy && (
+          <SettingsRow
+            testID="sync-upload-row"
+            icon="cloud-upload-outline"
+            label={t('sync.setup.upload')}
+            description={t('sync.setup.uploadHint')}
+            onPress={() => setSheetName('setup')}
+          />
+        )}
+        {hasCloudCopy && (
+          <SettingsRow
+            testID="sync-unlink-row"
+            icon="unlink-outline"
+            label={t('sync.unlink.action')}
+            description={t('sync.unlink.rowHint')}
+            onPress={() => setSheetName('unlink')}
           />
         )}
         {canDeleteCloudData && (

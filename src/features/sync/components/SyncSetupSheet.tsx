@@ -26,7 +26,7 @@ export function SyncSetupSheet({ isCodeRevoked, onStarted, onJoin, onClose }: Sy
         variant={isCodeRevoked ? 'secondary' : 'primary'}
         label={t('sync.setup.start')}
         isBusy={isBusy}
-        onPress={() => startOperation(startSyncing())}
+        onPress={() => startOperation(startSyncing)}
       />
       <Button
         variant={isCodeRevoked ? 'primary' : 'secondary'}
@@ -47,6 +47,7 @@ export function SyncSetupSheet({ isCodeRevoked, onStarted, onJoin, onClose }: Sy
         />
       )}
       <IconParagraph icon="cloud-outline" text={t('sync.setup.stored')} />
+      <IconParagraph icon="lock-closed-outline" text={t('sync.setup.encrypted')} />
       <IconParagraph icon="shield-checkmark-outline" text={t('sync.setup.notStored')} />
     </BottomSheet>
   );

@@ -2,13 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
-import { deleteCloudData, replaceSyncCode } from '@/sync/engine/syncAccount';
+import { deleteCloudData, replaceSyncCode, unlinkAccount } from '@/sync/engine/syncAccount';
 
 import { ConfirmOperationDialog } from './ConfirmOperationDialog';
 import { IconParagraph } from './IconParagraph';
 import { JoinSheet } from './JoinSheet';
+import { SyncCodeCard } from './SyncCodeCard';
 import { SyncCodeSheet } from './SyncCodeSheet';
 import { SyncSetupSheet } from './SyncSetupSheet';
+import { UnsentChangesWarning } from './UnsentChangesWarning';
 import type { SyncSheetName } from '../hooks/useStorageSection';
 
 interface SyncSheetProps {
@@ -47,6 +49,20 @@ export function SyncSheet({ name, onChange }: SyncSheetProps) {
           onSuccess={showCode}
           onCancel={showCode}
         />
+      );
+    case 'unlink':
+      return (
+        <ConfirmOperationDialog
+          title={t('sync.unlink.title')}
+          message={t('sync.unlink.message')}
+          confirmLabel={t('sync.unlink.confirm')}
+          createOperation={unlinkAccount}
+          onSuccess={closeSheet}
+          onCancel={closeSheet}
+        >
+          <UnsentChangesWarning consequence={t('sync.unlink.unsentHint')} />
+          <SyncCodeCard buttonVariant="secondary" />
+        </ConfirmOperationDialog>
       );
     case 'deletion':
       return (

@@ -31,7 +31,7 @@ function ReconnectButton({ onCodeRevoked }: SyncStatusRowProps) {
         icon="link-outline"
         label={t('sync.status.reconnect')}
         isBusy={isBusy}
-        onPress={() => startOperation(reconnectAccount())}
+        onPress={() => startOperation(reconnectAccount)}
       />
     </>
   );

@@ -28,7 +28,7 @@ export function useJoinForm(onJoined: () => void) {
   function submitCode() {
     const result = parseSyncCode(text);
     if ('problem' in result) setProblem(result.problem);
-    else startOperation(joinWithCode(result.code));
+    else startOperation((signal) => joinWithCode(result.code, signal));
   }
 
   return {

@@ -6,13 +6,25 @@ import { pauseSync, resumeSync } from '@/sync/engine/syncAccount';
 import type { Settings } from '@mitacho/core/settings';
 
 export type SyncSheetName =
-  'setup' | 'reconnect' | 'join' | 'switchLibrary' | 'code' | 'replaceCode' | 'deletion' | 'deletionDone';
+  | 'setup'
+  | 'reconnect'
+  | 'join'
+  | 'switchLibrary'
+  | 'code'
+  | 'replaceCode'
+  | 'unlink'
+  | 'deletion'
+  | 'deletionDone';
 
 export function useStorageSection() {
   const dispatch = useAppDispatch();
   const isCloudMode = useAppSelector(selectIsCloudMode);
   const hasCloudCopy = useAppSelector(selectHasCloudCopy);
   const isSignedOut = useAppSelector((state) => selectSyncStatus(state).type === 'signedOut');
+  const isCodeRequired = useAppSelector((state) => {
+    const status = selectSyncStatus(state);
+    return status.type === 'error' && status.errorCode === 'codeRequired';
+  });
   const [sheetName, setSheetName] = useState<SyncSheetName | null>(null);
 
   function selectMode(mode: Settings['storageMode']) {
@@ -25,6 +37,8 @@ export function useStorageSection() {
   return {
     isCloudMode,
     isSyncing: isCloudMode && !isSignedOut,
+    hasCloudCopy,
+    isCodeRequired,
     canDeleteCloudData: hasCloudCopy && !isSignedOut,
     sheetName,
     setSheetName,

@@ -26,7 +26,10 @@ export function useSyncOperation({ onSuccess, onSignedOut }: OperationCallbacks)
     isBusy: isPending,
     errorMessage: hasFailed ? t(`sync.errors.${getSyncErrorCode(error)}`) : undefined,
     clearError: resetOperation,
-    startOperation: (thunk: AppThunk<Promise<void>>) =>
-      void runOperation(() => dispatch(thunk).then(onSuccess, handleError)),
+    /** `signal` is aborted on unmount, after which `onSuccess` is not called. */
+    startOperation: (createThunk: (signal: AbortSignal) => AppThunk<Promise<void>>) =>
+      void runOperation((signal) =>
+        dispatch(createThunk(signal)).then(() => signal.aborted || onSuccess?.(), handleError),
+      ),
   };
 }
