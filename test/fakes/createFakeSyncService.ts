@@ -45,11 +45,9 @@ export function createFakeSyncService(server = createFakeSyncServer()) {
       usage.readDocumentCount += result.documents.length;
       return result;
     }
-    const findEntry = (entryId: string) =>
-      server.readEntries(getSignIn(), 0).documents.find(({ entry }) => entry?.id === entryId) ?? null;
     return {
       readAllEntries: (cursor = 0) => sendRequest('readAllEntries', () => readEntries(cursor), isOpen),
-      readEntry: (entryId) => sendRequest('readEntry', () => findEntry(entryId), isOpen),
+      readEntry: (entryId) => sendRequest('readEntry', () => server.readEntry(getSignIn(), entryId), isOpen),
       writeEntry: (entry) =>
         sendRequest('writeEntry', () => server.writeEntries(getSignIn(), [entry]), isOpen),
       writeEntries: (entries) =>

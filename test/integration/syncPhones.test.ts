@@ -3,7 +3,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 
 import { importEntries } from '@/store/backup/importEntries';
 import { readCompleted } from '@/store/sync/syncProgressSlice';
-import { conflictChoiceChanged } from '@/store/sync/syncStatusSlice';
+import { joinChoicesMade } from '@/store/sync/syncStatusSlice';
 import { deleteCloudData, joinWithCode, replaceSyncCode } from '@/sync/engine/syncAccount';
 import { DAY_MS } from '@mitacho/core/duration';
 import { formatTimestamp } from '@mitacho/core/primitives';
@@ -42,8 +42,10 @@ it('does not let a title just added as Want overwrite its Completed entry', asyn
   newPhone.setStatus(1, 'want');
   newPhone.setStatus(2, 'want');
   await newPhone.dispatch(joinWithCode(await phoneA.getCode()));
-  await waitUntil(() => expect(newPhone.getStatus()).toEqual({ type: 'conflict', conflictCount: 1 }));
-  newPhone.dispatch(conflictChoiceChanged('cloud'));
+  await waitUntil(() =>
+    expect(newPhone.getStatus()).toEqual({ type: 'conflict', cloudEntries: [completedEntry] }),
+  );
+  newPhone.dispatch(joinChoicesMade({ 1: 'cloud' }));
 
   await waitUntilSynced(newPhone, { 1: 'completed', 2: 'want' });
   expect((await readCloudEntries(phoneA.getUid()))[0]).toEqual(completedEntry);

@@ -22,6 +22,39 @@ export const sync = {
     reconnect: 'Reconnect',
     conflict: 'Sync is waiting for your choice',
     choose: 'Choose which to keep',
+    missing: 'Titles are missing from the cloud',
+    missingHint_one:
+      'The cloud no longer has {{count, number}} of your titles. It is safe on this phone. Upload it to resume sync.',
+    missingHint_other:
+      'The cloud no longer has {{count, number}} of your titles. They are safe on this phone. Upload them to resume sync.',
+    upload: 'Upload from this phone',
+    incomplete: 'Some titles are not synced',
+    moreTitles: 'and {{titleCount, number}} more',
+    review: 'Review',
+  },
+  blocked: {
+    refused_one:
+      'The sync service refused {{count, number}} title. Your change is saved on this phone and will be sent again later.',
+    refused_other:
+      'The sync service refused {{count, number}} titles. Your changes are saved on this phone and will be sent again later.',
+    unreadable_one:
+      'This version of the app cannot read {{count, number}} title in the cloud. An update may fix this.',
+    unreadable_other:
+      'This version of the app cannot read {{count, number}} titles in the cloud. An update may fix this.',
+    libraryFull_one: '{{count, number}} title stays in the cloud only, because this library is full.',
+    libraryFull_other: '{{count, number}} titles stay in the cloud only, because this library is full.',
+    otherTitles: 'All other titles are synced.',
+  },
+  resume: {
+    title: 'Send this phone’s changes?',
+    message: 'These changes have not been sent yet. They will apply to the cloud and to your other phones.',
+    removed_one: '{{count, number}} title will be removed',
+    removed_other: '{{count, number}} titles will be removed',
+    changed_one: '{{count, number}} title will be changed',
+    changed_other: '{{count, number}} titles will be changed',
+    added_one: '{{count, number}} title will be added',
+    added_other: '{{count, number}} titles will be added',
+    action: 'Send and sync',
   },
   setup: {
     stored: 'The cloud stores your titles with their status, progress, score and dates.',
@@ -68,11 +101,15 @@ export const sync = {
     title: 'Which version should be kept?',
     summary_one: '{{count, number}} title differs between this phone and the cloud.',
     summary_other: '{{count, number}} titles differ between this phone and the cloud.',
-    otherTitles: 'All other titles from both sides are kept.',
-    cloud: 'Keep the cloud version',
-    cloudHint: 'This phone takes what your other phones recorded, removals included.',
-    phone: 'Keep this phone’s version',
-    phoneHint: 'Your other phones take what this phone recorded.',
+    hint: 'A score, date, tag or note that only one side has is kept either way. No title is removed.',
+    cloud: 'Cloud',
+    phone: 'This phone',
+    selectAll: {
+      label: 'Choice for all titles',
+      further: 'Further progress',
+      phone: 'This phone',
+      cloud: 'Cloud',
+    },
     action: 'Merge libraries',
   },
   unlink: {

@@ -24,6 +24,30 @@ export const sync: Translation<typeof english> = {
     reconnect: '再接続',
     conflict: '残す内容を選ぶと同期が始まります',
     choose: '残す内容を選ぶ',
+    missing: 'クラウドに見つからない作品があります',
+    missingHint_other:
+      '{{count, number}}作品がクラウドにありません。この端末には残っています。アップロードすると同期を再開します。',
+    upload: 'この端末からアップロード',
+    incomplete: '同期できていない作品があります',
+    moreTitles: 'ほか{{titleCount, number}}作品',
+    review: '確認',
+  },
+  blocked: {
+    refused_other:
+      '{{count, number}}作品の変更が同期サービスに受け付けられませんでした。変更は端末に保存済みで、あとで再送信します。',
+    unreadable_other:
+      'クラウドの{{count, number}}作品は、このバージョンでは読み込めません。アプリを更新すると解決することがあります。',
+    libraryFull_other:
+      'ライブラリが上限に達したため、{{count, number}}作品はクラウドにのみ保存されています。',
+    otherTitles: 'ほかの作品はすべて同期済みです。',
+  },
+  resume: {
+    title: 'この端末での変更を送信しますか？',
+    message: '次の変更はまだ送信されていません。クラウドとほかの端末にも反映されます。',
+    removed_other: '{{count, number}}作品を削除',
+    changed_other: '{{count, number}}作品を変更',
+    added_other: '{{count, number}}作品を追加',
+    action: '送信して同期',
   },
   setup: {
     stored: 'クラウドには、作品ごとのステータス、視聴話数、評価、日付を保存します。',
@@ -70,11 +94,10 @@ export const sync: Translation<typeof english> = {
   conflict: {
     title: 'どちらの内容を残しますか？',
     summary_other: '{{count, number}}作品の内容が、この端末とクラウドで異なります。',
-    otherTitles: 'それ以外の作品は、どちらのものもすべて残ります。',
-    cloud: 'クラウドの内容を残す',
-    cloudHint: 'ほかの端末での記録や削除を、この端末に反映します。',
-    phone: 'この端末の内容を残す',
-    phoneHint: 'この端末での記録を、ほかの端末に反映します。',
+    hint: '片方にしかない評価、日付、タグ、メモは、どちらを選んでも残ります。作品が削除されることはありません。',
+    cloud: 'クラウド',
+    phone: 'この端末',
+    selectAll: { label: 'まとめて選ぶ', further: '進んでいる方', phone: 'この端末', cloud: 'クラウド' },
     action: 'ライブラリを統合',
   },
   unlink: {

@@ -21,11 +21,13 @@ export const migrateSyncProgress: Migration = (library) => {
     ...library,
     syncProgress: {
       ...syncProgress,
-      pendingVersions: Object.fromEntries(animeIds.map((animeId) => [animeId, { cloudEntry: null }])),
+      pendingVersions: Object.fromEntries(
+        animeIds.map((animeId) => [animeId, { cloudEntry: null, isVersion1: true }]),
+      ),
       // Nothing is sent before the first read.
       sentEntries: hasRead ? Object.fromEntries(animeIds.map((animeId) => [animeId, entries[animeId]])) : {},
       revisions: {},
-      unreadableTitles: {},
+      skippedTitles: {},
       // The next session reads the whole library, which supplies the revisions.
       lastReadAt: hasRead ? OLDEST_EDIT_TIME : null,
     },

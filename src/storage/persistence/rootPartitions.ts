@@ -37,7 +37,7 @@ export const LIBRARY_PARTITION: RootPartition = {
     'syncProgress.pendingVersions': syncProgressStateSchema.shape.pendingVersions.valueType,
     'syncProgress.sentEntries': libraryEntrySchema,
     'syncProgress.revisions': syncProgressStateSchema.shape.revisions.valueType,
-    'syncProgress.unreadableTitles': syncProgressStateSchema.shape.unreadableTitles.valueType,
+    'syncProgress.skippedTitles': syncProgressStateSchema.shape.skippedTitles.valueType,
     importSnapshot: importSnapshotRecordSchema,
   },
 };

@@ -1,19 +1,41 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { SyncErrorCode } from '@/sync/SyncClient';
+import { DAY_MS, MINUTE_MS } from '@mitacho/core/duration';
+import type { JoinSide } from '@mitacho/core/library/joinEntries';
+import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
+
+import { accountLinked, accountUnlinked, titlesDequeued, versionsConfirmed } from './syncProgressSlice';
+import { entriesEdited } from '../library/entriesSlice';
+
+export const FIRST_REFUSAL_DELAY_MS = 5 * MINUTE_MS;
+const REFUSAL_DELAY_FACTOR = 4;
 
 export type SyncConnection =
   | { type: 'connecting' }
   | { type: 'connected' }
-  | { type: 'conflict'; conflictCount: number }
+  /** `cloudEntries` differ from their versions on the joining phone. */
+  | { type: 'conflict'; cloudEntries: LibraryEntry[] }
+  /** The cloud lacks these titles, with no evidence that the viewer removed them. */
+  | { type: 'missing'; animeIds: number[] }
   | { type: 'failed'; errorCode: SyncErrorCode };
 
-/** The side that is kept where a joining phone and the cloud differ on a title. */
-export type ConflictChoice = 'cloud' | 'phone';
+/** The side that is kept where a joining phone and the cloud differ, by `animeId`. */
+export type JoinChoices = Record<number, JoinSide>;
+
+interface Refusal {
+  failureCount: number;
+  retryAtMs: number;
+  /** A later release wrote the document. */
+  needsUpdate: boolean;
+}
 
 interface SyncStatusState {
   connection: SyncConnection;
-  conflictChoice: ConflictChoice | null;
+  joinChoices: JoinChoices | null;
+  /** The pending titles whose last write the server refused, by `animeId`. */
+  refusals: Record<number, Refusal>;
+  hasCheckedSkippedTitles: boolean;
   /** A change of this number restarts the session. */
   attemptNumber: number;
   /** No session runs while an operation changes the sign-in. */
@@ -22,7 +44,9 @@ interface SyncStatusState {
 
 const initialState: SyncStatusState = {
   connection: { type: 'connecting' },
-  conflictChoice: null,
+  joinChoices: null,
+  refusals: {},
+  hasCheckedSkippedTitles: false,
   attemptNumber: 0,
   accountOperationCount: 0,
 };
@@ -34,8 +58,27 @@ const syncStatusSlice = createSlice({
     connectionChanged(state, { payload }: PayloadAction<SyncConnection>) {
       state.connection = payload;
     },
-    conflictChoiceChanged(state, { payload }: PayloadAction<ConflictChoice | null>) {
-      state.conflictChoice = payload;
+    writesRefused(
+      state,
+      {
+        payload,
+      }: PayloadAction<{ refusals: { animeId: number; needsUpdate: boolean }[]; refusedAtMs: number }>,
+    ) {
+      for (const { animeId, needsUpdate } of payload.refusals) {
+        const failureCount = state.refusals[animeId]?.failureCount ?? 0;
+        const delayMs = Math.min(FIRST_REFUSAL_DELAY_MS * REFUSAL_DELAY_FACTOR ** failureCount, DAY_MS);
+        state.refusals[animeId] = {
+          failureCount: failureCount + 1,
+          retryAtMs: payload.refusedAtMs + delayMs,
+          needsUpdate,
+        };
+      }
+    },
+    skippedTitlesChecked(state) {
+      state.hasCheckedSkippedTitles = true;
+    },
+    joinChoicesMade(state, { payload }: PayloadAction<JoinChoices>) {
+      state.joinChoices = payload;
       state.connection = { type: 'connecting' };
       state.attemptNumber += 1;
     },
@@ -44,6 +87,8 @@ const syncStatusSlice = createSlice({
       state.attemptNumber += 1;
     },
     syncRetryRequested(state) {
+      for (const refusal of Object.values(state.refusals)) refusal.retryAtMs = 0;
+      state.hasCheckedSkippedTitles = false;
       state.connection = { type: 'connecting' };
       state.attemptNumber += 1;
     },
@@ -54,11 +99,30 @@ const syncStatusSlice = createSlice({
       state.accountOperationCount = Math.max(0, state.accountOperationCount - 1);
     },
   },
+  extraReducers: (builder) =>
+    builder
+      // An edit can remove the cause of a refusal.
+      .addCase(entriesEdited, (state, { payload }) => {
+        for (const { animeId } of payload) delete state.refusals[animeId];
+      })
+      .addCase(titlesDequeued, (state, { payload }) => {
+        for (const animeId of payload) delete state.refusals[animeId];
+      })
+      .addCase(versionsConfirmed, (state, { payload }) => {
+        for (const { cloudEntry, isPending } of payload)
+          if (!isPending) delete state.refusals[cloudEntry.animeId];
+      })
+      .addMatcher(isAnyOf(accountLinked, accountUnlinked), (state) => {
+        state.joinChoices = null;
+        state.refusals = {};
+      }),
 });
 
 export const {
   connectionChanged,
-  conflictChoiceChanged,
+  writesRefused,
+  skippedTitlesChecked,
+  joinChoicesMade,
   sessionRestarted,
   syncRetryRequested,
   accountOperationStarted,

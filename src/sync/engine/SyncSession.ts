@@ -14,4 +14,6 @@ export interface SyncSession {
   client: SyncClient;
   library: CloudLibrary;
   signal: AbortSignal;
+  /** How many tombstones the server had purged when the session started. */
+  purgedCount: number;
 }

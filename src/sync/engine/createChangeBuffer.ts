@@ -1,50 +1,62 @@
 import { throttle } from 'es-toolkit/function/throttle';
 
 import { settingsChanged } from '@/store/settings/settingsSlice';
+import { selectNextRevision } from '@/store/sync/cloudVersions';
 import { readCompleted } from '@/store/sync/syncProgressSlice';
 import { selectPendingCount } from '@/store/sync/syncSelectors';
-import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
+import { writesRefused } from '@/store/sync/syncStatusSlice';
 import { formatTimestamp } from '@mitacho/core/primitives';
+import { DOCUMENT_SCHEMA_VERSION } from '@mitacho/core/sync/syncProtocol';
 
-import type { RemoteChanges, SyncCursor } from '../SyncClient';
-import { isPending, mergeRemoteEntries, versionsSettled } from './reconcileEntries';
+import type { EntryWrite, RemoteChanges, RemoteDocument, SyncCursor } from '../SyncClient';
+import { mergeRemoteDocuments } from './reconcileEntries';
 import type { SyncSession } from './SyncSession';
 
 /** Each store update renders and writes to disk, so a bulk transfer is applied in steps. */
 const APPLY_INTERVAL_MS = 150;
 
 export interface WriteResult {
-  sentEntry: LibraryEntry;
-  /** The server's newer version, when it refused `sentEntry`. */
-  newerEntry: LibraryEntry | null;
+  write: EntryWrite;
+  /** What the server held after it accepted or refused `write`. */
+  document: RemoteDocument | null;
 }
 
 interface Batch {
-  entriesByAnimeId: Map<number, LibraryEntry>;
+  documentsByAnimeId: Map<number, RemoteDocument>;
   cursor: SyncCursor | null;
   writeResults: (WriteResult & { onApplied: () => void })[];
 }
 
-const createBatch = (): Batch => ({ entriesByAnimeId: new Map(), cursor: null, writeResults: [] });
+const createBatch = (): Batch => ({ documentsByAnimeId: new Map(), cursor: null, writeResults: [] });
 
 /** Collects what the server reports, and applies it to the store in batches. */
-export function createChangeBuffer({ store, signal }: SyncSession) {
+export function createChangeBuffer({ store, signal, purgedCount }: SyncSession) {
   let batch = createBatch();
 
+  function applyWriteResults(writeResults: WriteResult[]) {
+    // For any other result, the listener has delivered a document at least as recent.
+    const currentResults = writeResults.filter(
+      ({ write }) => write.revision === selectNextRevision(store.getState(), write.entry.animeId),
+    );
+    store.dispatch(mergeRemoteDocuments(currentResults.flatMap(({ document }) => document ?? [])));
+    // A write with a stale revision is not among these: it is merged and sent again at once.
+    const refusals = currentResults
+      .filter(({ write, document }) => !document || document.revision + 1 === write.revision)
+      .map(({ write, document }) => ({
+        animeId: write.entry.animeId,
+        needsUpdate: (document?.schemaVersion ?? 0) > DOCUMENT_SCHEMA_VERSION,
+      }));
+    if (refusals.length > 0) store.dispatch(writesRefused({ refusals, refusedAtMs: Date.now() }));
+  }
+
   function applyBatch() {
-    const { entriesByAnimeId, cursor, writeResults } = batch;
+    const { documentsByAnimeId, cursor, writeResults } = batch;
     batch = createBatch();
     const timestamp = formatTimestamp(Date.now());
-    // Snapshots come first: one that predates an acknowledgement must be applied while the entry is pending.
-    store.dispatch(mergeRemoteEntries(entriesByAnimeId.values()));
-    // For an entry that is no longer pending, the listener has delivered a version at least as recent.
-    const newerEntries = writeResults.flatMap(({ newerEntry }) =>
-      newerEntry && isPending(store.getState(), newerEntry.animeId) ? [newerEntry] : [],
-    );
-    store.dispatch(mergeRemoteEntries(newerEntries));
-    if (writeResults.length > 0)
-      store.dispatch(versionsSettled(writeResults.map(({ sentEntry }) => sentEntry)));
-    if (cursor !== null) store.dispatch(readCompleted({ purgedCount: 0, cursor, readAt: timestamp }));
+    // Snapshots come first, because one of them can predate an acknowledgement.
+    store.dispatch(mergeRemoteDocuments(documentsByAnimeId.values()));
+    applyWriteResults(writeResults);
+    if (cursor !== null) store.dispatch(readCompleted({ cursor, readAt: timestamp, purgedCount }));
     if (selectPendingCount(store.getState()) === 0)
       store.dispatch(settingsChanged({ lastSyncAt: timestamp }));
     for (const { onApplied } of writeResults) onApplied();
@@ -54,9 +66,8 @@ export function createChangeBuffer({ store, signal }: SyncSession) {
 
   return {
     addRemoteChanges({ documents, cursor }: RemoteChanges) {
-      const entries = documents.flatMap(({ entry }) => entry ?? []);
-      if (entries.length === 0 && cursor === null) return;
-      for (const entry of entries) batch.entriesByAnimeId.set(entry.animeId, entry);
+      if (documents.length === 0 && cursor === null) return;
+      for (const document of documents) batch.documentsByAnimeId.set(document.animeId, document);
       batch.cursor = cursor ?? batch.cursor;
       scheduleBatch();
     },

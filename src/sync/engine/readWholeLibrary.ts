@@ -1,55 +1,93 @@
-import type { RootState } from '@/store/storeTypes';
-import { readCompleted } from '@/store/sync/syncProgressSlice';
-import { connectionChanged } from '@/store/sync/syncStatusSlice';
+import { selectEntries } from '@/store/library/librarySelectors';
+import { createRestorePoint } from '@/store/storage/restorePoints';
+import type { AppThunk, RootState } from '@/store/storeTypes';
+import { isPending } from '@/store/sync/cloudVersions';
+import { missingTitlesQueued, readCompleted } from '@/store/sync/syncProgressSlice';
+import { selectPendingVersions } from '@/store/sync/syncSelectors';
+import { connectionChanged, syncRetryRequested } from '@/store/sync/syncStatusSlice';
 import { DAY_MS, isExpired } from '@mitacho/core/duration';
 import { formatTimestamp } from '@mitacho/core/primitives';
-import { TOMBSTONE_RETENTION_MS } from '@mitacho/core/sync/syncProtocol';
+import { type AccountStatus, TOMBSTONE_RETENTION_MS } from '@mitacho/core/sync/syncProtocol';
 
-import {
-  findSharedTitles,
-  isPending,
-  mergeRemoteEntries,
-  purgeEntries,
-  resolveSharedTitles,
-} from './reconcileEntries';
+import { findConflictingEntries, joinSharedTitles } from './joinLibrary';
+import { mergeRemoteDocuments, purgeEntries } from './reconcileEntries';
 import type { SyncSession } from './SyncSession';
 
 /** Includes a three-day margin for changes of the device clock. */
 const MAX_CURSOR_AGE_MS = TOMBSTONE_RETENTION_MS - 3 * DAY_MS;
 
 /** True when a tombstone may have been written and purged since the last read. */
-export function needsWholeRead(state: RootState): boolean {
+export function isCursorExpired(state: RootState): boolean {
   const { lastReadAt } = state.library.syncProgress;
   return lastReadAt === null || isExpired(lastReadAt, MAX_CURSOR_AGE_MS, Date.now());
 }
 
-/** Resolves to false, with the library unchanged, when the session ended or the viewer has to choose. */
-export async function readWholeLibrary({ store, client, library, signal }: SyncSession): Promise<boolean> {
+export async function needsWholeRead({ store, library }: SyncSession): Promise<boolean> {
+  const state = store.getState();
+  if (isCursorExpired(state)) return true;
+  // A listener reports nothing for a cloud library that was lost, so one document is looked up each day.
+  if (state.library.syncProgress.lastReadAt?.slice(0, 10) === formatTimestamp(Date.now()).slice(0, 10))
+    return false;
+  const syncedEntry = selectEntries(state).find(({ animeId }) => !isPending(state, animeId));
+  return syncedEntry !== undefined && (await library.readEntry(syncedEntry.id)) === null;
+}
+
+/** Whether the server has purged enough tombstones that this phone never received. */
+function hasEvidenceOfRemoval(state: RootState, status: AccountStatus, missingCount: number): boolean {
+  const { cursor, purgedCount = 0 } = state.library.syncProgress;
+  return status.purgedCursor > cursor && missingCount <= status.purgedCount - purgedCount;
+}
+
+/** Resolves to false, with the library unchanged, when the session ended or the viewer has to decide. */
+export async function readWholeLibrary({
+  store,
+  client,
+  library,
+  signal,
+  purgedCount,
+}: SyncSession): Promise<boolean> {
   const readAt = formatTimestamp(Date.now());
   const { documents, cursor } = await library.readAllEntries();
-  const entries = documents.flatMap(({ entry }) => entry ?? []);
-  const remoteAnimeIds = new Set(entries.map(({ animeId }) => animeId));
-  const findRemovedEntries = (state: RootState) =>
-    Object.values(state.library.entries).filter(
-      ({ animeId }) => !remoteAnimeIds.has(animeId) && !isPending(state, animeId),
-    );
-  // A read that overlapped the deletion of the account lacks documents that were never removed.
-  if (!signal.aborted && findRemovedEntries(store.getState()).length > 0) await client.verifySession();
+  const remoteAnimeIds = new Set(documents.map(({ animeId }) => animeId));
+  const findMissingEntries = (state: RootState) =>
+    selectEntries(state).filter(({ animeId }) => !remoteAnimeIds.has(animeId) && !isPending(state, animeId));
+  if (signal.aborted) return false;
+  // The read may have overlapped a purge, or the deletion of the account.
+  const status = findMissingEntries(store.getState()).length > 0 ? await client.verifySession() : null;
   if (signal.aborted) return false;
 
   // The rest is one synchronous turn, which storage commits atomically.
   const state = store.getState();
-  if (state.library.syncProgress.lastReadAt === null) {
-    const conflictCount = findSharedTitles(state, entries).filter(({ isConflict }) => isConflict).length;
-    const choice = conflictCount > 0 ? state.syncStatus.conflictChoice : 'cloud';
-    if (!choice) {
-      store.dispatch(connectionChanged({ type: 'conflict', conflictCount }));
-      return false;
-    }
-    store.dispatch(resolveSharedTitles(entries, choice));
+  const missingEntries = findMissingEntries(state);
+  if (missingEntries.length > 0 && !(status && hasEvidenceOfRemoval(state, status, missingEntries.length))) {
+    store.dispatch(
+      connectionChanged({ type: 'missing', animeIds: missingEntries.map(({ animeId }) => animeId) }),
+    );
+    return false;
   }
-  store.dispatch(purgeEntries(findRemovedEntries(state)));
-  store.dispatch(mergeRemoteEntries(entries));
-  store.dispatch(readCompleted({ purgedCount: 0, cursor, readAt }));
+  const isJoining = state.library.syncProgress.lastReadAt === null;
+  const cloudEntries = isJoining ? findConflictingEntries(state, documents) : [];
+  if (cloudEntries.some(({ animeId }) => !state.syncStatus.joinChoices?.[animeId])) {
+    store.dispatch(connectionChanged({ type: 'conflict', cloudEntries }));
+    return false;
+  }
+
+  if (missingEntries.length > 0) void store.dispatch(createRestorePoint('bulkRemoval'));
+  if (isJoining && documents.length > 0) void store.dispatch(createRestorePoint('join'));
+  if (isJoining) store.dispatch(joinSharedTitles(documents));
+  store.dispatch(purgeEntries(missingEntries));
+  const pendingAnimeIds = Object.keys(selectPendingVersions(state)).map(Number);
+  if (!isJoining)
+    store.dispatch(missingTitlesQueued(pendingAnimeIds.filter((animeId) => !remoteAnimeIds.has(animeId))));
+  store.dispatch(mergeRemoteDocuments(documents));
+  store.dispatch(readCompleted({ cursor, readAt, purgedCount }));
   return true;
+}
+
+/** Accepts the offer to upload the titles that the cloud has lost. */
+export function uploadMissingTitles(animeIds: number[]): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(missingTitlesQueued(animeIds.filter((animeId) => animeId in getState().library.entries)));
+    dispatch(syncRetryRequested());
+  };
 }

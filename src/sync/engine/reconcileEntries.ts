@@ -1,33 +1,27 @@
-import { entriesEdited, entriesReconciled } from '@/store/library/entriesSlice';
+import { entriesReconciled } from '@/store/library/entriesSlice';
+import { selectEntries } from '@/store/library/librarySelectors';
 import type { AppThunk, RootState } from '@/store/storeTypes';
-import { FIRST_REVISION, versionsConfirmed } from '@/store/sync/syncProgressSlice';
-import { selectPendingVersions } from '@/store/sync/syncSelectors';
-import type { ConflictChoice } from '@/store/sync/syncStatusSlice';
-import { hasSameContent } from '@mitacho/core/library/fieldGroups';
-import { supersedeCloudVersion } from '@mitacho/core/library/restoreVersion';
-import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
+import { isPending, selectCloudEntry } from '@/store/sync/cloudVersions';
+import {
+  type ConfirmedVersion,
+  type SkipReason,
+  titlesSkipped,
+  versionsConfirmed,
+} from '@/store/sync/syncProgressSlice';
+import {
+  getEditTime,
+  getLastEditTime,
+  hasSameContent,
+  isSameVersion,
+} from '@mitacho/core/library/fieldGroups';
+import { fillVersion2Fields } from '@mitacho/core/library/joinEntries';
+import { type LibraryEntry, MAX_SYNCED_ENTRY_COUNT } from '@mitacho/core/library/libraryEntry';
 import { mergeEntries } from '@mitacho/core/library/mergeEntries';
-import { formatTimestamp } from '@mitacho/core/primitives';
+import { mergeVersion1Entry } from '@mitacho/core/library/mergeVersion1Entry';
+import { supersedeCloudVersion } from '@mitacho/core/library/restoreVersion';
 import { TOMBSTONE_RETENTION_MS } from '@mitacho/core/sync/syncProtocol';
 
-export function isPending(state: RootState, animeId: number): boolean {
-  return animeId in selectPendingVersions(state);
-}
-
-export function versionsSettled(entries: LibraryEntry[]): AppThunk {
-  return (dispatch, getState) => {
-    const storedEntries = getState().library.entries;
-    dispatch(
-      versionsConfirmed(
-        entries.map((cloudEntry) => ({
-          cloudEntry,
-          revision: FIRST_REVISION,
-          isPending: storedEntries[cloudEntry.animeId] !== cloudEntry,
-        })),
-      ),
-    );
-  };
-}
+import type { RemoteDocument } from '../SyncClient';
 
 /** Removes `entries` without leaving tombstones, so no removal is sent. */
 export function purgeEntries(entries: LibraryEntry[]): AppThunk {
@@ -37,67 +31,77 @@ export function purgeEntries(entries: LibraryEntry[]): AppThunk {
   };
 }
 
+function isExpiredTombstone(entry: LibraryEntry): boolean {
+  return (
+    entry.deleted && Date.parse(getLastEditTime(entry, getEditTime)) <= Date.now() - TOMBSTONE_RETENTION_MS
+  );
+}
+
 export function purgeExpiredTombstones(): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
-    const cutoff = formatTimestamp(Date.now() - TOMBSTONE_RETENTION_MS);
     const isPurgeable = (entry: LibraryEntry) =>
-      entry.deleted && entry.updatedAt <= cutoff && !isPending(state, entry.animeId);
+      isExpiredTombstone(entry) && !isPending(state, entry.animeId);
     dispatch(purgeEntries(Object.values(state.library.entries).filter(isPurgeable)));
   };
 }
 
-/**
- * Takes each of `remoteEntries` unless the phone holds a newer pending version. The server also decides
- * between two versions with an equal `updatedAt`, so that every phone picks the same one.
- */
-export function mergeRemoteEntries(remoteEntries: Iterable<LibraryEntry>): AppThunk {
-  return (dispatch, getState) => {
-    const state = getState();
-    const changedEntries: LibraryEntry[] = [];
-    const settledEntries: LibraryEntry[] = [];
-    for (const remoteEntry of remoteEntries) {
-      const localEntry = state.library.entries[remoteEntry.animeId];
-      if (localEntry && isPending(state, localEntry.animeId)) {
-        if (mergeEntries(remoteEntry, localEntry) !== remoteEntry) continue;
-        settledEntries.push(localEntry);
-      }
-      const isUnchanged =
-        localEntry?.updatedAt === remoteEntry.updatedAt && hasSameContent(localEntry, remoteEntry);
-      if (!isUnchanged) changedEntries.push(remoteEntry);
-    }
-    if (changedEntries.length > 0)
-      dispatch(entriesReconciled({ entries: changedEntries, purgedAnimeIds: [] }));
-    if (settledEntries.length > 0) dispatch(versionsSettled(settledEntries));
+/** Returns the phone's side of a merge with `remoteEntry`. */
+function selectLocalVersion(state: RootState, remoteEntry: LibraryEntry): LibraryEntry | null {
+  const localEntry = state.library.entries[remoteEntry.animeId];
+  const pendingVersion = state.library.syncProgress.pendingVersions[remoteEntry.animeId];
+  // The two sides purge a tombstone at different times. Once expired, it removes nothing that was added since.
+  if (!localEntry || (!pendingVersion && isExpiredTombstone(localEntry))) return null;
+  if (pendingVersion?.cloudEntry === null && isExpiredTombstone(remoteEntry))
+    return supersedeCloudVersion(localEntry, remoteEntry);
+  return pendingVersion?.isVersion1 ? fillVersion2Fields(localEntry, remoteEntry) : localEntry;
+}
+
+function mergeDocument(state: RootState, remoteEntry: LibraryEntry, schemaVersion: number) {
+  const localEntry = selectLocalVersion(state, remoteEntry);
+  if (schemaVersion > 1)
+    return { entry: mergeEntries(localEntry ?? undefined, remoteEntry), cloudEntry: remoteEntry };
+  const baseEntry = localEntry && selectCloudEntry(state, remoteEntry.animeId);
+  const cloudEntry = mergeVersion1Entry(baseEntry, baseEntry, remoteEntry);
+  return {
+    entry: mergeVersion1Entry(localEntry, baseEntry, remoteEntry),
+    // Inferred edit times alone are not sent, because release 1.0 could then no longer write the title.
+    cloudEntry: hasSameContent(cloudEntry, remoteEntry) ? cloudEntry : remoteEntry,
   };
 }
 
-/** The dates of adding and of the status change always differ between phones, and are not compared. */
-function hasConflict(localEntry: LibraryEntry, remoteEntry: LibraryEntry): boolean {
-  const { addedAt, statusChangedAt } = remoteEntry;
-  return !hasSameContent({ ...localEntry, addedAt, statusChangedAt }, remoteEntry);
-}
-
-/** Pairs the titles that are both on the phone and in `remoteEntries`. */
-export function findSharedTitles(state: RootState, remoteEntries: LibraryEntry[]) {
-  return remoteEntries.flatMap((remoteEntry) => {
-    const localEntry = state.library.entries[remoteEntry.animeId];
-    return localEntry ? [{ localEntry, remoteEntry, isConflict: hasConflict(localEntry, remoteEntry) }] : [];
-  });
-}
-
-/**
- * Prepares the first merge with an account. `updatedAt` is not compared: a title just added on a new
- * phone would overwrite its whole history in the cloud.
- */
-export function resolveSharedTitles(remoteEntries: LibraryEntry[], choice: ConflictChoice): AppThunk {
+/** Merges each document by field group. A title is pending exactly when the result holds more than its document. */
+export function mergeRemoteDocuments(documents: Iterable<RemoteDocument>): AppThunk {
   return (dispatch, getState) => {
-    const sharedTitles = findSharedTitles(getState(), remoteEntries);
-    dispatch(versionsSettled(sharedTitles.map(({ localEntry }) => localEntry)));
-    if (choice === 'cloud') return;
-    const keptEntries = sharedTitles
-      .filter(({ isConflict }) => isConflict)
-      .flatMap(({ localEntry, remoteEntry }) => supersedeCloudVersion(localEntry, remoteEntry) ?? []);
-    dispatch(entriesEdited(keptEntries));
+    const state = getState();
+    const changedEntries: LibraryEntry[] = [];
+    const confirmedVersions: ConfirmedVersion[] = [];
+    const skippedTitles: { animeId: number; reason: SkipReason }[] = [];
+    let addedCount = 0;
+    for (const { animeId, entry: remoteEntry, revision, schemaVersion } of documents) {
+      if (!remoteEntry) {
+        skippedTitles.push({ animeId, reason: 'unreadable' });
+        continue;
+      }
+      const storedEntry = state.library.entries[animeId];
+      const { entry, cloudEntry } = mergeDocument(state, remoteEntry, schemaVersion);
+      if (!entry.deleted && storedEntry?.deleted !== false) {
+        if (selectEntries(state).length + addedCount >= MAX_SYNCED_ENTRY_COUNT) {
+          skippedTitles.push({ animeId, reason: 'libraryFull' });
+          continue;
+        }
+        addedCount += 1;
+      }
+      if (!storedEntry || !isSameVersion(storedEntry, entry)) changedEntries.push(entry);
+      confirmedVersions.push({
+        cloudEntry,
+        revision,
+        isPending: entry !== cloudEntry && !isSameVersion(entry, cloudEntry),
+      });
+    }
+    if (changedEntries.length > 0)
+      dispatch(entriesReconciled({ entries: changedEntries, purgedAnimeIds: [] }));
+    if (confirmedVersions.length > 0) dispatch(versionsConfirmed(confirmedVersions));
+    if (skippedTitles.length > 0) dispatch(titlesSkipped(skippedTitles));
   };
 }

@@ -1,12 +1,29 @@
-import { connectionChanged, sessionRestarted } from '@/store/sync/syncStatusSlice';
+import { skippedTitleRemoved } from '@/store/sync/syncProgressSlice';
+import { connectionChanged, sessionRestarted, skippedTitlesChecked } from '@/store/sync/syncStatusSlice';
+import { createEntryId } from '@mitacho/core/library/entryId';
 
 import type { RemoteChanges, SyncService } from '../SyncClient';
 import { diagnoseSessionError, unlockLinkedLibrary } from './accountSession';
+import { correctClock } from './correctClock';
 import { createChangeBuffer } from './createChangeBuffer';
-import { needsWholeRead, readWholeLibrary } from './readWholeLibrary';
+import { isCursorExpired, needsWholeRead, readWholeLibrary } from './readWholeLibrary';
+import { mergeRemoteDocuments } from './reconcileEntries';
 import { startUploader } from './startUploader';
 import type { SyncSession, SyncStore } from './SyncSession';
 import { uploadInBatches } from './uploadInBatches';
+
+/** Once per launch, because an update of the app, or a smaller library, makes a skipped document acceptable. */
+async function readSkippedTitles({ store, library, signal }: SyncSession): Promise<void> {
+  const getSkippedTitles = () => store.getState().library.syncProgress.skippedTitles;
+  if (store.getState().syncStatus.hasCheckedSkippedTitles) return;
+  for (const animeId of Object.keys(getSkippedTitles()).map(Number)) {
+    const document = await library.readEntry(createEntryId(animeId));
+    if (signal.aborted) return;
+    if (animeId in getSkippedTitles())
+      store.dispatch(document ? mergeRemoteDocuments([document]) : skippedTitleRemoved(animeId));
+  }
+  store.dispatch(skippedTitlesChecked());
+}
 
 /** Settles only on failure. */
 function exchangeChanges(session: SyncSession): Promise<never> {
@@ -16,16 +33,17 @@ function exchangeChanges(session: SyncSession): Promise<never> {
   return new Promise((_resolve, reject) => {
     function handleChanges(changes: RemoteChanges) {
       // A suspended app keeps its listener for weeks, and misses purged tombstones like a closed one.
-      if (needsWholeRead(store.getState())) {
+      if (isCursorExpired(store.getState())) {
         store.dispatch(sessionRestarted());
         return;
       }
       changeBuffer.addRemoteChanges(changes);
       if (isConnected || changes.cursor === null) return;
-      // Writes start after the first complete read, which clears the superseded pending versions.
+      // Writes start after the first complete read, which supplies the current revisions.
       isConnected = true;
       startUploader(session, changeBuffer, reject);
       store.dispatch(connectionChanged({ type: 'connected' }));
+      readSkippedTitles(session).catch(reject);
     }
     library.subscribe(store.getState().library.syncProgress.cursor, handleChanges, reject);
   });
@@ -38,14 +56,17 @@ export async function runSyncSession(
   signal: AbortSignal,
 ): Promise<void> {
   const client = await sync.loadClient();
-  const { uid } = store.getState().library.syncProgress;
-  if (signal.aborted || uid === null) return;
+  if (signal.aborted) return;
   try {
-    await store.dispatch(unlockLinkedLibrary(client));
-    if (signal.aborted) return;
-    const session = { store, client, signal, library: client.openLibrary(uid) };
+    const requestTimeMs = Date.now();
+    const { serverTimeMs, purgedCount } = await store.dispatch(unlockLinkedLibrary(client));
+    const { uid } = store.getState().library.syncProgress;
+    if (signal.aborted || uid === null) return;
+    store.dispatch(correctClock(serverTimeMs, requestTimeMs));
+
+    const session = { store, client, signal, purgedCount, library: client.openLibrary(uid) };
     signal.addEventListener('abort', session.library.close);
-    if (needsWholeRead(store.getState()) && !(await readWholeLibrary(session))) return;
+    if ((await needsWholeRead(session)) && !(await readWholeLibrary(session))) return;
     await uploadInBatches(session);
     if (!signal.aborted) await exchangeChanges(session);
   } catch (error) {

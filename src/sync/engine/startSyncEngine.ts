@@ -18,6 +18,8 @@ const SYNC_STATES: Partial<Record<SyncStatus['type'], Settings['syncState']>> = 
   pending: 'pending',
   conflict: 'pending',
   error: 'error',
+  incomplete: 'error',
+  missing: 'error',
   signedOut: 'error',
 };
 
@@ -71,7 +73,7 @@ export function startSyncEngine(store: SyncStore, sync: SyncService): () => void
   function handleStateChange() {
     updateSession();
     const { type } = selectSyncStatus(store.getState());
-    if (type === 'synced') failureCount = 0;
+    if (type === 'synced' || type === 'incomplete') failureCount = 0;
     const syncState = SYNC_STATES[type] ?? 'idle';
     if (syncState === reportedSyncState) return;
     reportedSyncState = syncState;

@@ -1,93 +1,101 @@
 import { debounce } from 'es-toolkit/function/debounce';
 import pLimit from 'p-limit';
 
-import { writesStarted } from '@/store/sync/syncProgressSlice';
 import { selectPendingVersions } from '@/store/sync/syncSelectors';
 import { sessionRestarted } from '@/store/sync/syncStatusSlice';
-import { MINUTE_MS } from '@mitacho/core/duration';
-import { mergeEntries } from '@mitacho/core/library/mergeEntries';
 
 import { getSyncErrorCode, SyncError } from '../SyncClient';
 import type { ChangeBuffer, WriteResult } from './createChangeBuffer';
-import { isPending } from './reconcileEntries';
+import {
+  getWrittenDocument,
+  isWriteDue,
+  listDueAnimeIds,
+  prepareWrites,
+  WRITE_BATCH_SIZE,
+  WRITE_TIMEOUT_MS,
+} from './pendingWrites';
 import type { SyncSession } from './SyncSession';
 
 /** Keeps the SDK's pipeline of 10 unacknowledged writes full. */
 export const MAX_CONCURRENT_WRITES = 16;
-/** The SDK retries some failures, such as an exhausted quota, forever and without reporting them. */
-export const WRITE_TIMEOUT_MS = MINUTE_MS;
-
-export const WRITE_BATCH_SIZE = 50;
 
 /** Sends every pending entry until the session ends, with at most one write in flight per title. */
 export function startUploader(
-  { store, library, signal }: SyncSession,
+  session: SyncSession,
   changeBuffer: ChangeBuffer,
   onError: (error: unknown) => void,
 ): void {
+  const { store, library, signal } = session;
   const limitConcurrency = pLimit(MAX_CONCURRENT_WRITES);
+  // Retries of refused titles have their own queue, so that they cannot delay an edit.
+  const limitRetryConcurrency = pLimit(1);
   const queuedAnimeIds = new Set<number>();
   const restartTimeout = debounce(() => onError(new SyncError('unreachable')), WRITE_TIMEOUT_MS, { signal });
-  let refusedCount = 0;
-  let scannedVersions: object | undefined;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let scannedState = store.getState();
+
+  const wasRefused = (animeId: number) => animeId in store.getState().syncStatus.refusals;
 
   /** Reads the entry when it is dequeued, so that several edits in the queue cost one write. */
-  async function sendEntry(animeId: number): Promise<WriteResult | 'refused' | 'skipped'> {
-    const state = store.getState();
-    const sentEntry = state.library.entries[animeId];
-    if (signal.aborted || !sentEntry || !isPending(state, animeId)) return 'skipped';
-    store.dispatch(writesStarted([sentEntry]));
+  async function sendEntry(animeId: number): Promise<WriteResult | null> {
+    const [write] = await prepareWrites(session, [animeId]);
+    if (!write) return null;
     try {
-      const stored = await library.readEntry(sentEntry.id);
-      if (stored?.entry === null) return 'refused';
-      await library.writeEntry({
-        entry: mergeEntries(stored?.entry, sentEntry),
-        revision: (stored?.revision ?? 0) + 1,
-      });
-      return { sentEntry, newerEntry: null };
+      await library.writeEntry(write);
+      return { write, document: getWrittenDocument(write) };
     } catch (error) {
       if (signal.aborted || getSyncErrorCode(error) !== 'refused') throw error;
-      const newerEntry = (await library.readEntry(sentEntry.id))?.entry;
-      return newerEntry && newerEntry.updatedAt > sentEntry.updatedAt ? { sentEntry, newerEntry } : 'refused';
+      return { write, document: await library.readEntry(write.entry.id) };
     }
   }
 
   async function uploadEntry(animeId: number) {
-    const result = await limitConcurrency(sendEntry, animeId);
+    const result = await (wasRefused(animeId) ? limitRetryConcurrency : limitConcurrency)(sendEntry, animeId);
     restartTimeout();
-    if (typeof result === 'object') await changeBuffer.addWriteResult(result);
-    // A refused entry stays queued and is reported last, so that it cannot block the others.
-    if (result === 'refused') refusedCount += 1;
-    else queuedAnimeIds.delete(animeId);
-    // An edit made while the write was in flight has left the entry pending.
+    if (result) await changeBuffer.addWriteResult(result);
+    queuedAnimeIds.delete(animeId);
+    // A stale revision, or an edit made while the write was in flight, has left the entry pending.
     enqueueEntry(animeId);
-    if (queuedAnimeIds.size > refusedCount) return;
-    restartTimeout.cancel();
-    if (refusedCount > 0) throw new SyncError('refused');
+    if (queuedAnimeIds.size === 0) restartTimeout.cancel();
   }
 
   function enqueueEntry(animeId: number) {
-    const state = store.getState();
-    const needsUpload = isPending(state, animeId) && animeId in state.library.entries;
-    if (signal.aborted || !needsUpload || queuedAnimeIds.has(animeId)) return;
+    if (signal.aborted || queuedAnimeIds.has(animeId) || !isWriteDue(store.getState(), animeId)) return;
     if (queuedAnimeIds.size === 0) restartTimeout();
     queuedAnimeIds.add(animeId);
     uploadEntry(animeId).catch(onError);
   }
 
-  function enqueuePendingEntries() {
-    const pendingVersions = selectPendingVersions(store.getState());
-    if (pendingVersions === scannedVersions) return;
-    const newAnimeIds = Object.keys(pendingVersions)
-      .map(Number)
-      .filter((animeId) => !queuedAnimeIds.has(animeId));
-    // A new session sends a bulk edit in batches. The first scan finds the entries of refused batches.
-    const isBulkEdit = scannedVersions !== undefined && newAnimeIds.length >= WRITE_BATCH_SIZE;
-    scannedVersions = pendingVersions;
-    if (isBulkEdit) store.dispatch(sessionRestarted());
-    else newAnimeIds.forEach(enqueueEntry);
+  function enqueueDueEntries() {
+    listDueAnimeIds(store.getState()).forEach(enqueueEntry);
+    clearTimeout(retryTimer);
+    const nowMs = Date.now();
+    const nextRetryAtMs = Object.values(store.getState().syncStatus.refusals).reduce(
+      (earliestMs, { retryAtMs }) => (retryAtMs > nowMs ? Math.min(earliestMs, retryAtMs) : earliestMs),
+      Infinity,
+    );
+    if (nextRetryAtMs < Infinity) retryTimer = setTimeout(enqueueDueEntries, nextRetryAtMs - nowMs);
   }
 
-  signal.addEventListener('abort', store.subscribe(enqueuePendingEntries));
-  enqueuePendingEntries();
+  function handleStateChange() {
+    const state = store.getState();
+    const hasChanged =
+      selectPendingVersions(state) !== selectPendingVersions(scannedState) ||
+      state.syncStatus.refusals !== scannedState.syncStatus.refusals;
+    scannedState = state;
+    if (signal.aborted || !hasChanged) return;
+    const newAnimeIds = listDueAnimeIds(state).filter(
+      (animeId) => !queuedAnimeIds.has(animeId) && !wasRefused(animeId),
+    );
+    // A new session sends a bulk edit in batches.
+    if (newAnimeIds.length >= WRITE_BATCH_SIZE) store.dispatch(sessionRestarted());
+    else enqueueDueEntries();
+  }
+
+  const unsubscribe = store.subscribe(handleStateChange);
+  signal.addEventListener('abort', () => {
+    unsubscribe();
+    clearTimeout(retryTimer);
+  });
+  enqueueDueEntries();
 }

@@ -11,7 +11,6 @@ import { selectHasCloudCopy } from '@/store/sync/syncSelectors';
 import {
   accountOperationFinished,
   accountOperationStarted,
-  conflictChoiceChanged,
   syncRetryRequested,
 } from '@/store/sync/syncStatusSlice';
 
@@ -70,7 +69,6 @@ function linkAccount(uid: string, code: string): AppThunk<Promise<void>> {
       // These removals were not made in the account's library, and must not remove its titles.
       dispatch(purgeEntries(Object.values(state.library.entries).filter(({ deleted }) => deleted)));
       dispatch(accountLinked({ uid, entries: selectEntries(state) }));
-      dispatch(conflictChoiceChanged(null));
       dispatch(settingsChanged({ lastSyncAt: null }));
     }
     dispatch(resumeSync());

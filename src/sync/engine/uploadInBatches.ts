@@ -2,13 +2,19 @@ import { chunk } from 'es-toolkit/array/chunk';
 import { delay } from 'es-toolkit/promise/delay';
 import pLimit from 'p-limit';
 
-import { readCompleted, writesStarted } from '@/store/sync/syncProgressSlice';
-import { selectPendingVersions } from '@/store/sync/syncSelectors';
+import { readCompleted } from '@/store/sync/syncProgressSlice';
 import { formatTimestamp } from '@mitacho/core/primitives';
 
 import { getSyncErrorCode, SyncError } from '../SyncClient';
-import { mergeRemoteEntries, versionsSettled } from './reconcileEntries';
-import { WRITE_BATCH_SIZE, WRITE_TIMEOUT_MS } from './startUploader';
+import {
+  getWrittenDocument,
+  listDueAnimeIds,
+  prepareWrites,
+  WRITE_BATCH_SIZE,
+  WRITE_TIMEOUT_MS,
+} from './pendingWrites';
+import { isCursorExpired } from './readWholeLibrary';
+import { mergeRemoteDocuments } from './reconcileEntries';
 import type { SyncSession } from './SyncSession';
 
 const MAX_CONCURRENT_BATCHES = 3;
@@ -17,21 +23,22 @@ const MAX_CONCURRENT_BATCHES = 3;
  * Sends a large backlog before the listener starts, which would otherwise compute a snapshot for each write.
  * One stale entry makes the server refuse its whole batch, which then stays pending for `startUploader`.
  */
-export async function uploadInBatches({ store, library, signal }: SyncSession): Promise<void> {
-  const animeIds = Object.keys(selectPendingVersions(store.getState())).map(Number);
+export async function uploadInBatches(session: SyncSession): Promise<void> {
+  const { store, library, signal, purgedCount } = session;
+  const { refusals } = store.getState().syncStatus;
+  const animeIds = listDueAnimeIds(store.getState()).filter((animeId) => !(animeId in refusals));
   if (animeIds.length < WRITE_BATCH_SIZE) return;
 
   await pLimit(MAX_CONCURRENT_BATCHES).map(chunk(animeIds, WRITE_BATCH_SIZE), async (batchIds) => {
-    if (signal.aborted) return;
-    const entries = batchIds.flatMap((animeId) => store.getState().library.entries[animeId] ?? []);
-    store.dispatch(writesStarted(entries));
+    const writes = await prepareWrites(session, batchIds);
+    if (writes.length === 0) return;
     const timeoutController = new AbortController();
     try {
       await Promise.race([
-        library.writeEntries(entries.map((entry) => ({ entry, revision: 1 }))),
+        library.writeEntries(writes),
         delay(WRITE_TIMEOUT_MS, timeoutController).then(() => Promise.reject(new SyncError('unreachable'))),
       ]);
-      if (!signal.aborted) store.dispatch(versionsSettled(entries));
+      if (!signal.aborted) store.dispatch(mergeRemoteDocuments(writes.map(getWrittenDocument)));
     } catch (error) {
       if (getSyncErrorCode(error) !== 'refused') throw error;
     } finally {
@@ -43,7 +50,8 @@ export async function uploadInBatches({ store, library, signal }: SyncSession): 
   if (signal.aborted) return;
   const readAt = formatTimestamp(Date.now());
   const { documents, cursor } = await library.readAllEntries(store.getState().library.syncProgress.cursor);
-  if (signal.aborted) return;
-  store.dispatch(mergeRemoteEntries(documents.flatMap(({ entry }) => entry ?? [])));
-  store.dispatch(readCompleted({ purgedCount: 0, cursor, readAt }));
+  // After a suspension of weeks, the listener restarts the session.
+  if (signal.aborted || isCursorExpired(store.getState())) return;
+  store.dispatch(mergeRemoteDocuments(documents));
+  store.dispatch(readCompleted({ cursor, readAt, purgedCount }));
 }

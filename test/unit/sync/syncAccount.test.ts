@@ -1,5 +1,4 @@
 import { eraseStorage } from '@/store/storage/storageThunks';
-import { conflictChoiceChanged } from '@/store/sync/syncStatusSlice';
 import {
   deleteCloudData,
   eraseSyncData,
@@ -14,49 +13,9 @@ import { SyncError } from '@/sync/SyncClient';
 import { advanceTime, installFakeClock, startLinkedPhones, startPhone } from './syncHelpers';
 import { buildEntry } from '../../fakes/builders';
 
-const FUTURE_TIMESTAMP = '2026-06-02T00:00:00.000Z';
-
 installFakeClock();
 
 describe('joining', () => {
-  async function joinWithConflicts() {
-    const { server, phoneA } = await startLinkedPhones([
-      buildEntry(1, { status: 'completed' }),
-      buildEntry(2, { status: 'favourite', updatedAt: FUTURE_TIMESTAMP }),
-      buildEntry(3),
-      buildEntry(4),
-    ]);
-    const newPhone = await startPhone(server);
-    for (const animeId of [1, 2, 3, 4, 5]) newPhone.setStatus(animeId, 'want');
-    newPhone.editEntry(4, { type: 'remove' });
-    await newPhone.dispatch(joinWithCode(await phoneA.getCode()));
-    await advanceTime();
-    return { phoneA, newPhone };
-  }
-
-  it('changes neither side until the viewer chooses, also after a restart', async () => {
-    const { phoneA, newPhone } = await joinWithConflicts();
-    await newPhone.restartApp();
-    await advanceTime();
-    expect(newPhone.getStatus()).toEqual({ type: 'conflict', conflictCount: 2 });
-    expect(newPhone.getLibrary()).toEqual({ 1: 'want', 2: 'want', 3: 'want', 5: 'want' });
-    expect(phoneA.getLibrary()).toEqual({ 1: 'completed', 2: 'favourite', 3: 'want', 4: 'want' });
-  });
-
-  it.each([
-    ['cloud', { 1: 'completed', 2: 'favourite' }],
-    ['phone', { 1: 'want', 2: 'want' }],
-  ] as const)(
-    'keeps the %s versions whatever their time, and every other title',
-    async (choice, expected) => {
-      const { phoneA, newPhone } = await joinWithConflicts();
-      newPhone.dispatch(conflictChoiceChanged(choice));
-      await advanceTime();
-      expect(phoneA.getLibrary()).toEqual({ ...expected, 3: 'want', 4: 'want', 5: 'want' });
-      expect(newPhone.getEntries()).toEqual(phoneA.getEntries());
-    },
-  );
-
   it('keeps syncing with the current account after an unknown code', async () => {
     const { phoneA, phoneB } = await startLinkedPhones();
     await expect(phoneB.dispatch(joinWithCode('0'.repeat(20)))).rejects.toMatchObject({

@@ -25,9 +25,23 @@ export async function advanceTime(durationMs = 900): Promise<void> {
   }
 }
 
-export async function startPhone(server: FakeSyncServer, entries: LibraryEntry[] = []) {
-  const sync = createFakeSyncService(server);
-  return Object.assign(await startSyncPhone({ sync }, entries), { sync });
+/** All phones share one clock, so a phone with `clockSkewMs` sees the server's clock skewed the other way. */
+export async function startPhone(server: FakeSyncServer, entries: LibraryEntry[] = [], clockSkewMs = 0) {
+  const sync = createFakeSyncService({
+    ...server,
+    unlockLibrary(...parameters) {
+      const { code, status } = server.unlockLibrary(...parameters);
+      return { code, status: { ...status, serverTimeMs: status.serverTimeMs - clockSkewMs } };
+    },
+  });
+  return Object.assign(await startSyncPhone({ sync }, entries), { sync, clockSkewMs });
+}
+
+export function runWithClockSkew({ clockSkewMs }: FakePhone, operation: () => unknown): void {
+  const nowMs = Date.now();
+  jest.setSystemTime(nowMs + clockSkewMs);
+  operation();
+  jest.setSystemTime(nowMs);
 }
 
 export type FakePhone = Awaited<ReturnType<typeof startPhone>>;

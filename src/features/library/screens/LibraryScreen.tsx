@@ -15,6 +15,7 @@ import { MetadataBanner } from '../components/MetadataBanner';
 import { SegmentPage } from '../components/SegmentPage';
 import { SelectionToolbar } from '../components/SelectionToolbar';
 import { StatusSegments } from '../components/StatusSegments';
+import { SyncBanner } from '../components/SyncBanner';
 import { useLibraryScreen } from '../hooks/useLibraryScreen';
 import { usePageQueries } from '../hooks/usePageQueries';
 
@@ -54,6 +55,7 @@ export default function LibraryScreen() {
           />
         )}
         <MetadataBanner />
+        <SyncBanner />
         {!query.isSearchOpen && <BackupSuggestion />}
         <StatusSegments
           activeStatus={activeStatus}

@@ -8,6 +8,7 @@ import { ConfirmOperationDialog } from './ConfirmOperationDialog';
 import { IconParagraph } from './IconParagraph';
 import { JoinSheet } from './JoinSheet';
 import { SyncCodeCard } from './SyncCodeCard';
+import { ResumeDialog } from './ResumeDialog';
 import { SyncCodeSheet } from './SyncCodeSheet';
 import { SyncSetupSheet } from './SyncSetupSheet';
 import { UnsentChangesWarning } from './UnsentChangesWarning';
@@ -34,6 +35,8 @@ export function SyncSheet({ name, onChange }: SyncSheetProps) {
           onClose={closeSheet}
         />
       );
+    case 'resume':
+      return <ResumeDialog onClose={closeSheet} />;
     case 'join':
     case 'switchLibrary':
       return <JoinSheet hasExistingCloudCopy={name === 'switchLibrary'} onClose={closeSheet} />;

@@ -8,12 +8,14 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectSyncStatus } from '@/store/sync/syncSelectors';
 import { syncRetryRequested } from '@/store/sync/syncStatusSlice';
+import { uploadMissingTitles } from '@/sync/engine/readWholeLibrary';
 import { reconnectAccount } from '@/sync/engine/syncAccount';
 import { colors, spacing } from '@/theme';
 
 import { ConflictPrompt } from './ConflictPrompt';
 import { ErrorText } from './ErrorText';
 import { useSyncOperation } from '../hooks/useSyncOperation';
+import { useTitleNames } from '../hooks/useTitleNames';
 import { describeSyncStatus } from '../utils/describeSyncStatus';
 
 interface SyncStatusRowProps {
@@ -47,6 +49,7 @@ export function SyncStatusRow({ onCodeRevoked }: SyncStatusRowProps) {
     t,
     status,
     lastSyncAt && formatDateTime(lastSyncAt),
+    useTitleNames(),
   );
 
   return (
@@ -67,7 +70,7 @@ export function SyncStatusRow({ onCodeRevoked }: SyncStatusRowProps) {
           ))}
         </View>
       </View>
-      {status.type === 'error' && (
+      {(status.type === 'error' || status.type === 'incomplete') && (
         <Button
           variant="secondary"
           icon="refresh"
@@ -76,7 +79,14 @@ export function SyncStatusRow({ onCodeRevoked }: SyncStatusRowProps) {
         />
       )}
       {status.type === 'signedOut' && <ReconnectButton onCodeRevoked={onCodeRevoked} />}
-      {status.type === 'conflict' && <ConflictPrompt conflictCount={status.conflictCount} />}
+      {status.type === 'conflict' && <ConflictPrompt cloudEntries={status.cloudEntries} />}
+      {status.type === 'missing' && (
+        <Button
+          icon="cloud-upload-outline"
+          label={t('sync.status.upload')}
+          onPress={() => dispatch(uploadMissingTitles(status.animeIds))}
+        />
+      )}
     </View>
   );
 }

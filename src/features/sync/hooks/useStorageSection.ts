@@ -1,12 +1,18 @@
 import { useState } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { selectHasCloudCopy, selectIsCloudMode, selectSyncStatus } from '@/store/sync/syncSelectors';
+import {
+  selectHasCloudCopy,
+  selectIsCloudMode,
+  selectPendingCount,
+  selectSyncStatus,
+} from '@/store/sync/syncSelectors';
 import { pauseSync, resumeSync } from '@/sync/engine/syncAccount';
 import type { Settings } from '@mitacho/core/settings';
 
 export type SyncSheetName =
   | 'setup'
+  | 'resume'
   | 'reconnect'
   | 'join'
   | 'switchLibrary'
@@ -25,11 +31,13 @@ export function useStorageSection() {
     const status = selectSyncStatus(state);
     return status.type === 'error' && status.errorCode === 'codeRequired';
   });
+  const hasPendingChanges = useAppSelector((state) => selectPendingCount(state) > 0);
   const [sheetName, setSheetName] = useState<SyncSheetName | null>(null);
 
   function selectMode(mode: Settings['storageMode']) {
     if (mode === 'local') dispatch(pauseSync());
     else if (isCloudMode) return;
+    else if (hasPendingChanges) setSheetName('resume');
     else if (hasCloudCopy) dispatch(resumeSync());
     else setSheetName('setup');
   }

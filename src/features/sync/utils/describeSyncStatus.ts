@@ -4,6 +4,8 @@ import type { IconName } from '@/components/Icon';
 import type { SyncStatus } from '@/store/sync/syncSelectors';
 import type { ColorName } from '@/theme';
 
+const BLOCKED_REASONS = ['refused', 'unreadable', 'libraryFull'] as const;
+
 interface StatusDescription {
   icon: IconName;
   color: ColorName;
@@ -16,6 +18,7 @@ export function describeSyncStatus(
   t: TFunction,
   status: SyncStatus,
   lastSyncTime: string | null,
+  nameTitles: (animeIds: number[]) => string,
 ): StatusDescription {
   const lastSyncDetails = lastSyncTime ? [t('sync.status.lastSynced', { time: lastSyncTime })] : [];
   switch (status.type) {
@@ -53,8 +56,34 @@ export function describeSyncStatus(
         icon: 'git-merge-outline',
         color: 'warning',
         label: t('sync.status.conflict'),
-        details: [t('sync.conflict.summary', { count: status.conflictCount })],
+        details: [t('sync.conflict.summary', { count: status.cloudEntries.length })],
       };
+    case 'missing':
+      return {
+        icon: 'alert-circle',
+        color: 'warning',
+        label: t('sync.status.missing'),
+        details: [
+          t('sync.status.missingHint', { count: status.animeIds.length }),
+          nameTitles(status.animeIds),
+        ],
+      };
+    case 'incomplete': {
+      const details = BLOCKED_REASONS.flatMap((reason) => {
+        const animeIds = status.blockedTitles
+          .filter((title) => title.reason === reason)
+          .map(({ animeId }) => animeId);
+        return animeIds.length > 0
+          ? [t(`sync.blocked.${reason}`, { count: animeIds.length }), nameTitles(animeIds)]
+          : [];
+      });
+      return {
+        icon: 'alert-circle',
+        color: 'warning',
+        label: t('sync.status.incomplete'),
+        details: [...details, t('sync.blocked.otherTitles')],
+      };
+    }
     case 'error': {
       const { errorCode, pendingCount } = status;
       const progressDetails =

@@ -1,0 +1,48 @@
+import { entriesReconciled } from '@/store/library/entriesSlice';
+import type { AppThunk, RootState } from '@/store/storeTypes';
+import { type ConfirmedVersion, versionsConfirmed } from '@/store/sync/syncProgressSlice';
+import { normalizeEntry } from '@mitacho/core/library/fieldGroups';
+import { hasJoinConflict, joinEntries, type JoinSide } from '@mitacho/core/library/joinEntries';
+import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
+import { supersedeCloudVersion } from '@mitacho/core/library/restoreVersion';
+
+import type { RemoteDocument } from '../SyncClient';
+
+/** Returns the cloud versions of the titles that differ on this phone. */
+export function findConflictingEntries(state: RootState, documents: RemoteDocument[]): LibraryEntry[] {
+  return documents.flatMap(({ animeId, entry }) => {
+    const phoneEntry = state.library.entries[animeId];
+    return entry && phoneEntry && hasJoinConflict(phoneEntry, entry) ? [entry] : [];
+  });
+}
+
+/** A tombstone of either side was written in another library, and removes nothing. */
+function joinVersions(phoneEntry: LibraryEntry, cloudEntry: LibraryEntry, side: JoinSide = 'cloud') {
+  if (phoneEntry.deleted) return cloudEntry;
+  const joinedEntry =
+    cloudEntry.deleted || side === 'phone'
+      ? joinEntries(phoneEntry, normalizeEntry(cloudEntry))
+      : joinEntries(cloudEntry, phoneEntry);
+  return supersedeCloudVersion(joinedEntry, cloudEntry) ?? joinedEntry;
+}
+
+/**
+ * Prepares the first merge with an account, by the viewer's choices. Edit times are not compared: a title just
+ * added on a new phone would overwrite its whole history in the cloud.
+ */
+export function joinSharedTitles(documents: RemoteDocument[]): AppThunk {
+  return (dispatch, getState) => {
+    const { library, syncStatus } = getState();
+    const entries: LibraryEntry[] = [];
+    const confirmedVersions: ConfirmedVersion[] = [];
+    for (const { animeId, entry: cloudEntry, revision } of documents) {
+      const phoneEntry = library.entries[animeId];
+      if (!phoneEntry || !cloudEntry) continue;
+      entries.push(joinVersions(phoneEntry, cloudEntry, syncStatus.joinChoices?.[animeId]));
+      confirmedVersions.push({ cloudEntry, revision, isPending: true });
+    }
+    if (entries.length === 0) return;
+    dispatch(entriesReconciled({ entries, purgedAnimeIds: [] }));
+    dispatch(versionsConfirmed(confirmedVersions));
+  };
+}
