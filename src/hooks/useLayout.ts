@@ -2,7 +2,7 @@ import { Platform, useWindowDimensions } from 'react-native';
 
 import { breakpoints, contentWidths } from '@/theme';
 
-const MIN_POSTER_CELL_WIDTH = { phone: 118, wide: 170 };
+const MIN_POSTER_CELL_WIDTH = 180;
 
 export function useLayout() {
   const { width, fontScale } = useWindowDimensions();
@@ -15,9 +15,6 @@ export function useLayout() {
     contentWidth,
     hasTopNavigation: isWide && Platform.OS === 'web',
     listColumnCount: width >= breakpoints.desktop ? 2 : 1,
-    posterColumnCount: Math.max(
-      2,
-      Math.floor(contentWidth / MIN_POSTER_CELL_WIDTH[isWide ? 'wide' : 'phone']),
-    ),
+    posterColumnCount: Math.max(2, Math.floor(contentWidth / MIN_POSTER_CELL_WIDTH)),
   };
 }

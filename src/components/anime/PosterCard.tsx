@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { radii, spacing } from '@/theme';
+import { colors, COVER_ASPECT_RATIO, radii, spacing } from '@/theme';
 
 import type { AnimeCardProps } from './AnimeRow';
 import { AppText } from '../AppText';
@@ -14,6 +14,7 @@ interface PosterCardProps extends AnimeCardProps {
   badges?: ReactNode;
 }
 
+/** Draws `actions` over the bottom of the cover. */
 export function PosterCard({
   anime,
   title,
@@ -30,7 +31,7 @@ export function PosterCard({
       <Touchable {...props} style={styles.main}>
         <CoverImage anime={anime} size="large" style={styles.cover} />
         <View style={styles.caption}>
-          <AppText variant="captionBold" numberOfLines={2} style={styles.title}>
+          <AppText variant="label" numberOfLines={2} style={styles.title}>
             {title}
           </AppText>
           {children}
@@ -40,6 +41,11 @@ export function PosterCard({
       {actions && <View style={styles.actions}>{actions}</View>}
     </View>
   );
+}
+
+/** A dark backing that keeps a control legible over any cover. */
+export function CoverAction({ style, ...props }: ViewProps) {
+  return <View {...props} style={[styles.coverAction, style]} />;
 }
 
 const styles = StyleSheet.create({
@@ -60,7 +66,17 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
-  caption: { gap: spacing.xs, padding: spacing.sm },
-  title: { minHeight: 32 },
-  actions: { flexDirection: 'row', justifyContent: 'space-between', padding: spacing.xs, paddingTop: 0 },
+  caption: { flexGrow: 1, gap: spacing.xs, padding: 10 },
+  title: { flexGrow: 1, fontSize: 13, lineHeight: 18 },
+  actions: {
+    position: 'absolute',
+    width: '100%',
+    aspectRatio: COVER_ASPECT_RATIO,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    padding: 6,
+    pointerEvents: 'box-none',
+  },
+  coverAction: { borderRadius: radii.card, backgroundColor: colors.imageBadge },
 });

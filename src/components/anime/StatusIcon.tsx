@@ -5,7 +5,7 @@ import { Icon, type IconName } from '../Icon';
 
 export const STATUS_ICON_NAMES = {
   want: 'bookmark',
-  watching: 'play',
+  watching: 'eye',
   completed: 'checkmark-done',
   favourite: 'heart',
 } as const satisfies Record<LibraryStatus, IconName>;

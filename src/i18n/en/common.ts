@@ -30,9 +30,15 @@ export const common = {
   titleCount_other: '{{count, number}} titles',
   episodeCount_one: '{{count, number}} episode',
   episodeCount_other: '{{count, number}} episodes',
+  communityScore: 'Average score {{score}}',
   unknownTitle: 'Title #{{animeId}}',
   loading: 'Loading…',
   retrying: 'Busy, retrying…',
+  image: {
+    share: 'Share image',
+    download: 'Download image',
+    failed: 'The image could not be created. Please try again.',
+  },
   requestError: {
     network: 'The server could not be reached. Check your connection.',
     rateLimited: 'The service is busy. Please try again in a moment.',

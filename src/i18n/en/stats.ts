@@ -133,9 +133,6 @@ export const stats = {
     season: 'Season recap',
     year: 'Year recap',
     needsDates: 'Add finish dates to your titles to get a recap',
-    share: 'Share image',
-    download: 'Download image',
-    failed: 'The image could not be created. Please try again.',
   },
   titles: {
     scope: { finished: 'Watched', scored: 'Scored', started: 'Started', viewed: 'Time watched' },

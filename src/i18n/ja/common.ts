@@ -31,9 +31,15 @@ export const common: Translation<typeof english> = {
   yearSeason: '{{year}}年{{season}}',
   titleCount_other: '{{count, number}}作品',
   episodeCount_other: '{{count, number}}話',
+  communityScore: '平均評価{{score}}',
   unknownTitle: '作品 #{{animeId}}',
   loading: '読み込み中…',
   retrying: '混雑中のため再試行しています…',
+  image: {
+    share: '画像を共有',
+    download: '画像をダウンロード',
+    failed: '画像を作成できませんでした。もう一度お試しください。',
+  },
   requestError: {
     network: 'サーバーに接続できませんでした。通信環境をご確認ください。',
     rateLimited: '混み合っています。少し待ってからもう一度お試しください。',

@@ -104,9 +104,6 @@ export const stats: Translation<typeof english> = {
     season: 'クールのまとめ',
     year: '1年のまとめ',
     needsDates: '観終えた日を記録すると、まとめ画像を作れます',
-    share: '画像を共有',
-    download: '画像をダウンロード',
-    failed: '画像を作成できませんでした。もう一度お試しください。',
   },
   titles: {
     scope: { finished: '観終えた作品', scored: '評価した作品', started: '観始めた作品', viewed: '視聴時間' },

@@ -16,7 +16,7 @@ import {
   spacing,
 } from '@/theme';
 
-import { AppLogo } from './AppLogo';
+import { AppLogo } from '@/components/AppLogo';
 import { TABS } from '../tabs';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {

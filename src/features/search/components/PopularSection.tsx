@@ -2,7 +2,8 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PosterCard } from '@/components/anime/PosterCard';
+import { CatalogueBadges } from '@/components/anime/CatalogueBadges';
+import { CoverAction, PosterCard } from '@/components/anime/PosterCard';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
 import { SectionHeading } from '@/components/SectionHeading';
@@ -11,7 +12,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useLayout } from '@/hooks/useLayout';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
-import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { spacing } from '@/theme';
 import type { AnimeCache } from '@mitacho/core/catalogue/anime';
 import type { PopularAnime } from '@mitacho/core/catalogue/catalogueApi';
 
@@ -48,27 +49,24 @@ export const PopularSection = memo(function PopularSection({ period, titles }: P
       <SectionHeading title={t(`search.popular.${period}`)} trailing={expandButton} />
       <PosterGrid>
         {(isExpanded ? titles : titles.slice(0, collapsedCount)).map((anime) => (
-          <View key={anime.animeId} style={styles.poster}>
-            <PosterCard
-              testID={`search-poster-${anime.animeId}`}
-              anime={anime}
-              title={formatTitle(anime.animeId, anime)}
-              style={styles.poster}
-              onPress={() => openDetail(anime.animeId, anime)}
-            >
-              <View style={styles.facts}>
-                <AppText variant="caption" color="secondaryText" numberOfLines={1}>
-                  {formatSeason({ year: anime.year, season: null })}
-                </AppText>
-                <AppText variant="caption" color="secondaryText" numberOfLines={1}>
-                  {anime.mediaType && t(`common.mediaType.${anime.mediaType}`)}
-                </AppText>
-              </View>
-            </PosterCard>
-            <View style={styles.quickAdd}>
-              <QuickAddButton anime={anime} />
-            </View>
-          </View>
+          <PosterCard
+            key={anime.animeId}
+            testID={`search-poster-${anime.animeId}`}
+            anime={anime}
+            title={formatTitle(anime.animeId, anime)}
+            badges={<CatalogueBadges anime={anime} />}
+            actions={
+              <CoverAction>
+                <QuickAddButton anime={anime} />
+              </CoverAction>
+            }
+            style={styles.poster}
+            onPress={() => openDetail(anime.animeId, anime)}
+          >
+            <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+              {formatSeason(anime)}
+            </AppText>
+          </PosterCard>
         ))}
       </PosterGrid>
     </View>
@@ -78,7 +76,4 @@ export const PopularSection = memo(function PopularSection({ period, titles }: P
 const styles = StyleSheet.create({
   section: { gap: spacing.xs },
   poster: { flexGrow: 1 },
-  // Leaves room for the quick-add button, which lies over the card's bottom right corner.
-  facts: { minHeight: MIN_TOUCH_SIZE - spacing.xs, justifyContent: 'flex-end', marginRight: MIN_TOUCH_SIZE },
-  quickAdd: { position: 'absolute', right: 6, bottom: 6 },
 });

@@ -7,7 +7,7 @@ import { radii, spacing } from '@/theme';
 
 const CELL_PADDING = spacing.md / 2;
 /** A cover with its caption. */
-const POSTER_ASPECT_RATIO = 0.44;
+const POSTER_ASPECT_RATIO = 0.53;
 
 export function PosterGrid({ children }: { children: ReactNode }) {
   const { posterColumnCount } = useLayout();

@@ -1,40 +1,28 @@
-import type { ComponentProps, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { CardText } from '@/components/share/CardText';
+import type { ImageCardProps } from '@/components/share/ShareImageSheet';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
 import { colors } from '@/theme';
 import type { Recap } from '@mitacho/core/stats/recap';
 
-import { RECAP_LAYOUT_SIZE, RecapBackground } from './RecapBackground';
+import { CARD_LAYOUT_SIZE, CardBackground } from '@/components/share/CardBackground';
 import { getRecapVariant } from './recapVariant';
 import { useStatsFormatters } from '../../hooks/useStatsFormatters';
 import { CoverStack } from '../CoverStack';
 
-/** The card is an image of fixed proportions, so its text ignores the system text size. */
-function CardText(props: ComponentProps<typeof AppText>) {
-  return <AppText allowFontScaling={false} variant="label" {...props} />;
-}
-
-interface RecapCardProps {
-  recap: Recap;
-  width: number;
-  onCoverSettled?: (animeId: number) => void;
-  ref?: Ref<View>;
-}
-
-export function RecapCard({ recap, width, onCoverSettled, ref }: RecapCardProps) {
+export function RecapCard({ recap, width, onCoverSettled }: ImageCardProps & { recap: Recap }) {
   const { t } = useTranslation();
   const formatTitle = useTitleFormatter();
   const { formatCategory, formatPeriod, formatSummary, formatValue } = useStatsFormatters();
   const { period, summary, topAnime, topGenres } = recap;
   const { labelKey, color } = getRecapVariant(period);
-  const scale = width / RECAP_LAYOUT_SIZE.width;
+  const scale = width / CARD_LAYOUT_SIZE.width;
   const styles = createStyles(scale);
   return (
-    <View ref={ref} aria-hidden collapsable={false} style={styles.card}>
-      <RecapBackground color={color} scale={scale} />
+    <View aria-hidden style={styles.card}>
+      <CardBackground color={color} scale={scale} />
       <View>
         <View style={styles.topLine}>
           <CardText style={styles.small}>{t(labelKey)}</CardText>
@@ -84,8 +72,8 @@ function createStyles(scale: number) {
   const outline = { borderWidth: scale, borderColor: colors.accentOutline };
   return StyleSheet.create({
     card: {
-      width: RECAP_LAYOUT_SIZE.width * scale,
-      height: RECAP_LAYOUT_SIZE.height * scale,
+      width: CARD_LAYOUT_SIZE.width * scale,
+      height: CARD_LAYOUT_SIZE.height * scale,
       justifyContent: 'space-between',
       padding: 20 * scale,
       backgroundColor: colors.background,

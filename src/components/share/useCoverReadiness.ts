@@ -1,11 +1,11 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import type { AnimeCache } from '@mitacho/core/catalogue/anime';
+import type { CoverSource } from '../anime/CoverImage';
 
 const COVER_TIMEOUT_MS = 10_000;
 
 /** Covers are ready once each has been passed to `markCoverSettled`, or after `COVER_TIMEOUT_MS`. */
-export function useCoverReadiness(animeList: AnimeCache[]) {
+export function useCoverReadiness(covers: readonly CoverSource[]) {
   const [settledIds, setSettledIds] = useState<number[]>([]);
   const [hasTimedOut, setHasTimedOut] = useState(false);
 
@@ -18,6 +18,6 @@ export function useCoverReadiness(animeList: AnimeCache[]) {
     (animeId: number) => setSettledIds((ids) => (ids.includes(animeId) ? ids : [...ids, animeId])),
     [],
   );
-  const areCoversReady = hasTimedOut || animeList.every(({ animeId }) => settledIds.includes(animeId));
+  const areCoversReady = hasTimedOut || covers.every(({ animeId }) => settledIds.includes(animeId));
   return { areCoversReady, markCoverSettled };
 }

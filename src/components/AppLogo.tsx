@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
-import logoImage from '../../../assets/favicon.png';
+import logoImage from '../../assets/favicon.png';
 
 export function AppLogo() {
   return <Image source={logoImage} accessibilityLabel="" style={styles.logo} />;

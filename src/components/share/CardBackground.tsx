@@ -5,7 +5,7 @@ import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import { type ColorName, colors } from '@/theme';
 
 /** The card is laid out at this size, a 4:5 portrait, and scaled to its actual width. */
-export const RECAP_LAYOUT_SIZE = { width: 360, height: 450 };
+export const CARD_LAYOUT_SIZE = { width: 360, height: 450 };
 
 const RING_RADII = [112, 156, 200, 244];
 
@@ -34,8 +34,8 @@ function Glow({
   );
 }
 
-export function RecapBackground({ color, scale }: { color: ColorName; scale: number }) {
-  const { width, height } = RECAP_LAYOUT_SIZE;
+export function CardBackground({ color, scale }: { color: ColorName; scale: number }) {
+  const { width, height } = CARD_LAYOUT_SIZE;
   return (
     <View style={StyleSheet.absoluteFill}>
       <Svg width={width * scale} height={height * scale} viewBox={`0 0 ${width} ${height}`}>
