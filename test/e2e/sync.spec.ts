@@ -5,6 +5,7 @@ import { SYNC_FUNCTION_NAMES } from '@mitacho/core/sync/syncProtocol';
 import { expect, expectAccessible, getButton, saveScreenshots, selectTab, stack, test } from './support';
 import { findRequestViolations, recordRequests } from './support/requestAllowList';
 import { readStoredKeys, seedLibrary } from './support/seedLibrary';
+import { expectStatus, joinLibrary, startSyncing } from './support/syncActions';
 import { buildAnime, buildEntry } from '../fakes/builders';
 
 const LIBRARY = {
@@ -18,27 +19,6 @@ const SYNC_FUNCTION_PATTERN = new RegExp(`/(${SYNC_FUNCTION_NAMES.join('|')})$`)
 test.describe.configure({ retries: 1 });
 // Closing a Firestore stream cancels its request, which Chromium logs.
 test.beforeEach(({ consoleErrors }) => consoleErrors.allowFailedRequests());
-
-const expectStatus = (page: Page, text: string) => expect(page.getByTestId('sync-status')).toHaveText(text);
-
-async function startSyncing(page: Page): Promise<string> {
-  await page.goto('/');
-  await getButton(page, 'Settings').tap();
-  await page.getByTestId('storage-mode-cloud').tap();
-  await getButton(page, 'Start syncing').tap();
-  const code = await page.getByTestId('sync-code').innerText();
-  await page.keyboard.press('Escape');
-  await expectStatus(page, 'Synced');
-  return code;
-}
-
-async function joinLibrary(page: Page, code: string) {
-  await page.goto('/settings');
-  await page.getByTestId('storage-mode-cloud').tap();
-  await getButton(page, 'I have a sync code').tap();
-  await page.getByTestId('sync-code-input').fill(code.toLowerCase().replaceAll('-', ' '));
-  await page.getByTestId('sync-code-input').press('Enter');
-}
 
 async function linkPhones(phoneA: Page, phoneB: Page) {
   await seedLibrary(phoneA, LIBRARY);
@@ -146,6 +126,12 @@ test('"Erase everything" with the cloud copy removes nothing from the other phon
 
   await phoneB.reload();
   await expectStatus(phoneB, 'Cloud unavailable — stored locally');
+  await saveScreenshots(phoneB, 'sync-deleted');
+  await phoneB.getByTestId('sync-upload-row').tap();
+  await getButton(phoneB, 'Start syncing').tap();
+  await expect(phoneB.getByTestId('sync-code')).toBeVisible();
+  await phoneB.keyboard.press('Escape');
+  await expectStatus(phoneB, 'Synced');
   await getButton(phoneB, /^Back$/).tap();
   await expect(phoneB.getByTestId('library-segment-watching')).toContainText('1');
 });

@@ -82,7 +82,7 @@ describe('sync codes', () => {
     expect(await client.unlockLibrary([code])).toMatchObject({ code });
   });
 
-  it.each(['registerSyncCode', 'createLibraryKey', 'verifySyncSession', 'deleteCloudData'])(
+  it.each(['createSyncCode', 'createLibraryKey', 'verifySyncSession', 'deleteCloudData'])(
     'refuses %s without a token',
     async (name) => {
       expect((await postToFunction(name, null)).status).toBe(401);

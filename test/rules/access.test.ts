@@ -13,6 +13,7 @@ import {
 } from 'firebase/firestore';
 
 import {
+  ACTIVE_LIBRARY,
   buildDocument,
   ENTRIES_PATH,
   ENTRY_PATH,
@@ -31,7 +32,7 @@ const CALLERS = [
   ['a signed-out client', null],
 ] as const;
 
-const { openFirestore, seedDocument } = installRulesEnvironment();
+const { openFirestore, seedDocument, clearDatabase } = installRulesEnvironment();
 
 async function findAllowedOperations(operations: Record<string, () => Promise<unknown>>) {
   const allowedNames: string[] = [];
@@ -68,6 +69,16 @@ describe('entries', () => {
     expect(await findAllowedEntryOperations(openFirestore('other', { admin: true, role: 'admin' }))).toEqual(
       [],
     );
+  });
+
+  it('gives no access without a library document', async () => {
+    await clearDatabase();
+    expect(await findAllowedEntryOperations(openFirestore(OWNER_UID))).toEqual([]);
+  });
+
+  it('allows only reads of a suspended library', async () => {
+    await seedDocument(LIBRARY_PATH, { ...ACTIVE_LIBRARY, suspendedAt: serverTimestamp() });
+    expect(await findAllowedEntryOperations(openFirestore(OWNER_UID))).toEqual(['get', 'list', 'listChanges']);
   });
 
   const anonymous = { firebase: { sign_in_provider: 'anonymous' } } as const;
@@ -123,7 +134,7 @@ describe.each(CALLERS)('server-only paths, as %s', (_caller, uid) => {
     const firestore = openFirestore(uid);
     const reference = doc(firestore, path);
     expect(await getAccessResult(setDoc(reference, buildDocument()))).toBe('denied');
-    await seedDocument(path, { codeVersion: 0, issuerSessionId: 'anonymous' });
+    await seedDocument(path, ACTIVE_LIBRARY);
     const allowedNames = await findAllowedOperations({
       get: () => getDoc(reference),
       list: () => getDocs(reference.parent),

@@ -15,6 +15,7 @@ export const OWNER_UID = 'owner';
 export const LIBRARY_PATH = `libraries/${OWNER_UID}`;
 export const ENTRIES_PATH = `${LIBRARY_PATH}/entries`;
 export const ENTRY_PATH = `${ENTRIES_PATH}/${buildEntry(1).id}`;
+export const ACTIVE_LIBRARY = { codeVersion: 0, issuerSessionId: 'anonymous' };
 
 export type TestFirestore = ReturnType<RulesTestContext['firestore']>;
 
@@ -31,9 +32,11 @@ export function getAccessResult(request: Promise<unknown>): Promise<'allowed' | 
   );
 }
 
-/** Uses a project of its own, because it clears the database before each test. */
+/** Uses a project of its own, because each test starts with only the owner's library document. */
 export function installRulesEnvironment() {
   let environment: RulesTestEnvironment;
+  const seedDocument = (path: string, data: object) =>
+    environment.withSecurityRulesDisabled((context) => setDoc(doc(context.firestore(), path), data));
 
   beforeAll(async () => {
     setLogLevel('silent');
@@ -42,7 +45,10 @@ export function installRulesEnvironment() {
       firestore: { rules: readFileSync(join(__dirname, '../../firestore.rules'), 'utf8') },
     });
   });
-  beforeEach(() => environment.clearFirestore());
+  beforeEach(async () => {
+    await environment.clearFirestore();
+    await seedDocument(LIBRARY_PATH, ACTIVE_LIBRARY);
+  });
   afterAll(() => environment.cleanup());
 
   return {
@@ -52,7 +58,7 @@ export function installRulesEnvironment() {
         ? environment.authenticatedContext(uid, claims)
         : environment.unauthenticatedContext()
       ).firestore(),
-    seedDocument: (path: string, data: object) =>
-      environment.withSecurityRulesDisabled((context) => setDoc(doc(context.firestore(), path), data)),
+    seedDocument,
+    clearDatabase: () => environment.clearFirestore(),
   };
 }

@@ -63,7 +63,7 @@ async function runDailyMaintenance() {
 
 export function createSyncFunctions() {
   const callables = {
-    registerSyncCode: createCallable((context, request) =>
+    createSyncCode: createCallable((context, request) =>
       registerSyncCode(context, getSession(request), parseRequest(codeRegistrationSchema, request)),
     ),
     redeemSyncCode: createCallable((context, request) =>

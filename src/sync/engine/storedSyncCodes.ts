@@ -36,11 +36,15 @@ export function storePendingCode(code: string): AppThunk<Promise<void>> {
     secureStorage.setItem(PENDING_CODE_KEY, JSON.stringify({ code, sentAtMs: Date.now() }));
 }
 
+export function removePendingCode(): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { secureStorage }) => secureStorage.removeItem(PENDING_CODE_KEY);
+}
+
 /** Makes `code` the only stored code. Null removes both. */
 export function storeSyncCode(code: string | null): AppThunk<Promise<void>> {
-  return async (_dispatch, _getState, { secureStorage }) => {
+  return async (dispatch, _getState, { secureStorage }) => {
     await (code === null ? secureStorage.removeItem(CODE_KEY) : secureStorage.setItem(CODE_KEY, code));
-    await secureStorage.removeItem(PENDING_CODE_KEY);
+    await dispatch(removePendingCode());
   };
 }
 

@@ -20,6 +20,7 @@ import {
   readCandidateCodes,
   readPendingCode,
   readSyncCode,
+  removePendingCode,
   storePendingCode,
   storeSyncCode,
 } from './storedSyncCodes';
@@ -144,7 +145,13 @@ export function replaceSyncCode(): AppThunk<Promise<void>> {
         await dispatch(signInToLinkedAccount(client));
         const newCode = (await dispatch(readPendingCode()))?.code ?? client.generateSyncCode();
         await dispatch(storePendingCode(newCode));
-        await client.replaceSyncCode(await dispatch(readSyncCode()), newCode);
+        try {
+          await client.replaceSyncCode(await dispatch(readSyncCode()), newCode);
+        } catch (error) {
+          // This failure alone proves that `newCode` was not registered.
+          if (getSyncErrorCode(error) === 'keyUnavailable') await dispatch(removePendingCode());
+          throw error;
+        }
         await dispatch(storeSyncCode(newCode));
       }),
     );

@@ -28,7 +28,7 @@ export function createFirebaseAccount(
 ): FirebaseAccount {
   let libraryKey: LibraryKey | null = null;
 
-  const registerCode = (registration: CodeRegistration) => callFunction('registerSyncCode', registration);
+  const registerCode = (registration: CodeRegistration) => callFunction('createSyncCode', registration);
 
   async function readAccount() {
     const uid = await session.getUid();

@@ -13,7 +13,7 @@ import type { SyncClient } from '../SyncClient';
 const DEFAULT_TIMEOUT_MS = 30_000;
 
 const FUNCTION_OPTIONS: Record<SyncFunctionName, { purpose: RequestPurpose; timeoutMs?: number }> = {
-  registerSyncCode: { purpose: 'syncCode' },
+  createSyncCode: { purpose: 'syncCode' },
   redeemSyncCode: { purpose: 'syncCode' },
   createLibraryKey: { purpose: 'syncCode' },
   verifySyncSession: { purpose: 'syncSignIn' },

@@ -17,7 +17,7 @@ export function convertToCursor({ seconds, nanoseconds }: { seconds: number; nan
 
 /** The callable functions. They are the only functions that receive an ID token. */
 export const SYNC_FUNCTION_NAMES = [
-  'registerSyncCode',
+  'createSyncCode',
   'redeemSyncCode',
   'createLibraryKey',
   'verifySyncSession',
