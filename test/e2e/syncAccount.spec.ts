@@ -11,7 +11,16 @@ import { buildAnime, buildEntry } from '../fakes/builders';
 const PRIVATE_TEXTS = ['PrivateNote', 'PrivateTag', '2019-03-04', '2019-03-05'] as const;
 const [note, tag, startedOn, watchDate] = PRIVATE_TEXTS;
 const LIBRARY = {
-  entries: [buildEntry(1, { status: 'watching', watchedEpisodes: 2, note, tags: [tag], startedOn, watchLog: [[watchDate, 1, 2]] })],
+  entries: [
+    buildEntry(1, {
+      status: 'watching',
+      watchedEpisodes: 2,
+      note,
+      tags: [tag],
+      startedOn,
+      watchLog: [[watchDate, 1, 2]],
+    }),
+  ],
   metadata: [buildAnime(1)],
   preferences: { libraryView: { activeStatus: 'watching' as const } },
 };
@@ -32,7 +41,10 @@ function appendDecodedText(text: string): string {
   return [text, ...runs.map((run) => Buffer.from(run, 'base64').toString())].join('\n');
 }
 
-test('no request or document holds a note, a tag, a watch date or a sync code', async ({ page: phoneA, openIsolatedPage }) => {
+test('no request or document holds a note, a tag, a watch date or a sync code', async ({
+  page: phoneA,
+  openIsolatedPage,
+}) => {
   const phoneB = await openIsolatedPage();
   await seedLibrary(phoneA, LIBRARY);
   const recorders = [phoneA, phoneB].map((phone) => recordRequests(phone.context()));

@@ -13,7 +13,9 @@ const { server, createClient, openUnlockedLibrary, readCloudEntries } = installS
 
 const { code } = fixture;
 const storedEntries = libraryEntrySchema.array().parse(fixture.entries);
-const expectedEntries = storedEntries.map((entry) => (entry.deleted ? createTombstone(entry.animeId, entry.updatedAt) : entry));
+const expectedEntries = storedEntries.map((entry) =>
+  entry.deleted ? createTombstone(entry.animeId, entry.updatedAt) : entry,
+);
 const annotatedEntry = { ...storedEntries[0]!, note: '原作も読む' };
 
 let uid: string;
@@ -45,11 +47,14 @@ it('redeems the code, stops storing its hash, and reads every entry', async () =
   const client = await joinAccount();
   expect(await readLibraryText()).not.toContain(fixture.library.codeHash);
   const { documents } = await (await openUnlockedLibrary(client, { uid, code })).readAllEntries();
-  expect(documents.map(({ entry, schemaVersion }) => [entry, schemaVersion])).toEqual(expectedEntries.map((entry) => [entry, 1]));
+  expect(documents.map(({ entry, schemaVersion }) => [entry, schemaVersion])).toEqual(
+    expectedEntries.map((entry) => [entry, 1]),
+  );
 });
 
 it('migrates an unused code and empties a tombstone in the daily job', async () => {
-  const readWriteTime = async (): Promise<unknown> => (await getEntryReference(storedEntries[3]!.id).get()).get('serverUpdatedAt');
+  const readWriteTime = async (): Promise<unknown> =>
+    (await getEntryReference(storedEntries[3]!.id).get()).get('serverUpdatedAt');
   const writeTime = await readWriteTime();
   expect((await postToFunction('purgeTombstones-0', null)).ok).toBe(true);
 
@@ -61,7 +66,10 @@ it('migrates an unused code and empties a tombstone in the daily job', async () 
 
 it('refuses the old hash alone once an updated phone has opened the library', async () => {
   await firstClient.unlockLibrary([code]);
-  const response = await postToFunction('redeemSyncCode', { verifier: fixture.library.codeHash, proof: '0'.repeat(64) });
+  const response = await postToFunction('redeemSyncCode', {
+    verifier: fixture.library.codeHash,
+    proof: '0'.repeat(64),
+  });
   expect(response.status).toBe(404);
   expect(await readLibraryText()).not.toContain(fixture.library.codeHash);
   await joinAccount();
@@ -75,7 +83,10 @@ it('gives one key to two phones that update at the same time', async () => {
   ]);
   const document = await firstLibrary.readEntry(annotatedEntry.id);
   await firstLibrary.writeEntry({ entry: annotatedEntry, revision: document!.revision + 1 });
-  expect(await secondLibrary.readEntry(annotatedEntry.id)).toMatchObject({ entry: annotatedEntry, schemaVersion: 2 });
+  expect(await secondLibrary.readEntry(annotatedEntry.id)).toMatchObject({
+    entry: annotatedEntry,
+    schemaVersion: 2,
+  });
 });
 
 it('lets a signed-in phone without the code replace it, and keeps every entry', async () => {
@@ -91,7 +102,11 @@ it('lets a signed-in phone without the code replace it, and keeps every entry', 
 
 it('reports an unreadable document for its title only', async () => {
   await getEntryReference(storedEntries[0]!.id).update({ status: 'archived' });
-  await getEntryReference(storedEntries[1]!.id).update({ schemaVersion: 3, revision: 7, encryptedFields: Buffer.alloc(296) });
+  await getEntryReference(storedEntries[1]!.id).update({
+    schemaVersion: 3,
+    revision: 7,
+    encryptedFields: Buffer.alloc(296),
+  });
   const { documents } = await (await openUnlockedLibrary(firstClient, { uid, code })).readAllEntries();
   expect(documents).toMatchObject([
     { animeId: 1, entry: null },

@@ -78,7 +78,11 @@ describe('entries', () => {
 
   it('allows only reads of a suspended library', async () => {
     await seedDocument(LIBRARY_PATH, { ...ACTIVE_LIBRARY, suspendedAt: serverTimestamp() });
-    expect(await findAllowedEntryOperations(openFirestore(OWNER_UID))).toEqual(['get', 'list', 'listChanges']);
+    expect(await findAllowedEntryOperations(openFirestore(OWNER_UID))).toEqual([
+      'get',
+      'list',
+      'listChanges',
+    ]);
   });
 
   const anonymous = { firebase: { sign_in_provider: 'anonymous' } } as const;

@@ -3,7 +3,13 @@ import { Bytes, doc, setDoc, Timestamp } from 'firebase/firestore';
 
 import { createTombstone } from '@mitacho/core/library/fieldGroups';
 
-import { buildDocument, ENTRY_PATH, getAccessResult, installRulesEnvironment, OWNER_UID } from './rulesEnvironment';
+import {
+  buildDocument,
+  ENTRY_PATH,
+  getAccessResult,
+  installRulesEnvironment,
+  OWNER_UID,
+} from './rulesEnvironment';
 import { buildEntry } from '../fakes/builders';
 
 const { openFirestore, seedDocument } = installRulesEnvironment();
@@ -11,7 +17,8 @@ const { openFirestore, seedDocument } = installRulesEnvironment();
 const createBytes = (byteCount: number) => Bytes.fromUint8Array(new Uint8Array(byteCount));
 const buildVersion2Document = (overrides: object = {}) =>
   buildDocument({ schemaVersion: 2, revision: 1, encryptedFields: createBytes(296), ...overrides });
-const writeDocument = (data: object) => getAccessResult(setDoc(doc(openFirestore(OWNER_UID), ENTRY_PATH), data));
+const writeDocument = (data: object) =>
+  getAccessResult(setDoc(doc(openFirestore(OWNER_UID), ENTRY_PATH), data));
 
 it.each([
   ['allowed', 'the smallest size class', {}],
@@ -32,9 +39,12 @@ it.each([
   expect(await writeDocument(buildVersion2Document(overrides))).toBe(expectedResult);
 });
 
-it.each(['schemaVersion', 'revision', 'encryptedFields'])('denies a version 2 document without %s', async (field) => {
-  expect(await writeDocument(omit(buildVersion2Document(), [field]))).toBe('denied');
-});
+it.each(['schemaVersion', 'revision', 'encryptedFields'])(
+  'denies a version 2 document without %s',
+  async (field) => {
+    expect(await writeDocument(omit(buildVersion2Document(), [field]))).toBe('denied');
+  },
+);
 
 it.each([
   ['allowed', 'revision 6', buildVersion2Document({ revision: 6 })],
@@ -65,5 +75,7 @@ it.each([
   ['denied', { completedAt: updatedAt }],
   ['denied', { completedAtPrecision: 'day' }],
 ])('a version 2 tombstone is %s with %j', async (expectedResult, content) => {
-  expect(await writeDocument(buildVersion2Document({ ...createTombstone(1, updatedAt), ...content }))).toBe(expectedResult);
+  expect(await writeDocument(buildVersion2Document({ ...createTombstone(1, updatedAt), ...content }))).toBe(
+    expectedResult,
+  );
 });

@@ -63,6 +63,7 @@ async function runDailyMaintenance() {
 
 export function createSyncFunctions() {
   const callables = {
+    // Under this name a deployment replaces the function of release 1.0, which would erase the wrapped key.
     createSyncCode: createCallable((context, request) =>
       registerSyncCode(context, getSession(request), parseRequest(codeRegistrationSchema, request)),
     ),

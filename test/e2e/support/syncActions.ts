@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { expect, getButton } from '.';
 
-export const expectStatus = (page: Page, text: string) => expect(page.getByTestId('sync-status')).toHaveText(text);
+export const expectStatus = (page: Page, text: string) =>
+  expect(page.getByTestId('sync-status')).toHaveText(text);
 
 export async function startSyncing(page: Page): Promise<string> {
   await page.goto('/');
@@ -22,4 +23,3 @@ export async function joinLibrary(page: Page, code: string) {
   await page.getByTestId('sync-code-input').fill(code.toLowerCase().replaceAll('-', ' '));
   await page.getByTestId('sync-code-input').press('Enter');
 }
-

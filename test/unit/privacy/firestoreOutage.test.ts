@@ -4,7 +4,9 @@ import { runInNewContext } from 'node:vm';
 const CHANNEL_URL = 'https://firestore.invalid/channel';
 
 interface WebChannelModule {
-  createWebChannelTransport: () => { createWebChannel: (url: string, options: object) => { open: () => void } };
+  createWebChannelTransport: () => {
+    createWebChannel: (url: string, options: object) => { open: () => void };
+  };
 }
 
 /** Runs the Firestore SDK's transport with every request failing, and returns the hosts that it tries. */
@@ -21,7 +23,16 @@ async function findRequestedHosts({ hasImageGlobal }: { hasImageGlobal: boolean 
     return Promise.reject(new TypeError('Network request failed'));
   }
   const exports = {} as WebChannelModule;
-  const globals = { exports, setTimeout, clearTimeout, AbortController, Headers, Request, fetch: failRequest, Image: hasImageGlobal ? FakeImage : undefined };
+  const globals = {
+    exports,
+    setTimeout,
+    clearTimeout,
+    AbortController,
+    Headers,
+    Request,
+    fetch: failRequest,
+    Image: hasImageGlobal ? FakeImage : undefined,
+  };
   const source = readFileSync(require.resolve('@firebase/webchannel-wrapper/webchannel-blob'), 'utf8');
   runInNewContext(source, globals);
   exports.createWebChannelTransport().createWebChannel(CHANNEL_URL, { useFetchStreams: true }).open();

@@ -4,7 +4,12 @@ import { range } from 'es-toolkit';
 import * as fc from 'fast-check';
 
 import { decryptEntry, encryptEntry } from '@/sync/encryption/entryEncryption';
-import { createKeyRegistration, generateLibraryKey, generateSyncCode, unwrapLibraryKey } from '@/sync/encryption/syncKeys';
+import {
+  createKeyRegistration,
+  generateLibraryKey,
+  generateSyncCode,
+  unwrapLibraryKey,
+} from '@/sync/encryption/syncKeys';
 import { decryptBytes } from '@/sync/encryption/cipher';
 import { createTombstone } from '@mitacho/core/library/fieldGroups';
 import {
@@ -29,9 +34,11 @@ describe('keys', () => {
   });
 
   it('derives the same values as node:crypto, and wraps the key with none that is sent', () => {
-    const deriveBytes = (purpose: string) => Buffer.from(hkdfSync('sha256', CODE, '', `mitacho/${purpose}`, 32));
+    const deriveBytes = (purpose: string) =>
+      Buffer.from(hkdfSync('sha256', CODE, '', `mitacho/${purpose}`, 32));
     const { verifier, proof, wrappedKey } = createKeyRegistration(CODE, key);
-    const unwrapWith = (wrappingKey: Buffer) => decryptBytes(wrappingKey, 'uid', Buffer.from(wrappedKey, 'hex'));
+    const unwrapWith = (wrappingKey: Buffer) =>
+      decryptBytes(wrappingKey, 'uid', Buffer.from(wrappedKey, 'hex'));
     expect(verifier).toBe(createHash('sha256').update(CODE).digest('hex'));
     expect(proof).toBe(deriveBytes('proof').toString('hex'));
     expect(unwrapWith(deriveBytes('key-wrapping'))).toEqual(key.bytes);
@@ -52,7 +59,14 @@ describe('entries', () => {
     fc.assert(
       fc.property(fc.string({ unit: codeUnit, minLength: 1, maxLength: 100 }), (text) => {
         const plainEntry = buildEntry(1, { userScore: 8 });
-        const entry = { ...plainEntry, note: text, tags: [text], topRank: 1, startedOn: '2026', laterField: { text } };
+        const entry = {
+          ...plainEntry,
+          note: text,
+          tags: [text],
+          topRank: 1,
+          startedOn: '2026',
+          laterField: { text },
+        };
         const encryptedEntry = encryptEntry(key, entry);
         expect(encryptedEntry.plainFields).toEqual(plainEntry);
         expect(decryptEntry(key, encryptedEntry)).toEqual(entry);
@@ -69,7 +83,9 @@ describe('entries', () => {
 
   it('refuses a ciphertext that was changed, or moved to another entry or account', () => {
     const encryptedEntry = encryptEntry(key, buildEntry(1, { note: 'text' }));
-    const encryptedFields = encryptedEntry.encryptedFields.map((byte, index) => (index === 200 ? byte ^ 1 : byte));
+    const encryptedFields = encryptedEntry.encryptedFields.map((byte, index) =>
+      index === 200 ? byte ^ 1 : byte,
+    );
     expect([
       decryptEntry(key, { ...encryptedEntry, encryptedFields }),
       decryptEntry(key, { ...encryptedEntry, encryptedFields: new Uint8Array() }),
@@ -83,7 +99,10 @@ describe('entries', () => {
     const removedEntry = buildEntry(1, { deleted: true, status: 'favourite', userScore: 9, note: 'text' });
     const tombstone = createTombstone(1, removedEntry.updatedAt);
     const scoredTombstone = { ...tombstone, userScore: 7, ratingUpdatedAt: '2026-06-01T00:00:00.000Z' };
-    for (const [entry, expectedEntry] of [[removedEntry, tombstone], [scoredTombstone, scoredTombstone]] as const) {
+    for (const [entry, expectedEntry] of [
+      [removedEntry, tombstone],
+      [scoredTombstone, scoredTombstone],
+    ] as const) {
       const encryptedEntry = encryptEntry(key, entry);
       expect(encryptedEntry.plainFields).toEqual(tombstone);
       expect(decryptEntry(key, encryptedEntry)).toEqual(expectedEntry);
@@ -95,8 +114,16 @@ describe('entries', () => {
       // JSON escapes a control character as six bytes.
       note: '\u0001'.repeat(MAX_MERGED_NOTE_LENGTH),
       tags: range(MAX_TAG_COUNT).map(() => '\u0001'.repeat(MAX_TAG_LENGTH)),
-      watchLog: range(900_000, 900_000 + MAX_WATCH_RECORD_COUNT).map((episode) => ['2026-05-10', episode, episode]),
-      rewatches: range(MAX_REWATCH_COUNT).map(() => ({ state: 'abandoned', watchedEpisodes: 999_999, finishedOn: '2026-05-10' })),
+      watchLog: range(900_000, 900_000 + MAX_WATCH_RECORD_COUNT).map((episode) => [
+        '2026-05-10',
+        episode,
+        episode,
+      ]),
+      rewatches: range(MAX_REWATCH_COUNT).map(() => ({
+        state: 'abandoned',
+        watchedEpisodes: 999_999,
+        finishedOn: '2026-05-10',
+      })),
     });
     expect(encryptEntry(key, entry).encryptedFields.length).toBeLessThanOrEqual(983_080);
   });

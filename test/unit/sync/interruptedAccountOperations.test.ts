@@ -30,23 +30,26 @@ function abortBeforeResponse(phone: FakePhone): AbortSignal {
 }
 
 describe('replacing the code', () => {
-  it.each(['beforeRequest', 'beforeResponse'] as const)('keeps the valid code after a failure %s and a restart', async (hookName) => {
-    const { server, phoneA } = await startLinkedPhones();
-    const oldCode = await phoneA.getCode();
-    phoneA.sync.hooks[hookName] = () => Promise.reject(new SyncError('unreachable'));
-    await expect(phoneA.dispatch(replaceSyncCode())).rejects.toMatchObject({ code: 'unreachable' });
-    await advanceTime();
-    expect(await phoneA.dispatch(readCandidateCodes())).toHaveLength(2);
+  it.each(['beforeRequest', 'beforeResponse'] as const)(
+    'keeps the valid code after a failure %s and a restart',
+    async (hookName) => {
+      const { server, phoneA } = await startLinkedPhones();
+      const oldCode = await phoneA.getCode();
+      phoneA.sync.hooks[hookName] = () => Promise.reject(new SyncError('unreachable'));
+      await expect(phoneA.dispatch(replaceSyncCode())).rejects.toMatchObject({ code: 'unreachable' });
+      await advanceTime();
+      expect(await phoneA.dispatch(readCandidateCodes())).toHaveLength(2);
 
-    phoneA.sync.hooks[hookName] = undefined;
-    jest.setSystemTime(Date.now() + PENDING_CODE_RETENTION_MS);
-    await phoneA.restartApp();
-    await advanceTime();
-    const validCode = server.accounts.get(phoneA.getUid())?.code;
-    expect(validCode === oldCode).toBe(hookName === 'beforeRequest');
-    expect(await phoneA.dispatch(readCandidateCodes())).toEqual([validCode]);
-    expect(phoneA.getStatus()).toEqual({ type: 'synced' });
-  });
+      phoneA.sync.hooks[hookName] = undefined;
+      jest.setSystemTime(Date.now() + PENDING_CODE_RETENTION_MS);
+      await phoneA.restartApp();
+      await advanceTime();
+      const validCode = server.accounts.get(phoneA.getUid())?.code;
+      expect(validCode === oldCode).toBe(hookName === 'beforeRequest');
+      expect(await phoneA.dispatch(readCandidateCodes())).toEqual([validCode]);
+      expect(phoneA.getStatus()).toEqual({ type: 'synced' });
+    },
+  );
 
   it('takes the new code when its request reaches the server after the next session has started', async () => {
     const { server, phoneA } = await startLinkedPhones();
@@ -120,7 +123,11 @@ describe('a cloud copy that is gone', () => {
     server.accounts.set(uid, account);
     await phoneA.dispatch(reconnectAccount());
     await advanceTime();
-    expect([phoneA.getUid(), phoneA.getStatus().type, phoneA.getLibrary()]).toEqual([uid, 'synced', { 1: 'want' }]);
+    expect([phoneA.getUid(), phoneA.getStatus().type, phoneA.getLibrary()]).toEqual([
+      uid,
+      'synced',
+      { 1: 'want' },
+    ]);
   });
 });
 
@@ -129,13 +136,20 @@ describe('cancellation', () => {
     const { server } = await startLinkedPhones();
     const phone = await startPhone(server, [buildEntry(1)]);
     await phone.dispatch(startSyncing(abortBeforeResponse(phone)));
-    expect([server.accounts.size, phone.getStatus().type, await getSignedInUid(phone)]).toEqual([1, 'local', null]);
+    expect([server.accounts.size, phone.getStatus().type, await getSignedInUid(phone)]).toEqual([
+      1,
+      'local',
+      null,
+    ]);
   });
 
   it('of Start syncing does not delete a library that is joined meanwhile', async () => {
     const { server, phoneA } = await startLinkedPhones([buildEntry(1)]);
     const [phone, code] = [await startPhone(server), await phoneA.getCode()];
-    await Promise.all([phone.dispatch(startSyncing(abortBeforeResponse(phone))), phone.dispatch(joinWithCode(code))]);
+    await Promise.all([
+      phone.dispatch(startSyncing(abortBeforeResponse(phone))),
+      phone.dispatch(joinWithCode(code)),
+    ]);
     await advanceTime();
     expect([[...server.accounts.keys()], phone.getLibrary()]).toEqual([[phoneA.getUid()], { 1: 'want' }]);
   });
@@ -146,7 +160,10 @@ describe('cancellation', () => {
     await phoneB.dispatch(joinWithCode(otherAccount.code, abortBeforeResponse(phoneB)));
     phoneB.setStatus(1, 'watching');
     await advanceTime();
-    expect([server.getEntries(otherAccount.signIn.uid), phoneA.getLibrary()]).toEqual([[], { 1: 'watching' }]);
+    expect([server.getEntries(otherAccount.signIn.uid), phoneA.getLibrary()]).toEqual([
+      [],
+      { 1: 'watching' },
+    ]);
   });
 });
 
@@ -154,6 +171,13 @@ it('unlinks a phone offline, and keeps both libraries', async () => {
   const { server, phoneA, phoneB } = await startLinkedPhones([buildEntry(1)]);
   phoneB.setOnline(false);
   await phoneB.dispatch(unlinkAccount());
-  expect([phoneB.getStatus().type, await phoneB.getCode(), await getSignedInUid(phoneB)]).toEqual(['local', '', null]);
-  expect([phoneB.getEntries(), server.getEntries(phoneA.getUid())]).toEqual([[buildEntry(1)], [buildEntry(1)]]);
+  expect([phoneB.getStatus().type, await phoneB.getCode(), await getSignedInUid(phoneB)]).toEqual([
+    'local',
+    '',
+    null,
+  ]);
+  expect([phoneB.getEntries(), server.getEntries(phoneA.getUid())]).toEqual([
+    [buildEntry(1)],
+    [buildEntry(1)],
+  ]);
 });
