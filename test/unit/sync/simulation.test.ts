@@ -21,18 +21,13 @@ it.each(range(FIRST_SEED, END_SEED, RUNS_PER_TEST))(
   async (firstSeed) => {
     const coverage = { checkedEditCount: 0, purgedCount: 0, batchCount: 0 };
     for (const seed of range(firstSeed, firstSeed + RUNS_PER_TEST)) {
-      const { phones, serverEntries, checkedEdits, removedByJoining, purgedCount } =
+      const { phoneResults, batchCount, serverEntries, checkedEdits, removedByJoining, purgedCount } =
         await runSimulation(seed);
       const lostEdits = checkedEdits.filter(({ hasSurvived }) => !hasSurvived);
       expect({ seed, lostEdits, removedByJoining }).toEqual({ seed, lostEdits: [], removedByJoining: [] });
-      for (const phone of phones) {
-        expect({ seed, status: phone.getStatus().type, entries: phone.getEntries() }).toEqual({
-          seed,
-          status: 'synced',
-          entries: serverEntries,
-        });
-        coverage.batchCount += phone.sync.usage.requestNames.filter((name) => name === 'writeEntries').length;
-      }
+      for (const result of phoneResults)
+        expect({ seed, ...result }).toEqual({ seed, status: 'synced', entries: serverEntries });
+      coverage.batchCount += batchCount;
       coverage.checkedEditCount += checkedEdits.length;
       coverage.purgedCount += purgedCount;
     }

@@ -60,12 +60,18 @@ export function createEditModel() {
     /** An undo or an import can revert only the edits that its phone has shown. */
     addRestore(phone: object, animeId: number, group: FieldGroup, content: Content) {
       for (const edit of listEdits(animeId, group)) {
+        const previousState = edit.state;
         if (holdsEdit(content, edit)) {
           if (edit.state === 'withdrawn') edit.state = 'optional';
           if (edit.author !== phone) edit.maybeSent = true;
         } else if (edit.viewers.has(phone)) {
           edit.state = edit.maybeSent ? 'reverted' : 'withdrawn';
         }
+        // A removal is one edit of all four groups.
+        if (edit.content.deleted)
+          for (const other of edits)
+            if (other.animeId === animeId && other.timeMs === edit.timeMs && other.state === previousState)
+              other.state = edit.state;
       }
     },
     /** A removal stops applying when its tombstone expires. */

@@ -1,4 +1,4 @@
-import { isEqual, range } from 'es-toolkit';
+import { isEqual, omit, range } from 'es-toolkit';
 import fc from 'fast-check';
 
 import { importEntries, undoImport } from '@/store/backup/importEntries';
@@ -247,12 +247,23 @@ export async function runSimulation(seed: number) {
   phones.forEach((phone) => phone.stopApp());
   jest.clearAllTimers();
 
+  // Each phone infers the other edit times of a version 1 document from the versions that it saw.
+  const omitInferredTimes = (entry: LibraryEntry) =>
+    server.readEntry(signIn, entry.id)?.schemaVersion === 1
+      ? omit(entry, ['ratingUpdatedAt', 'noteUpdatedAt', 'tagsUpdatedAt'])
+      : entry;
   return {
-    phones,
+    phoneResults: phones.map((phone) => ({
+      status: phone.getStatus().type,
+      entries: phone.getEntries().map(omitInferredTimes),
+    })),
+    batchCount: phones
+      .flatMap(({ sync }) => sync.usage.requestNames)
+      .filter((name) => name === 'writeEntries').length,
     removedByJoining,
-    serverEntries: ANIME_IDS.flatMap((animeId) => getServerEntry(animeId) ?? []).filter(
-      ({ deleted }) => !deleted,
-    ),
+    serverEntries: ANIME_IDS.flatMap((animeId) => getServerEntry(animeId) ?? [])
+      .filter(({ deleted }) => !deleted)
+      .map(omitInferredTimes),
     checkedEdits: ANIME_IDS.flatMap((animeId) => model.checkEntry(animeId, getServerEntry(animeId))),
     purgedCount: server.verifySession(signIn).purgedCount,
   };

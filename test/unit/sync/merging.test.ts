@@ -1,0 +1,217 @@
+import { migrateSyncProgress } from '@/storage/migrations/migrateSyncProgress';
+import { importEntries, undoImport } from '@/store/backup/importEntries';
+import { slicesReplaced } from '@/store/rootReducer';
+import { selectPendingChanges, selectPendingCount } from '@/store/sync/syncSelectors';
+import { joinWithCode, pauseSync, resumeSync } from '@/sync/engine/syncAccount';
+import { SyncError } from '@/sync/SyncClient';
+import { MINUTE_MS } from '@mitacho/core/duration';
+import { OLDEST_EDIT_TIME } from '@mitacho/core/library/fieldGroups';
+import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
+import { formatTimestamp } from '@mitacho/core/primitives';
+
+import {
+  advanceTime,
+  type FakePhone,
+  installFakeClock,
+  runWithClockSkew,
+  startLinkedPhones,
+  startPhone,
+} from './syncHelpers';
+import { buildEntry } from '../../fakes/builders';
+import { undoLastEdit } from '../../fakes/undoLastEdit';
+
+const WATCHING_ENTRY = buildEntry(1, { status: 'watching', watchedEpisodes: 3 });
+
+const importTrackerFile = () =>
+  importEntries({ format: 'mal', entries: [buildEntry(1, { updatedAt: OLDEST_EDIT_TIME })] }, 'merge');
+
+async function reconnectPhone(phone: FakePhone) {
+  await advanceTime();
+  phone.setOnline(true);
+  await advanceTime();
+}
+
+installFakeClock();
+
+describe('a title that one phone completed stays completed when an offline phone', () => {
+  it.each<[string, LibraryEntry[], (phone: FakePhone) => unknown, Partial<LibraryEntry>]>([
+    ['merges an old tracker file', [], (phone) => phone.dispatch(importTrackerFile()), {}],
+    [
+      'adds it and undoes that',
+      [],
+      (phone) => [phone.setStatus(1, 'want'), phone.dispatch(undoLastEdit())],
+      {},
+    ],
+    [
+      'sets only its score',
+      [WATCHING_ENTRY],
+      (phone) => phone.editEntry(1, { type: 'score', userScore: 9 }),
+      { userScore: 9 },
+    ],
+  ])('%s', async (_name, entries, editOffline, expectedFields) => {
+    const { phoneA, phoneB } = await startLinkedPhones(entries);
+    phoneB.setOnline(false);
+    phoneA.setStatus(1, 'completed');
+    await advanceTime();
+    editOffline(phoneB);
+    await reconnectPhone(phoneB);
+    expect(phoneA.getEntries()).toMatchObject([{ status: 'completed', ...expectedFields }]);
+    expect(phoneB.getEntries()).toEqual(phoneA.getEntries());
+  });
+});
+
+it('keeps both of two simultaneous writes to different groups, and both notes', async () => {
+  const { phoneA, phoneB } = await startLinkedPhones([WATCHING_ENTRY]);
+  phoneA.editEntry(1, { type: 'score', userScore: 9 });
+  phoneA.editEntry(1, { type: 'note', note: 'from A' });
+  phoneB.editEntry(1, { type: 'tags', addedTags: ['泣ける'], removedTags: [] });
+  phoneB.editEntry(1, { type: 'note', note: 'from B' });
+  await advanceTime();
+  expect(phoneA.getEntries()).toMatchObject([
+    { userScore: 9, tags: ['泣ける'], note: 'from A\n\n---\n\nfrom B' },
+  ]);
+  expect(phoneB.getEntries()).toEqual(phoneA.getEntries());
+});
+
+it('keeps an unknown field through an edit', async () => {
+  const { server, phoneA, phoneB } = await startLinkedPhones([
+    Object.assign({ mood: 'calm' }, WATCHING_ENTRY),
+  ]);
+  phoneB.editEntry(1, { type: 'progress', watchedEpisodes: 4 });
+  await advanceTime();
+  expect(server.getEntries(phoneA.getUid())).toMatchObject([{ watchedEpisodes: 4, mood: 'calm' }]);
+});
+
+describe('undo', () => {
+  it('of changes in Local only restores the exact state, and sends nothing', async () => {
+    const { phoneA } = await startLinkedPhones([WATCHING_ENTRY, buildEntry(2)]);
+    phoneA.dispatch(pauseSync());
+    const { library } = phoneA.getState();
+    phoneA.setStatus(1, 'completed');
+    phoneA.editEntry(2, { type: 'remove' });
+    phoneA.setStatus(3, 'want');
+    expect(selectPendingChanges(phoneA.getState())).toEqual({ changed: [1], removed: [2], added: [3] });
+    await phoneA.restartApp();
+    for (let index = 0; index < 3; index += 1) phoneA.dispatch(undoLastEdit());
+    expect(phoneA.getState().library).toEqual(library);
+
+    phoneA.sync.usage.requestNames = [];
+    phoneA.dispatch(resumeSync());
+    await advanceTime();
+    expect(phoneA.sync.usage.requestNames).toEqual(['unlockLibrary', 'subscribe']);
+  });
+
+  it('supersedes a write whose response was lost', async () => {
+    const { phoneA, phoneB } = await startLinkedPhones([WATCHING_ENTRY]);
+    phoneA.sync.hooks.beforeRequest = (name) =>
+      name !== 'writeEntry' && Promise.reject(new SyncError('unreachable'));
+    phoneA.sync.hooks.beforeResponse = () => Promise.reject(new SyncError('unreachable'));
+    phoneA.setStatus(1, 'completed');
+    await advanceTime();
+    expect([phoneB.getLibrary(), selectPendingCount(phoneA.getState())]).toEqual([{ 1: 'completed' }, 1]);
+
+    phoneA.dispatch(undoLastEdit());
+    phoneA.sync.hooks.beforeRequest = phoneA.sync.hooks.beforeResponse = undefined;
+    await advanceTime(2_000);
+    expect(phoneB.getEntries()).toMatchObject([{ status: 'watching', watchedEpisodes: 3 }]);
+  });
+
+  it('of a synced import does not block the same import after a restart', async () => {
+    const { phoneA, phoneB } = await startLinkedPhones();
+    for (const thunk of [importTrackerFile(), undoImport(), importTrackerFile()]) {
+      await phoneA.restartApp();
+      phoneA.dispatch(thunk);
+      await advanceTime();
+    }
+    expect([phoneA.getLibrary(), phoneB.getLibrary()]).toEqual([{ 1: 'want' }, { 1: 'want' }]);
+  });
+});
+
+describe('release 1.0', () => {
+  async function startWithVersion1Document() {
+    const phones = await startLinkedPhones();
+    async function writeVersion1(fields: Partial<LibraryEntry>) {
+      await advanceTime();
+      const entry = { ...WATCHING_ENTRY, ...fields, updatedAt: formatTimestamp(Date.now()) };
+      expect(phones.server.writeAsOtherRelease(phones.phoneA.getUid(), entry)).toBe(true);
+      await advanceTime();
+    }
+    await writeVersion1({ userScore: 5 });
+    return { ...phones, writeVersion1 };
+  }
+
+  it('clears a score, also for a phone that was away until the document was upgraded', async () => {
+    const { phoneA, phoneB, writeVersion1 } = await startWithVersion1Document();
+    phoneB.setOnline(false);
+    await writeVersion1({});
+    phoneA.editEntry(1, { type: 'progress', watchedEpisodes: 4 });
+    await reconnectPhone(phoneB);
+    expect(phoneB.getEntries().map(({ watchedEpisodes, userScore }) => [watchedEpisodes, userScore])).toEqual(
+      [[4, undefined]],
+    );
+    expect(phoneA.getEntries()).toEqual(phoneB.getEntries());
+  });
+
+  it.each([
+    [{ userScore: 2 }, { watchedEpisodes: 4, userScore: 2 }],
+    [
+      { userScore: 5, watchedEpisodes: 6 },
+      { watchedEpisodes: 6, userScore: 9 },
+    ],
+  ])('changes only what it edited with %j', async (fields, expectedFields) => {
+    const { phoneA, phoneB, writeVersion1 } = await startWithVersion1Document();
+    phoneB.setOnline(false);
+    phoneB.editEntry(1, { type: 'progress', watchedEpisodes: 4, isDated: true });
+    phoneB.editEntry(1, { type: 'score', userScore: 9 });
+    phoneB.editEntry(1, { type: 'note', note: '神回' });
+    await writeVersion1(fields);
+    await reconnectPhone(phoneB);
+    expect(phoneA.getEntries()).toMatchObject([
+      { ...expectedFields, note: '神回', watchLog: [[expect.any(String), 4, 4]] },
+    ]);
+    expect(phoneB.getEntries()).toEqual(phoneA.getEntries());
+  });
+
+  it('sends an edit that was refused once the app is updated, and erases no date or note', async () => {
+    const { phoneA, phoneB } = await startWithVersion1Document();
+    phoneB.setOnline(false);
+    phoneA.editEntry(1, { type: 'startDate', date: { year: 2020 } });
+    phoneA.editEntry(1, { type: 'note', note: '神回' });
+    await advanceTime();
+    const updatedAt = formatTimestamp(Date.now());
+    const { uid, cursor, lastReadAt } = phoneB.getState().library.syncProgress;
+    const library = migrateSyncProgress({
+      entries: { 1: { ...WATCHING_ENTRY, watchedEpisodes: 7, updatedAt } },
+      syncProgress: { uid, cursor, lastReadAt, pendingVersions: { 1: updatedAt } },
+    });
+    phoneB.dispatch(slicesReplaced({ library }));
+    await reconnectPhone(phoneB);
+    expect(phoneA.getEntries()).toMatchObject([{ watchedEpisodes: 7, startedOn: '2020', note: '神回' }]);
+  });
+});
+
+it.each([true, false])(
+  'keeps a removal after an earlier edit with a fast clock, wasMeasured=%s',
+  async (wasMeasured) => {
+    const { server, phoneA } = await startLinkedPhones([WATCHING_ENTRY]);
+    const fastPhone = await startPhone(server, [], 5 * MINUTE_MS);
+    await fastPhone.dispatch(joinWithCode(await phoneA.getCode()));
+    await advanceTime();
+    fastPhone.setOnline(false);
+    const { library } = fastPhone.getState();
+    expect(library.syncProgress.clockOffsetMs).toBe(-5 * MINUTE_MS);
+    if (!wasMeasured)
+      fastPhone.dispatch(
+        slicesReplaced({
+          library: { ...library, syncProgress: { ...library.syncProgress, clockOffsetMs: undefined } },
+        }),
+      );
+
+    runWithClockSkew(fastPhone, () => fastPhone.setStatus(1, 'completed'));
+    await advanceTime();
+    phoneA.editEntry(1, { type: 'remove' });
+    jest.setSystemTime(Date.now() + 60 * MINUTE_MS);
+    await reconnectPhone(fastPhone);
+    expect([phoneA.getLibrary(), fastPhone.getLibrary()]).toEqual([{}, {}]);
+  },
+);
