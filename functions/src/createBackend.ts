@@ -8,6 +8,7 @@ import { createCatalogueIndex } from './catalogue/CatalogueIndex';
 import { createCatalogueLoader } from './catalogue/createCatalogueLoader';
 import { createCatalogueRouter } from './catalogue/createCatalogueRouter';
 import { createFirestoreCatalogueStore } from './catalogue/createFirestoreCatalogueStore';
+import { createTitleListRouter } from './catalogue/createTitleListRouter';
 import { refreshCatalogue, type RefreshOptions } from './catalogue/refreshCatalogue';
 import type { FunctionsConfig } from './config';
 import { createCoverRouter } from './covers/createCoverRouter';
@@ -39,6 +40,7 @@ export function createBackend(config: FunctionsConfig, firestore: Firestore) {
   return {
     apiApp: createApp([
       createCatalogueRouter(context),
+      createTitleListRouter(context),
       createSearchRouter(context, sources.communityProvider),
       createDetailRouter(sources),
       createPreviewRouter(sources),

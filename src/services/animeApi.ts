@@ -2,7 +2,7 @@ import axios, { isAxiosError, isCancel } from 'axios';
 import axiosRetry from 'axios-retry';
 import type { z } from 'zod';
 
-import type { CoverSize } from '@mitacho/core/catalogue/anime';
+import { type AnimeCache, animeCacheSchema, type CoverSize } from '@mitacho/core/catalogue/anime';
 import {
   type AnimeDetail,
   animeDetailSchema,
@@ -13,8 +13,6 @@ import {
 import { apiErrorResponseSchema } from '@mitacho/core/catalogue/apiError';
 import type { ApiErrorCode } from '@mitacho/core/catalogue/apiError';
 import {
-  type MetadataResponse,
-  metadataResponseSchema,
   type PopularAnime,
   popularAnimeSchema,
   type SearchFacets,
@@ -24,6 +22,12 @@ import {
   searchResponseSchema,
 } from '@mitacho/core/catalogue/catalogueApi';
 import { parseLeniently } from '@mitacho/core/catalogue/parseLeniently';
+import {
+  type TitleListManifest,
+  titleListManifestSchema,
+  type TitlePage,
+  titlePageSchema,
+} from '@mitacho/core/catalogue/titlePage';
 import { type ScheduleResponse, scheduleResponseSchema } from '@mitacho/core/schedule/schedule';
 
 import type { NetworkLog, RequestPurpose } from './networkLog';
@@ -116,7 +120,11 @@ export interface AnimeApi {
   searchAnime: (request: SearchRequest, options?: RequestOptions) => Promise<SearchResponse>;
   getSearchFacets: (options?: RequestOptions) => Promise<SearchFacets>;
   getPopularAnime: (options?: RequestOptions) => Promise<PopularAnime>;
-  getMetadata: (animeIds: number[], options?: RequestOptions) => Promise<MetadataResponse>;
+  getTitleListManifest: (options?: RequestOptions) => Promise<TitleListManifest>;
+  getTitlePage: (version: string, pageIndex: number, options?: RequestOptions) => Promise<TitlePage>;
+  getTitleChanges: (date: string, options?: RequestOptions) => Promise<TitlePage>;
+  /** Only for a title that the viewer opens: the request reveals `animeId`. */
+  getAnime: (animeId: number, options?: RequestOptions) => Promise<AnimeCache>;
   getDetail: (animeId: number, options?: RequestOptions) => Promise<AnimeDetail>;
   getPreview: (request: PreviewRequest, options?: RequestOptions) => Promise<ThemeSong>;
   getSchedule: (options?: RequestOptions) => Promise<ScheduleResponse>;
@@ -143,14 +151,29 @@ export function createAnimeApi({ coverUrl, ...connection }: ApiConnection & { co
         path: '/popular-anime',
         schema: popularAnimeSchema,
       }),
-    getMetadata: (animeIds, options) =>
+    getTitleListManifest: (options) =>
       sendRequest({
         ...options,
         purpose: 'metadata',
-        path: '/anime-metadata',
-        body: { animeIds },
-        schema: metadataResponseSchema,
+        path: '/catalogue/manifest',
+        schema: titleListManifestSchema,
       }),
+    getTitlePage: (version, pageIndex, options) =>
+      sendRequest({
+        ...options,
+        purpose: 'metadata',
+        path: `/catalogue/${version}/${pageIndex}`,
+        schema: titlePageSchema,
+      }),
+    getTitleChanges: (date, options) =>
+      sendRequest({
+        ...options,
+        purpose: 'metadata',
+        path: `/catalogue-changes/${date}`,
+        schema: titlePageSchema,
+      }),
+    getAnime: (animeId, options) =>
+      sendRequest({ ...options, purpose: 'detail', path: `/anime/${animeId}`, schema: animeCacheSchema }),
     getDetail: (animeId, options) =>
       sendRequest({ ...options, purpose: 'detail', path: `/detail/${animeId}`, schema: animeDetailSchema }),
     getPreview: ({ animeId, kind, order, song }, options) =>

@@ -4,6 +4,7 @@ import { animeDetailSchema } from '@mitacho/core/catalogue/animeDetail';
 import { timestampSchema } from '@mitacho/core/primitives';
 
 import type { KeyValueStorage } from './adapters/KeyValueStorage';
+import { readCachedValue } from './readCachedValue';
 import { DETAIL_CACHE_KEY_PREFIX, findKeysByPrefix } from './storageKeys';
 
 export const MAX_CACHED_DETAIL_COUNT = 500;
@@ -20,21 +21,8 @@ export type CachedDetail = z.infer<typeof cachedDetailSchema>;
 
 const getKey = (animeId: number) => `${DETAIL_CACHE_KEY_PREFIX}${animeId}`;
 
-/** An unreadable value counts as absent. */
-async function readValue<Value>(
-  storage: KeyValueStorage,
-  key: string,
-  schema: z.ZodType<Value>,
-): Promise<Value | null> {
-  try {
-    return schema.nullable().parse(JSON.parse((await storage.getItem(key)) ?? 'null'));
-  } catch {
-    return null;
-  }
-}
-
 export function readCachedDetail(storage: KeyValueStorage, animeId: number): Promise<CachedDetail | null> {
-  return readValue(storage, getKey(animeId), cachedDetailSchema);
+  return readCachedValue(storage, getKey(animeId), cachedDetailSchema);
 }
 
 /** Evicts the least recently written details beyond the limits, and any that the index does not list. */
@@ -45,7 +33,7 @@ export async function writeCachedDetail(storage: KeyValueStorage, cachedDetail: 
   if (totalByteCount > MAX_VALUE_BYTES) return;
 
   const byteCountByKey = new Map([[key, totalByteCount]]);
-  for (const [otherKey, byteCount] of (await readValue(storage, INDEX_KEY, indexSchema)) ?? []) {
+  for (const [otherKey, byteCount] of (await readCachedValue(storage, INDEX_KEY, indexSchema)) ?? []) {
     if (otherKey === key) continue;
     totalByteCount += byteCount;
     if (totalByteCount > MAX_DETAIL_CACHE_BYTES || byteCountByKey.size === MAX_CACHED_DETAIL_COUNT) break;

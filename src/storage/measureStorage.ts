@@ -19,6 +19,7 @@ const DETAIL_KEY_PATTERN = new RegExp(`^${DETAIL_CACHE_KEY_PREFIX}\\d+$`);
 const CATEGORY_BY_PARTITION_KEY: Record<string, StorageCategory> = {
   library: 'library',
   metadata: 'metadata',
+  titleList: 'metadata',
   scheduleCache: 'schedule',
 };
 

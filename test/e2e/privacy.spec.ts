@@ -71,7 +71,7 @@ test('every request in local mode is on the allow-list, is listed in the app, an
       ({ url }) => /\/(?:serveApi\/([\w-]+)|(serveCoverImage))/.exec(url)?.slice(1).join('') ?? [],
     );
     expect([...new Set(endpoints)].sort()).toEqual([
-      'anime-metadata',
+      'catalogue',
       'detail',
       'popular-anime',
       'preview',

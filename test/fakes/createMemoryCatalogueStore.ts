@@ -5,13 +5,13 @@ export function createMemoryCatalogueStore(initialDatasets?: CatalogueDatasets):
   return {
     readManifest() {
       const titleCount = versions.at(-1)?.titles.length;
-      const version = String(versions.length - 1);
+      const version = new Date(versions.length - 1).toISOString();
       return Promise.resolve(
         titleCount === undefined ? undefined : { version, titleCount, chunkCounts: { titles: 1, covers: 1 } },
       );
     },
     readDataset({ version }, name) {
-      const datasets = versions[Number(version)];
+      const datasets = versions[Date.parse(version)];
       return datasets
         ? Promise.resolve(datasets[name])
         : Promise.reject(new Error(`Unknown version=${version}`));

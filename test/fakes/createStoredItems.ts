@@ -4,6 +4,7 @@ import { slicesReplaced } from '@/store/rootReducer';
 import { flushStorage } from '@/store/storage/storageThunks';
 import type { RootState } from '@/store/storeTypes';
 import type { AnimeCache } from '@mitacho/core/catalogue/anime';
+import { TITLE_PAGE_COUNT } from '@mitacho/core/catalogue/titlePage';
 import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
 import { createFakeServices } from './createFakeServices';
@@ -33,7 +34,14 @@ export async function createStoredItems(seed: LibrarySeed): Promise<Map<string, 
       { ...anime, synopsisJa: null, synopsisEn: null },
     ]),
   );
-  for (const [key, fields] of Object.entries({ ...preferences, metadata: { byAnimeId } })) {
+  // A device that has just checked the title list does not replace the seeded metadata.
+  const titleList = {
+    date: '9999-12-31',
+    pageCount: TITLE_PAGE_COUNT,
+    checkedAt: new Date().toISOString(),
+    needsFullRead: false,
+  };
+  for (const [key, fields] of Object.entries({ ...preferences, metadata: { byAnimeId, titleList } })) {
     store.dispatch(slicesReplaced({ [key]: { ...store.getState()[key as keyof RootState], ...fields } }));
   }
   await store.dispatch(flushStorage());

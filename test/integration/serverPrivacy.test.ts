@@ -72,7 +72,7 @@ async function sendMarkerRequests(): Promise<Record<string, number>> {
     ['/search?invalid', { keyword: MARKER_KEYWORD, season: MARKER_KEYWORD }],
     ['/search?malformed', `{"keyword":${MARKER_KEYWORD}`],
     ['/search?large', { keyword: MARKER_KEYWORD.repeat(1_000) }],
-    ['/anime-metadata', { animeIds: [ANIME_ID] }],
+    [`/anime/${ANIME_ID}`],
     [`/detail/${ANIME_ID}`],
     ['/detail/%E0keywordmarker'],
     ['/preview', { animeId: ANIME_ID, kind: 'OP', order: 1, song: '勇者' }],

@@ -108,20 +108,20 @@ test('an import is reported as complete only once it is stored', async () => {
 test('details load in batches with progress, and a retry continues after a failed batch', async () => {
   const animeIds = range(1, 602);
   const animeApi = createFakeAnimeApi(animeIds.slice(1).map((animeId) => buildAnime(animeId)));
-  const { getMetadata } = animeApi;
-  const getMetadataSpy = jest
-    .spyOn(animeApi, 'getMetadata')
-    .mockImplementationOnce(getMetadata)
+  const { getTitlePage } = animeApi;
+  const getTitlePageSpy = jest
+    .spyOn(animeApi, 'getTitlePage')
+    .mockImplementationOnce(getTitlePage)
     .mockRejectedValueOnce(new ApiError('not-found'));
   const { store, chooseFile } = await renderSettings({ entries: [], services: { animeApi } });
   await chooseFile(buildMalXml(animeIds.map((animeId) => buildMalAnime(animeId))));
   await pressText('Merge');
   await pressText('Done');
-  expect(await screen.findByText('500 of 601')).toBeOnTheScreen();
+  expect(await screen.findByText('345 of 601')).toBeOnTheScreen();
 
   await pressText('Try again');
   expect(screen.queryByTestId('import-metadata-progress')).toBeNull();
-  expect(getMetadataSpy.mock.calls.map(([batch]) => batch.length)).toEqual([500, 101, 101]);
+  expect(getTitlePageSpy.mock.calls.map(([, pageIndex]) => pageIndex)).toEqual([0, 1, 1]);
   expect(selectEntries(store.getState())).toHaveLength(601);
 });
 

@@ -131,7 +131,7 @@ test('computes nothing while another tab is open', async () => {
 test('reports missing metadata while offline and after a failure, then fills in the charts', async () => {
   const networkMonitor = createFakeNetworkMonitor(false);
   const animeApi = createFakeAnimeApi(LIBRARY.metadata);
-  const getMetadata = jest.spyOn(animeApi, 'getMetadata').mockRejectedValue(new ApiError('network'));
+  const getTitlePage = jest.spyOn(animeApi, 'getTitlePage').mockRejectedValue(new ApiError('network'));
   await renderStats({ entries: LIBRARY.entries, services: { animeApi, networkMonitor } });
   expect(screen.getByText('Details of 6 titles are missing')).toBeOnTheScreen();
   expect(screen.getByText('4 titles have no genre data')).toBeOnTheScreen();
@@ -139,7 +139,7 @@ test('reports missing metadata while offline and after a failure, then fills in 
 
   act(() => networkMonitor.setOnline(true));
   await advanceTime(2_000);
-  getMetadata.mockRestore();
+  getTitlePage.mockRestore();
   await pressControl('button', 'Try again');
   expect(screen.getByLabelText('Fantasy, 3 titles, 75%')).toBeOnTheScreen();
   expect(screen.queryByText(/Details of/)).toBeNull();

@@ -4,6 +4,7 @@ import type { CatalogueTitle } from './CatalogueProvider';
 export interface CatalogueIndex {
   /** Every title, explicit ones included, from the most to the least popular. */
   titles: readonly CatalogueTitle[];
+  builtAtMs: number;
   getTitle: (animeId: number) => CatalogueTitle | undefined;
 }
 
@@ -14,12 +15,16 @@ export interface CatalogueIndex {
  */
 export type GetCatalogueIndex = () => Promise<CatalogueIndex>;
 
-export function createCatalogueIndex(titles: readonly CatalogueTitle[]): CatalogueIndex {
+export function createCatalogueIndex(
+  titles: readonly CatalogueTitle[],
+  builtAtMs = Date.now(),
+): CatalogueIndex {
   const titlesById = new Map(titles.map((title) => [title.animeId, title]));
   return {
     titles: [...titlesById.values()].sort(
       (left, right) => right.memberCount - left.memberCount || left.animeId - right.animeId,
     ),
+    builtAtMs,
     getTitle: (animeId) => titlesById.get(animeId),
   };
 }

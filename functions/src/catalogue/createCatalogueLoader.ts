@@ -13,7 +13,7 @@ export const VERSION_CHECK_INTERVAL_MS = 10 * MINUTE_MS;
 export function createCatalogueLoader<Name extends DatasetName, Value>(
   store: CatalogueStore,
   name: Name,
-  buildValue: (rows: CatalogueDatasets[Name]) => Value,
+  buildValue: (rows: CatalogueDatasets[Name], builtAtMs: number) => Value,
 ): () => Promise<Value> {
   let loaded: { version: string; value: Value } | undefined;
   let pendingLoad: Promise<Value> | undefined;
@@ -24,7 +24,10 @@ export function createCatalogueLoader<Name extends DatasetName, Value>(
     if (!manifest)
       throw new HttpError('unavailable', 'The catalogue index has not been built; run refreshCatalogue');
     if (manifest.version !== loaded?.version)
-      loaded = { version: manifest.version, value: buildValue(await store.readDataset(manifest, name)) };
+      loaded = {
+        version: manifest.version,
+        value: buildValue(await store.readDataset(manifest, name), Date.parse(manifest.version)),
+      };
     return loaded.value;
   }
 

@@ -1,16 +1,12 @@
-import { uniq } from 'es-toolkit';
 import { Router } from 'express';
 
-import {
-  metadataRequestSchema,
-  type MetadataResponse,
-  type PopularAnime,
-} from '@mitacho/core/catalogue/catalogueApi';
+import type { PopularAnime } from '@mitacho/core/catalogue/catalogueApi';
 
 import { convertToAnimeCaches } from './convertToAnimeCache';
 import { getPopularTitles } from './getPopularTitles';
 import { getSearchFacets } from './getSearchFacets';
-import { parseRequest } from '../api/parseRequest';
+import { HttpError } from '../api/HttpError';
+import { parseAnimeIdParameter } from '../api/parseRequest';
 import type { BackendContext } from '../BackendContext';
 
 export function createCatalogueRouter({
@@ -18,11 +14,11 @@ export function createCatalogueRouter({
   getCatalogueIndex,
 }: Pick<BackendContext, 'config' | 'getCatalogueIndex'>): Router {
   return Router()
-    .post('/anime-metadata', async (request, response) => {
-      const { animeIds } = parseRequest(metadataRequestSchema, request.body);
-      const index = await getCatalogueIndex();
-      const titles = uniq(animeIds).flatMap((animeId) => index.getTitle(animeId) ?? []);
-      response.json({ results: convertToAnimeCaches(titles, coverBaseUrl) } satisfies MetadataResponse);
+    .get('/anime/:animeId', async (request, response) => {
+      const animeId = parseAnimeIdParameter(request.params);
+      const title = (await getCatalogueIndex()).getTitle(animeId);
+      if (!title) throw new HttpError('not-found', 'animeId is not in the catalogue index');
+      response.json(convertToAnimeCaches([title], coverBaseUrl)[0]);
     })
     .get('/search-facets', async (_request, response) => {
       response.json(getSearchFacets(await getCatalogueIndex()));

@@ -3,10 +3,12 @@ import pRetry from 'p-retry';
 
 import { MINUTE_MS } from '@mitacho/core/duration';
 
+import { createCatalogueIndex } from './CatalogueIndex';
 import type { CatalogueProvider, CatalogueTitle } from './CatalogueProvider';
 import type { CatalogueStore } from './CatalogueStore';
+import { assignChangeDates } from './titleList';
 import { getAnilistId } from '../idMapping/getAnilistId';
-import { logInfo } from '../logger';
+import { logInfo, logWarning } from '../logger';
 import { OperatorError } from '../OperatorError';
 import { ProviderError } from '../providers/ProviderError';
 
@@ -76,15 +78,23 @@ export async function refreshCatalogue(
     ...title,
     anilistId: getAnilistId(title.animeId),
   }));
-  const currentTitleCount = (await store.readManifest())?.titleCount ?? 0;
+  const manifest = await store.readManifest();
+  const currentTitleCount = manifest?.titleCount ?? 0;
   const expectedTitleCount = Math.max(1, currentTitleCount, titles.length + invalidRecordCount);
   if (titles.length < expectedTitleCount * MIN_TITLE_COUNT_RATIO)
     throw new OperatorError(
       `The fetched catalogue is incomplete: titleCount=${titles.length}, expectedTitleCount=${expectedTitleCount}`,
     );
 
+  // An unreadable version must not prevent its replacement. Every title then counts as changed.
+  const previousIndex =
+    manifest &&
+    (await store.readDataset(manifest, 'titles').then(
+      (previousTitles) => createCatalogueIndex(previousTitles, Date.parse(manifest.version)),
+      (error: unknown) => void logWarning('Previous catalogue version is unreadable', error),
+    ));
   await store.writeVersion({
-    titles,
+    titles: assignChangeDates(titles, previousIndex, Date.now()),
     covers: titles.flatMap(({ animeId, coverSources }) => (coverSources ? [[animeId, coverSources]] : [])),
   });
 }

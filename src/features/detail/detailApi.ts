@@ -1,7 +1,7 @@
 import { type CachedDetail, readCachedDetail, writeCachedDetail } from '@/storage/detailCache';
 import { baseApi } from '@/store/api/baseApi';
 import { createQueryFn, type QueryContext } from '@/store/api/queries';
-import { storeLibraryMetadata } from '@/store/metadata/refreshMetadata';
+import { storeLibraryMetadata } from '@/store/metadata/storeLibraryMetadata';
 import type { PreviewRequest } from '@mitacho/core/catalogue/animeDetail';
 import { formatTimestamp } from '@mitacho/core/primitives';
 

@@ -52,7 +52,7 @@ export const library = {
     action: 'Clear search and filters',
   },
   metadata: {
-    loading: 'Loading title details: {{loadedCount, number}} of {{totalCount, number}}',
+    loading: 'Loading title details: {{percent, number}}%',
     failed: 'Some title details could not be loaded',
   },
 } as const;

@@ -59,7 +59,7 @@ export const library: Translation<typeof english> = {
     action: '検索と絞り込みを解除',
   },
   metadata: {
-    loading: '作品情報を取得中（{{loadedCount, number}}／{{totalCount, number}}）',
+    loading: '作品情報を読み込み中：{{percent, number}}%',
     failed: '一部の作品情報を取得できませんでした',
   },
 };

@@ -6,7 +6,7 @@ import { selectHasWriteFailed, writeFailureChanged } from '@/store/storage/stora
 import type { EntriesByAnimeId } from '@mitacho/core/library/libraryEntry';
 
 import type { KeyValueStorage } from '../adapters/KeyValueStorage';
-import { DETAIL_CACHE_KEY_PREFIX, removeKeysByPrefix } from '../storageKeys';
+import { removeEvictableKeys } from '../storageKeys';
 import { mergeStates } from './mergeStates';
 import type { OpenPartition } from './openPartition';
 import type { RestorePointReason } from '../restorePoints/RestorePoint';
@@ -49,10 +49,7 @@ export function createStateWriter(storage: KeyValueStorage, partitions: OpenPart
     try {
       await writePartition(partition);
     } catch {
-      await Promise.allSettled([
-        removeKeysByPrefix(storage, DETAIL_CACHE_KEY_PREFIX),
-        removeOrphanedShards(),
-      ]);
+      await Promise.allSettled([removeEvictableKeys(storage), removeOrphanedShards()]);
       await writePartition(partition).finally(removeOrphanedShards);
     }
   }

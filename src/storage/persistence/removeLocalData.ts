@@ -3,7 +3,7 @@ import { eraseStorage, flushStorage } from '@/store/storage/storageThunks';
 import type { AppThunk } from '@/store/storeTypes';
 import { eraseSyncData } from '@/sync/engine/syncAccount';
 
-import { DETAIL_CACHE_KEY_PREFIX, removeKeysByPrefix } from '../storageKeys';
+import { removeEvictableKeys } from '../storageKeys';
 
 /** Rejects only after every removal has ended, so that one failure does not hide the others' results. */
 async function waitForRemovals(removals: Promise<void>[]): Promise<void> {
@@ -17,7 +17,7 @@ export function clearCachedData(): AppThunk<Promise<void>> {
     dispatch(slicesReplaced({ scheduleCache: initialRootState.scheduleCache }));
     return waitForRemovals([
       dispatch(flushStorage()),
-      removeKeysByPrefix(storage, DETAIL_CACHE_KEY_PREFIX),
+      removeEvictableKeys(storage),
       imageCache.clearImages(),
       files.deleteTemporaryFiles(),
     ]);

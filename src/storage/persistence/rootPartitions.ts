@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { backupStateSchema } from '@/store/backup/backupSlice';
 import { importSnapshotRecordSchema } from '@/store/backup/importSnapshotSlice';
 import { libraryViewStateSchema } from '@/store/library/libraryViewSlice';
+import { titleListStateSchema } from '@/store/metadata/metadataSlice';
 import { scheduleCacheStateSchema } from '@/store/schedule/scheduleCacheSlice';
 import { scheduleFilterStateSchema } from '@/store/schedule/scheduleFilterSlice';
 import { recentSearchesStateSchema } from '@/store/search/recentSearchesSlice';
@@ -70,6 +71,7 @@ export const PARTITIONS: RootPartition[] = [
     schema: z.object({
       byAnimeId: z.record(z.string(), animeCacheSchema),
       notFoundAtByAnimeId: z.record(z.string(), timestampSchema),
+      titleList: titleListStateSchema.optional(),
     }),
     rowSchemasByPath: { byAnimeId: animeCacheSchema, notFoundAtByAnimeId: timestampSchema },
   },

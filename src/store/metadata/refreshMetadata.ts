@@ -1,61 +1,83 @@
-import type { AnimeCache } from '@mitacho/core/catalogue/anime';
-import { MAX_METADATA_BATCH_SIZE } from '@mitacho/core/catalogue/catalogueApi';
-import { DAY_MS, isExpired } from '@mitacho/core/duration';
-import { formatTimestamp } from '@mitacho/core/primitives';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
-import { metadataEvicted, metadataReceived } from './metadataSlice';
+import { readTitlePage } from '@/storage/titlePageCache';
+import { getPageIndex, readTitleRows, type TitleListManifest } from '@mitacho/core/catalogue/titlePage';
+import { HOUR_MS, isExpired } from '@mitacho/core/duration';
+
+import { applyTitleChanges } from './applyTitleChanges';
+import { selectHasMissingMetadata, selectMissingMetadataIds } from './metadataSelectors';
+import { fullReadNeedChanged, metadataEvicted } from './metadataSlice';
+import { readAllTitlePages } from './readAllTitlePages';
+import { runExclusive, storeTitleRows } from './titleListContext';
 import { baseApi } from '../api/baseApi';
 import { createQueryFn, type QueryContext, selectRequestState } from '../api/queries';
 import { selectEntries } from '../library/librarySelectors';
 import type { AppThunk, RootState } from '../storeTypes';
 
-const METADATA_MAX_AGE_MS = 7 * DAY_MS;
-const INCOMPLETE_METADATA_MAX_AGE_MS = DAY_MS;
+/** Half the interval of the change files, so that a viewer who opens the app once a day gets each one. */
+const CHECK_INTERVAL_MS = 12 * HOUR_MS;
 
-/** The ids are in ascending order, which reveals nothing about status or recency. */
-function findOutdatedAnimeIds(state: RootState, nowMs: number): number[] {
-  const { byAnimeId, notFoundAtByAnimeId } = state.metadata;
-  return selectEntries(state)
-    .map((entry) => entry.animeId)
-    .filter((animeId) => {
-      const notFoundAt = notFoundAtByAnimeId[animeId];
-      if (notFoundAt) return isExpired(notFoundAt, INCOMPLETE_METADATA_MAX_AGE_MS, nowMs);
-      const anime = byAnimeId[animeId];
-      if (!anime) return true;
-      const maxAgeMs = anime.episodesTotal === null ? INCOMPLETE_METADATA_MAX_AGE_MS : METADATA_MAX_AGE_MS;
-      return isExpired(anime.fetchedAt, maxAgeMs, nowMs);
-    });
+function isUpdateDue(state: RootState): boolean {
+  if (!state.network.isOnline || selectEntries(state).length === 0) return false;
+  const { titleList } = state.metadata;
+  return (
+    !titleList ||
+    titleList.needsFullRead ||
+    isExpired(titleList.checkedAt, CHECK_INTERVAL_MS, Date.now()) ||
+    selectHasMissingMetadata(state)
+  );
 }
 
-/** Ignores titles that are not in the library, which may have been erased during the request. */
-export function storeLibraryMetadata(results: AnimeCache[], notFoundAnimeIds: number[] = []): AppThunk {
-  return (dispatch, getState) => {
-    const { entries } = getState().library;
-    dispatch(
-      metadataReceived({
-        results: results.filter(({ animeId }) => animeId in entries),
-        notFoundAnimeIds: notFoundAnimeIds.filter((animeId) => animeId in entries),
-        receivedAt: formatTimestamp(Date.now()),
-      }),
-    );
-  };
+function groupMissingIdsByPageIndex(state: RootState, pageCount: number) {
+  return groupBy(selectMissingMetadataIds(state), (animeId) => getPageIndex(animeId, pageCount));
 }
 
-async function loadOutdatedMetadata({ animeApi, dispatch, getState, options, reportProgress }: QueryContext) {
-  // Entries can be added while a batch is in flight, so the remaining ids are computed again after each.
-  const requestedIds = new Set<number>();
-  const findRemainingIds = () =>
-    findOutdatedAnimeIds(getState(), Date.now()).filter((id) => !requestedIds.has(id));
-  for (let animeIds = findRemainingIds(); animeIds.length > 0; animeIds = findRemainingIds()) {
-    reportProgress({ loadedCount: requestedIds.size, totalCount: requestedIds.size + animeIds.length });
-    const batch = animeIds.slice(0, MAX_METADATA_BATCH_SIZE);
-    const { results } = await animeApi.getMetadata(batch, { signal: options.signal });
-    batch.forEach((animeId) => requestedIds.add(animeId));
-    const foundIds = new Set(results.map((anime) => anime.animeId));
-    const notFoundIds = batch.filter((animeId) => !foundIds.has(animeId));
-    dispatch(storeLibraryMetadata(results, notFoundIds));
+/** Gives a title that arrived by sync or import its metadata without a request. */
+async function readMissingTitlesFromStorage(context: QueryContext): Promise<void> {
+  const state = context.getState();
+  if (!state.metadata.titleList) return;
+  const idsByPageIndex = groupMissingIdsByPageIndex(state, state.metadata.titleList.pageCount);
+  for (const [pageIndex, animeIds] of Object.entries(idsByPageIndex)) {
+    const page = await readTitlePage(context.storage, 'complete', Number(pageIndex));
+    const missingIds = new Set(animeIds);
+    if (page)
+      await storeTitleRows(
+        context,
+        readTitleRows(page, (animeId) => missingIds.has(animeId)),
+        animeIds,
+      );
   }
-  return null;
+}
+
+async function readFullList(context: QueryContext, manifest: TitleListManifest): Promise<void> {
+  const { dispatch, getState, reportProgress } = context;
+  const missingIdsByPageIndex = groupMissingIdsByPageIndex(getState(), manifest.pageCount);
+  // Persisted, so that an interrupted download resumes even when every library title has been found.
+  dispatch(fullReadNeedChanged(true));
+  await readAllTitlePages(context, manifest, async (page, pageIndex) => {
+    const { entries } = getState().library;
+    await storeTitleRows(
+      context,
+      readTitleRows(page, (animeId) => animeId in entries),
+      missingIdsByPageIndex[pageIndex],
+    );
+    reportProgress({ loadedCount: pageIndex + 1, totalCount: manifest.pageCount });
+  });
+  dispatch(fullReadNeedChanged(false));
+}
+
+function loadOutdatedMetadata(context: QueryContext) {
+  const { getState } = context;
+  return runExclusive(context, async () => {
+    await readMissingTitlesFromStorage(context);
+    if (!isUpdateDue(getState())) return null;
+    const manifest = await applyTitleChanges(context);
+    if (getState().metadata.titleList?.needsFullRead || selectHasMissingMetadata(getState()))
+      await readFullList(context, manifest);
+    // Entries can arrive after their page was read.
+    await readMissingTitlesFromStorage(context);
+    return null;
+  });
 }
 
 export const metadataApi = baseApi.injectEndpoints({
@@ -68,10 +90,7 @@ export const metadataApi = baseApi.injectEndpoints({
     getAnime: build.query({
       // In seconds. A row inserts its title before Detail has mounted and subscribed.
       keepUnusedDataFor: 60,
-      queryFn: createQueryFn(async ({ animeApi, options }, animeId: number) => {
-        const { results } = await animeApi.getMetadata([animeId], options);
-        return results[0] ?? null;
-      }),
+      queryFn: createQueryFn(({ animeApi, options }, animeId: number) => animeApi.getAnime(animeId, options)),
     }),
   }),
 });
@@ -83,13 +102,13 @@ export function selectMetadataRefresh(state: RootState) {
   return { loadedCount: 0, totalCount: 1, ...selectRequestState(state, selectRefreshQuery) };
 }
 
-/** Fetches missing and expired metadata of library titles in batches. Never rejects. */
+/** Keeps the metadata of library titles current from the public title list. Never rejects. */
 export function refreshMetadata(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const state = getState();
-    // After a failure, a refresh without outdated ids sends nothing and clears the error.
-    const isDue = selectRefreshQuery(state).isError || findOutdatedAnimeIds(state, Date.now()).length > 0;
-    if (state.network.isOnline && isDue)
+    // After a failure, a refresh with nothing due sends nothing and clears the error.
+    const isRetry = state.network.isOnline && selectRefreshQuery(state).isError;
+    if (isRetry || isUpdateDue(state) || (state.metadata.titleList && selectHasMissingMetadata(state)))
       await dispatch(loadLibraryMetadata.initiate(undefined, { forceRefetch: true, subscribe: false }));
   };
 }

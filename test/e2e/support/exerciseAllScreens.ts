@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { TITLE_PAGE_COUNT } from '@mitacho/core/catalogue/titlePage';
+
 import { expect } from './fixtures';
 import { getButton, selectTab } from './locators';
 import { buildBackupJson } from '../../fakes/backupBuilders';
@@ -105,7 +107,7 @@ async function exerciseSettings(page: Page) {
     buildEntry(1, { status: 'completed', userScore: 9, completedAt: new Date().toISOString() }),
   ]);
   await chooser.setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(backup) });
-  await runUntilResponse(page, 'anime-metadata', () => tapButton(page, 'Merge'));
+  await runUntilResponse(page, `catalogue/*/${TITLE_PAGE_COUNT - 1}`, () => tapButton(page, 'Merge'));
   await tapButton(page, 'Done');
   await tapButton(page, /^Back$/);
 }

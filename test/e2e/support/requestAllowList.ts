@@ -17,7 +17,7 @@ export interface RecordedRequest {
  */
 const ALLOWED_ENDPOINTS: [requestLine: RegExp, fieldNames: string[]][] = [
   [/^POST \/serveApi\/search$/, ['keyword', 'season', 'year', 'genreIds', 'studioId']],
-  [/^POST \/serveApi\/anime-metadata$/, ['animeIds']],
+  [/^GET \/serveApi\/(anime\/\d+|catalogue\/(manifest|\d+\/\d+)|catalogue-changes\/\d{4}-\d\d-\d\d)$/, []],
   [/^POST \/serveApi\/preview$/, ['animeId', 'kind', 'order', 'song']],
   [/^GET \/serveApi\/(search-facets|popular-anime|schedule|detail\/\d+)$/, []],
   [/^GET \/serveCoverImage\/\d+\?size=(small|large)$/, []],

@@ -1,12 +1,10 @@
 import { z } from 'zod';
 
 import { animeCacheSchema, namedResourceSchema } from './anime';
-import { animeIdSchema } from '../primitives';
 import { SEASONS } from './season';
 
 export const MAX_KEYWORD_LENGTH = 200;
 export const MAX_SEARCH_RESULT_COUNT = 50;
-export const MAX_METADATA_BATCH_SIZE = 500;
 
 export const searchRequestSchema = z.object({
   keyword: z.string().trim().max(MAX_KEYWORD_LENGTH).optional(),
@@ -23,13 +21,6 @@ export const searchResponseSchema = z.object({
   isPartial: z.boolean().optional(),
 });
 
-export const metadataRequestSchema = z.object({
-  animeIds: z.array(animeIdSchema).max(MAX_METADATA_BATCH_SIZE),
-});
-
-/** An id that the catalogue lacks is absent from `results`. */
-export const metadataResponseSchema = z.object({ results: z.array(animeCacheSchema) });
-
 export const searchFacetsSchema = z.object({
   genres: z.array(namedResourceSchema),
   studios: z.array(namedResourceSchema),
@@ -43,7 +34,6 @@ export const popularAnimeSchema = z.object({
 
 export type SearchRequest = z.infer<typeof searchRequestSchema>;
 export type SearchResponse = z.infer<typeof searchResponseSchema>;
-export type MetadataResponse = z.infer<typeof metadataResponseSchema>;
 export type SearchFacets = z.infer<typeof searchFacetsSchema>;
 export type PopularAnime = z.infer<typeof popularAnimeSchema>;
 export type SearchFilters = Omit<SearchRequest, 'keyword'>;

@@ -20,7 +20,7 @@ export const MetadataBanner = memo(function MetadataBanner() {
     return (
       <Banner
         icon="cloud-download-outline"
-        title={t('library.metadata.loading', { loadedCount, totalCount })}
+        title={t('library.metadata.loading', { percent: Math.floor((100 * loadedCount) / totalCount) })}
       />
     );
   return (

@@ -1,11 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { apiErrorResponseSchema } from '@mitacho/core/catalogue/apiError';
-import {
-  metadataResponseSchema,
-  popularAnimeSchema,
-  searchResponseSchema,
-} from '@mitacho/core/catalogue/catalogueApi';
+import { popularAnimeSchema, searchResponseSchema } from '@mitacho/core/catalogue/catalogueApi';
 
 import { createApp, MAX_BODY_BYTES } from '../../../../functions/src/api/createApp';
 import { createCatalogueIndex } from '../../../../functions/src/catalogue/CatalogueIndex';
@@ -69,8 +65,11 @@ it('returns 50 search results and the number of all matches', async () => {
 });
 
 it('resolves metadata by id, explicit titles included, with no provider address', async () => {
-  const { body } = await sendRequest('/anime-metadata', { animeIds: [1, EXPLICIT_ANIME_ID, 404, 1] });
-  expect(metadataResponseSchema.parse(body).results).toMatchObject([
+  const body = [
+    (await sendRequest('/anime/1')).body,
+    (await sendRequest(`/anime/${EXPLICIT_ANIME_ID}`)).body,
+  ];
+  expect(body).toMatchObject([
     { animeId: 1, imageUrl: 'https://covers.invalid/1' },
     { animeId: EXPLICIT_ANIME_ID, imageUrl: '' },
   ]);
@@ -103,7 +102,7 @@ it.each<[string, object | string | undefined, number, RegExp]>([
   ['/search', { keyword: 'a', genreId: 10 }, 400, /genreId/],
   ['/search', '{"keyword":', 400, /JSON/],
   ['/search', { keyword: 'a'.repeat(MAX_BODY_BYTES) }, 413, /^body: /],
-  ['/anime-metadata', { animeIds: range(1, 502) }, 400, /^animeIds: .*500/],
+  ['/anime/404', undefined, 404, /^animeId /],
   ['/search', undefined, 404, /endpoint/],
 ])('refuses request %# to %s', async (path, requestBody, expectedStatus, expectedMessage) => {
   const { status, body } = await sendRequest(path, requestBody);
