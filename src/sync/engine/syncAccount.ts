@@ -115,13 +115,13 @@ export function joinWithCode(code: string, signal?: AbortSignal): AppThunk<Promi
     );
 }
 
-/** Signs in again with the code stored on this phone. */
-export function reconnectAccount(): AppThunk<Promise<void>> {
+/** Signs in again with the code stored on this phone. Once `signal` is aborted, it links nothing. */
+export function reconnectAccount(signal?: AbortSignal): AppThunk<Promise<void>> {
   return (dispatch) =>
     dispatch(
       runAccountOperation(async (client) => {
         const { uid, code } = await dispatch(redeemStoredCode(client));
-        await dispatch(linkAccount(uid, code));
+        await dispatch(signal?.aborted ? restoreSignIn(client) : linkAccount(uid, code));
       }),
     );
 }

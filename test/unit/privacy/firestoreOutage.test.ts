@@ -24,7 +24,7 @@ async function findRequestedHosts({ hasImageGlobal }: { hasImageGlobal: boolean 
   }
   const exports = {} as WebChannelModule;
   const globals = {
-    exports,
+    module: { exports },
     setTimeout,
     clearTimeout,
     AbortController,
@@ -34,7 +34,7 @@ async function findRequestedHosts({ hasImageGlobal }: { hasImageGlobal: boolean 
     Image: hasImageGlobal ? FakeImage : undefined,
   };
   const source = readFileSync(require.resolve('@firebase/webchannel-wrapper/webchannel-blob'), 'utf8');
-  runInNewContext(source, globals);
+  runInNewContext(`var self = globalThis; ${source}`, globals);
   exports.createWebChannelTransport().createWebChannel(CHANNEL_URL, { useFetchStreams: true }).open();
   await jest.advanceTimersByTimeAsync(120_000);
   return [...hosts];
