@@ -1,8 +1,11 @@
 export { DateSheet } from './components/dates/DateSheet';
+export { EntryLink, EntryLinks } from './components/EntryLinks';
 export { EntryOverlays } from './components/EntryOverlays';
 export { LibraryStatusTag } from './components/LibraryStatusTag';
+export { TagEditor, type TagEditorHandle } from './components/notes/TagEditor';
 export { ProgressStepper } from './components/ProgressStepper';
 export { QuickAddButton } from './components/QuickAddButton';
 export { StatusSelector } from './components/StatusSelector';
 export { StatusSheet } from './components/StatusSheet';
+export { RewatchBar } from './components/viewings/RewatchBar';
 export { useEntryEditor } from './hooks/useEntryEditor';

@@ -1,7 +1,6 @@
 export const detail = {
   episodeLength: '{{minutes}} min',
   editEntry: 'Score, dates and more',
-  finishedOn: 'Finished {{date}}',
   links: { officialSite: 'Official site', x: 'X', failed: 'The link could not be opened' },
   status: {
     loadFailed: 'The details could not be loaded',
@@ -37,6 +36,7 @@ export const detail = {
     licence: 'CC BY-SA 4.0',
   },
   episodes: {
+    watchedOn: 'Watched {{date}}',
     untitled: 'Episode {{number}}',
     next: 'Next',
     hint: 'Tap an episode to mark everything up to it as watched.',

@@ -4,7 +4,6 @@ import type { Translation } from '../Translation';
 export const detail: Translation<typeof english> = {
   episodeLength: '{{minutes}}分',
   editEntry: '評価・日付などを編集',
-  finishedOn: '{{date}}に視聴完了',
   links: { officialSite: '公式サイト', x: '公式X', failed: 'リンクを開けませんでした' },
   status: {
     loadFailed: '作品情報を読み込めませんでした',
@@ -40,6 +39,7 @@ export const detail: Translation<typeof english> = {
     licence: 'CC BY-SA 4.0',
   },
   episodes: {
+    watchedOn: '{{date}}に視聴',
     untitled: '第{{number}}話',
     next: '次に観る',
     hint: 'タップすると、その話までを視聴済みにします。',

@@ -32,11 +32,23 @@ export function setProgress(target: EditTarget, watchedEpisodes: number, isDated
   };
 }
 
+/** A viewing stays unfinished at its total after "Not yet", or when the total arrived after the last episode. */
+function offerFinish(target: EditTarget): AppThunk {
+  return (dispatch, getState) => {
+    if (selectEntry(getState(), target.animeId)?.status === 'watching')
+      dispatch(overlayOpened({ type: 'completionPrompt', animeId: target.animeId }));
+    else dispatch(editEntries([target], { type: 'rewatchEnd', state: 'finished' }));
+  };
+}
+
 /** Reads the progress from the store, so that taps faster than a render are all counted. */
 export function stepProgress(target: EditTarget, delta: 1 | -1): AppThunk {
   return (dispatch, getState, { haptics }) => {
     haptics.playImpact();
-    dispatch(setProgress(target, selectCurrentProgress(getState(), target) + delta, true));
+    const progress = selectCurrentProgress(getState(), target);
+    dispatch(setProgress(target, progress + delta, true));
+    if (delta === 1 && progress === getTitleContext(getState(), target).episodesTotal)
+      dispatch(offerFinish(target));
   };
 }
 

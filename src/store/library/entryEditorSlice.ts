@@ -11,7 +11,7 @@ export interface EditTarget {
 export type EditorOverlay =
   | { type: 'entry'; target: EditTarget }
   | { type: 'status'; target: EditTarget }
-  | { type: 'completionDate'; animeIds: number[] }
+  | { type: 'completionDate'; animeIds: number[]; rewatchIndex?: number }
   | { type: 'completionPrompt'; animeId: number }
   | { type: 'entryLimit' };
 

@@ -17,7 +17,7 @@ import {
   MAX_NOTE_LENGTH,
   MAX_TOP_RANK,
 } from './libraryEntry';
-import { joinNoteVersions } from './noteVersions';
+import { joinNoteTexts, joinNoteVersions } from './noteVersions';
 import { changeTags } from './tags';
 import {
   abandonRewatch,
@@ -49,7 +49,8 @@ export type EntryEdit =
   | { type: 'score'; userScore: number | null }
   /** Gives a title its position in `rankedAnimeIds`, or no rank when it is absent. */
   | { type: 'topRank'; rankedAnimeIds: number[] }
-  | { type: 'note'; note: string }
+  /** `concurrentText` arrived while `note` was being typed, and is kept beside it. */
+  | { type: 'note'; note: string; concurrentText?: string }
   | { type: 'tags'; addedTags: string[]; removedTags: string[] }
   | { type: 'remove' };
 
@@ -102,6 +103,7 @@ function computeEditedEntry(
     case 'note':
       // A merged note above the limit can still be shortened.
       if (edit.note.length > Math.max(MAX_NOTE_LENGTH, entry.note?.length ?? 0)) return entry;
+      if (edit.concurrentText) return { ...entry, note: joinNoteTexts(edit.concurrentText, edit.note) };
       return assignFields(entry, { note: edit.note.trim() === '' ? undefined : edit.note });
     case 'tags':
       return assignFields(entry, { tags: changeTags(entry.tags, edit.addedTags, edit.removedTags) });

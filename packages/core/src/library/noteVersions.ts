@@ -53,3 +53,12 @@ export function joinNoteTexts(olderText: string, newerText: string): string {
     .join(TEXT_SEPARATOR)
     .slice(0, MAX_MERGED_NOTE_LENGTH);
 }
+
+/** Returns the joined `text` without the sections of `removedText`. */
+export function removeNoteSections(text: string, removedText: string): string {
+  const removedSections = removedText.split(TEXT_SEPARATOR);
+  return text
+    .split(TEXT_SEPARATOR)
+    .filter((section) => !removedSections.includes(section))
+    .join(TEXT_SEPARATOR);
+}

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useEntryEditor } from '@/features/entry';
+import { useAppDispatch } from '@/hooks/useStore';
 import { toggleEpisode } from '@/store/library/editProgress';
 import type { EditTarget } from '@/store/library/entryEditorSlice';
-import { selectEntry } from '@/store/library/librarySelectors';
 import type { Episode } from '@mitacho/core/catalogue/animeDetail';
+import { findWatchDate } from '@mitacho/core/library/watchLog';
 
 import { EpisodeRangePicker } from './EpisodeRangePicker';
 import { EpisodeRow } from './EpisodeRow';
@@ -22,8 +23,7 @@ const RANGE_SIZE = 50;
 export function EpisodeList({ target, episodes }: { target: EditTarget; episodes: Episode[] }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const entry = useAppSelector((state) => selectEntry(state, target.animeId));
-  const watchedEpisodes = entry?.watchedEpisodes ?? 0;
+  const { entry, activeRewatch, progress: watchedEpisodes } = useEntryEditor(target);
   const watchedRowCount = episodes.filter(({ number }) => number <= watchedEpisodes).length;
 
   const maxStartIndex = Math.max(0, episodes.length - COLLAPSED_ROW_COUNT);
@@ -56,7 +56,11 @@ export function EpisodeList({ target, episodes }: { target: EditTarget; episodes
             key={episode.number}
             episode={episode}
             isWatched={episode.number <= watchedEpisodes}
-            isNext={entry?.status === 'watching' && episode === episodes[watchedRowCount]}
+            watchedOn={findWatchDate((activeRewatch ?? entry)?.watchLog, episode.number)}
+            isNext={
+              (entry?.status === 'watching' || activeRewatch !== undefined) &&
+              episode === episodes[watchedRowCount]
+            }
             onPress={handlePress}
           />
         ))}

@@ -7,7 +7,7 @@ import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
 import { Tag } from '@/components/Tag';
 import { useFormatters } from '@/hooks/useFormatters';
-import { colors } from '@/theme';
+import { colors, spacing } from '@/theme';
 import type { Episode } from '@mitacho/core/catalogue/animeDetail';
 import { getUtcDate } from '@mitacho/core/library/completionDate';
 
@@ -16,6 +16,7 @@ import { rowStyles } from './RowList';
 interface EpisodeRowProps {
   episode: Episode;
   isWatched: boolean;
+  watchedOn: string | undefined;
   isNext: boolean;
   onPress: (episodeNumber: number) => void;
 }
@@ -23,11 +24,12 @@ interface EpisodeRowProps {
 export const EpisodeRow = memo(function EpisodeRow({
   episode: { number, title, airedAt },
   isWatched,
+  watchedOn,
   isNext,
   onPress,
 }: EpisodeRowProps) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatShortDate } = useFormatters();
   return (
     <Touchable
       role="checkbox"
@@ -43,11 +45,18 @@ export const EpisodeRow = memo(function EpisodeRow({
         <AppText variant="label" color={isWatched ? 'bodyText' : 'primaryText'}>
           {title || t('detail.episodes.untitled', { number })}
         </AppText>
-        {airedAt && (
-          <AppText variant="caption" color="secondaryText">
-            {formatDate(getUtcDate(airedAt))}
-          </AppText>
-        )}
+        <View style={styles.dates}>
+          {airedAt && (
+            <AppText variant="caption" color="secondaryText">
+              {formatDate(getUtcDate(airedAt))}
+            </AppText>
+          )}
+          {isWatched && watchedOn && (
+            <AppText variant="caption" color="success">
+              {t('detail.episodes.watchedOn', { date: formatShortDate(getUtcDate(watchedOn)) })}
+            </AppText>
+          )}
+        </View>
       </View>
       {isNext && <Tag color="accentText" label={t('detail.episodes.next')} />}
       <Icon
@@ -61,5 +70,6 @@ export const EpisodeRow = memo(function EpisodeRow({
 
 const styles = StyleSheet.create({
   next: { backgroundColor: colors.accentTint },
+  dates: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   number: { minWidth: 24, textAlign: 'center', fontVariant: ['tabular-nums'] },
 });

@@ -16,10 +16,8 @@ import { useProgressInput } from '../hooks/useProgressInput';
 export function ProgressStepper({ target }: { target: EditTarget }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { entry, anime } = useEntryEditor(target);
-  const watchedEpisodes = entry?.watchedEpisodes ?? 0;
-  const input = useProgressInput(target, watchedEpisodes);
-  const episodesTotal = anime?.episodesTotal ?? null;
+  const { progress, episodesTotal, canAdvance } = useEntryEditor(target);
+  const input = useProgressInput(target, progress);
 
   function stepBy(delta: 1 | -1) {
     input.commitDraft();
@@ -33,7 +31,7 @@ export function ProgressStepper({ target }: { target: EditTarget }) {
         variant="outlined"
         icon="remove"
         label={t('entry.progress.decrease')}
-        disabled={watchedEpisodes === 0}
+        disabled={progress === 0}
         onPress={() => stepBy(-1)}
         style={styles.button}
       />
@@ -62,7 +60,7 @@ export function ProgressStepper({ target }: { target: EditTarget }) {
         variant="tinted"
         icon="add"
         label={t('entry.progress.increase')}
-        disabled={episodesTotal !== null && watchedEpisodes >= episodesTotal}
+        disabled={!canAdvance}
         onPress={() => stepBy(1)}
         style={styles.button}
       />

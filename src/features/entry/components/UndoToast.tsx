@@ -8,13 +8,13 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
 import { useLayout } from '@/hooks/useLayout';
 import { useAppDispatch } from '@/hooks/useStore';
-import { overlayOpened } from '@/store/library/entryEditorSlice';
 import { undoChange } from '@/store/undo/undoChange';
 import { type UndoToastContent, undoToastDismissed, undoToastShown } from '@/store/undo/undoToastSlice';
 import { colors, contentWidths, radii, shadows, spacing } from '@/theme';
-import { type EntryChange, isWatchedStatus } from '@mitacho/core/library/libraryEntry';
+import type { EntryChange } from '@mitacho/core/library/libraryEntry';
 
 import { useEntryEditor } from '../hooks/useEntryEditor';
+import { useFinishToast } from '../hooks/useFinishToast';
 import { describeChange } from '../utils/describeChange';
 
 const TOAST_DURATION_MS = 10_000;
@@ -26,15 +26,17 @@ export function UndoToast({ change, outcome, firstChange }: UndoToastContent & {
   const { bottom } = useSafeAreaInsets();
   const { hasTopNavigation } = useLayout();
   const isAboveTabBar = useSegments()[0] === '(tabs)' && !hasTopNavigation;
-  const { edit, changes } = change;
+  const { changes } = change;
   const { title } = useEntryEditor({ animeId: firstChange.entry.animeId });
   const message = outcome ? t(`undo.outcome.${outcome}`) : describeChange(t, change);
+  const finishToast = useFinishToast(change, firstChange);
+  const { summary, openDateSheet, replaceKeptDates } = outcome ? {} : finishToast;
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    AccessibilityInfo.announceForAccessibility(summary ? `${message}. ${summary}` : message);
     const timer = setTimeout(() => dispatch(undoToastDismissed()), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [dispatch, message, change]);
+  }, [dispatch, message, summary, change]);
 
   function handleUndo() {
     const result = dispatch(undoChange(change.id));
@@ -46,24 +48,21 @@ export function UndoToast({ change, outcome, firstChange }: UndoToastContent & {
       <View role="status" testID="undo-toast" style={styles.toast}>
         <View style={styles.text}>
           <AppText variant="captionBold">{message}</AppText>
+          {summary && (
+            <AppText variant="caption" color={replaceKeptDates ? 'warning' : 'bodyText'}>
+              {summary}
+            </AppText>
+          )}
           <AppText variant="caption" color="secondaryText" numberOfLines={1}>
             {changes.length === 1 ? title : t('common.titleCount', { count: changes.length })}
           </AppText>
         </View>
         <View style={styles.actions}>
-          {!outcome && edit.type === 'status' && isWatchedStatus(edit.status) && (
-            <Button
-              variant="text"
-              label={t('entry.toast.changeDate')}
-              onPress={() =>
-                dispatch(
-                  overlayOpened({
-                    type: 'completionDate',
-                    animeIds: changes.map(({ entry }) => entry.animeId),
-                  }),
-                )
-              }
-            />
+          {replaceKeptDates && (
+            <Button variant="text" label={t('entry.toast.useToday')} onPress={replaceKeptDates} />
+          )}
+          {openDateSheet && (
+            <Button variant="text" label={t('entry.toast.changeDate')} onPress={openDateSheet} />
           )}
           {!outcome && <Button variant="text" label={t('common.actions.undo')} onPress={handleUndo} />}
         </View>

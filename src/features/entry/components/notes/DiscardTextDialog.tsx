@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from '@/components/sheet/ConfirmDialog';
+
+export function DiscardTextDialog({ onDiscard, onCancel }: { onDiscard: () => void; onCancel: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <ConfirmDialog
+      isDestructive
+      title={t('entry.discardText.title')}
+      message={t('entry.discardText.message')}
+      confirmLabel={t('entry.discardText.confirm')}
+      cancelLabel={t('entry.discardText.cancel')}
+      onConfirm={onDiscard}
+      onCancel={onCancel}
+    />
+  );
+}
