@@ -8,7 +8,7 @@ import type { AnimeDetail, Credit } from '@mitacho/core/catalogue/animeDetail';
 
 import { rowStyles } from './RowList';
 import { TruncatedList } from './TruncatedList';
-import { listCredits } from '../utils/detailSections';
+import { listCredits } from '@/store/detail/detailSections';
 
 const getSearchText = ({ character, role, name }: Credit) => `${character ?? role} ${name}`;
 

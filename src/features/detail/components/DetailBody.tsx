@@ -12,7 +12,7 @@ import { selectIsOnline } from '@/store/network/networkSlice';
 import { radii, spacing } from '@/theme';
 
 import { DetailSections } from './DetailSections';
-import type { AnimeDetailQuery } from '../hooks/useAnimeDetail';
+import type { AnimeDetailQuery } from '@/hooks/useAnimeDetail';
 
 function StatusBanner({ query: { receivedAt, requestState, retry } }: { query: AnimeDetailQuery }) {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import type { EditTarget } from '@/store/library/entryEditorSlice';
 import { selectMetadata } from '@/store/metadata/metadataSelectors';
 import { metadataApi } from '@/store/metadata/refreshMetadata';
 
-import { useAnimeDetail } from './useAnimeDetail';
+import { useAnimeDetail } from '@/hooks/useAnimeDetail';
 
 const { getAnime } = metadataApi.endpoints;
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useOnlineQuery } from '@/hooks/useOnlineQuery';
 import type { ThemeSong } from '@mitacho/core/catalogue/animeDetail';
 
-import { getPreview } from '../detailApi';
+import { getPreview } from '@/store/detail/detailApi';
 
 /** All viewers share the music catalogue's quota, so the other songs are looked up when tapped. */
 const PREFETCHED_SONG_COUNT = 4;

@@ -1,23 +1,42 @@
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '@/components/sheet/ConfirmDialog';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/controls/Button';
+import { BottomSheet } from '@/components/sheet/BottomSheet';
+import { useAnimeDetail } from '@/hooks/useAnimeDetail';
 
+import { ScorePicker } from './ScorePicker';
+import { SequelOffer } from './SequelOffer';
 import { useEntryEditor } from '../hooks/useEntryEditor';
 
+/** A sheet grows upwards, so a sequel that loads late moves neither the scores nor the buttons. */
 export function CompletionPrompt({ animeId, onClose }: { animeId: number; onClose: () => void }) {
   const { t } = useTranslation();
-  const { title, applyEdit } = useEntryEditor({ animeId });
+  const { entry, title, applyEdit } = useEntryEditor({ animeId });
+  const { detail } = useAnimeDetail(animeId);
+  const sequels = detail?.relations.filter(({ relation }) => relation.toLowerCase() === 'sequel');
+  const footer = (
+    <>
+      <Button
+        label={t('entry.completionPrompt.confirm')}
+        onPress={() => {
+          onClose();
+          applyEdit({ type: 'status', status: 'completed' });
+        }}
+      />
+      <Button variant="secondary" label={t('entry.completionPrompt.cancel')} onPress={onClose} />
+    </>
+  );
   return (
-    <ConfirmDialog
-      title={t('entry.completionPrompt.title')}
-      message={t('entry.completionPrompt.message', { title })}
-      confirmLabel={t('entry.completionPrompt.confirm')}
-      cancelLabel={t('entry.completionPrompt.cancel')}
-      onCancel={onClose}
-      onConfirm={() => {
-        onClose();
-        applyEdit({ type: 'status', status: 'completed' });
-      }}
-    />
+    <BottomSheet title={t('entry.completionPrompt.title')} footer={footer} onClose={onClose}>
+      <AppText color="bodyText">{t('entry.completionPrompt.message', { title })}</AppText>
+      {sequels?.map((relation) => (
+        <SequelOffer key={relation.relatedId} relation={relation} />
+      ))}
+      <ScorePicker
+        userScore={entry?.userScore}
+        onChange={(userScore) => applyEdit({ type: 'score', userScore })}
+      />
+    </BottomSheet>
   );
 }

@@ -42,7 +42,13 @@ function ActiveOverlay() {
     case 'status':
       return <QuickAddSheet target={overlay.target} onClose={closeOverlay} />;
     case 'completionDate':
-      return <CompletionDateSheet animeIds={overlay.animeIds} onClose={closeOverlay} />;
+      return (
+        <CompletionDateSheet
+          animeIds={overlay.animeIds}
+          rewatchIndex={overlay.rewatchIndex}
+          onClose={closeOverlay}
+        />
+      );
     case 'completionPrompt':
       return <CompletionPrompt animeId={overlay.animeId} onClose={closeOverlay} />;
     case 'entryLimit':

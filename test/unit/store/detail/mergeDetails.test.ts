@@ -1,4 +1,4 @@
-import { mergeDetails } from '@/features/detail/utils/detailSections';
+import { mergeDetails } from '@/store/detail/detailSections';
 
 import { buildAnime } from '../../../fakes/builders';
 import { buildCast, buildDetail, buildEpisodes } from '../../../fakes/detailBuilders';

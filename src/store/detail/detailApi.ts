@@ -1,11 +1,11 @@
 import { type CachedDetail, readCachedDetail, writeCachedDetail } from '@/storage/detailCache';
-import { baseApi } from '@/store/api/baseApi';
-import { createQueryFn, type QueryContext } from '@/store/api/queries';
-import { storeLibraryMetadata } from '@/store/metadata/storeLibraryMetadata';
+import { baseApi } from '../api/baseApi';
+import { createQueryFn, type QueryContext } from '../api/queries';
+import { storeLibraryMetadata } from '../metadata/storeLibraryMetadata';
 import type { PreviewRequest } from '@mitacho/core/catalogue/animeDetail';
 import { formatTimestamp } from '@mitacho/core/primitives';
 
-import { mergeDetails } from './utils/detailSections';
+import { mergeDetails } from './detailSections';
 
 async function loadDetail({ animeApi, storage, dispatch, options }: QueryContext, animeId: number) {
   const freshDetail = await animeApi.getDetail(animeId, options);
