@@ -2,10 +2,13 @@ import type { Page } from '@playwright/test';
 
 import { SYNC_FUNCTION_NAMES } from '@mitacho/core/sync/syncProtocol';
 
+import { DAY_MS } from '@mitacho/core/duration';
+
 import { expect, expectAccessible, getButton, saveScreenshots, selectTab, stack, test } from './support';
 import { findRequestViolations, recordRequests } from './support/requestAllowList';
-import { readStoredKeys, seedLibrary } from './support/seedLibrary';
+import { readStoredEntries, readStoredKeys, seedLibrary } from './support/seedLibrary';
 import { expectStatus, joinLibrary, startSyncing } from './support/syncActions';
+import { PROJECT_ID } from '../../dev/stack/addresses';
 import { buildAnime, buildEntry } from '../fakes/builders';
 
 const LIBRARY = {
@@ -66,24 +69,94 @@ test('edits made offline and in local mode are sent later', async ({
   await expectAccessible(phoneA);
   expect(findRequestViolations(await getRequests())).toEqual([]);
   await phoneA.getByTestId('storage-mode-cloud').tap();
+  await expect(phoneA.getByRole('dialog')).toContainText('1 title will be changed• テスト作品 1');
+  await expectAccessible(phoneA);
+  await saveScreenshots(phoneA, 'sync-resume');
+  await getButton(phoneA, 'Send and sync').tap();
   await expectStatus(phoneA, 'Synced');
   await getButton(phoneB, /^Back$/).tap();
   await expect(phoneB.getByTestId('library-segment-completed')).toContainText('1');
 });
 
-test('joining keeps the cloud entry, and replacing the code signs the other phone out', async ({
+test('joining shows both versions, and keeps the further progress and both scores', async ({
   page: phoneA,
   openIsolatedPage,
 }) => {
   const phoneB = await openIsolatedPage();
-  await seedLibrary(phoneA, LIBRARY);
-  await seedLibrary(phoneB, { entries: [buildEntry(1, { updatedAt: new Date().toISOString() })] });
-  const code = await startSyncing(phoneA);
-  await joinLibrary(phoneB, code);
-  await expect(phoneB.getByTestId('sync-conflict-sheet')).toContainText('1 title differs');
+  const metadata = [buildAnime(1), buildAnime(2), buildAnime(3)];
+  const status = 'watching';
+  await seedLibrary(phoneA, {
+    ...LIBRARY,
+    metadata,
+    entries: [
+      buildEntry(1, { status, watchedEpisodes: 9 }),
+      buildEntry(2, {
+        status,
+        watchedEpisodes: 2,
+        userScore: 7,
+        tags: ['泣ける'],
+        note: '第2話の演出が素晴らしい。'.repeat(9),
+      }),
+      buildEntry(3, { status, watchedEpisodes: 5 }),
+    ],
+  });
+  await seedLibrary(phoneB, {
+    metadata,
+    entries: [
+      buildEntry(1, { status, watchedEpisodes: 3, userScore: 9 }),
+      buildEntry(2, { status, watchedEpisodes: 8 }),
+      buildEntry(3, { status, watchedEpisodes: 1 }),
+    ],
+  });
+  await joinLibrary(phoneB, await startSyncing(phoneA));
+  const sheet = phoneB.getByTestId('sync-conflict-sheet');
+  await expect(sheet).toContainText('3 titles differ');
+  await expect(sheet.getByRole('radio', { checked: true })).toContainText([
+    'Further progress',
+    '9 / 12',
+    '8 / 12',
+    '5 / 12',
+  ]);
   await expectAccessible(phoneB);
   await saveScreenshots(phoneB, 'sync-conflict');
+  await sheet.getByRole('radio', { name: '1 / 12' }).tap();
   await getButton(phoneB, 'Merge libraries').tap();
+  await expect
+    .poll(async () => Object.values(await readStoredEntries(phoneA)))
+    .toMatchObject([
+      { watchedEpisodes: 9, userScore: 9 },
+      { watchedEpisodes: 8, userScore: 7, tags: ['泣ける'] },
+      { watchedEpisodes: 1 },
+    ]);
+});
+
+test('a lost cloud library is reported in Library, and can be uploaded again', async ({ page, request }) => {
+  await seedLibrary(page, LIBRARY);
+  const signUpResponse = page.waitForResponse(/accounts:signUp/);
+  await startSyncing(page);
+  const { localId: uid } = (await (await signUpResponse).json()) as { localId: string };
+  const documentUrl = `http://${stack.firestoreHost}/v1/projects/${PROJECT_ID}/databases/(default)/documents/libraries/${uid}/entries/${buildEntry(1).id}`;
+  const emulatorAdmin = { headers: { Authorization: 'Bearer owner' } };
+  await expect(await request.delete(documentUrl, emulatorAdmin)).toBeOK();
+
+  await page.clock.setSystemTime(Date.now() + 28 * DAY_MS);
+  await page.goto('/');
+  await expect(page.getByTestId('library-sync-banner')).toContainText('Titles are missing from the cloud');
+  await expect(page.getByTestId('library-row-1')).toBeVisible();
+  await saveScreenshots(page, 'sync-banner');
+  await getButton(page, 'Review').tap();
+  await expectStatus(page, 'Titles are missing from the cloud');
+  await saveScreenshots(page, 'sync-missing');
+  await getButton(page, 'Upload from this phone').tap();
+  await expectStatus(page, 'Synced');
+  await expect(await request.get(documentUrl, emulatorAdmin)).toBeOK();
+});
+
+test('replacing the code signs the other phone out', async ({ page: phoneA, openIsolatedPage }) => {
+  const phoneB = await openIsolatedPage();
+  await seedLibrary(phoneA, LIBRARY);
+  const code = await startSyncing(phoneA);
+  await joinLibrary(phoneB, code);
   await expectStatus(phoneB, 'Synced');
 
   await phoneA.getByTestId('sync-code-row').tap();

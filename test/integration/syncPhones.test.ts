@@ -1,11 +1,12 @@
 import { range } from 'es-toolkit';
-import { Timestamp } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
 import { importEntries } from '@/store/backup/importEntries';
 import { readCompleted } from '@/store/sync/syncProgressSlice';
 import { joinChoicesMade } from '@/store/sync/syncStatusSlice';
 import { deleteCloudData, joinWithCode, replaceSyncCode } from '@/sync/engine/syncAccount';
 import { DAY_MS } from '@mitacho/core/duration';
+import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 import { formatTimestamp } from '@mitacho/core/primitives';
 
 import { installSyncEmulator, waitUntil, waitUntilSynced } from './support/syncEmulator';
@@ -124,6 +125,55 @@ it('merges the newer version, with no error, when the rules refuse a stale write
   expect(await readCloudEntries(phoneA.getUid())).toEqual(phoneA.getEntries());
 });
 
+it('keeps simultaneous edits of different groups of one title', async () => {
+  const { phoneA, phoneB } = await startLinkedPhones([buildEntry(1)]);
+  phoneA.editEntry(1, { type: 'note', note: '神回' });
+  phoneB.editEntry(1, { type: 'score', userScore: 9 });
+  for (const phone of [phoneA, phoneB])
+    await waitUntil(() => expect(phone.getEntries()).toMatchObject([{ note: '神回', userScore: 9 }]));
+});
+
+it('merges a write of release 1.0 that the listener has not delivered', async () => {
+  let isListenerStalled = false;
+  const { phoneA, phoneB } = await startLinkedPhones([], (library) => ({
+    ...library,
+    subscribe: (cursor, onChanges, onError) =>
+      library.subscribe(cursor, (changes) => isListenerStalled || onChanges(changes), onError),
+  }));
+  const writeVersion1 = (fields: Partial<LibraryEntry>) =>
+    getEntryReference(phoneA, 1).set({
+      ...buildEntry(1, fields),
+      serverUpdatedAt: FieldValue.serverTimestamp(),
+    });
+  await writeVersion1({ userScore: 5 });
+  await waitUntilSynced(phoneB, { 1: 'want' });
+  isListenerStalled = true;
+  phoneA.setOnline(false);
+  await writeVersion1({ updatedAt: formatTimestamp(Date.now()) });
+  phoneB.setStatus(1, 'watching');
+
+  await waitUntilSynced(phoneB, { 1: 'watching' });
+  expect(
+    (await readCloudEntries(phoneA.getUid())).map(({ status, userScore }) => [status, userScore]),
+  ).toEqual([['watching', undefined]]);
+});
+
+it('syncs every other title when a document has an unknown status', async () => {
+  const { phoneA, phoneB } = await startLinkedPhones([buildEntry(1), buildEntry(2)]);
+  await getEntryReference(phoneA, 1).update({
+    status: 'archived',
+    serverUpdatedAt: FieldValue.serverTimestamp(),
+  });
+  phoneA.setStatus(2, 'watching');
+  await waitUntil(() => {
+    expect(phoneB.getLibrary()).toEqual({ 1: 'want', 2: 'watching' });
+    expect(phoneB.getStatus()).toEqual({
+      type: 'incomplete',
+      blockedTitles: [{ animeId: 1, reason: 'unreadable' }],
+    });
+  });
+});
+
 it('applies Replace with an old backup to the other phone', async () => {
   const { phoneA, phoneB } = await startLinkedPhones([buildEntry(1, { status: 'completed' }), buildEntry(2)]);
   const entries = [1, 3].map((animeId) => buildEntry(animeId, { updatedAt: '2020-01-01T00:00:00.000Z' }));
@@ -139,9 +189,9 @@ it('drops a purged title from a phone that was away for 40 days, and keeps its u
   await waitUntilSynced(phoneA);
 
   // The emulator's clock cannot advance, so the stored times are moved back.
-  const { cursor } = phoneB.getState().library.syncProgress;
+  const readAtMs = Date.now() - 40 * DAY_MS;
   phoneB.dispatch(
-    readCompleted({ purgedCount: 0, cursor, readAt: formatTimestamp(Date.now() - 40 * DAY_MS) }),
+    readCompleted({ purgedCount: 0, cursor: readAtMs * 1_000, readAt: formatTimestamp(readAtMs) }),
   );
   await getEntryReference(phoneA, 1).update({
     serverUpdatedAt: Timestamp.fromMillis(Date.now() - 39 * DAY_MS),
@@ -197,7 +247,7 @@ it.each([
 
     await waitUntil(() => expect(phoneB.getStatus()).toEqual({ type: 'signedOut' }));
     expect(phoneB.getLibrary()).toEqual({ 1: 'want', 2: 'want', 3: 'want' });
-    expect(phoneB.getUid()).toBe(uid);
+    expect(phoneB.getUid()).toBe(createThunk === deleteCloudData ? '' : uid);
     expect(phoneA.getLibrary()).toEqual({ 1: 'want', 2: 'want' });
     expect((await getEntryReference(phoneB, 3).get()).exists).toBe(false);
   },

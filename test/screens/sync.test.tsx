@@ -48,7 +48,7 @@ it('loads no client before "Start syncing", then shows a code that can be copied
   expect(getStatusLabel()).toHaveTextContent('Synced');
 });
 
-it('names the fault in a typed code, and keeps the cloud entry by default on joining', async () => {
+it('names the fault in a typed code, and keeps the further progress on joining', async () => {
   const { sync, getStatuses } = await renderSetupSheet();
   sync.server.writeEntries(sync.server.createAccount().signIn, [
     { entry: buildEntry(1, { status: 'completed' }), revision: 1 },

@@ -96,3 +96,17 @@ export const selectSyncStatus = createSelector(
     return { type: connection.type === 'connected' ? 'synced' : 'connecting' };
   },
 );
+
+const STOPPED_STATUS_TYPES = ['signedOut', 'error', 'conflict', 'missing', 'incomplete'] as const;
+/** A connection that is cut once, as in the background, recovers within these attempts. */
+const MAX_TRANSIENT_FAILURE_COUNT = 2;
+
+/** Returns why sync has stopped, or undefined while it works, is off or only waits for a connection. */
+export function selectStoppedSyncType(state: RootState) {
+  const { type } = selectSyncStatus(state);
+  const { connection } = state.syncStatus;
+  const isTransient = connection.type === 'failed' && connection.failureCount <= MAX_TRANSIENT_FAILURE_COUNT;
+  return type === 'error' && isTransient
+    ? undefined
+    : STOPPED_STATUS_TYPES.find((stoppedType) => stoppedType === type);
+}

@@ -18,7 +18,7 @@ export type SyncConnection =
   | { type: 'conflict'; cloudEntries: LibraryEntry[] }
   /** The cloud lacks these titles, with no evidence that the viewer removed them. */
   | { type: 'missing'; animeIds: number[] }
-  | { type: 'failed'; errorCode: SyncErrorCode };
+  | { type: 'failed'; errorCode: SyncErrorCode; failureCount: number };
 
 /** The side that is kept where a joining phone and the cloud differ, by `animeId`. */
 export type JoinChoices = Record<number, JoinSide>;

@@ -52,7 +52,7 @@ export function startSyncEngine(store: SyncStore, sync: SyncService): () => void
       failureCount += 1;
       retryTimer = setTimeout(() => store.dispatch(sessionRestarted()), delayMs);
     }
-    store.dispatch(connectionChanged({ type: 'failed', errorCode }));
+    store.dispatch(connectionChanged({ type: 'failed', errorCode, failureCount }));
   }
 
   function updateSession() {

@@ -172,6 +172,15 @@ describe('release 1.0', () => {
     expect(phoneB.getEntries()).toEqual(phoneA.getEntries());
   });
 
+  it('keeps a title that it wrote again unchanged, after an earlier offline removal', async () => {
+    const { phoneB, writeVersion1 } = await startWithVersion1Document();
+    phoneB.setOnline(false);
+    phoneB.editEntry(1, { type: 'remove' });
+    await writeVersion1({ userScore: 5 });
+    await reconnectPhone(phoneB);
+    expect(phoneB.getLibrary()).toEqual({ 1: 'watching' });
+  });
+
   it('sends an edit that was refused once the app is updated, and erases no date or note', async () => {
     const { phoneA, phoneB } = await startWithVersion1Document();
     phoneB.setOnline(false);

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { entriesEdited } from '@/store/library/entriesSlice';
+import { selectStoppedSyncType } from '@/store/sync/syncSelectors';
 import { syncRetryRequested } from '@/store/sync/syncStatusSlice';
 import { WRITE_TIMEOUT_MS } from '@/sync/engine/pendingWrites';
 import { MAX_CONCURRENT_WRITES } from '@/sync/engine/startUploader';
@@ -78,7 +79,10 @@ describe('status', () => {
       throw new SyncError('unreachable');
     };
     phoneA.setStatus(1, 'want');
-    await advanceTime(20_000);
+    await advanceTime(2_000);
+    expect(selectStoppedSyncType(phoneA.getState())).toBeUndefined();
+    await advanceTime(18_000);
+    expect(selectStoppedSyncType(phoneA.getState())).toBe('error');
     expect(attemptTimesMs).toEqual([0, 1_000, 3_000, 7_000, 15_000]);
     expect(phoneA.getStatus()).toEqual({ type: 'error', errorCode: 'unreachable', pendingCount: 1 });
     expect(phoneA.getState().settings.syncState).toBe('error');

@@ -16,12 +16,14 @@ export function mergeVersion1Entry(
   if (!localEntry || remoteEntry.deleted) return mergeEntries(localEntry ?? undefined, remoteEntry);
   const previousEntry = baseEntry ?? createTombstone(remoteEntry.animeId);
   const filledEntry = fillVersion2Fields(remoteEntry, localEntry);
+  const isScoreEdited = remoteEntry.userScore !== readGroup(previousEntry, 'rating').content.userScore;
+  // A later write with no visible change is an edit back to the same values, such as an undone removal.
+  const isViewingEdited =
+    !hasSameGroupContent(remoteEntry, previousEntry, 'viewing') ||
+    (!isScoreEdited && remoteEntry.updatedAt > previousEntry.updatedAt);
+  const isEdited = { viewing: isViewingEdited, rating: isScoreEdited, note: false, tags: false };
   const editedEntry = assembleEntry(remoteEntry, (group) => {
-    const isEdited =
-      group === 'viewing'
-        ? !hasSameGroupContent(remoteEntry, previousEntry, group)
-        : group === 'rating' && remoteEntry.userScore !== readGroup(previousEntry, group).content.userScore;
-    if (!isEdited) return readGroup(previousEntry, group);
+    if (!isEdited[group]) return readGroup(previousEntry, group);
     const editTime = remoteEntry.updatedAt;
     return { content: readGroup(filledEntry, group).content, editTime, originalEditTime: editTime };
   });

@@ -4,17 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/feedback/Banner';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectSyncStatus } from '@/store/sync/syncSelectors';
+import { selectStoppedSyncType } from '@/store/sync/syncSelectors';
 
-const STOPPED_STATUS_TYPES = ['signedOut', 'error', 'conflict', 'missing', 'incomplete'] as const;
-
-/** Shown while sync is on, and has stopped for a reason other than being offline. */
 export const SyncBanner = memo(function SyncBanner() {
   const { t } = useTranslation();
   const router = useRouter();
-  const statusType = useAppSelector((state) =>
-    STOPPED_STATUS_TYPES.find((type) => type === selectSyncStatus(state).type),
-  );
+  const statusType = useAppSelector(selectStoppedSyncType);
   if (!statusType) return null;
   return (
     <Banner

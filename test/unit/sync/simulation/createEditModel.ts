@@ -50,7 +50,7 @@ export function createEditModel() {
       for (const group of FIELD_GROUPS) {
         const content = getContent(entry, group);
         for (const edit of listEdits(entry.animeId, group))
-          if (!edit.viewers.has(phone) && holdsEdit(content, edit)) edit.viewers.add(phone);
+          if (edit.maybeSent && !edit.viewers.has(phone) && holdsEdit(content, edit)) edit.viewers.add(phone);
       }
     },
     markConnected(phone: object) {
@@ -63,7 +63,9 @@ export function createEditModel() {
         const previousState = edit.state;
         if (holdsEdit(content, edit)) {
           if (edit.state === 'withdrawn') edit.state = 'optional';
+          // A backup file can carry an edit that was never sent.
           if (edit.author !== phone) edit.maybeSent = true;
+          edit.viewers.add(phone);
         } else if (edit.viewers.has(phone)) {
           edit.state = edit.maybeSent ? 'reverted' : 'withdrawn';
         }

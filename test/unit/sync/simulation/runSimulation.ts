@@ -45,6 +45,7 @@ export async function runSimulation(seed: number) {
   const getServerEntry = (animeId: number) =>
     server.getEntries(signIn.uid).find((entry) => entry.animeId === animeId);
   const backups: LibraryEntry[][] = [[]];
+  const version1Histories: Record<number, (LibraryEntry | undefined)[]> = {};
   const removedByJoining: number[] = [];
 
   for (const animeId of ANIME_IDS.slice(2))
@@ -134,16 +135,20 @@ export async function runSimulation(seed: number) {
     ]);
     const isAdding = previousEntry?.deleted !== false;
     const entry = {
-      ...(isAdding ? buildEntry(animeId) : assignFields(previousEntry, fields)),
+      ...(isAdding
+        ? buildEntry(animeId, { addedAt: formatTimestamp(Date.now()) })
+        : assignFields(previousEntry, fields)),
       updatedAt: formatTimestamp(Date.now()),
     };
     if (!server.writeAsOtherRelease(signIn.uid, entry)) return;
+    const earlierVersions = (version1Histories[animeId] ??= []);
+    earlierVersions.push(previousEntry);
     for (const group of FIELD_GROUPS) {
       const content = getContent(entry, group);
       const edit = { animeId, group, content, author: server, maybeSent: true, isVersion1: true };
-      if (entry.deleted || !isEqual(content, getContent(previousEntry, group)))
-        model.addEdit({ ...edit, state: 'required' });
-      // Release 1.0 writes all of its fields, and a phone that missed a version cannot tell which were edited.
+      // Release 1.0 writes all of its fields, so only a value that the title never had is certain to be an edit.
+      const isNewValue = earlierVersions.every((version) => !isEqual(content, getContent(version, group)));
+      if (entry.deleted || isNewValue) model.addEdit({ ...edit, state: 'required' });
       else if (group === 'viewing' || group === 'rating') model.addEdit({ ...edit, state: 'reverted' });
     }
   }
