@@ -23,13 +23,9 @@ async function captureScreens(page: Page, { backup, common }: typeof en | typeof
   await page.goto('/settings');
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), clickButton(backup.import.json)]);
   await chooser.setFiles(join(__dirname, 'sample-library.json'));
-  for (const name of [
-    backup.preview.merge.action,
-    common.actions.done,
-    common.actions.back,
-    common.actions.dismiss,
-  ])
-    await clickButton(name);
+  await page.getByTestId('import-confirm').click();
+  if (backup === en.backup) await clickButton(backup.titleLanguageOffer.ja);
+  await clickButton(common.actions.dismiss);
 
   const screenshots: Buffer[] = [];
   async function captureScreen(...testIds: string[]) {

@@ -12,7 +12,7 @@ export function useLibraryExport() {
   const dispatch = useAppDispatch();
   const canExport = useAppSelector((state) => selectEntries(state).length > 0);
   const { isPending, hasFailed, runOperation } = useAsyncOperation();
-  const exportLibrary = (format: LibraryFileFormat) =>
-    runOperation(() => dispatch(shareLibraryFile(format, t)));
+  const exportLibrary = (format: LibraryFileFormat, shouldOverwrite?: boolean) =>
+    runOperation(() => dispatch(shareLibraryFile(format, t, shouldOverwrite)));
   return { exportLibrary, canExport, isExporting: isPending, hasFailed };
 }

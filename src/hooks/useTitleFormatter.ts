@@ -3,17 +3,21 @@ import { useTranslation } from 'react-i18next';
 
 import { type AnimeTitles, getPreferredTitle } from '@mitacho/core/catalogue/anime';
 
-import { useAppSelector } from './useStore';
+import { useAppSelector, useAppStore } from './useStore';
 
 export type TitleFormatter = (animeId: number, titles: AnimeTitles | undefined) => string;
 
-/** Applies the title language setting. A title without metadata is named by its id. */
+/** Applies the title language setting. A title without metadata has its imported name, or else its id. */
 export function useTitleFormatter(): TitleFormatter {
   const { t } = useTranslation();
   const titleLanguage = useAppSelector((state) => state.settings.titleLang);
+  // Read on demand: a subscription to the entries would render every row again after each edit.
+  const store = useAppStore();
   return useCallback(
     (animeId, titles) =>
-      titles ? getPreferredTitle(titles, titleLanguage) : t('common.unknownTitle', { animeId }),
-    [t, titleLanguage],
+      titles
+        ? getPreferredTitle(titles, titleLanguage)
+        : (store.getState().library.entries[animeId]?.fallbackTitle ?? t('common.unknownTitle', { animeId })),
+    [store, t, titleLanguage],
   );
 }

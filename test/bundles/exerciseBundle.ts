@@ -42,9 +42,7 @@ export async function exerciseBundle(bundle: Pick<Bundle, 'name' | 'code'>): Pro
 
     await app.tapView('Settings');
     await app.tapView('Import JSON');
-    await app.tapView('Replace');
-    await app.tapView('Done');
-    await app.tapView('Back');
+    await app.tapView('import-confirm');
     await expectImportedLibrary(app);
 
     await app.tapView('Stats');

@@ -8,7 +8,7 @@ import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
 import { expect, expectAccessible, getButton, longPressElement, saveScreenshots, test } from './support';
 import { seedLibrary } from './support/seedLibrary';
-import { buildBackupJson, buildMalAnime, buildMalXml } from '../fakes/backupBuilders';
+import { buildAnilistAccount, buildBackupJson, buildMalAnime, buildMalXml } from '../fakes/backupBuilders';
 import { buildAnime, buildEntry } from '../fakes/builders';
 
 const sampleJson = readFileSync('dev/sample-library.json', 'utf8');
@@ -19,10 +19,10 @@ const entries = [
 ];
 const library = { entries, metadata: entries.map(({ animeId }) => buildAnime(animeId)) };
 
-async function chooseFile(page: Page, buttonName: string, contents: string | Buffer) {
+async function chooseFile(page: Page, buttonName: string, contents: string | Buffer, container?: Locator) {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    getButton(page, buttonName).click(),
+    (container?.getByRole('button', { name: buttonName }) ?? getButton(page, buttonName)).click(),
   ]);
   // The name and the MIME type are wrong on purpose: only the content identifies the format.
   await chooser.setFiles({ name: 'download.bin', mimeType: 'image/png', buffer: Buffer.from(contents) });
@@ -35,7 +35,7 @@ async function downloadFile(page: Page, buttonName: string) {
 
 async function expectChangeCounts(
   container: Locator,
-  counts: [added: number, updated: number, removed: number],
+  counts: [added: number, updated: number, removed: number, kept?: number],
 ) {
   await expect(container.getByTestId(/^import-\w+-count$/)).toHaveText(counts.map(String));
 }
@@ -120,23 +120,39 @@ test('a MyAnimeList list imports offline, loads its details on reconnection and 
   const unlistedAnimeId = 987_654_321;
   const xml = buildMalXml([
     buildMalAnime(52991, { my_finish_date: '2024-03-00', my_score: 10, my_watched_episodes: 28 }),
-    buildMalAnime(19, { my_status: 'On-Hold' }),
-    buildMalAnime(unlistedAnimeId),
+    buildMalAnime(19, { my_status: 'On-Hold', series_title: 'Name in the file' }),
+    buildMalAnime(unlistedAnimeId, { series_title: 'Unlisted short', my_start_date: '01/02/2024' }),
+    buildMalAnime(20, { my_status: 'Someday' }),
   ]);
-  await page.goto('/settings');
-  await chooseFile(page, 'Import JSON', gzipSync(xml));
-  await expect(page.getByTestId(/^import-status-count-/)).toHaveText(['0', '1', '2', '0']);
-  await context.setOffline(true);
-  await getButton(page, 'Merge').click();
-  const result = page.getByTestId('import-result');
-  await expect(result).toContainText('Title details will load when you are back online');
+  await page.goto('/settings?sheet=import');
+  await expect(page.getByTestId('import-sources')).toContainText('myanimelist.net/panel.php?go=export');
   await expectAccessible(page);
-  await saveScreenshots(page, 'import-result-en');
-  await context.setOffline(false);
-  await expect(result).toContainText('1 title is not in the catalogue');
+  await saveScreenshots(page, 'import-sources-en');
+  await chooseFile(page, 'Import from MyAnimeList', gzipSync(xml), page.getByTestId('import-sources'));
+  await expect(page.getByTestId(/^import-status-count-/)).toHaveText(['0', '1', '2', '0']);
+  await expect(page.getByText('Watching includes 1 on hold and 0 dropped.')).toBeVisible();
+  await saveScreenshots(page, 'import-first-en');
+  await getButton(page, 'See what is not imported').click();
+  await expect(page.getByText('The status "Someday" cannot be read.')).toBeVisible();
+  await saveScreenshots(page, 'import-omissions-en');
   await page.keyboard.press('Escape');
 
-  const { text } = await downloadFile(page, 'Export for MyAnimeList');
+  await context.setOffline(true);
+  await getButton(page, 'Import 3 titles').click();
+  await expect(page.getByTestId('library-row-19')).toContainText('Name in the file');
+  await saveScreenshots(page, 'import-library-en');
+  await page.getByTestId('title-language-offer').getByRole('button', { name: 'English' }).click();
+  await context.setOffline(false);
+  await expect(page.getByTestId('library-row-19')).toContainText('Monster');
+  await page.getByTestId('library-segment-completed').click();
+  await expect(page.getByTestId(`library-row-${unlistedAnimeId}`)).toContainText('Unlisted short');
+
+  await page.goto('/settings');
+  await getButton(page, 'Export for MyAnimeList').click();
+  await expect(page.getByRole('checkbox', { name: /^Overwrite/ })).not.toBeChecked();
+  await saveScreenshots(page, 'import-export-en');
+  const { text } = await downloadFile(page, 'Export XML');
+  expect(text).not.toContain('<update_on_import>1<');
   expect(text).toContain('<series_title>Sousou no Frieren</series_title>');
   expect(text).toContain('<my_finish_date>2024-03-00</my_finish_date>');
   expect(text).toContain(`<series_animedb_id>${unlistedAnimeId}</series_animedb_id>`);
@@ -144,6 +160,45 @@ test('a MyAnimeList list imports offline, loads its details on reconnection and 
   await page.goto('/stats');
   await expect(page.getByTestId('stats-all-time-count')).toHaveText('2');
   await expect(page.getByTestId('stats-season-count')).toHaveText('0');
+});
+
+test('an AniList download is mapped on the device, and its preview compares both versions', async ({
+  page,
+}) => {
+  const requestTexts: string[] = [];
+  page.on('request', (request) => requestTexts.push(`${request.url()} ${request.postData()}`));
+  await seedLibrary(page, { entries: [buildEntry(52991, { status: 'watching', watchedEpisodes: 3 })] });
+  await page.goto('/settings');
+  const rows = [{ series_id: 154587, progress: 28 }, { series_id: 21 }, { series_id: 99_999_999 }];
+  await chooseFile(page, 'Import from AniList', buildAnilistAccount(rows));
+  await expect(page.getByText('1 entry has no MyAnimeList ID and is left out.')).toBeVisible();
+  const mergeCard = page.getByTestId('import-mode-merge');
+  await expectChangeCounts(mergeCard, [1, 0, 0, 1]);
+  await saveScreenshots(page, 'import-anilist-en');
+
+  await mergeCard.getByRole('button', { name: /Keep yours/ }).click();
+  await page
+    .getByTestId('import-title-52991')
+    .getByRole('radio', { name: /This file/ })
+    .click();
+  await expectAccessible(page);
+  await saveScreenshots(page, 'import-titles-en');
+  await getButton(page, 'Done').click();
+  await expectChangeCounts(mergeCard, [1, 1, 0]);
+  await getButton(page, 'Merge').click();
+  await expect(page.getByText('Import complete')).toBeVisible();
+  await expectAccessible(page);
+  await saveScreenshots(page, 'import-result-en');
+  await getButton(page, 'Open Library').click();
+  await page.getByTestId('library-segment-completed').click();
+  await expect(page.getByTestId('library-entry-count')).toHaveText(/^2\b/);
+  expect(requestTexts.filter((text) => /154587|anilist\.co|example\.com/.test(text))).toEqual([]);
+});
+
+test('the join action opens the code field, and a reload does not', async ({ page }) => {
+  await page.goto('/settings?sheet=join');
+  await expect(page.getByTestId('sync-code-input')).toBeVisible();
+  await expect(page).toHaveURL(/\/settings$/);
 });
 
 test.describe('in Japanese', () => {
@@ -160,10 +215,7 @@ test.describe('in Japanese', () => {
     await chooseFile(page, 'JSONを読み込む', sampleJson);
     await expect(page.getByText('112作品が見つかりました')).toBeVisible();
     await saveScreenshots(page, 'import-preview-ja');
-    await getButton(page, '統合する').click();
-    await expectChangeCounts(page.getByTestId('import-result'), [112, 0, 0]);
-    await saveScreenshots(page, 'import-result-ja');
-    await getButton(page, 'ライブラリを開く').click();
+    await getButton(page, '112作品を読み込む').click();
 
     await expect(page.getByTestId('backup-suggestion')).toBeVisible();
     await saveScreenshots(page, 'backup-suggestion-ja');

@@ -6,7 +6,9 @@ import { countBy, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { type ImportFile, parseImportFile } from '@mitacho/core/backup/parseImportFile';
+import { isEntryOmission } from '@mitacho/core/backup/tracker/trackerList';
 import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
+import { getActiveRewatch } from '@mitacho/core/library/progress';
 
 import type { RecordingsContext } from './RecordingsCheck';
 
@@ -22,15 +24,15 @@ function getFinishDateKind({ completedAt, completedAtPrecision }: LibraryEntry):
 }
 
 /** Uses the keys of `expected.json`. */
-function computeCounts({ entries, duplicateCount, missingIdCount }: ImportFile) {
+function computeCounts({ entries, duplicateCount, omissions }: ImportFile) {
   const completedEntries = entries.filter((entry) => entry.status === 'completed');
   const zeroStatusCounts = { watching: 0, completed: 0, on_hold: 0, dropped: 0, plan_to_watch: 0 };
   const zeroDateCounts = { full: 0, partial: 0, unknown: 0 };
   return {
-    entry_count: entries.length + duplicateCount + missingIdCount,
+    entry_count: entries.length + duplicateCount + omissions.filter(isEntryOmission).length,
     unique_id_count: entries.length,
     status_counts: { ...zeroStatusCounts, ...countBy(entries, getSourceStatus) },
-    watched_episode_sum: sumBy(entries, (entry) => entry.watchedEpisodes),
+    watched_episode_sum: sumBy(entries, (entry) => (getActiveRewatch(entry) ?? entry).watchedEpisodes),
     completed_finish_date_counts: { ...zeroDateCounts, ...countBy(completedEntries, getFinishDateKind) },
   };
 }

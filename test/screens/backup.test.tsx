@@ -38,14 +38,16 @@ test('each rejected file shows its own cause and changes nothing', async () => {
       /^Entry 2: “status” is missing/,
     ],
     [
-      buildMalXml([buildMalAnime(2, { my_status: '{{field}} $t(common.appName)' })]),
-      'Not a valid MyAnimeList export',
+      buildBackupJson([{ ...buildEntry(2), status: '{{field}} $t(common.appName)' }]),
+      'Not a valid backup',
       /"\{\{field\}\} \$t\(common.appName\)"/,
     ],
     [buildMalXml(['<manga/>']), 'This is a manga list', /choose your anime list/],
     [buildMalXml([]), 'This list is empty', /holds no anime/],
     ['<rss/>', 'Not a valid MyAnimeList export', /of another kind/],
-    [buildBackupJson(range(20_001)), 'This file is too large', /20,000 titles/],
+    [buildBackupJson(range(40_001)), 'This file is too large', /40,000 in a backup/],
+    [buildBackupJson([buildEntry(2)]).slice(0, -9), 'Not a valid backup', /damaged or cut off/],
+    ['PK\x03\x04', 'This is a zip archive', /Unpack it/],
     [new Uint8Array(32 * 2 ** 20 + 1), 'This file is too large', /32 MB/],
   ];
   for (const [contents, title, cause] of cases) {
@@ -73,12 +75,22 @@ test('only a successful JSON export counts as the last export', async () => {
   await pressText('Export JSON');
   expect(screen.getByText('The export failed')).toBeOnTheScreen();
   await pressText('Export for MyAnimeList');
+  await pressText('Export XML');
   expect(screen.getByText('Not exported yet')).toBeOnTheScreen();
 
   await pressText('Export JSON');
   expect(screen.getByText(/^Last export: /)).toBeOnTheScreen();
   expect(screen.queryByText('The export failed')).toBeNull();
   expect(files.sharedFiles.map((file) => file.mimeType)).toEqual(['application/xml', 'application/json']);
+});
+
+test('overwriting on MyAnimeList is a choice that states its effect', async () => {
+  const { files } = await renderSettings();
+  await pressText('Export for MyAnimeList');
+  await pressText('Overwrite titles that are already on MyAnimeList');
+  expect(screen.getByText(/will be erased there/)).toBeOnTheScreen();
+  await pressText('Export XML');
+  expect(files.sharedFiles[0]?.contents).toContain('<update_on_import>1<');
 });
 
 test.each([

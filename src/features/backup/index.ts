@@ -1,1 +1,2 @@
 export { DataSection } from './components/DataSection';
+export { ImportSourcesSheet } from './components/ImportSourcesSheet';

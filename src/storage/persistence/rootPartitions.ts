@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { backupStateSchema } from '@/store/backup/backupSlice';
-import { importSnapshotRecordSchema } from '@/store/backup/importSnapshotSlice';
+import { importSnapshotRecordSchema } from '@mitacho/core/backup/importSnapshot';
 import { libraryViewStateSchema } from '@/store/library/libraryViewSlice';
 import { titleListStateSchema } from '@/store/metadata/metadataSlice';
 import { scheduleCacheStateSchema } from '@/store/schedule/scheduleCacheSlice';

@@ -1,13 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import {
-  type EntryChange,
-  type LibraryEntry,
-  MAX_LIBRARY_ENTRY_COUNT,
-} from '@mitacho/core/library/libraryEntry';
+import { revertImport } from '@mitacho/core/backup/importSnapshot';
+import { getLastEditTime, OLDEST_EDIT_TIME } from '@mitacho/core/library/fieldGroups';
+import { type LibraryEntry, MAX_SYNCED_ENTRY_COUNT } from '@mitacho/core/library/libraryEntry';
 
-import type { ImportSnapshotRecord } from './importSnapshotSlice';
 import { selectEntries, selectEntriesByAnimeId } from '../library/librarySelectors';
+import type { RestoredEntry } from '../library/restoreEntries';
 import type { RootState } from '../storeTypes';
 
 const BACKUP_SUGGESTION_ENTRY_COUNT = 20;
@@ -25,30 +23,42 @@ export function selectIsBackupSuggested(state: RootState): boolean {
   );
 }
 
-function recreateTombstone(record: ImportSnapshotRecord): LibraryEntry | undefined {
-  if (!record.wasRemoved || !record.previousEntry) return undefined;
-  return { ...record.previousEntry, deleted: true, updatedAt: record.importedUpdatedAt };
+export function selectIsTitleLanguageOffered(state: RootState): boolean {
+  return state.backup.titleLanguageOffer === 'open' && state.settings.titleLang === 'ja';
 }
 
-/** The changes of the last import that undo reverts, and the count of entries edited since. */
+/** Returns whether the library is empty and the viewer has removed none of `fileEntries` from it. */
+export function selectIsFirstImport(state: RootState, fileEntries: readonly LibraryEntry[]): boolean {
+  return (
+    selectEntries(state).length === 0 &&
+    fileEntries.every(({ animeId }) => {
+      const tombstone = state.library.entries[animeId];
+      return !tombstone || getLastEditTime(tombstone) === OLDEST_EDIT_TIME;
+    })
+  );
+}
+
+/** What undoing the last import stores, and the count of titles edited since. */
 export const selectImportUndo = createSelector(
   [selectImportSnapshot, selectEntriesByAnimeId, selectEntries],
   (snapshot, storedEntries, currentEntries) => {
-    const records = Object.entries(snapshot);
-    const changes = records.flatMap(([animeId, record]): EntryChange[] => {
-      const entry = storedEntries[Number(animeId)] ?? recreateTombstone(record);
-      return entry?.updatedAt === record.importedUpdatedAt
-        ? [{ previousEntry: record.previousEntry, entry }]
-        : [];
-    });
-    const entryCountIncrease =
-      changes.filter(({ entry }) => entry.deleted).length -
-      changes.filter(({ previousEntry }) => previousEntry === null).length;
+    const changes: RestoredEntry[] = [];
+    let editedCount = 0;
+    let entryCountIncrease = 0;
+    for (const [key, record] of Object.entries(snapshot)) {
+      const animeId = Number(key);
+      const storedEntry = storedEntries[animeId];
+      const { entry, isEdited } = revertImport(record, storedEntry);
+      if (isEdited) editedCount += 1;
+      if (entry === undefined) continue;
+      changes.push({ animeId, entry });
+      entryCountIncrease += Number(entry?.deleted === false) - Number(storedEntry?.deleted === false);
+    }
     return {
       changes,
-      editedCount: records.length - changes.length,
+      editedCount,
       exceedsEntryLimit:
-        entryCountIncrease > 0 && currentEntries.length + entryCountIncrease > MAX_LIBRARY_ENTRY_COUNT,
+        entryCountIncrease > 0 && currentEntries.length + entryCountIncrease > MAX_SYNCED_ENTRY_COUNT,
     };
   },
 );

@@ -1,64 +1,78 @@
+import { createSnapshotRecord } from '@mitacho/core/backup/importSnapshot';
+import { runInTimeSlices } from '@mitacho/core/backup/incrementalTask';
 import {
   type ImportMode,
   type ImportPlan,
   type ImportSource,
   planImport,
+  planImportIncrementally,
 } from '@mitacho/core/backup/planImport';
-import type { EntryChange } from '@mitacho/core/library/libraryEntry';
 
 import { selectImportUndo } from './backupSelectors';
+import { importCompleted } from './backupSlice';
 import { type ImportSnapshot, importSnapshotReplaced } from './importSnapshotSlice';
-import { type RestoredEntry, restoreEntries } from '../library/restoreEntries';
-import type { AppThunk } from '../storeTypes';
+import { restoreEntries } from '../library/restoreEntries';
+import { createRestorePoint } from '../storage/restorePoints';
+import type { AppThunk, RootState } from '../storeTypes';
 
-function createSnapshot(changes: readonly EntryChange[]): ImportSnapshot {
-  const snapshot: ImportSnapshot = {};
-  for (const { previousEntry, entry } of changes) {
-    snapshot[entry.animeId] = {
-      previousEntry,
-      importedUpdatedAt: entry.updatedAt,
-      ...(entry.deleted ? { wasRemoved: true } : {}),
-    };
-  }
-  return snapshot;
-}
-
-/** Actions dispatched in one synchronous turn are stored in one atomic commit. */
-function commitEntries(entries: RestoredEntry[], snapshot: ImportSnapshot): AppThunk {
-  return (dispatch) => {
-    dispatch(restoreEntries(entries));
-    dispatch(importSnapshotReplaced(snapshot));
-    // The last edit's undo step holds entries from before this commit.
-  };
+/** The present on the clock of edit times, to which an import lowers the times in its file. */
+export function getImportTimeMs(state: RootState): number {
+  return Date.now() + (state.library.syncProgress.clockOffsetMs ?? 0);
 }
 
 /**
- * Plans against the current library, which sync can have changed since the preview.
- * A plan that is empty or exceeds the entry limit is not applied, so the previous import stays undoable.
+ * `plan` must be for the current entries. Its actions are dispatched in one synchronous turn, so they are
+ * stored in one atomic commit. A plan that changes no title leaves the previous import undoable.
  */
-export function importEntries(source: ImportSource, mode: ImportMode): AppThunk<ImportPlan> {
+export function applyImportPlan(plan: ImportPlan): AppThunk<ImportPlan> {
   return (dispatch, getState) => {
-    const plan = planImport(getState().library.entries, source, mode, Date.now());
-    if (plan.changes.length > 0 && !plan.exceedsEntryLimit) {
-      const entries = plan.changes.map(({ entry }) => ({
-        animeId: entry.animeId,
-        entry: entry.deleted ? null : entry,
-      }));
-      dispatch(commitEntries(entries, createSnapshot(plan.changes)));
-    }
+    if (plan.exceedsEntryLimit) return plan;
+    const changedTitles = [...plan.titles.added, ...plan.titles.updated, ...plan.titles.removed];
+    const previousEntries = getState().library.entries;
+    if (changedTitles.length > 0) void dispatch(createRestorePoint('import'));
+    dispatch(restoreEntries(plan.changes));
+    if (changedTitles.length === 0) return plan;
+
+    const { entries } = getState().library;
+    const snapshot: ImportSnapshot = {};
+    for (const { animeId } of changedTitles)
+      snapshot[animeId] = createSnapshotRecord(previousEntries[animeId] ?? null, entries[animeId]);
+    dispatch(importSnapshotReplaced(snapshot));
+    dispatch(importCompleted());
     return plan;
   };
 }
 
-/** Reverts the entries that are unchanged since the last import. */
+export function importEntries(source: ImportSource, mode: ImportMode): AppThunk<ImportPlan> {
+  return (dispatch, getState) =>
+    dispatch(
+      applyImportPlan(planImport(getState().library.entries, source, mode, getImportTimeMs(getState()))),
+    );
+}
+
+/** Like `importEntries`, but the screen stays responsive while a large file is planned. */
+export function importEntriesInTimeSlices(
+  source: ImportSource,
+  mode: ImportMode,
+): AppThunk<Promise<ImportPlan>> {
+  return async (dispatch, getState) => {
+    const { entries } = getState().library;
+    const plan = await runInTimeSlices(
+      planImportIncrementally(entries, source, mode, getImportTimeMs(getState())),
+    );
+    // Sync can deliver an edit between two time slices.
+    return dispatch(
+      entries === getState().library.entries ? applyImportPlan(plan) : importEntries(source, mode),
+    );
+  };
+}
+
+/** Reverts the field groups that are unchanged since the last import. */
 export function undoImport(): AppThunk {
   return (dispatch, getState) => {
     const { changes, exceedsEntryLimit } = selectImportUndo(getState());
     if (exceedsEntryLimit) return;
-    const entries = changes.map(({ previousEntry, entry }) => ({
-      animeId: entry.animeId,
-      entry: previousEntry,
-    }));
-    dispatch(commitEntries(entries, {}));
+    dispatch(restoreEntries(changes));
+    dispatch(importSnapshotReplaced({}));
   };
 }

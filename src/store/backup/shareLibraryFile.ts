@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
 
-import { createBackupFile } from '@mitacho/core/backup/backupFile';
-import { formatMalXml } from '@mitacho/core/backup/formatMalXml';
+import { createBackupFile, formatBackupJson } from '@mitacho/core/backup/backupFile';
+import { formatMalXml } from '@mitacho/core/backup/mal/formatMalXml';
 import type { LibraryFileFormat } from '@mitacho/core/backup/planImport';
 
 import { backupExported } from './backupSlice';
@@ -18,22 +18,29 @@ function shareBackup(t: TFunction): AppThunk<Promise<void>> {
     await files.shareFile({
       name: `mitacho-backup-${dayjs().format(FILE_DATE_FORMAT)}.json`,
       mimeType: 'application/json',
-      contents: `${JSON.stringify(backupFile, null, 2)}\n`,
+      contents: formatBackupJson(backupFile),
     });
     if (await files.confirmFileSaved(t)) dispatch(backupExported(backupFile.exportedAt));
   };
 }
 
-function shareMalList(): AppThunk<Promise<void>> {
+function shareMalList(shouldOverwrite: boolean): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { files }) => {
     await files.shareFile({
       name: `mitacho-myanimelist-${dayjs().format(FILE_DATE_FORMAT)}.xml`,
       mimeType: 'application/xml',
-      contents: formatMalXml(selectEntries(getState()), selectMetadataByAnimeId(getState())),
+      contents: formatMalXml(selectEntries(getState()), selectMetadataByAnimeId(getState()), {
+        shouldOverwrite,
+      }),
     });
   };
 }
 
-export function shareLibraryFile(format: LibraryFileFormat, t: TFunction): AppThunk<Promise<void>> {
-  return format === 'json' ? shareBackup(t) : shareMalList();
+/** `shouldOverwrite` tells MyAnimeList to overwrite the titles that its list already has. */
+export function shareLibraryFile(
+  format: LibraryFileFormat,
+  t: TFunction,
+  shouldOverwrite = false,
+): AppThunk<Promise<void>> {
+  return format === 'json' ? shareBackup(t) : shareMalList(shouldOverwrite);
 }

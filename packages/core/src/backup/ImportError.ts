@@ -1,12 +1,14 @@
-import type { LibraryFileFormat } from './planImport';
+const MEGABYTE = 1024 * 1024;
 
+/** For XML, and for any file after decompression. */
 export const MAX_IMPORT_MEGABYTES = 32;
-/** Applies to the file and to its contents after decompression. */
-export const MAX_IMPORT_BYTE_COUNT = MAX_IMPORT_MEGABYTES * 1024 * 1024;
+export const MAX_IMPORT_BYTE_COUNT = MAX_IMPORT_MEGABYTES * MEGABYTE;
+/** For uncompressed JSON, because a backup grows with the library's notes and watch logs. */
+export const MAX_BACKUP_MEGABYTES = 256;
+export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTES * MEGABYTE;
 
 export interface InvalidFieldProblem {
   code: 'invalidField';
-  format: LibraryFileFormat;
   /** Starts at 1. Null for a field of the file itself. */
   entryNumber: number | null;
   field: string;
@@ -16,19 +18,23 @@ export interface InvalidFieldProblem {
 
 export type ImportProblem =
   | InvalidFieldProblem
-  | { code: 'malformedJson'; parserMessage: string }
   | {
       code:
+        | 'catalogueUnavailable'
         | 'corruptGzip'
         | 'emptyFile'
         | 'emptyList'
+        | 'malformedJson'
         | 'malformedXml'
         | 'mangaList'
         | 'newerVersion'
+        | 'tooComplex'
         | 'tooLarge'
         | 'tooManyEntries'
         | 'unknownFileType'
-        | 'unrelatedXml';
+        | 'unrelatedXml'
+        | 'utf16'
+        | 'zip';
     };
 
 export class ImportError extends Error {

@@ -69,3 +69,9 @@ export function createBackupFile(entries: readonly LibraryEntry[], nowMs: number
     entries: entries.filter((entry) => !entry.deleted).map(revertToOriginalEditTimes),
   };
 }
+
+/** Writes one entry per line. Indenting every watch record would make a file several times larger. */
+export function formatBackupJson({ entries, ...envelope }: BackupFile): string {
+  const lines = entries.map((entry) => JSON.stringify(entry));
+  return `${JSON.stringify(envelope).slice(0, -1)},"entries":[\n${lines.join(',\n')}\n]}\n`;
+}

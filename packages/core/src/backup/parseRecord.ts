@@ -4,7 +4,7 @@ import { ImportError, type InvalidFieldProblem } from './ImportError';
 
 const MAX_QUOTED_VALUE_LENGTH = 40;
 
-function quoteValue(value: unknown): string | null {
+export function quoteValue(value: unknown): string | null {
   if (value === undefined) return null;
   // Serializing a nested value of unbounded depth can overflow the stack.
   if (typeof value === 'object' && value !== null) return Array.isArray(value) ? '[…]' : '{…}';
@@ -16,12 +16,12 @@ function quoteValue(value: unknown): string | null {
 export function parseRecord<Output>(
   schema: z.ZodType<Output>,
   record: unknown,
-  location: Pick<InvalidFieldProblem, 'format' | 'entryNumber'>,
+  entryNumber: InvalidFieldProblem['entryNumber'],
 ): Output {
   const isObject = typeof record === 'object' && record !== null && !Array.isArray(record);
   const fields = (isObject ? record : {}) as Record<string, unknown>;
   const result = schema.safeParse(fields);
   if (result.success) return result.data;
   const field = String(result.error.issues[0]?.path[0]);
-  throw new ImportError({ code: 'invalidField', ...location, field, quotedValue: quoteValue(fields[field]) });
+  throw new ImportError({ code: 'invalidField', entryNumber, field, quotedValue: quoteValue(fields[field]) });
 }

@@ -1,128 +1,142 @@
-import { DAY_MS } from '../duration';
-import { createTombstone, hasSameContent } from '../library/fieldGroups';
-import { formatTimestamp } from '../primitives';
+import { clampTimestamps } from './clampTimestamps';
+import { type IncrementalTask, mapIncrementally, runToCompletion } from './incrementalTask';
+import { mergeFileEntry, preferFileEntry, replaceWithFileEntry } from './resolveEntry';
+import { hasSameContent, isSameVersion } from '../library/fieldGroups';
 import {
   type EntriesByAnimeId,
-  type EntryChange,
   type LibraryEntry,
   MAX_LIBRARY_ENTRY_COUNT,
+  MAX_SYNCED_ENTRY_COUNT,
 } from '../library/libraryEntry';
-import { mergeEntries } from '../library/mergeEntries';
+import { revertToOriginalEditTimes } from '../library/restoreVersion';
+import { formatTimestamp } from '../primitives';
 
 export type LibraryFileFormat = 'json' | 'mal';
+export type ImportFormat = LibraryFileFormat | 'anilist';
 export type ImportMode = 'merge' | 'replace';
+/** `kept` is a title whose file version differs, and whose library version or removal stands. */
+export type ImportChangeType = 'added' | 'updated' | 'removed' | 'kept';
 
 export interface ImportSource {
-  /** A `mal` file has no modification times, so the `updatedAt` of its entries is ignored. */
-  format: LibraryFileFormat;
+  format: ImportFormat;
   /** At most one for each `animeId`. A `json` file from another writer can include tombstones. */
   entries: LibraryEntry[];
+  /** The titles for which the viewer chose the file's version in a Merge. */
+  preferredAnimeIds?: ReadonlySet<number>;
+}
+
+/** Both versions of a title. Null is a title that is absent or removed. */
+export interface PlannedTitle {
+  animeId: number;
+  libraryEntry: LibraryEntry | null;
+  fileEntry: LibraryEntry | null;
+  /** Whether choosing the file's version gives another result than merging. */
+  hasChoice: boolean;
+  /** Whether merging takes values from both versions. */
+  isCombined?: boolean;
 }
 
 export interface ImportPlan {
-  changes: EntryChange[];
+  /** What to store. It can include a title of which only an edit time or `fallbackTitle` changes. */
+  changes: { animeId: number; entry: LibraryEntry | null }[];
+  titles: Record<ImportChangeType, PlannedTitle[]>;
   addedCount: number;
   updatedCount: number;
   removedCount: number;
   /** The titles in the file that are not added, because the library has a newer tombstone. */
   supersededByTombstoneCount: number;
+  entryLimit: number;
   exceedsEntryLimit: boolean;
 }
 
-/** Returns the entry to store for one title of the file, or null to leave `storedEntry` as it is. */
-type EntryResolver = (
-  storedEntry: LibraryEntry | undefined,
-  fileEntry: LibraryEntry,
-  nowMs: number,
-) => LibraryEntry | null;
-
-/** Lowers each instant to `maxTimestamp`. A finish date after it becomes unknown. */
-function clampTimestamps(entry: LibraryEntry, maxTimestamp: string): LibraryEntry {
-  const clampTimestamp = (timestamp: string) => (timestamp > maxTimestamp ? maxTimestamp : timestamp);
-  const { completedAtPrecision, ...otherFields } = entry;
-  const { completedAt } = entry;
-  const clampedEntry = {
-    ...otherFields,
-    addedAt: clampTimestamp(entry.addedAt),
-    statusChangedAt: clampTimestamp(entry.statusChangedAt),
-    updatedAt: clampTimestamp(entry.updatedAt),
-  };
-  if (completedAt === null) return clampedEntry;
-  if (!completedAtPrecision) return { ...clampedEntry, completedAt: clampTimestamp(completedAt) };
-  // A calendar date has no time zone, so today's date can be up to a day ahead of UTC.
-  return Date.parse(completedAt) > Date.parse(maxTimestamp) + DAY_MS
-    ? { ...clampedEntry, completedAt: null }
-    : { ...clampedEntry, completedAtPrecision };
+function getLiveEntry(entry: LibraryEntry | undefined): LibraryEntry | null {
+  return entry && !entry.deleted ? entry : null;
 }
 
-const overwriteEntry: EntryResolver = (storedEntry, fileEntry, nowMs) => {
-  if (storedEntry && hasSameContent(storedEntry, fileEntry)) return null;
-  return clampTimestamps(fileEntry, formatTimestamp(nowMs));
-};
+function hasSameVisibleContent(left: LibraryEntry, right: LibraryEntry): boolean {
+  return left === right || (left.deleted && right.deleted) || hasSameContent(left, right);
+}
 
-const keepNewerEntry: EntryResolver = (storedEntry, fileEntry, nowMs) => {
-  if (mergeEntries(storedEntry, fileEntry) === storedEntry) return null;
-  const entry = clampTimestamps(fileEntry, formatTimestamp(nowMs));
-  // An entry dated in the future is also newer than the clamped copy that an earlier merge stored.
-  const isAlreadyMerged =
-    storedEntry &&
-    entry.updatedAt !== fileEntry.updatedAt &&
-    hasSameContent(storedEntry, clampTimestamps(fileEntry, storedEntry.updatedAt));
-  return isAlreadyMerged ? null : entry;
-};
-
-const addMissingEntry: EntryResolver = (storedEntry, fileEntry, nowMs) =>
-  storedEntry && !storedEntry.deleted ? null : overwriteEntry(storedEntry, fileEntry, nowMs);
-
-/** Keeps the stored `addedAt` and `statusChangedAt`, which a MyAnimeList file does not record. */
-const overwriteMalFields: EntryResolver = (storedEntry, fileEntry, nowMs) => {
-  if (!storedEntry || storedEntry.deleted) return overwriteEntry(storedEntry, fileEntry, nowMs);
-  const { statusChangedAt } = storedEntry.status === fileEntry.status ? storedEntry : fileEntry;
-  return overwriteEntry(storedEntry, { ...fileEntry, addedAt: storedEntry.addedAt, statusChangedAt }, nowMs);
-};
-
-const ENTRY_RESOLVERS: Record<LibraryFileFormat, Record<ImportMode, EntryResolver>> = {
-  json: { merge: keepNewerEntry, replace: overwriteEntry },
-  mal: { merge: addMissingEntry, replace: overwriteMalFields },
-};
+export function countChangedTitles({ addedCount, updatedCount, removedCount }: ImportPlan): number {
+  return addedCount + updatedCount + removedCount;
+}
 
 /** Computes what an import changes. The preview shows this plan and `importEntries` applies it. */
-export function planImport(
+export function* planImportIncrementally(
   storedEntries: EntriesByAnimeId,
   source: ImportSource,
   mode: ImportMode,
   nowMs: number,
-): ImportPlan {
-  const resolveEntry = ENTRY_RESOLVERS[source.format][mode];
-  const changes: EntryChange[] = [];
-  let supersededByTombstoneCount = 0;
-  for (const fileEntry of source.entries) {
-    const storedEntry = storedEntries[fileEntry.animeId];
-    const previousEntry = storedEntry && !storedEntry.deleted ? storedEntry : null;
-    if (fileEntry.deleted && !previousEntry) continue;
-    const entry = resolveEntry(storedEntry, fileEntry, nowMs);
-    if (entry) changes.push({ previousEntry, entry });
-    else if (!previousEntry) supersededByTombstoneCount += 1;
-  }
+): IncrementalTask<ImportPlan> {
+  const now = formatTimestamp(nowMs);
+  const isBackup = source.format === 'json';
+  const changes: ImportPlan['changes'] = [];
+  const titles: ImportPlan['titles'] = { added: [], updated: [], removed: [], kept: [] };
 
-  const currentEntries = Object.values(storedEntries).filter((entry) => !entry.deleted);
+  function planTitle(sourceEntry: LibraryEntry): void {
+    const { animeId } = sourceEntry;
+    const storedEntry = storedEntries[animeId] && revertToOriginalEditTimes(storedEntries[animeId]);
+    const fileEntry = clampTimestamps(
+      revertToOriginalEditTimes(sourceEntry),
+      mode === 'merge' ? storedEntry : undefined,
+      now,
+    );
+    const libraryEntry = getLiveEntry(storedEntry);
+    if (fileEntry.deleted && !libraryEntry) return;
+    const title: PlannedTitle = {
+      animeId,
+      libraryEntry,
+      fileEntry: getLiveEntry(fileEntry),
+      hasChoice: false,
+    };
+
+    let entry = fileEntry;
+    if (storedEntry && mode === 'replace') entry = replaceWithFileEntry(storedEntry, fileEntry, isBackup);
+    else if (storedEntry) {
+      const preferredEntry = preferFileEntry(storedEntry, fileEntry, isBackup);
+      entry = mergeFileEntry(storedEntry, fileEntry, isBackup);
+      title.hasChoice = !hasSameVisibleContent(entry, preferredEntry);
+      title.isCombined = title.hasChoice && !hasSameVisibleContent(entry, storedEntry);
+      if (source.preferredAnimeIds?.has(animeId)) entry = preferredEntry;
+    }
+
+    if (storedEntry && hasSameVisibleContent(storedEntry, entry)) {
+      if (title.hasChoice) titles.kept.push(title);
+      if (mode === 'replace' || isSameVersion(storedEntry, entry)) return;
+    } else if (entry.deleted) titles.removed.push(title);
+    else titles[libraryEntry ? 'updated' : 'added'].push(title);
+    changes.push({ animeId, entry });
+  }
+  yield* mapIncrementally(source.entries, planTitle);
+
+  const libraryEntries = Object.values(storedEntries).filter((entry) => !entry.deleted);
   if (mode === 'replace') {
     const fileAnimeIds = new Set(source.entries.map((entry) => entry.animeId));
-    for (const previousEntry of currentEntries) {
-      if (fileAnimeIds.has(previousEntry.animeId)) continue;
-      changes.push({ previousEntry, entry: createTombstone(previousEntry.animeId) });
+    for (const libraryEntry of libraryEntries) {
+      const { animeId } = libraryEntry;
+      if (fileAnimeIds.has(animeId)) continue;
+      titles.removed.push({ animeId, libraryEntry, fileEntry: null, hasChoice: false });
+      changes.push({ animeId, entry: null });
     }
   }
 
-  const addedCount = changes.filter(({ previousEntry }) => previousEntry === null).length;
-  const removedCount = changes.filter(({ entry }) => entry.deleted).length;
+  const addedCount = titles.added.length;
+  const removedCount = titles.removed.length;
+  // Sync can take a library past the limit for adding titles, and its backup must still be restorable.
+  const entryLimit =
+    source.entries.length > MAX_LIBRARY_ENTRY_COUNT ? MAX_SYNCED_ENTRY_COUNT : MAX_LIBRARY_ENTRY_COUNT;
   return {
     changes,
+    titles,
     addedCount,
-    updatedCount: changes.length - addedCount - removedCount,
+    updatedCount: titles.updated.length,
     removedCount,
-    supersededByTombstoneCount,
-    exceedsEntryLimit:
-      addedCount > 0 && currentEntries.length + addedCount - removedCount > MAX_LIBRARY_ENTRY_COUNT,
+    supersededByTombstoneCount: titles.kept.filter(({ libraryEntry }) => !libraryEntry).length,
+    entryLimit,
+    exceedsEntryLimit: addedCount > 0 && libraryEntries.length + addedCount - removedCount > entryLimit,
   };
+}
+
+export function planImport(...parameters: Parameters<typeof planImportIncrementally>): ImportPlan {
+  return runToCompletion(planImportIncrementally(...parameters));
 }

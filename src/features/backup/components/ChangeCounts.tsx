@@ -2,35 +2,60 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Touchable } from '@/components/controls/Touchable';
+import { Icon } from '@/components/Icon';
 import { useFormatters } from '@/hooks/useFormatters';
-import { colors, radii, spacing } from '@/theme';
-import type { ImportPlan } from '@mitacho/core/backup/planImport';
+import { colors, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+import type { ImportChangeType, ImportPlan } from '@mitacho/core/backup/planImport';
 
 const COLUMNS = [
   { changeType: 'added', color: 'success' },
   { changeType: 'updated', color: 'info' },
   { changeType: 'removed', color: 'danger' },
+  { changeType: 'kept', color: 'primaryText' },
 ] as const;
 
-export function ChangeCounts({ plan, stage }: { plan: ImportPlan; stage: 'preview' | 'result' }) {
+interface ChangeCountsProps {
+  /** Undefined while it is being computed. */
+  plan: ImportPlan | undefined;
+  stage: 'preview' | 'result';
+  onOpenTitles?: (changeType: ImportChangeType) => void;
+}
+
+export function ChangeCounts({ plan, stage, onOpenTitles }: ChangeCountsProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   return (
-    <View style={styles.table}>
+    <View aria-busy={!plan} style={styles.table}>
       {COLUMNS.map(({ changeType, color }, index) => {
-        const count = plan[`${changeType}Count`];
-        return (
-          <View key={changeType} accessible style={[styles.column, index > 0 && styles.dividedColumn]}>
-            <AppText
-              testID={`import-${changeType}-count`}
-              variant="heading"
-              color={count > 0 ? color : 'secondaryText'}
-            >
-              {formatNumber(count)}
-            </AppText>
-            <AppText variant="caption" color="secondaryText">
+        const count = plan?.titles[changeType].length;
+        if (changeType === 'kept' && !count) return null;
+        const style = [styles.column, index > 0 && styles.dividedColumn];
+        const openTitles = count && onOpenTitles ? () => onOpenTitles(changeType) : undefined;
+        const content = (
+          <>
+            <View style={styles.count}>
+              <AppText
+                testID={`import-${changeType}-count`}
+                variant="heading"
+                color={count ? color : 'secondaryText'}
+              >
+                {count === undefined ? '…' : formatNumber(count)}
+              </AppText>
+              {openTitles && <Icon name="chevron-forward" size={14} />}
+            </View>
+            <AppText variant="caption" color="secondaryText" style={styles.label}>
               {t(`backup.${stage}.counts.${changeType}`)}
             </AppText>
+          </>
+        );
+        return openTitles ? (
+          <Touchable key={changeType} style={style} onPress={openTitles}>
+            {content}
+          </Touchable>
+        ) : (
+          <View key={changeType} accessible style={style}>
+            {content}
           </View>
         );
       })}
@@ -45,6 +70,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
     backgroundColor: colors.inset,
   },
-  column: { flex: 1, alignItems: 'center' },
+  column: { flex: 1, minHeight: MIN_TOUCH_SIZE, alignItems: 'center' },
   dividedColumn: { borderLeftWidth: 1, borderLeftColor: colors.groupBorder },
+  count: { flexDirection: 'row', alignItems: 'center' },
+  label: { textAlign: 'center' },
 });

@@ -22,10 +22,11 @@ export function DataSection() {
 
   return (
     <SettingsGroup title={t('backup.sectionTitle')}>
-      <ExportRow format="json" icon="share-outline" description={lastExportText} />
-      <ImportRow format="json" icon="download-outline" />
-      <ImportRow format="mal" icon="enter-outline" />
-      <ExportRow format="mal" icon="exit-outline" description={t('backup.export.malDescription')} />
+      <ExportRow format="json" description={lastExportText} />
+      <ImportRow format="json" />
+      <ImportRow format="mal" />
+      <ImportRow format="anilist" />
+      <ExportRow format="mal" description={t('backup.export.malDescription')} />
       <UndoImportRow />
       <MetadataProgress style={styles.progress} />
     </SettingsGroup>

@@ -1,30 +1,35 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { IconName } from '@/components/Icon';
 import { useLibraryExport } from '@/hooks/useLibraryExport';
 import type { LibraryFileFormat } from '@mitacho/core/backup/planImport';
 
 import { DataRow } from './DataRow';
+import { MalExportDialog } from './MalExportDialog';
 
-interface ExportRowProps {
-  format: LibraryFileFormat;
-  icon: IconName;
-  description: string;
-}
-
-export function ExportRow({ format, icon, description }: ExportRowProps) {
+export function ExportRow({ format, description }: { format: LibraryFileFormat; description: string }) {
   const { t } = useTranslation();
   const { exportLibrary, canExport, isExporting, hasFailed } = useLibraryExport();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function confirmExport(shouldOverwrite?: boolean) {
+    setIsConfirming(false);
+    void exportLibrary(format, shouldOverwrite);
+  }
+
   return (
-    <DataRow
-      operation="export"
-      icon={icon}
-      label={t(`backup.export.${format}`)}
-      description={canExport ? description : t('backup.export.emptyLibrary')}
-      disabled={!canExport}
-      isBusy={isExporting}
-      hasFailed={hasFailed}
-      onPress={() => void exportLibrary(format)}
-    />
+    <>
+      <DataRow
+        operation="export"
+        icon={format === 'json' ? 'share-outline' : 'exit-outline'}
+        label={t(`backup.export.${format}`)}
+        description={canExport ? description : t('backup.export.emptyLibrary')}
+        disabled={!canExport}
+        isBusy={isExporting}
+        hasFailed={hasFailed}
+        onPress={() => (format === 'mal' ? setIsConfirming(true) : confirmExport())}
+      />
+      {isConfirming && <MalExportDialog onConfirm={confirmExport} onCancel={() => setIsConfirming(false)} />}
+    </>
   );
 }

@@ -5,30 +5,34 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Button } from '@/components/controls/Button';
-import { useAppSelector } from '@/hooks/useStore';
-import { selectEntriesByAnimeId } from '@/store/library/librarySelectors';
 import { spacing } from '@/theme';
-import { type ImportMode, type ImportSource, planImport } from '@mitacho/core/backup/planImport';
-import { MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/library/libraryEntry';
+import type {
+  ImportChangeType,
+  ImportMode,
+  ImportSource,
+  PlannedTitle,
+} from '@mitacho/core/backup/planImport';
 
 import { ChangeCounts } from './ChangeCounts';
 import { CloudSyncNote } from './CloudSyncNote';
 import { Note } from './Note';
+import { PlannedTitlesSheet } from './PlannedTitlesSheet';
+import { useImportPreview } from '../hooks/useImportPreview';
 
 interface ImportModeCardProps {
-  source: ImportSource;
+  file: ImportSource;
   mode: ImportMode;
-  onSelect: (mode: ImportMode) => void;
+  isBusy: boolean;
+  onConfirm: (source: ImportSource, mode: ImportMode) => void;
 }
 
-export function ImportModeCard({ source, mode, onSelect }: ImportModeCardProps) {
+export function ImportModeCard({ file, mode, isBusy, onConfirm }: ImportModeCardProps) {
   const { t } = useTranslation();
-  const storedEntries = useAppSelector(selectEntriesByAnimeId);
-  const [openedAtMs] = useState(Date.now);
-  const plan = useMemo(
-    () => planImport(storedEntries, source, mode, openedAtMs),
-    [storedEntries, source, mode, openedAtMs],
-  );
+  const [preferredAnimeIds, setPreferredAnimeIds] = useState<ReadonlySet<number>>(new Set());
+  const source = useMemo(() => ({ ...file, preferredAnimeIds }), [file, preferredAnimeIds]);
+  const plan = useImportPreview(source, mode);
+  // The open list keeps its rows, although a choice moves a title to another count.
+  const [openList, setOpenList] = useState<{ changeType: ImportChangeType; titles: PlannedTitle[] }>();
 
   return (
     <Card testID={`import-mode-${mode}`} style={styles.card}>
@@ -37,24 +41,37 @@ export function ImportModeCard({ source, mode, onSelect }: ImportModeCardProps) 
           {t(`backup.preview.${mode}.title`)}
         </AppText>
         <AppText variant="caption" color="secondaryText">
-          {t(`backup.preview.${mode}.${source.format}`)}
+          {t(`backup.preview.${mode}.${file.format === 'json' ? 'json' : 'list'}`)}
         </AppText>
       </View>
-      <ChangeCounts plan={plan} stage="preview" />
-      {plan.supersededByTombstoneCount > 0 && (
+      <ChangeCounts
+        plan={plan}
+        stage="preview"
+        onOpenTitles={plan && ((changeType) => setOpenList({ changeType, titles: plan.titles[changeType] }))}
+      />
+      {plan && plan.supersededByTombstoneCount > 0 && (
         <Note text={t('backup.preview.supersededByTombstone', { count: plan.supersededByTombstoneCount })} />
       )}
-      {plan.exceedsEntryLimit && (
-        <Note isWarning text={t('backup.exceedsEntryLimit', { limit: MAX_LIBRARY_ENTRY_COUNT })} />
+      {plan?.exceedsEntryLimit && (
+        <Note isWarning text={t('backup.exceedsEntryLimit', { limit: plan.entryLimit })} />
       )}
       {mode === 'replace' && <CloudSyncNote />}
       <Button
         variant={mode === 'merge' ? 'primary' : 'danger'}
         icon={mode === 'merge' ? 'git-merge-outline' : 'swap-horizontal'}
         label={t(`backup.preview.${mode}.action`)}
-        disabled={plan.exceedsEntryLimit}
-        onPress={() => onSelect(mode)}
+        disabled={!plan || plan.exceedsEntryLimit}
+        isBusy={isBusy}
+        onPress={() => onConfirm(source, mode)}
       />
+      {openList && (
+        <PlannedTitlesSheet
+          {...openList}
+          preferredAnimeIds={preferredAnimeIds}
+          onChangePreferred={setPreferredAnimeIds}
+          onClose={() => setOpenList(undefined)}
+        />
+      )}
     </Card>
   );
 }

@@ -14,12 +14,7 @@ export function ImportProblemDialog({ problem, onClose }: { problem: ImportProbl
   const footer = <Button variant="secondary" label={t('backup.problem.acknowledge')} onPress={onClose} />;
   return (
     <BottomSheet isDialog testID="import-problem" title={title} footer={footer} onClose={onClose}>
-      <Banner
-        icon="alert-circle-outline"
-        tone="danger"
-        title={cause}
-        message={problem.code === 'malformedJson' ? problem.parserMessage : undefined}
-      />
+      <Banner icon="alert-circle-outline" tone="danger" title={cause} />
       <Note text={t('backup.problem.libraryUnchanged')} />
     </BottomSheet>
   );

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { TitleLanguageOffer } from '@/components/anime/TitleLanguageOffer';
 import { Button } from '@/components/controls/Button';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useAppSelector } from '@/hooks/useStore';
@@ -15,21 +15,17 @@ import type { ImportOutcome } from '../hooks/useImportCommit';
 interface ImportResultDialogProps {
   plan: ImportPlan;
   outcome: ImportOutcome;
+  onOpenLibrary: () => void;
   onClose: () => void;
 }
 
-export function ImportResultDialog({ plan, outcome, onClose }: ImportResultDialogProps) {
+export function ImportResultDialog({ plan, outcome, onOpenLibrary, onClose }: ImportResultDialogProps) {
   const { t } = useTranslation();
   const { notFoundCount } = useAppSelector(selectImportedMetadataCounts);
 
-  function openLibrary() {
-    onClose();
-    router.dismissTo('/');
-  }
-
   const footer = (
     <>
-      <Button label={t('backup.result.openLibrary')} onPress={openLibrary} />
+      <Button label={t('backup.result.openLibrary')} onPress={onOpenLibrary} />
       <Button variant="secondary" label={t('common.actions.done')} onPress={onClose} />
     </>
   );
@@ -46,6 +42,7 @@ export function ImportResultDialog({ plan, outcome, onClose }: ImportResultDialo
       {outcome !== 'unchanged' && (
         <>
           <MetadataProgress />
+          <TitleLanguageOffer />
           {notFoundCount > 0 && <Note text={t('backup.metadata.notFound', { count: notFoundCount })} />}
           <Note text={t('backup.result.undoHint')} />
         </>

@@ -1,28 +1,35 @@
 import { useTranslation } from 'react-i18next';
 
-import type { IconName } from '@/components/Icon';
-import type { LibraryFileFormat } from '@mitacho/core/backup/planImport';
+import { ProgressBar } from '@/components/feedback/ProgressBar';
+import type { ImportFormat } from '@mitacho/core/backup/planImport';
 
 import { DataRow } from './DataRow';
 import { ImportDialog } from './ImportDialog';
+import { ImportProblemDialog } from './ImportProblemDialog';
 import { useImportPicker } from '../hooks/useImportPicker';
 
-/** `format` selects only the wording: either row accepts either kind of file. */
-export function ImportRow({ format, icon }: { format: LibraryFileFormat; icon: IconName }) {
+/** `format` selects only the wording: every row accepts every kind of file. */
+export function ImportRow({ format }: { format: ImportFormat }) {
   const { t } = useTranslation();
-  const { pickedImport, isReading, hasFailed, pickFile, closeDialog } = useImportPicker();
+  const { pickedImport, isReading, progress, hasFailed, pickFile, closeDialog } = useImportPicker();
   return (
     <>
       <DataRow
         operation="import"
-        icon={icon}
+        icon={format === 'json' ? 'download-outline' : 'enter-outline'}
         label={t(`backup.import.${format}`)}
-        description={t(`backup.import.${format}Description`)}
+        description={
+          progress === undefined
+            ? t(`backup.import.${format}Description`)
+            : t('backup.import.progress', { percent: Math.floor(progress * 100) })
+        }
         isBusy={isReading}
         hasFailed={hasFailed}
         onPress={() => void pickFile()}
       />
-      {pickedImport && <ImportDialog result={pickedImport} onClose={closeDialog} />}
+      {progress !== undefined && <ProgressBar fraction={progress} />}
+      {pickedImport?.file && <ImportDialog file={pickedImport.file} onClose={closeDialog} />}
+      {pickedImport?.problem && <ImportProblemDialog problem={pickedImport.problem} onClose={closeDialog} />}
     </>
   );
 }

@@ -6,7 +6,7 @@ import { ConfirmDialog } from '@/components/sheet/ConfirmDialog';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectImportUndo } from '@/store/backup/backupSelectors';
 import { undoImport } from '@/store/backup/importEntries';
-import { MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/library/libraryEntry';
+import { MAX_SYNCED_ENTRY_COUNT } from '@mitacho/core/library/libraryEntry';
 
 import { CloudSyncNote } from './CloudSyncNote';
 import { Note } from './Note';
@@ -31,7 +31,7 @@ export function UndoImportRow() {
         label={t('backup.undo.label')}
         description={
           exceedsEntryLimit
-            ? t('backup.exceedsEntryLimit', { limit: MAX_LIBRARY_ENTRY_COUNT })
+            ? t('backup.exceedsEntryLimit', { limit: MAX_SYNCED_ENTRY_COUNT })
             : t('backup.undo.description', { count })
         }
         disabled={exceedsEntryLimit}

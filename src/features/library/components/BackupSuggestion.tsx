@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TitleLanguageOffer, useIsTitleLanguageOffered } from '@/components/anime/TitleLanguageOffer';
 import { Banner } from '@/components/feedback/Banner';
 import { useLibraryExport } from '@/hooks/useLibraryExport';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -12,6 +13,8 @@ export const BackupSuggestion = memo(function BackupSuggestion() {
   const dispatch = useAppDispatch();
   const isSuggested = useAppSelector(selectIsBackupSuggested);
   const { exportLibrary, isExporting, hasFailed } = useLibraryExport();
+  // One suggestion at a time leaves room for the list.
+  if (useIsTitleLanguageOffered()) return <TitleLanguageOffer />;
   if (!isSuggested) return null;
 
   return (

@@ -1,22 +1,33 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, ScreenScrollView } from '@/components/Screen';
-import { DataSection } from '@/features/backup';
+import { DataSection, ImportSourcesSheet } from '@/features/backup';
 import { StorageSection } from '@/features/sync';
+import type { SettingsSheetName } from '@/hooks/useMoveInActions';
 
 import { AboutSection } from '../components/AboutSection';
 import { LanguageSection } from '../components/LanguageSection';
 
 export default function SettingsScreen() {
   const { t } = useTranslation();
+  const { sheet } = useLocalSearchParams<{ sheet?: SettingsSheetName }>();
+  const [isImportOpen, setIsImportOpen] = useState(sheet === 'import');
+  // Otherwise a reload of the page would open the sheet again.
+  useEffect(() => {
+    if (sheet) router.setParams({ sheet: undefined });
+  }, [sheet]);
+
   return (
     <Screen isSubPage title={t('settings.title')}>
       <ScreenScrollView>
-        <StorageSection />
+        <StorageSection isJoinRequested={sheet === 'join'} />
         <DataSection />
         <LanguageSection />
         <AboutSection />
       </ScreenScrollView>
+      {isImportOpen && <ImportSourcesSheet onClose={() => setIsImportOpen(false)} />}
     </Screen>
   );
 }

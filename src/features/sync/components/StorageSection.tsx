@@ -7,7 +7,7 @@ import { SyncSheet } from './SyncSheet';
 import { SyncStatusRow } from './SyncStatusRow';
 import { useStorageSection } from '../hooks/useStorageSection';
 
-export function StorageSection() {
+export function StorageSection({ isJoinRequested }: { isJoinRequested: boolean }) {
   const { t } = useTranslation();
   const {
     isCloudMode,
@@ -18,7 +18,7 @@ export function StorageSection() {
     sheetName,
     setSheetName,
     selectMode,
-  } = useStorageSection();
+  } = useStorageSection(isJoinRequested);
   return (
     <>
       <SettingsGroup title={t('sync.title')}>

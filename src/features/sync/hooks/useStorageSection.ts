@@ -22,7 +22,7 @@ export type SyncSheetName =
   | 'deletion'
   | 'deletionDone';
 
-export function useStorageSection() {
+export function useStorageSection(isJoinRequested: boolean) {
   const dispatch = useAppDispatch();
   const isCloudMode = useAppSelector(selectIsCloudMode);
   const hasCloudCopy = useAppSelector(selectHasCloudCopy);
@@ -32,7 +32,8 @@ export function useStorageSection() {
     return status.type === 'error' && status.errorCode === 'codeRequired';
   });
   const hasPendingChanges = useAppSelector((state) => selectPendingCount(state) > 0);
-  const [sheetName, setSheetName] = useState<SyncSheetName | null>(null);
+  const joinSheetName = hasCloudCopy ? 'switchLibrary' : 'join';
+  const [sheetName, setSheetName] = useState<SyncSheetName | null>(isJoinRequested ? joinSheetName : null);
 
   function selectMode(mode: Settings['storageMode']) {
     if (mode === 'local') dispatch(pauseSync());

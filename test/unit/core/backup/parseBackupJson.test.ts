@@ -24,7 +24,7 @@ test.each([
   ['a byte-order mark', `\uFEFF${cleanJson}`],
   ['CRLF line ends and leading blank lines', `\n\n${cleanJson}`.replaceAll('\n', '\r\n')],
   ['gzip compression', gzipSync(cleanJson)],
-  ['unknown keys', buildBackupJson([{ ...entry, note: 'private text' }], { writer: 'other' })],
+  ['an unknown key in its envelope', buildBackupJson([entry], { writer: 'other' })],
   ['an offset with a colon', buildVariant({ updatedAt: '2026-05-10T21:00:00+09:00' })],
   ['a time without seconds', buildVariant({ updatedAt: '2026-05-10T21:00+09:00' })],
   ['an offset without a colon', buildVariant({ addedAt: '2026-05-10T07:00:00-0500' })],
@@ -35,6 +35,10 @@ test.each([
   ['a precision without a date', buildVariant({ completedAtPrecision: 'year' })],
 ])('a backup with %s gives the canonical entry', (_name, contents) => {
   expect(parseValidFile(contents).entries).toStrictEqual([entry]);
+});
+
+test('a field of a later release is kept', () => {
+  expect(parseValidFile(buildVariant({ mood: 'calm' })).entries).toStrictEqual([{ ...entry, mood: 'calm' }]);
 });
 
 test('inactiveReason is discarded unless the status is watching', () => {
@@ -62,7 +66,6 @@ test.each([
 ])('the envelope %j is rejected with its field', (overrides, field, quotedValue) => {
   expect(getProblem(buildBackupJson([entry], overrides))).toEqual({
     code: 'invalidField',
-    format: 'json',
     entryNumber: null,
     field,
     quotedValue,
@@ -93,7 +96,10 @@ test.each([
   ['a null entry', buildBackupJson([null]), { entryNumber: 1, field: 'id' }],
   ['an empty file', ' \n', { code: 'emptyFile' }],
   ['CSV', 'title,status\n', { code: 'unknownFileType' }],
-  ['UTF-16', Buffer.from(`\uFEFF${cleanJson}`, 'utf16le'), { code: 'unknownFileType' }],
+  ['UTF-16', Buffer.from(`\uFEFF${cleanJson}`, 'utf16le'), { code: 'utf16' }],
+  ['UTF-16 without a byte-order mark', Buffer.from(cleanJson, 'utf16le'), { code: 'utf16' }],
+  ['big-endian UTF-16', Buffer.from(cleanJson, 'utf16le').swap16(), { code: 'utf16' }],
+  ['a zip archive', Buffer.from('PK\x03\x04\x14\0'), { code: 'zip' }],
 ])('%s is rejected with its own cause', (_name, contents, expectedProblem) => {
   expect(getProblem(contents)).toMatchObject(expectedProblem);
 });

@@ -9,8 +9,15 @@ import { createFakeServices } from '../../../fakes/createFakeServices';
 export const NOW = '2026-11-15T09:00:00.000Z';
 export const NOW_MS = Date.parse(NOW);
 
+/** AniList id 1001 is `animeId` 1, and so on up to 1016. */
+const ANIME_ID_BY_ANILIST_ID = new Map(Array.from({ length: 16 }, (_, index) => [1001 + index, 1 + index]));
+
 export function parseContents(contents: string | Uint8Array) {
-  return parseImportFile(typeof contents === 'string' ? Buffer.from(contents) : contents, NOW_MS);
+  return parseImportFile(
+    typeof contents === 'string' ? Buffer.from(contents) : contents,
+    NOW_MS,
+    ANIME_ID_BY_ANILIST_ID,
+  );
 }
 
 export function parseValidFile(contents: string | Uint8Array): ImportFile {

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { openAppStore } from '@/storage/persistence/openAppStore';
+import { listRestorePoints } from '@/storage/restorePoints/readRestorePoints';
 import { selectImportUndo } from '@/store/backup/backupSelectors';
 import { importEntries, undoImport } from '@/store/backup/importEntries';
 import type { AppStore } from '@/store/createAppStore';
@@ -54,4 +55,13 @@ test('the last import can be undone after a restart', async () => {
   store.dispatch(undoImport());
   await store.dispatch(flushStorage());
   expect(getAnimeIds(store)).toEqual(INITIAL_ANIME_IDS);
+});
+
+test('a restore point holds the library from before the import', async () => {
+  const restorePoints = await listRestorePoints(
+    createMemoryStorage((await recordImportWrites()).finalValues),
+  );
+  expect(restorePoints.filter(({ reason }) => reason === 'import')).toMatchObject([
+    { entryCount: INITIAL_ANIME_IDS.length },
+  ]);
 });

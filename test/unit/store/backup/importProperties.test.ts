@@ -6,7 +6,7 @@ import { importEntries, undoImport } from '@/store/backup/importEntries';
 import type { AppStore } from '@/store/createAppStore';
 import { selectEntries } from '@/store/library/librarySelectors';
 import { createBackupFile } from '@mitacho/core/backup/backupFile';
-import { formatMalXml } from '@mitacho/core/backup/formatMalXml';
+import { formatMalXml } from '@mitacho/core/backup/mal/formatMalXml';
 import { planImport } from '@mitacho/core/backup/planImport';
 import { DAY_MS } from '@mitacho/core/duration';
 import {
@@ -15,26 +15,37 @@ import {
   getLocalDate,
   truncateDate,
 } from '@mitacho/core/library/completionDate';
+import { readGroup } from '@mitacho/core/library/fieldGroups';
 import {
   DATE_PRECISIONS,
+  FIELD_GROUPS,
   INACTIVE_REASONS,
   isWatchedStatus,
   LIBRARY_STATUSES,
   type LibraryEntry,
   libraryEntrySchema,
   MAX_WATCHED_EPISODES,
+  type Rewatch,
 } from '@mitacho/core/library/libraryEntry';
+import { countFinishedRewatches, getActiveRewatch } from '@mitacho/core/library/progress';
 import { formatTimestamp } from '@mitacho/core/primitives';
 
 import { createStoreWithEntries, NOW_MS, parseContents, parseValidFile, setClock } from './importHelpers';
-import { buildBackupJson } from '../../../fakes/backupBuilders';
+import { buildAnilistAccount, buildBackupJson } from '../../../fakes/backupBuilders';
 import { buildEntry } from '../../../fakes/builders';
 
 fc.configureGlobal({ seed: 20_261_115, numRuns: 200, beforeEach: () => setClock(NOW_MS) });
 
+/** The longest time between two imports. No generated instant passes from the future to the past in it. */
+const MAX_DELAY_MS = 60_000;
+const finishedRewatch: Rewatch = { state: 'finished', watchedEpisodes: 12 };
+
 /** The id range is small, so that two libraries share titles. */
 function createLibraryArbitrary(maxEpochMs: number): fc.Arbitrary<LibraryEntry[]> {
-  const timestamp = fc.integer({ min: NOW_MS - 3000 * DAY_MS, max: maxEpochMs }).map(formatTimestamp);
+  const timestamp = fc
+    .integer({ min: NOW_MS - 3000 * DAY_MS, max: maxEpochMs })
+    .filter((epochMs) => epochMs <= NOW_MS || epochMs > NOW_MS + MAX_DELAY_MS)
+    .map(formatTimestamp);
   const calendarDate = fc
     .tuple(timestamp, fc.constantFrom(...DATE_PRECISIONS))
     .map(([instant, precision]) =>
@@ -55,7 +66,19 @@ function createLibraryArbitrary(maxEpochMs: number): fc.Arbitrary<LibraryEntry[]
         ...INACTIVE_REASONS.map((inactiveReason) => ({ status: 'watching' as const, inactiveReason })),
       ),
       fc.oneof(fc.record({ completedAt: fc.option(timestamp) }), calendarDate),
-      fc.record({ userScore: fc.integer({ min: 1, max: 10 }) }, { requiredKeys: [] }),
+      fc.record(
+        {
+          userScore: fc.integer({ min: 1, max: 10 }),
+          startedOn: fc.constantFrom('2019', '2019-04', '2024-07-01'),
+          note: fc.constantFrom('A', '5 <3 &amp; "end" ]]> <br />\n\n二行目'),
+          tags: fc.subarray(['space', 'ジャズ', 'a & b'], { minLength: 1 }),
+          rewatches: fc.constantFrom<Rewatch[][]>(
+            [finishedRewatch],
+            [finishedRewatch, { state: 'active', watchedEpisodes: 3 }],
+          ),
+        },
+        { requiredKeys: [] },
+      ),
     )
     .map(([fields, status, completion, score]) =>
       buildEntry(fields.animeId, { ...fields, ...status, ...completion, ...score }),
@@ -65,14 +88,48 @@ function createLibraryArbitrary(maxEpochMs: number): fc.Arbitrary<LibraryEntry[]
 
 const pastLibrary = createLibraryArbitrary(NOW_MS);
 const anyLibrary = createLibraryArbitrary(NOW_MS + 1000 * DAY_MS);
+const anilistId = fc.integer({ min: 1000, max: 1004 });
+const anilistTime = fc.constantFrom(
+  '2024-01-05 12:00:00',
+  '2026-10-01 00:00:00',
+  '2026-02-30 25:00:00',
+  null,
+);
+const oddValue = fc.oneof(
+  { weight: 5, arbitrary: fc.nat(5) },
+  { weight: 1, arbitrary: fc.jsonValue({ maxDepth: 1 }) },
+);
+const anilistRow = fc.record({
+  series_id: anilistId,
+  status: oddValue,
+  progress: oddValue,
+  score: oddValue,
+  repeat: oddValue,
+  notes: oddValue,
+  started_on: oddValue,
+  custom_lists: oddValue,
+  updated_at: anilistTime,
+});
+const anilistActivity = fc.record({
+  object_id: anilistId,
+  action_type: fc.constantFrom(1, 2, 3, 6, 7),
+  object_value: fc.oneof(oddValue, fc.constantFrom('1 - 4', '3 - 9', '5 - 2')),
+  created_at: anilistTime,
+});
 const fileText = fc.oneof(
+  fc
+    .tuple(fc.array(anilistRow, { minLength: 1 }), fc.array(anilistActivity))
+    .map(([rows, activity]) => buildAnilistAccount(rows, activity, [1001])),
   anyLibrary.map((entries) => buildBackupJson(entries)),
   anyLibrary.map((entries) => formatMalXml(entries, {})),
 );
 const importMode = fc.constantFrom('merge', 'replace');
 
 function getContent(store: AppStore) {
-  return selectEntries(store.getState()).map(({ updatedAt, ...content }) => content);
+  return selectEntries(store.getState()).map((entry) => [
+    entry.animeId,
+    FIELD_GROUPS.map((group) => readGroup(entry, group).content),
+  ]);
 }
 
 test('export then Replace restores the library over any other library', () => {
@@ -88,7 +145,7 @@ test('export then Replace restores the library over any other library', () => {
 
 test('Merge is idempotent, also later and with timestamps in the future', () => {
   fc.assert(
-    fc.property(anyLibrary, fileText, fc.nat(60_000), (entries, text, delayMs) => {
+    fc.property(anyLibrary, fileText, fc.nat(MAX_DELAY_MS), (entries, text, delayMs) => {
       const store = createStoreWithEntries(entries);
       store.dispatch(importEntries(parseValidFile(text), 'merge'));
       const { library } = store.getState();
@@ -117,8 +174,13 @@ test('a MyAnimeList export reads back with the same history', () => {
     entry.animeId,
     isWatchedStatus(entry.status) ? getCompletionDate(entry) : entry.status,
     entry.inactiveReason,
-    entry.watchedEpisodes,
+    (getActiveRewatch(entry) ?? entry).watchedEpisodes,
+    getActiveRewatch(entry)?.state,
+    countFinishedRewatches(entry),
     entry.userScore,
+    entry.startedOn,
+    entry.note,
+    entry.tags,
   ];
   fc.assert(
     fc.property(pastLibrary, (entries) => {
@@ -161,7 +223,7 @@ test('a mutated file gives a problem or valid entries, and previewing it leaves 
       outcomes.add(problem?.code ?? 'accepted');
       if (!file) return;
       for (const { entry } of planImport(store.getState().library.entries, file, mode, NOW_MS).changes) {
-        expect(libraryEntrySchema.parse(entry)).toStrictEqual(entry);
+        expect(libraryEntrySchema.nullable().parse(entry)).toStrictEqual(entry);
       }
     }),
     { numRuns: 3000 },
