@@ -7,9 +7,12 @@ import { type AnimeApi, createAnimeApi } from './animeApi';
 import type { AppConfig } from './appConfig';
 import { type AudioService, createAudioService } from './audio';
 import { type ClipboardService, deviceClipboard } from './clipboard';
+import { deviceCoverFiles } from './coverFiles';
+import { downloadCover, observeCoverRequests } from './coverRequests';
+import { type CoverStore, createCoverStore } from './covers';
 import { deviceFiles, type FileService } from './files';
 import { deviceHaptics, type HapticsService } from './haptics';
-import { deviceImageCache, type ImageCache } from './imageCache';
+import { createImageCache, type ImageCache } from './imageCache';
 import { createLinkService, type LinkService } from './links';
 import { createNetworkLog, type NetworkLog } from './networkLog';
 import { deviceNetworkMonitor, type NetworkMonitor } from './networkMonitor';
@@ -27,6 +30,7 @@ export interface Services {
   networkMonitor: NetworkMonitor;
   files: FileService;
   viewCapture: ViewCapture;
+  covers: CoverStore;
   imageCache: ImageCache;
   clipboard: ClipboardService;
   secureStorage: SecureStorage;
@@ -36,13 +40,19 @@ export interface Services {
 
 export function createServices(config: AppConfig, importSyncModule: SyncModuleImporter): Services {
   const networkLog = createNetworkLog();
+  const coverUrl = `${config.functionsUrl}/serveCoverImage`;
+  const animeApi = createAnimeApi({
+    apiUrl: `${config.functionsUrl}/serveApi`,
+    coverUrl,
+    headers: CONSTANT_HEADERS,
+    networkLog,
+  });
+  const covers = createCoverStore(deviceCoverFiles, (animeId, size) =>
+    downloadCover(networkLog, animeApi.getCoverUrl(animeId, size)),
+  );
+  observeCoverRequests(networkLog, coverUrl);
   return {
-    animeApi: createAnimeApi({
-      apiUrl: `${config.functionsUrl}/serveApi`,
-      coverUrl: `${config.functionsUrl}/serveCoverImage`,
-      headers: CONSTANT_HEADERS,
-      networkLog,
-    }),
+    animeApi,
     audio: createAudioService(networkLog),
     links: createLinkService(networkLog),
     haptics: deviceHaptics,
@@ -50,7 +60,8 @@ export function createServices(config: AppConfig, importSyncModule: SyncModuleIm
     networkMonitor: deviceNetworkMonitor,
     files: deviceFiles,
     viewCapture: deviceViewCapture,
-    imageCache: deviceImageCache,
+    covers,
+    imageCache: createImageCache(covers),
     clipboard: deviceClipboard,
     secureStorage: deviceSecureStorage,
     sync: createSyncService(importSyncModule, { config, networkLog, storage: deviceStorage }),

@@ -1,9 +1,18 @@
 import { chunk } from 'es-toolkit/array/chunk';
 
+import type { CoverStore } from '@/services/covers';
+
 import type { KeyValueStorage } from './adapters/KeyValueStorage';
 import { DETAIL_CACHE_KEY_PREFIX } from './storageKeys';
 
-export const STORAGE_CATEGORIES = ['library', 'metadata', 'details', 'schedule', 'preferences'] as const;
+export const STORAGE_CATEGORIES = [
+  'library',
+  'metadata',
+  'covers',
+  'details',
+  'schedule',
+  'preferences',
+] as const;
 
 export type StorageCategory = (typeof STORAGE_CATEGORIES)[number];
 
@@ -11,6 +20,7 @@ export interface StorageUsage {
   byteCounts: Record<StorageCategory, number>;
   totalByteCount: number;
   detailCount: number;
+  coverCount: number;
 }
 
 /** Bounds the memory that the values take while they are measured. */
@@ -30,12 +40,21 @@ function getCategory(key: string): StorageCategory {
 }
 
 /** Adds up the UTF-8 size of every stored value. */
-export async function measureStorage(storage: KeyValueStorage): Promise<StorageUsage> {
+export async function measureStorage(storage: KeyValueStorage, covers: CoverStore): Promise<StorageUsage> {
+  const coverUsage = await covers.measureCovers();
   const allKeys = await storage.getAllKeys();
   const encoder = new TextEncoder();
   const usage: StorageUsage = {
-    byteCounts: { library: 0, metadata: 0, details: 0, schedule: 0, preferences: 0 },
+    byteCounts: {
+      library: 0,
+      metadata: 0,
+      covers: coverUsage.byteCount,
+      details: 0,
+      schedule: 0,
+      preferences: 0,
+    },
     totalByteCount: 0,
+    coverCount: coverUsage.titleCount,
     detailCount: allKeys.filter((key) => DETAIL_KEY_PATTERN.test(key)).length,
   };
   for (const keys of chunk(allKeys, READ_BATCH_SIZE)) {

@@ -66,7 +66,10 @@ test('every request in local mode is on the allow-list, is listed in the app, an
     expect(socketUrls).toEqual([]);
     expect(await context.cookies()).toEqual([]);
     // Firebase creates a database when it is initialized.
-    expect(await page.evaluate(() => indexedDB.databases())).toEqual([{ name: 'mitacho', version: 1 }]);
+    expect(await page.evaluate(() => indexedDB.databases())).toEqual([
+      { name: 'mitacho', version: 1 },
+      { name: 'mitacho-covers', version: 1 },
+    ]);
     const endpoints = requests.flatMap(
       ({ url }) => /\/(?:serveApi\/([\w-]+)|(serveCoverImage))/.exec(url)?.slice(1).join('') ?? [],
     );

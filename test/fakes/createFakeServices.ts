@@ -22,6 +22,13 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     networkMonitor: createFakeNetworkMonitor(),
     files: createFakeFiles(),
     viewCapture: createFakeViewCapture(),
+    covers: {
+      getOpenedCover: (animeId) => `file:///covers/${animeId}`,
+      findStoredCover: (animeId) => Promise.resolve(`file:///covers/${animeId}`),
+      storeCover: (animeId) => Promise.resolve(`file:///covers/${animeId}`),
+      retainCovers: () => Promise.resolve(),
+      measureCovers: () => Promise.resolve({ titleCount: 0, byteCount: 0 }),
+    },
     imageCache: { clearImages: () => Promise.resolve() },
     clipboard: createFakeClipboard(),
     secureStorage: createFakeSecureStorage(),

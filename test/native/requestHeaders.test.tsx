@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import axios, { type InternalAxiosRequestConfig } from 'axios';
 import { Image } from 'expo-image';
 import { Provider } from 'react-redux';
@@ -52,6 +52,8 @@ test("a cover comes from the app's own function with constant headers, and is re
   const uri = 'https://functions.example/serveCoverImage/1?size=small';
   expect(screen.UNSAFE_getByType(Image)).toHaveProperty('props.source', { uri, headers: EXPECTED_HEADERS });
   expect(screen.UNSAFE_getByType(Image)).toHaveProperty('props.cachePolicy', 'memory-disk');
+  for (const cacheType of ['disk', 'none', 'memory'])
+    fireEvent(screen.UNSAFE_getByType(Image), 'load', { cacheType });
   expect(services.networkLog.getRecords()).toMatchObject([{ purpose: 'cover', url: uri }]);
 });
 

@@ -18,6 +18,8 @@ export function createCoverRouter(config: FunctionsConfig, catalogueStore: Catal
   const getSourcesById = createCatalogueLoader(catalogueStore, 'covers', (rows) => new Map(rows));
 
   return Router().get('/:animeId', async (request, response) => {
+    // Lets the web app tell a sent request from a cache hit, for its request log.
+    response.set('Timing-Allow-Origin', '*');
     const animeId = parseAnimeIdParameter(request.params);
     const { size } = parseRequest(coverQuerySchema, request.query);
     const sourceUrl = (await getSourcesById()).get(animeId)?.[size];

@@ -1,14 +1,14 @@
 import { Image } from 'expo-image';
-import { memo, useEffect, useState } from 'react';
+import { memo, type ReactNode, useEffect, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useServices } from '@/hooks/useServices';
-import { useAppSelector } from '@/hooks/useStore';
+import { recordNativeCoverRequest } from '@/services/coverRequests';
 import { CONSTANT_HEADERS } from '@/services/requestPolicy';
-import { selectIsOnline } from '@/store/network/networkSlice';
 import { colors, COVER_ASPECT_RATIO, radii } from '@/theme';
 import type { AnimeCache, CoverSize } from '@mitacho/core/catalogue/anime';
 
+import { useCoverUri } from './useCoverUri';
 import { Icon } from '../Icon';
 
 /** Without `imageUrl`, the cover is requested by id. An empty `imageUrl` means that there is none. */
@@ -17,6 +17,10 @@ export type CoverSource = Pick<AnimeCache, 'animeId'> & Partial<Pick<AnimeCache,
 interface CoverImageProps {
   anime: CoverSource | undefined;
   size?: CoverSize;
+  /** Downloads `size` although another size is stored. Only for a title that the viewer has opened. */
+  needsExactSize?: boolean;
+  /** Replaces the icon when no cover can be displayed. */
+  fallback?: ReactNode;
   blurRadius?: number;
   /** Called when the cover, or the icon that replaces a missing one, is displayed. */
   onSettled?: (animeId: number) => void;
@@ -27,24 +31,25 @@ interface CoverImageProps {
 export const CoverImage = memo(function CoverImage({
   anime,
   size = 'small',
+  needsExactSize = false,
+  fallback,
   blurRadius,
   onSettled,
   style,
 }: CoverImageProps) {
-  const { animeApi, networkLog } = useServices();
-  const isOnline = useAppSelector(selectIsOnline);
-  const url = anime && anime.imageUrl !== '' ? animeApi.getCoverUrl(anime.animeId, size) : null;
+  const { networkLog } = useServices();
+  const { uri, isRemote, isOnline } = useCoverUri(
+    anime?.imageUrl === '' ? undefined : anime?.animeId,
+    size,
+    needsExactSize,
+  );
   // The key includes connectivity, so that a cover that failed offline loads after reconnection.
-  const requestKey = `${url} ${isOnline}`;
+  const requestKey = `${uri} ${isOnline}`;
   const [failedRequestKey, setFailedRequestKey] = useState<string>();
-  const activeUrl = failedRequestKey === requestKey ? null : url;
+  const activeUrl = failedRequestKey === requestKey ? null : uri;
 
   useEffect(() => {
-    if (activeUrl) networkLog.recordRequest({ purpose: 'cover', method: 'GET', url: activeUrl });
-  }, [networkLog, activeUrl]);
-
-  useEffect(() => {
-    if (anime && !activeUrl) onSettled?.(anime.animeId);
+    if (anime && activeUrl === null) onSettled?.(anime.animeId);
   }, [anime, activeUrl, onSettled]);
 
   return (
@@ -52,18 +57,24 @@ export const CoverImage = memo(function CoverImage({
       {anime && activeUrl ? (
         <Image
           accessibilityLabel=""
-          source={{ uri: activeUrl, headers: CONSTANT_HEADERS }}
-          recyclingKey={activeUrl}
-          cachePolicy="memory-disk"
+          source={{ uri: activeUrl, headers: isRemote ? CONSTANT_HEADERS : undefined }}
+          recyclingKey={String(anime.animeId)}
+          cachePolicy={isRemote ? 'memory-disk' : 'memory'}
           loading={onSettled ? 'eager' : 'lazy'}
           blurRadius={blurRadius}
           draggable={false}
           onDisplay={() => onSettled?.(anime.animeId)}
-          onError={() => setFailedRequestKey(requestKey)}
+          onLoad={({ cacheType }) => {
+            if (isRemote && cacheType === 'none') recordNativeCoverRequest(networkLog, activeUrl);
+          }}
+          onError={() => {
+            if (isRemote && isOnline) recordNativeCoverRequest(networkLog, activeUrl);
+            setFailedRequestKey(requestKey);
+          }}
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <Icon name="film-outline" size={24} color="faint" />
+        (activeUrl === null && fallback) || <Icon name="film-outline" size={24} color="faint" />
       )}
     </View>
   );

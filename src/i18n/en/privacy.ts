@@ -20,8 +20,9 @@ export const privacy = {
     searchCount_one: '{{count, number}} recent search',
     searchCount_other: '{{count, number}} recent searches',
     importSnapshot: '{{titles}}, and a copy to undo the last import',
-    covers: 'Covers are kept in an image cache, which is not counted here.',
-    coversOnWeb: 'Covers are kept in your browser’s cache, which only the browser’s settings can clear.',
+    covers: 'Covers of your titles',
+    otherCovers: 'Other covers are kept in an image cache, which is not counted here.',
+    otherCoversOnWeb: 'Your browser also caches covers. Only its own settings can clear those.',
     failed: 'The sizes could not be measured',
   },
   sent: {
@@ -90,7 +91,6 @@ export const privacy = {
   clear: {
     label: 'Clear cached data',
     description: 'Removes saved detail pages, the schedule and covers. Your library stays.',
-    descriptionOnWeb: 'Removes saved detail pages and the schedule. Your library stays.',
     done: 'Cached data cleared',
     failed: 'Some cached data could not be cleared',
   },

@@ -21,8 +21,10 @@ export const privacy: Translation<typeof english> = {
     broadcastCount_other: '放送{{count, number}}件',
     searchCount_other: '検索履歴{{count, number}}件',
     importSnapshot: '{{titles}}と、読み込みの取り消し用コピー',
-    covers: '作品画像は画像キャッシュに保存され、この容量には含まれません。',
-    coversOnWeb: '作品画像はブラウザのキャッシュに保存されます。削除はブラウザの設定から行えます。',
+    covers: 'ライブラリの作品画像',
+    otherCovers: 'そのほかの作品画像は画像キャッシュに保存され、この容量には含まれません。',
+    otherCoversOnWeb:
+      '作品画像はブラウザのキャッシュにも保存されます。その削除はブラウザの設定から行えます。',
     failed: '容量を計算できませんでした',
   },
   sent: {
@@ -90,7 +92,6 @@ export const privacy: Translation<typeof english> = {
   clear: {
     label: 'キャッシュを削除',
     description: '保存済みの作品詳細、番組表、画像を削除します。ライブラリは残ります。',
-    descriptionOnWeb: '保存済みの作品詳細と番組表を削除します。ライブラリは残ります。',
     done: 'キャッシュを削除しました',
     failed: '一部のキャッシュを削除できませんでした',
   },

@@ -113,10 +113,12 @@ export function refreshMetadata(): AppThunk<Promise<void>> {
   };
 }
 
-/** Removes the metadata of titles whose tombstone has been purged. */
+/** Removes the covers of removed titles, and the metadata of those whose tombstone has been purged. */
 export function evictUnusedMetadata(): AppThunk {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { covers }) => {
     const { library, metadata } = getState();
+    // The next edit or launch repeats a failed deletion.
+    covers.retainCovers((animeId) => library.entries[animeId]?.deleted === false).catch(() => undefined);
     const unusedIds = [...Object.keys(metadata.byAnimeId), ...Object.keys(metadata.notFoundAtByAnimeId)]
       .filter((animeId) => !(animeId in library.entries))
       .map(Number);

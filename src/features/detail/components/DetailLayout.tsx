@@ -34,7 +34,14 @@ export function DetailLayout({ anime, title, titleBlock, facts, actions, childre
     }),
   );
   const paddingTop = top + TOP_BAR_HEIGHT + spacing.xs;
-  const cover = <CoverImage anime={anime} size="large" style={[styles.cover, isWide && styles.wideCover]} />;
+  const cover = (
+    <CoverImage
+      anime={anime}
+      size="large"
+      needsExactSize
+      style={[styles.cover, isWide && styles.wideCover]}
+    />
+  );
 
   return (
     <KeyboardAvoidingView

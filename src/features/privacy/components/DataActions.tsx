@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SettingsRow } from '@/components/controls/SettingsGroup';
 import { Icon } from '@/components/Icon';
@@ -35,9 +35,7 @@ export function DataActions({ onDataRemoved }: { onDataRemoved: () => void }) {
           <SettingsRow
             icon="sparkles-outline"
             label={t('privacy.clear.label')}
-            description={t(
-              Platform.OS === 'web' ? 'privacy.clear.descriptionOnWeb' : 'privacy.clear.description',
-            )}
+            description={t('privacy.clear.description')}
             isBusy={cacheRemoval.isPending}
             onPress={() => void cacheRemoval.runOperation(clearCaches)}
             {...(cacheRemoval.status === 'succeeded' && {

@@ -16,6 +16,7 @@ const BAR_HEIGHT = 12;
 const CATEGORY_COLORS: Record<StorageCategory, string> = {
   library: colors.accent,
   metadata: colors.info,
+  covers: colors.bodyText,
   details: colors.success,
   schedule: colors.warning,
   preferences: colors.favourite,
@@ -24,7 +25,7 @@ const CATEGORY_COLORS: Record<StorageCategory, string> = {
 export function StoredDataSection({ usage, onRetry }: { usage: UsageState; onRetry: () => void }) {
   const { t } = useTranslation();
   const sizes = typeof usage === 'object' ? usage : undefined;
-  const countLabels = useStoredCountLabels(sizes?.detailCount);
+  const countLabels = useStoredCountLabels(sizes);
 
   return (
     <PrivacySection
@@ -38,7 +39,7 @@ export function StoredDataSection({ usage, onRetry }: { usage: UsageState; onRet
       }
       footer={
         <AppText variant="caption" color="secondaryText">
-          {t(Platform.OS === 'web' ? 'privacy.stored.coversOnWeb' : 'privacy.stored.covers')}
+          {t(Platform.OS === 'web' ? 'privacy.stored.otherCoversOnWeb' : 'privacy.stored.otherCovers')}
         </AppText>
       }
     >

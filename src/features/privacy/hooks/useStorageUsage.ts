@@ -9,20 +9,20 @@ export type UsageState = StorageUsage | 'loading' | 'failed';
 
 export function useStorageUsage() {
   const dispatch = useAppDispatch();
-  const { storage } = useServices();
+  const { storage, covers } = useServices();
   const [usage, setUsage] = useState<UsageState>('loading');
   const [measurementCount, measureUsage] = useReducer((count: number) => count + 1, 0);
 
   useEffect(() => {
     let isCurrent = true;
     void dispatch(tryFlushStorage())
-      .then(() => measureStorage(storage))
+      .then(() => measureStorage(storage, covers))
       .catch(() => 'failed' as const)
       .then((result) => isCurrent && setUsage(result));
     return () => {
       isCurrent = false;
     };
-  }, [dispatch, storage, measurementCount]);
+  }, [dispatch, storage, covers, measurementCount]);
 
   return { usage, measureUsage };
 }

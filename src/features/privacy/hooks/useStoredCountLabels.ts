@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '@/hooks/useStore';
-import type { StorageCategory } from '@/storage/measureStorage';
+import type { StorageCategory, StorageUsage } from '@/storage/measureStorage';
 import { selectEntries } from '@/store/library/librarySelectors';
 
-/** `detailCount` is undefined until storage has been measured. */
-export function useStoredCountLabels(detailCount: number | undefined): Record<StorageCategory, string> {
+/** `usage` is undefined until storage has been measured. */
+export function useStoredCountLabels(usage: StorageUsage | undefined): Record<StorageCategory, string> {
   const { t } = useTranslation();
   const entryCount = useAppSelector((state) => selectEntries(state).length);
   const importSnapshot = useAppSelector((state) => state.library.importSnapshot);
@@ -17,7 +17,8 @@ export function useStoredCountLabels(detailCount: number | undefined): Record<St
   return {
     library: Object.keys(importSnapshot).length > 0 ? t('privacy.stored.importSnapshot', { titles }) : titles,
     metadata: t('common.titleCount', { count: Object.keys(metadataByAnimeId).length }),
-    details: detailCount === undefined ? '–' : t('common.titleCount', { count: detailCount }),
+    covers: usage ? t('common.titleCount', { count: usage.coverCount }) : '–',
+    details: usage ? t('common.titleCount', { count: usage.detailCount }) : '–',
     schedule: t('privacy.stored.broadcastCount', { count: slotCount }),
     preferences: t('privacy.stored.searchCount', { count: searchCount }),
   };

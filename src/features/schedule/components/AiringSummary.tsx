@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CoverImage } from '@/components/anime/CoverImage';
+import { PublicListContext } from '@/components/anime/PublicListContext';
 import { AppText } from '@/components/AppText';
 import { Tag } from '@/components/Tag';
 import { LibraryStatusTag } from '@/features/entry';
@@ -24,6 +25,7 @@ export function AiringSummary({ airing, title, phase }: AiringSummaryProps) {
   const { t } = useTranslation();
   const { formatEpisode, formatLocalTime } = useScheduleFormatters();
   const { animeId } = airing;
+  const isLibraryOnly = useAppSelector((state) => state.scheduleFilter.isLibraryOnly);
   const anime = useAppSelector((state) =>
     animeId === null ? undefined : selectScheduledAnimeById(state).get(animeId),
   );
@@ -32,7 +34,9 @@ export function AiringSummary({ airing, title, phase }: AiringSummaryProps) {
 
   return (
     <>
-      <CoverImage anime={anime?.hasCover ? anime : undefined} style={styles.cover} />
+      <PublicListContext value={!isLibraryOnly}>
+        <CoverImage anime={anime?.hasCover ? anime : undefined} style={styles.cover} />
+      </PublicListContext>
       <View style={styles.text}>
         <View>
           <View style={styles.timeLine}>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { PublicListContext } from '@/components/anime/PublicListContext';
 import { SearchField } from '@/components/controls/TextField';
 import { Screen } from '@/components/Screen';
 import { spacing } from '@/theme';
@@ -42,16 +43,18 @@ export default function SearchScreen() {
         request={search.hasCriteria ? search.request : popularRequest}
         isPartial={Boolean(search.results?.isPartial)}
       />
-      {!search.hasCriteria && (
-        <Suggestions popularRequest={popularRequest} onSelectKeyword={screen.submitKeyword} />
-      )}
-      {search.hasCriteria && !search.isKeywordTooLong && (
-        <ResultsSection
-          request={search.request}
-          results={search.results}
-          onClearFilters={screen.clearFilters}
-        />
-      )}
+      <PublicListContext value>
+        {!search.hasCriteria && (
+          <Suggestions popularRequest={popularRequest} onSelectKeyword={screen.submitKeyword} />
+        )}
+        {search.hasCriteria && !search.isKeywordTooLong && (
+          <ResultsSection
+            request={search.request}
+            results={search.results}
+            onClearFilters={screen.clearFilters}
+          />
+        )}
+      </PublicListContext>
       {screen.openFilterName && (
         <FilterSheet
           filterName={screen.openFilterName}

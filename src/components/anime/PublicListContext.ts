@@ -1,0 +1,7 @@
+import { createContext } from 'react';
+
+/**
+ * True inside a list that is the same for every viewer. Its covers load alike for every title, because
+ * the omitted requests for stored covers would reveal which titles are in the library.
+ */
+export const PublicListContext = createContext(false);

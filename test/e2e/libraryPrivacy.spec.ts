@@ -1,0 +1,135 @@
+import type { Page } from '@playwright/test';
+
+import { TITLE_PAGE_COUNT } from '@mitacho/core/catalogue/titlePage';
+import { DAY_MS } from '@mitacho/core/duration';
+import { scheduleResponseSchema } from '@mitacho/core/schedule/schedule';
+
+import { expect, selectTab, stack, test } from './support';
+import { seedLibrary } from './support/seedLibrary';
+import { buildCatalogueTitle } from '../fakes/backendBuilders';
+import { buildEntry } from '../fakes/builders';
+import { startTitleListServer, type TitleListServer } from '../fakes/startTitleListServer';
+
+/** The last gap exceeds the retention of the change files. A unit test covers each day in between. */
+const VISIT_DAYS = [1, 40];
+/** Longer than the delays after which the app starts its background requests. */
+const IDLE_DURATION_MS = 1_000;
+const FINISHED_ANIME_IDS = [1, 457];
+const coverSources = { small: '', large: '' };
+
+async function installApp(page: Page, server: TitleListServer, animeIds: number[]) {
+  const requestLines: string[] = [];
+  let lastRequestAtMs = 0;
+  // Routing also disables the HTTP cache, so only the app's own storage can prevent a request.
+  await page.route('**/serveApi/catalogue*/**', async (route) =>
+    route.fulfill({
+      response: await route.fetch({ url: route.request().url().replace(stack.apiUrl, server.url) }),
+    }),
+  );
+  page.on('request', (request) => {
+    if (!request.url().startsWith(stack.functionsUrl)) return;
+    requestLines.push(`${request.method()} ${request.url()} ${request.postData()}`);
+    lastRequestAtMs = Date.now();
+  });
+  const completedAt = new Date().toISOString();
+  const entries = animeIds.map((animeId) =>
+    buildEntry(
+      animeId,
+      FINISHED_ANIME_IDS.includes(animeId)
+        ? { status: 'completed', completedAt, userScore: 9 }
+        : { status: 'watching' },
+    ),
+  );
+  await seedLibrary(page, { entries });
+
+  async function waitUntilIdle() {
+    lastRequestAtMs = Date.now();
+    await expect
+      .poll(() => Date.now() - lastRequestAtMs, { intervals: [100], timeout: 60_000 })
+      .toBeGreaterThan(IDLE_DURATION_MS);
+  }
+
+  /** Resolves with the distinct requests of the visit. */
+  return async function visitScreens(nowMs: number, expectsFullList: boolean) {
+    await page.clock.setSystemTime(nowMs);
+    await Promise.all([page.waitForResponse('**/catalogue/manifest'), page.goto('/')]);
+    await selectTab(page, 'library-segment-completed');
+    for (const animeId of animeIds)
+      await expect(page.getByTestId(`library-row-${animeId}`).locator('img[src^="blob:"]')).toBeAttached({
+        timeout: 60_000,
+      });
+    if (expectsFullList)
+      await expect
+        .poll(() => requestLines.filter((line) => /catalogue\/\d/.test(line)), { timeout: 60_000 })
+        .toHaveLength(TITLE_PAGE_COUNT);
+    await waitUntilIdle();
+    await page.getByTestId('tab-stats').tap();
+    await expect(page.getByTestId('stats-all-time-count')).toBeVisible();
+    await page.getByTestId('tab-schedule').tap();
+    await expect(page.getByTestId('schedule-slot').first()).toBeAttached();
+    await waitUntilIdle();
+    await page.goto('/history');
+    await expect(page.getByRole('heading').first()).toBeVisible();
+    await waitUntilIdle();
+    await page.goto('about:blank');
+    return [...new Set(requestLines.splice(0))].sort();
+  };
+}
+
+test('two installs with different libraries send identical requests over 40 days', async ({
+  page,
+  openIsolatedPage,
+}) => {
+  test.slow();
+  const { anime = [] } = scheduleResponseSchema.parse(await (await fetch(`${stack.apiUrl}/schedule`)).json());
+  const airingIds = anime.map(({ animeId }) => animeId);
+  const buildCatalogue = (episodesTotal: number) =>
+    [...FINISHED_ANIME_IDS, ...airingIds].map((animeId) =>
+      buildCatalogueTitle({ animeId, episodesTotal, coverSources }),
+    );
+  const server = await startTitleListServer(buildCatalogue(100));
+  const startMs = Date.now();
+  try {
+    const installs = [
+      await installApp(page, server, [1]),
+      await installApp(await openIsolatedPage(), server, [457, ...airingIds.slice(0, 5)]),
+    ];
+    function visitOnDay(dayIndex: number) {
+      const nowMs = startMs + dayIndex * DAY_MS;
+      server.publishTitles(buildCatalogue(100 + dayIndex), nowMs);
+      return Promise.all(installs.map((visitScreens) => visitScreens(nowMs, dayIndex !== 1)));
+    }
+
+    await test.step('store the covers', () => visitOnDay(0));
+    for (const dayIndex of VISIT_DAYS) {
+      const [firstRequests = [], secondRequests] = await visitOnDay(dayIndex);
+      expect(secondRequests, `Day ${dayIndex}`).toEqual(firstRequests);
+      expect(firstRequests.filter((line) => line.includes('/catalogue'))).toHaveLength(
+        dayIndex === 40 ? 1 + TITLE_PAGE_COUNT : 2,
+      );
+    }
+  } finally {
+    await server.close();
+  }
+});
+
+test('a stored cover is displayed without the server, and counts as stored data', async ({
+  page,
+  consoleErrors,
+}) => {
+  const cover = page.getByTestId('library-row-1').locator('img');
+  const expectCover = () =>
+    expect
+      .poll(() => cover.evaluate((image: HTMLImageElement) => image.naturalWidth), { timeout: 40_000 })
+      .toBeGreaterThan(0);
+  await seedLibrary(page, { entries: [buildEntry(1, { status: 'watching' })] });
+  await page.goto('/');
+  await expectCover();
+
+  consoleErrors.allowFailedRequests();
+  await page.route(`${stack.functionsUrl}/**`, (route) => route.abort());
+  await page.reload();
+  await expectCover();
+  await page.goto('/settings/privacy');
+  await expect(page.getByTestId('stored-covers')).toContainText(/1 title.*\d kB/);
+});
