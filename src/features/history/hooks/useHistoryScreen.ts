@@ -10,10 +10,7 @@ import { formatLocalDate } from '@mitacho/core/library/completionDate';
 import { filterHistoryDays, type HistoryDay, type HistoryRecord } from '@mitacho/core/library/watchHistory';
 import { calendarDateSchema } from '@mitacho/core/primitives';
 
-import { buildHistoryItems } from '../utils/buildHistoryItems';
-
-/** FlashList computes a layout for each item of its data, so the data grows as the viewer scrolls. */
-export const PAGE_ITEM_COUNT = 500;
+import { buildHistoryItems, PAGE_ITEM_COUNT } from '../utils/buildHistoryItems';
 
 const filterSchema = z.object({
   from: calendarDateSchema.optional(),

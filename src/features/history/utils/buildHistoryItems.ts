@@ -1,5 +1,8 @@
 import type { HistoryDay, HistoryRecord } from '@mitacho/core/library/watchHistory';
 
+/** FlashList computes a layout for each item of its data, so the data grows as the viewer scrolls. */
+export const PAGE_ITEM_COUNT = 500;
+
 export type HistoryItem =
   { type: 'day'; key: string; day: HistoryDay } | { type: 'record'; key: string; record: HistoryRecord };
 
