@@ -1,4 +1,5 @@
 import { clamp } from 'es-toolkit/math/clamp';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
 import { entriesEdited } from '@/store/library/entriesSlice';
 import type { AppThunk } from '@/store/storeTypes';
@@ -18,11 +19,12 @@ function correctEditTimes(
     const version = readGroup(entry, group);
     const editTimeMs = Date.parse(version.editTime);
     const minimumTimeMs = (cloudEntry ? Date.parse(getEditTime(cloudEntry, group)) : 0) + 1;
-    // Notes are ordered by their version vector. A restored group did not take its time from the clock.
-    if (group === 'note' || version.originalEditTime < version.editTime || editTimeMs <= minimumTimeMs)
-      return version;
+    // A restored group did not take its time from the clock.
+    if (version.originalEditTime < version.editTime || editTimeMs <= minimumTimeMs) return version;
     const editTime = formatTimestamp(Math.max(minimumTimeMs, correctTime(editTimeMs)));
-    return { ...version, editTime, originalEditTime: editTime };
+    const noteVersion =
+      version.noteVersion && mapValues(version.noteVersion, (time) => (time > editTime ? editTime : time));
+    return { ...version, editTime, originalEditTime: editTime, noteVersion };
   });
 }
 

@@ -1,4 +1,5 @@
 import { entriesReconciled } from '@/store/library/entriesSlice';
+import { restoreEntries } from '@/store/library/restoreEntries';
 import type { AppThunk, RootState } from '@/store/storeTypes';
 import { type ConfirmedVersion, versionsConfirmed } from '@/store/sync/syncProgressSlice';
 import { normalizeEntry } from '@mitacho/core/library/fieldGroups';
@@ -16,9 +17,7 @@ export function findConflictingEntries(state: RootState, documents: RemoteDocume
   });
 }
 
-/** A tombstone of either side was written in another library, and removes nothing. */
 function joinVersions(phoneEntry: LibraryEntry, cloudEntry: LibraryEntry, side: JoinSide = 'cloud') {
-  if (phoneEntry.deleted) return cloudEntry;
   const joinedEntry =
     cloudEntry.deleted || side === 'phone'
       ? joinEntries(phoneEntry, normalizeEntry(cloudEntry))
@@ -28,10 +27,13 @@ function joinVersions(phoneEntry: LibraryEntry, cloudEntry: LibraryEntry, side: 
 
 /**
  * Prepares the first merge with an account, by the viewer's choices. Edit times are not compared: a title just
- * added on a new phone would overwrite its whole history in the cloud.
+ * added on a new phone would overwrite its whole history in the cloud. A tombstone of either side was written
+ * in another library, and removes nothing.
  */
 export function joinSharedTitles(documents: RemoteDocument[]): AppThunk {
   return (dispatch, getState) => {
+    const tombstones = Object.values(getState().library.entries).filter(({ deleted }) => deleted);
+    dispatch(restoreEntries(tombstones.map(({ animeId }) => ({ animeId, entry: null }))));
     const { library, syncStatus } = getState();
     const entries: LibraryEntry[] = [];
     const confirmedVersions: ConfirmedVersion[] = [];

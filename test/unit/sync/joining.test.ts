@@ -120,6 +120,22 @@ it('removes nothing, whichever side has a tombstone', async () => {
   expect(phoneA.getEntries()).toEqual(newPhone.getEntries());
 });
 
+it('sends no removal that was made while the choice was open', async () => {
+  const { phoneA, newPhone } = await joinLibrary(
+    [buildEntry(1, { status: 'completed' })],
+    [buildEntry(1), buildEntry(2)],
+  );
+  phoneA.setOnline(false);
+  phoneA.setStatus(2, 'favourite');
+  await advanceTime();
+  for (const animeId of [1, 2]) newPhone.editEntry(animeId, { type: 'remove' });
+  newPhone.dispatch(joinChoicesMade({}));
+  await advanceTime();
+  phoneA.setOnline(true);
+  await advanceTime();
+  expect(newPhone.getLibrary()).toEqual({ 1: 'completed', 2: 'favourite' });
+});
+
 it('sends nothing for a title that both sides have alike', async () => {
   const { newPhone } = await joinLibrary(
     [buildEntry(1)],

@@ -76,6 +76,11 @@ export function createEditModel() {
               other.state = edit.state;
       }
     },
+    /** Replace also takes back an unsent edit whose content happens to equal the file's. */
+    markOverwritten(phone: object, animeId: number, group: FieldGroup) {
+      for (const edit of listEdits(animeId, group))
+        if (edit.author === phone && edit.state === 'required') edit.state = 'optional';
+    },
     /** A removal stops applying when its tombstone expires. */
     expireEdits(isExpired: (edit: ModelEdit) => boolean) {
       for (const edit of edits)

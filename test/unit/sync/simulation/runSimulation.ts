@@ -120,9 +120,28 @@ export async function runSimulation(seed: number) {
         model.addEdit({ ...change, author: phone, maybeSent: isConnected(phone), state: 'required' });
   }
 
-  function restoreTitles(phone: FakePhone, thunk: AppThunk<unknown>) {
+  function undoChanges(phone: FakePhone, thunk: AppThunk) {
     for (const { animeId, group, content, hasChanged } of changeEntries(phone, thunk))
       if (hasChanged) model.addRestore(phone, animeId, group, content);
+  }
+
+  function importFile(phone: FakePhone) {
+    const trackerEntry = buildEntry(pickItem(ANIME_IDS), {
+      status: 'watching',
+      watchedEpisodes: 30,
+      userScore: 4,
+      updatedAt: OLDEST_EDIT_TIME,
+    });
+    const [source, mode] = pickItem<Parameters<typeof importEntries>>([
+      [{ format: 'json', entries: pickItem(backups) }, 'replace'],
+      [{ format: 'json', entries: pickItem(backups) }, 'merge'],
+      [{ format: 'mal', entries: [trackerEntry] }, 'merge'],
+    ]);
+    const thunk = importEntries(source, mode);
+    for (const { animeId, group, content, hasChanged } of changeEntries(phone, thunk)) {
+      if (hasChanged) model.addRestore(phone, animeId, group, content);
+      if (mode === 'replace') model.markOverwritten(phone, animeId, group);
+    }
   }
 
   function editAsOlderClient() {
@@ -149,7 +168,8 @@ export async function runSimulation(seed: number) {
       // Release 1.0 writes all of its fields, so only a value that the title never had is certain to be an edit.
       const isNewValue = earlierVersions.every((version) => !isEqual(content, getContent(version, group)));
       if (entry.deleted || isNewValue) model.addEdit({ ...edit, state: 'required' });
-      else if (group === 'viewing' || group === 'rating') model.addEdit({ ...edit, state: 'reverted' });
+      else if (isAdding || group === 'viewing' || group === 'rating')
+        model.addEdit({ ...edit, state: 'reverted' });
     }
   }
 
@@ -184,13 +204,6 @@ export async function runSimulation(seed: number) {
   const editTitle = (phone: FakePhone, edit = pickItem(entryEdits)) =>
     editTitles(phone, [pickItem(ANIME_IDS)], edit.type === 'note' && edit.note ? createNoteEdit() : edit);
   const createNoteEdit = (): EntryEdit => ({ type: 'note', note: `Written at ${Date.now()}.` });
-  const createTrackerEntry = () =>
-    buildEntry(pickItem(ANIME_IDS), {
-      status: 'watching',
-      watchedEpisodes: 30,
-      userScore: 4,
-      updatedAt: OLDEST_EDIT_TIME,
-    });
   const steps: ((phone: FakePhone) => unknown)[] = [
     ...range(4).map(() => (phone: FakePhone) => editTitle(phone)),
     (phone) => editTitle(phone, pickItem([{ type: 'remove' }, createNoteEdit()])),
@@ -201,16 +214,8 @@ export async function runSimulation(seed: number) {
         ANIME_IDS.slice(0, pickItem([3, 5])),
         pickItem(entryEdits.filter(({ type }) => type !== 'note')),
       ),
-    (phone) => restoreTitles(phone, pickItem([undoLastEdit, undoLastEdit, undoImport])()),
-    (phone) =>
-      restoreTitles(
-        phone,
-        pickItem([
-          importEntries({ format: 'json', entries: pickItem(backups) }, 'replace'),
-          importEntries({ format: 'json', entries: pickItem(backups) }, 'merge'),
-          importEntries({ format: 'mal', entries: [createTrackerEntry()] }, 'merge'),
-        ]),
-      ),
+    (phone) => undoChanges(phone, pickItem([undoLastEdit, undoLastEdit, undoImport])()),
+    importFile,
     editAsOlderClient,
     (phone) => hasJoined(phone) && backups.push(phone.getEntries()),
     (phone) => phone.setOnline(false),
@@ -255,7 +260,7 @@ export async function runSimulation(seed: number) {
   // Each phone infers the other edit times of a version 1 document from the versions that it saw.
   const omitInferredTimes = (entry: LibraryEntry) =>
     server.readEntry(signIn, entry.id)?.schemaVersion === 1
-      ? omit(entry, ['ratingUpdatedAt', 'noteUpdatedAt', 'tagsUpdatedAt'])
+      ? omit(entry, ['ratingUpdatedAt', 'noteUpdatedAt', 'tagsUpdatedAt', 'originalEditTimes'])
       : entry;
   return {
     phoneResults: phones.map((phone) => ({
