@@ -7,7 +7,7 @@ export const history: Translation<typeof english> = {
   episodeRange: '第{{first}}〜{{last}}話',
   finished: '視聴完了',
   rewatch: '再視聴',
-  totals: { episodes: '話数', finishes: '視聴完了', days: '日数' },
+  totals: { episodes_other: '話数', finishes_other: '視聴完了', days_other: '日数' },
   moveToYesterday: '昨日に移動：{{record}}',
   moveToYesterdayShort: '昨日に',
   changeDate: '日付を変更：{{record}}',

@@ -46,7 +46,7 @@ export function UndoToast({ change, outcome, firstChange }: UndoToastContent & {
   return (
     <View style={[styles.container, { bottom: bottom + (isAboveTabBar ? TAB_BAR_CLEARANCE : spacing.md) }]}>
       <View role="status" testID="undo-toast" style={styles.toast}>
-        <View style={styles.text}>
+        <View style={[styles.text, replaceKeptDates && styles.fullWidthText]}>
           <AppText variant="captionBold">{message}</AppText>
           {summary && (
             <AppText variant="caption" color={replaceKeptDates ? 'warning' : 'bodyText'}>
@@ -94,5 +94,6 @@ const styles = StyleSheet.create({
     boxShadow: shadows.overlay,
   },
   text: { flexBasis: 130, flexGrow: 1, flexShrink: 1, paddingLeft: spacing.sm, paddingVertical: spacing.xs },
+  fullWidthText: { flexBasis: '100%' },
   actions: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', justifyContent: 'flex-end' },
 });

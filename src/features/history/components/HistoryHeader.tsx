@@ -57,7 +57,7 @@ export function HistoryHeader({ filter, totals, onClearFilter }: HistoryHeaderPr
                 color="secondaryText"
                 maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
               >
-                {t(`history.totals.${name}`)}
+                {t(`history.totals.${name}`, { count: totals[name] })}
               </AppText>
             </View>
           ))}
