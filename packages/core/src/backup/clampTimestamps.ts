@@ -53,7 +53,7 @@ export function clampTimestamps(
   return assembleEntry(entry, (group) => {
     const isStored =
       group === 'note' && entry.note
-        ? storedEntry.note?.includes(entry.note)
+        ? readGroup(storedEntry, group).content.note?.includes(entry.note)
         : hasSameGroupContent(storedEntry, earlierEntry, group);
     return readGroup(isStored && getEditTime(fileEntry, group) > now ? storedEntry : entry, group);
   });
