@@ -1,2 +1,3 @@
+export { RestorePointsRow } from './components/RestorePointsRow';
 export { StoreProvider } from './components/StoreProvider';
 export { WriteFailureBanner } from './components/WriteFailureBanner';

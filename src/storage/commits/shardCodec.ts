@@ -1,5 +1,7 @@
 import { buf as computeCrc32 } from 'crc-32';
 
+import { setOwnProperty } from '@mitacho/core/ownProperties';
+
 /** A record by `animeId`, or an array. */
 export type Table = Record<number, unknown>;
 
@@ -23,12 +25,15 @@ const SCALAR_COLUMN = '';
 
 function encodeColumn(cells: unknown[]): Column {
   const values: unknown[] = [];
-  const indexByJson = new Map<string, number>();
+  const indexByPrimitive = new Map<unknown, number>();
+  const indexByJson = new Map<unknown, number>();
   const indexes = cells.map((cell) => {
     if (cell === undefined) return ABSENT_INDEX;
-    const json = JSON.stringify(cell);
-    const index = indexByJson.get(json) ?? values.push(cell) - 1;
-    indexByJson.set(json, index);
+    const isObject = typeof cell === 'object' && cell !== null;
+    const indexByKey = isObject ? indexByJson : indexByPrimitive;
+    const key = isObject ? JSON.stringify(cell) : cell;
+    const index = indexByKey.get(key) ?? values.push(cell) - 1;
+    indexByKey.set(key, index);
     return index;
   });
   const isImplied = values.length === cells.length || indexes.every((index) => index === 0);
@@ -39,9 +44,14 @@ export function encodeShard(table: Table, ids: number[]): string {
   const rows = ids.map((id): Row =>
     typeof table[id] === 'object' && table[id] ? (table[id] as Row) : { [SCALAR_COLUMN]: table[id] },
   );
-  const columns: EncodedShard['columns'] = {};
+  // A field of a later release can have any name, such as `constructor` or `__proto__`.
+  const columns = Object.create(null) as EncodedShard['columns'];
+  const readCells = (name: string) =>
+    name in Object.prototype
+      ? rows.map((row) => (Object.hasOwn(row, name) ? row[name] : undefined))
+      : rows.map((row) => row[name]);
   for (const row of rows) {
-    for (const name in row) columns[name] ??= encodeColumn(rows.map((otherRow) => otherRow[name]));
+    for (const name in row) columns[name] ??= encodeColumn(readCells(name));
   }
   return JSON.stringify({ ids, columns } satisfies EncodedShard);
 }
@@ -53,14 +63,17 @@ export function decodeShard(text: string, table: Table): void {
 
   for (const [name, { values, indexes }] of Object.entries(columns)) {
     const impliedStep = values.length > 1 ? 1 : 0;
+    const needsDefinition = name === '__proto__';
     rows.forEach((row, rowIndex) => {
       const index = indexes?.[rowIndex] ?? rowIndex * impliedStep;
-      if (index !== ABSENT_INDEX) row[name] = values[index];
+      if (index === ABSENT_INDEX) return;
+      if (needsDefinition) setOwnProperty(row, name, values[index]);
+      else row[name] = values[index];
     });
   }
 
   // Immer skips frozen rows when it freezes the table on the first edit.
-  const isScalar = SCALAR_COLUMN in columns;
+  const isScalar = SCALAR_COLUMN in columns && Object.keys(columns).length === 1;
   ids.forEach((id, rowIndex) => {
     table[id] = isScalar ? rows[rowIndex]?.[SCALAR_COLUMN] : Object.freeze(rows[rowIndex]);
   });

@@ -35,7 +35,7 @@ function findUnreferencedKeys(keys: string[], manifest: Manifest | null): string
   return keys.filter((key) => !referencedKeys.has(key));
 }
 
-async function replaceManifest(
+export async function replaceManifest(
   storage: KeyValueStorage,
   partition: Partition,
   lastCommit: Commit,

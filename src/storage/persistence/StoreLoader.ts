@@ -1,9 +1,11 @@
 import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/createAppStore';
+import type { EntriesByAnimeId } from '@mitacho/core/library/libraryEntry';
 
 import { openAppStore } from './openAppStore';
-import { findPartitionKeys, removePartition } from './openPartition';
+import { removePartition } from './openPartition';
 import { LIBRARY_PARTITION } from './rootPartitions';
+import { replaceLibrary } from '../recovery/replaceLibrary';
 import { type ReadFailureReason, StorageReadError } from '../storageErrors';
 
 export type LoadState =
@@ -15,8 +17,8 @@ export interface StoreLoader {
   /** Settles with the latest attempt. */
   waitForStore: () => Promise<AppStore>;
   retryLoad: () => Promise<AppStore>;
-  /** Resolves to the library's stored values by key, as they are. A key that cannot be read has null. */
-  readRawLibrary: () => Promise<Record<string, string | null>>;
+  /** Replaces the stored library with `entries` and opens the store. */
+  replaceLibrary: (entries: EntriesByAnimeId) => Promise<AppStore>;
   /** Removes the stored library and opens the store without it. */
   discardLibrary: () => Promise<AppStore>;
 }
@@ -56,15 +58,7 @@ export function createStoreLoader(services: Services): StoreLoader {
     },
     waitForStore: () => latestAttempt,
     retryLoad,
-    async readRawLibrary() {
-      const keys = await findPartitionKeys(storage, LIBRARY_PARTITION);
-      const readItem = async (key: string) => [key, await storage.getItem(key).catch(() => null)] as const;
-      const items = await Promise.all(keys.map(readItem));
-      // A file without any value would be mistaken for a copy of the library.
-      if (items.every(([, value]) => value === null))
-        throw new StorageReadError('unreadable', LIBRARY_PARTITION.key);
-      return Object.fromEntries(items);
-    },
+    replaceLibrary: (entries) => replaceLibrary(storage, entries).then(retryLoad),
     discardLibrary: () => removePartition(storage, LIBRARY_PARTITION).then(retryLoad),
   };
 }

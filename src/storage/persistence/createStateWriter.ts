@@ -21,8 +21,7 @@ export function createStateWriter(storage: KeyValueStorage, partitions: OpenPart
   let eraseCount = 0;
 
   async function mergeStoredState(partition: OpenPartition, cause: 'conflict' | 'notification') {
-    const baseState = partition.getStoredState();
-    await partition.reloadState();
+    const baseState = await partition.reloadState();
     // A tab that erases notifies the others. Data removed without a notification is written again.
     if (cause === 'conflict' && !partition.hasCommit()) return;
     const localState = store.getState()[partition.key];

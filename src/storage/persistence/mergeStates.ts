@@ -10,9 +10,14 @@ function isLibraryEntry(value: object): value is LibraryEntry {
   return 'animeId' in value && 'updatedAt' in value;
 }
 
+function isRecentChange(value: object): boolean {
+  return 'edit' in value && 'changes' in value;
+}
+
 /**
  * Three-way merge of this tab's `local` state with the `stored` state of another tab, both derived from
- * `base`. Where both changed one value, the newer entry has precedence, then an edit over a removal, then `local`.
+ * `base`. Where both changed one value, entries are merged by field group; otherwise an edit has precedence over
+ * a removal, and then `local`.
  * Unchanged parts of `local` keep their identity, so their rows do not render again.
  */
 function mergeValues(base: unknown, local: unknown, stored: unknown): unknown {
@@ -23,6 +28,7 @@ function mergeValues(base: unknown, local: unknown, stored: unknown): unknown {
   if (isLibraryEntry(local) && isLibraryEntry(stored)) {
     return isEqual(base, local) ? stored : mergeEntries(stored, local);
   }
+  if (isRecentChange(local)) return isEqual(base, local) ? stored : local;
   return mergeProperties(isPlainObject(base) ? base : {}, local, stored);
 }
 

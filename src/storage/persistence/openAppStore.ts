@@ -15,6 +15,8 @@ export async function openAppStore(services: Services): Promise<AppStore> {
   const { storage } = services;
   // redux-persist answers a failed or slow read by writing the initial state, so reading comes first.
   const partitions = await Promise.all(PARTITIONS.map((partition) => openPartition(storage, partition)));
+  // Not before the library is read: on iOS any write also stores that a key whose read failed is absent.
+  await Promise.all(partitions.map((partition) => partition.removeInvalidCache()));
 
   const persistConfig = {
     key: 'root',

@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+
 import { initialRootState } from '@/store/rootReducer';
 
 import type { RootPartition } from './rootPartitions';
@@ -24,6 +26,9 @@ export async function removePartition(storage: KeyValueStorage, partition: RootP
 export async function openPartition(storage: KeyValueStorage, partition: RootPartition) {
   const { key, kind } = partition;
   const emptyCommit = createEmptyCommit(initialRootState[key]);
+  let isInvalidCache = false;
+  /** The state of the first write that was rejected since `lastCommit`. It may have been stored nevertheless. */
+  let rejectedState: object | undefined;
 
   async function loadCommit({ isFirstRead }: { isFirstRead: boolean }) {
     try {
@@ -31,8 +36,8 @@ export async function openPartition(storage: KeyValueStorage, partition: RootPar
     } catch (error) {
       if (kind === 'library' || !(error instanceof StorageReadError)) throw error;
       // Anything but an invalid cache is kept at first: its next write conflicts with it and reads it again.
-      const isInvalidCache = kind === 'cache' && error.reason !== 'unreadable';
-      if (isInvalidCache || !isFirstRead) await removePartition(storage, partition).catch(() => undefined);
+      isInvalidCache = isFirstRead && kind === 'cache' && error.reason !== 'unreadable';
+      if (!isFirstRead) await removePartition(storage, partition).catch(() => undefined);
       return emptyCommit;
     }
   }
@@ -47,15 +52,29 @@ export async function openPartition(storage: KeyValueStorage, partition: RootPar
     hasCommit: () => lastCommit.manifest !== null,
     /** Resolves to false when another writer has committed since this one last read or wrote. */
     async writeState(state: object): Promise<boolean> {
-      const commit = await writeCommit(storage, partition, lastCommit, state);
-      lastCommit = commit ?? lastCommit;
-      return commit !== null;
+      const commit = await writeCommit(storage, partition, lastCommit, state).catch((error: unknown) => {
+        rejectedState ??= state;
+        throw error;
+      });
+      if (!commit) return false;
+      lastCommit = commit;
+      rejectedState = undefined;
+      return true;
     },
-    async reloadState() {
+    /** Resolves to the last state that storage and this writer had in common. */
+    async reloadState(): Promise<object> {
+      const previousState = lastCommit.state;
       lastCommit = await loadCommit({ isFirstRead: false });
+      const isOwnWrite = isEqual(rejectedState, lastCommit.state);
+      rejectedState = undefined;
+      return isOwnWrite ? lastCommit.state : previousState;
+    },
+    async removeInvalidCache() {
+      if (isInvalidCache) await removePartition(storage, partition).catch(() => undefined);
     },
     resetState() {
       lastCommit = emptyCommit;
+      rejectedState = undefined;
     },
     async removeOrphanedShards() {
       if (partition.rowSchemasByPath) await removeOrphanedShards(storage, partition, lastCommit);

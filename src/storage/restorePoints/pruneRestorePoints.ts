@@ -1,3 +1,5 @@
+import { partition } from 'es-toolkit/array/partition';
+
 import { isManifestKey, listRestorePoints } from './readRestorePoints';
 import type { RestorePoint } from './RestorePoint';
 import type { KeyValueStorage } from '../adapters/KeyValueStorage';
@@ -10,14 +12,17 @@ export const MAX_RESTORE_POINT_BYTES = 50_000_000;
 
 /** `points` are newest first. The newest daily point and the newest other one are kept at any size. */
 export function selectKeptPoints<Point extends RestorePoint>(points: Point[]): Point[] {
-  const counts = { daily: 0, operation: 0 };
-  let totalByteCount = 0;
-  return points.filter(({ reason, byteCount }) => {
-    const kind = reason === 'daily' ? 'daily' : 'operation';
-    if (counts[kind] === (kind === 'daily' ? MAX_DAILY_POINT_COUNT : MAX_OPERATION_POINT_COUNT)) return false;
-    counts[kind] += 1;
-    totalByteCount += byteCount;
-    return counts[kind] === 1 || totalByteCount <= MAX_RESTORE_POINT_BYTES;
+  const [dailyPoints, operationPoints] = partition(points, ({ reason }) => reason === 'daily');
+  const requiredPoints = [...dailyPoints.slice(0, 1), ...operationPoints.slice(0, 1)];
+  const optionalPoints = [
+    ...dailyPoints.slice(1, MAX_DAILY_POINT_COUNT),
+    ...operationPoints.slice(1, MAX_OPERATION_POINT_COUNT),
+  ];
+  let totalByteCount = requiredPoints.reduce((sum, { byteCount }) => sum + byteCount, 0);
+  return points.filter((point) => {
+    if (!optionalPoints.includes(point)) return requiredPoints.includes(point);
+    totalByteCount += point.byteCount;
+    return totalByteCount <= MAX_RESTORE_POINT_BYTES;
   });
 }
 

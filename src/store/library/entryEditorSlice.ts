@@ -9,6 +9,7 @@ export interface EditTarget {
 }
 
 export type EditorOverlay =
+  | { type: 'recentChanges' }
   | { type: 'entry'; target: EditTarget }
   | { type: 'status'; target: EditTarget }
   | { type: 'completionDate'; animeIds: number[]; rewatchIndex?: number }

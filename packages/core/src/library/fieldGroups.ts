@@ -2,6 +2,7 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { createEntryId } from './entryId';
 import { FIELD_GROUPS, type FieldGroup, knownEntrySchema, type LibraryEntry } from './libraryEntry';
+import { setOwnProperty, spreadObjects } from '../ownProperties';
 import { formatTimestamp } from '../primitives';
 
 /** The edit time of a group that was never edited, and of imported data whose file states none. */
@@ -40,7 +41,7 @@ export function assignFields<Target extends object>(
   target: Target,
   fields: NoInfer<Partial<Target>>,
 ): Target {
-  const result = { ...target, ...fields };
+  const result = spreadObjects(target, fields);
   for (const name in fields) if (fields[name] === undefined) delete result[name];
   return result;
 }
@@ -123,7 +124,7 @@ export function getUngroupedFields(entry: LibraryEntry): Partial<LibraryEntry> {
   const fields: Record<string, unknown> = {};
   for (const name in entry) {
     const isUngrouped = name === 'fallbackTitle' || !Object.hasOwn(knownEntrySchema.shape, name);
-    if (isUngrouped) fields[name] = entry[name as keyof LibraryEntry];
+    if (isUngrouped) setOwnProperty(fields, name, entry[name as keyof LibraryEntry]);
   }
   return fields;
 }
@@ -152,7 +153,7 @@ export function assembleEntry(
       entry.originalEditTimes = { ...entry.originalEditTimes, [group]: originalEditTime };
     if (noteVersion && entry.note !== undefined) entry.noteVersion = noteVersion;
   }
-  return entry.deleted ? entry : Object.assign(entry, ungroupedFields);
+  return entry.deleted ? entry : spreadObjects(entry, ungroupedFields);
 }
 
 /** Returns the canonical form of `entry`. It also empties a tombstone of format version 1. */

@@ -9,6 +9,7 @@ import {
 } from './fieldGroups';
 import type { FieldGroup, LibraryEntry } from './libraryEntry';
 import { includesNoteVersion, joinNoteTexts, joinNoteVersions } from './noteVersions';
+import { spreadObjects } from '../ownProperties';
 
 /** A total order that every phone computes alike. The value that holds more comes last. */
 function compareValues(left: unknown, right: unknown): number {
@@ -49,7 +50,7 @@ function mergeUngroupedFields(left: LibraryEntry, right: LibraryEntry): Partial<
   const leftFields = getUngroupedFields(left);
   const rightFields = getUngroupedFields(right);
   const order = compareValues(left.updatedAt, right.updatedAt) || compareValues(leftFields, rightFields);
-  return order >= 0 ? { ...rightFields, ...leftFields } : { ...leftFields, ...rightFields };
+  return order >= 0 ? spreadObjects(rightFields, leftFields) : spreadObjects(leftFields, rightFields);
 }
 
 /**

@@ -20,6 +20,7 @@ import {
   MAX_WATCH_RECORD_COUNT,
 } from './libraryEntry';
 import { listRevertUnits } from './revertUnits';
+import { spreadObjects } from '../ownProperties';
 
 export interface RevertibleChange extends EntryChange {
   /** What was stored when the change added a removed title again. */
@@ -128,7 +129,7 @@ export function revertChange(
       if (outcome) outcomes.add(outcome);
       return version;
     },
-    { ...getUngroupedFields(before), ...getUngroupedFields(current) },
+    spreadObjects(getUngroupedFields(before), getUngroupedFields(current)),
   );
   const [outcome = 'reverted'] = outcomes;
   if (outcomes.size > 1) return { entry, outcome: 'partial' };

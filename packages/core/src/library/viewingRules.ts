@@ -172,7 +172,7 @@ export function setProgress(
   // A watched status means the whole total, so a lower progress is a title that is still being watched.
   const becomesActive = isWatchedStatus(entry.status) ? episodesTotal !== null : isAdvance;
   const nextEntry = becomesActive ? setInactiveReason(entry, undefined, context) : entry;
-  return { ...setFirstWatchLog(nextEntry, watchLog), watchedEpisodes };
+  return assignFields(setFirstWatchLog(nextEntry, watchLog), { watchedEpisodes });
 }
 
 /** Moves watched episodes to the day `date`, or makes them undated. */
@@ -198,7 +198,7 @@ export function setEpisodeDate(
   const watchedEpisodes = Math.max(viewing.watchedEpisodes, watchLog?.at(-1)?.[2] ?? 0);
   const nextEntry = rewatch
     ? updateRewatch(entry, rewatch, { watchLog, watchedEpisodes })
-    : { ...setFirstWatchLog(entry, watchLog), watchedEpisodes };
+    : assignFields(setFirstWatchLog(entry, watchLog), { watchedEpisodes });
   return countWatchRecords(nextEntry) > MAX_WATCH_RECORD_COUNT ? entry : nextEntry;
 }
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SettingsGroup } from '@/components/controls/SettingsGroup';
+import { RestorePointsRow } from '@/features/recovery';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectLastExportAt } from '@/store/backup/backupSelectors';
@@ -28,6 +29,7 @@ export function DataSection() {
       <ImportRow format="anilist" />
       <ExportRow format="mal" description={t('backup.export.malDescription')} />
       <UndoImportRow />
+      <RestorePointsRow />
       <MetadataProgress style={styles.progress} />
     </SettingsGroup>
   );

@@ -10,6 +10,7 @@ import { MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/library/libraryEntry';
 import { CompletionPrompt } from './CompletionPrompt';
 import { CompletionDateSheet } from './dates/CompletionDateSheet';
 import { EntrySheet } from './EntrySheet';
+import { RecentChangesSheet } from './RecentChangesSheet';
 import { QuickAddSheet } from './StatusSheet';
 import { UndoToast } from './UndoToast';
 
@@ -51,6 +52,8 @@ function ActiveOverlay() {
       );
     case 'completionPrompt':
       return <CompletionPrompt animeId={overlay.animeId} onClose={closeOverlay} />;
+    case 'recentChanges':
+      return <RecentChangesSheet onClose={closeOverlay} />;
     case 'entryLimit':
       return (
         <BottomSheet isDialog title={t('entry.limit.title')} onClose={closeOverlay}>

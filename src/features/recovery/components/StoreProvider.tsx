@@ -5,6 +5,7 @@ import useLatestCallback from 'use-latest-callback';
 import type { StoreLoader } from '@/storage/persistence/StoreLoader';
 
 import { useAutomaticFlush } from '../hooks/useAutomaticFlush';
+import { useDailyRestorePoint } from '../hooks/useDailyRestorePoint';
 import { LoadingScreen } from '../screens/LoadingScreen';
 import { RecoveryScreen } from '../screens/RecoveryScreen';
 
@@ -17,8 +18,9 @@ interface StoreProviderProps {
   children: ReactNode;
 }
 
-function AutomaticFlush() {
+function AutomaticWrites() {
   useAutomaticFlush();
+  useDailyRestorePoint();
   return null;
 }
 
@@ -40,7 +42,7 @@ export function StoreProvider({ loader, onSettled, RecoveryLayout, children }: S
     );
   return (
     <Provider store={loadState.store}>
-      <AutomaticFlush />
+      <AutomaticWrites />
       {children}
     </Provider>
   );

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -8,15 +9,29 @@ import { Banner } from '@/components/feedback/Banner';
 import { Icon } from '@/components/Icon';
 import { ConfirmDialog } from '@/components/sheet/ConfirmDialog';
 import type { StoreLoader } from '@/storage/persistence/StoreLoader';
+import type { SalvagedLibrary } from '@/storage/recovery/salvageLibrary';
 import type { ReadFailureReason } from '@/storage/storageErrors';
 import { colors, contentWidths, radii, spacing } from '@/theme';
 
+import { RestorePointsSheet } from '../components/RestorePointsSheet';
 import { useRecoveryScreen } from '../hooks/useRecoveryScreen';
+
+function describeSalvage(t: TFunction, { entryCount, totalCount }: SalvagedLibrary): string {
+  return totalCount === null
+    ? t('storage.recovery.recoverableOfUnknown', { count: entryCount })
+    : t('storage.recovery.recoverable', { entryCount, count: totalCount });
+}
 
 export function RecoveryScreen({ loader, reason }: { loader: StoreLoader; reason: ReadFailureReason }) {
   const { t } = useTranslation();
   const { pendingAction, failedAction, savedEntryCount, ...screen } = useRecoveryScreen(loader);
   const isPending = pendingAction !== undefined;
+  // The library of a newer version is intact, and an update opens it.
+  const canReplace = reason !== 'newerVersion';
+  const salvagedLibrary = canReplace ? screen.salvagedLibrary : undefined;
+  const canRecover = Boolean(salvagedLibrary?.entryCount);
+  const isRecoveryPreferred = canRecover && reason === 'corrupt';
+  const closeDialog = () => screen.setDialog(undefined);
 
   return (
     <SafeAreaView role="main" style={styles.screen}>
@@ -56,7 +71,37 @@ export function RecoveryScreen({ loader, reason }: { loader: StoreLoader; reason
             }
           />
         )}
+        {salvagedLibrary && (
+          <Banner
+            icon="library-outline"
+            title={describeSalvage(t, salvagedLibrary)}
+            message={
+              salvagedLibrary.unverifiedCount > 0
+                ? t('storage.recovery.unverified', { count: salvagedLibrary.unverifiedCount })
+                : undefined
+            }
+          />
+        )}
+        {canRecover && (
+          <Button
+            variant={isRecoveryPreferred ? 'primary' : 'secondary'}
+            icon="medkit-outline"
+            label={t('storage.recovery.recover')}
+            disabled={isPending}
+            onPress={() => screen.setDialog('recover')}
+          />
+        )}
+        {canReplace && screen.hasRestorePoints && (
+          <Button
+            variant="secondary"
+            icon="time-outline"
+            label={t('storage.recovery.chooseRestorePoint')}
+            disabled={isPending}
+            onPress={() => screen.setDialog('restorePoints')}
+          />
+        )}
         <Button
+          variant={isRecoveryPreferred ? 'secondary' : 'primary'}
           icon="refresh"
           label={t('common.actions.retry')}
           isBusy={pendingAction === 'retry'}
@@ -76,10 +121,23 @@ export function RecoveryScreen({ loader, reason }: { loader: StoreLoader; reason
           icon="trash-outline"
           label={t('storage.recovery.startEmpty')}
           disabled={isPending}
-          onPress={() => screen.setIsConfirmingDiscard(true)}
+          onPress={() => screen.setDialog('discard')}
         />
       </ScrollView>
-      {screen.isConfirmingDiscard && (
+      {screen.dialog === 'recover' && salvagedLibrary && (
+        <ConfirmDialog
+          title={describeSalvage(t, salvagedLibrary)}
+          message={t('storage.recovery.recoverMessage')}
+          confirmLabel={t('storage.recovery.confirmRecover')}
+          isBusy={isPending}
+          onConfirm={screen.recoverEntries}
+          onCancel={closeDialog}
+        />
+      )}
+      {screen.dialog === 'restorePoints' && (
+        <RestorePointsSheet onRestore={screen.applyRestorePoint} onClose={closeDialog} />
+      )}
+      {screen.dialog === 'discard' && (
         <ConfirmDialog
           isDestructive
           title={t('storage.recovery.confirmTitle')}
@@ -87,7 +145,7 @@ export function RecoveryScreen({ loader, reason }: { loader: StoreLoader; reason
           confirmLabel={t('storage.recovery.confirm')}
           isBusy={isPending}
           onConfirm={screen.discardLibrary}
-          onCancel={() => screen.setIsConfirmingDiscard(false)}
+          onCancel={closeDialog}
         />
       )}
     </SafeAreaView>
