@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { SYNC_FUNCTION_NAMES } from '@mitacho/core/sync/syncProtocol';
-
 import { DAY_MS } from '@mitacho/core/duration';
+import { SYNC_FUNCTION_NAMES } from '@mitacho/core/sync/syncProtocol';
 
 import { expect, expectAccessible, getButton, saveScreenshots, selectTab, stack, test } from './support';
 import { findRequestViolations, recordRequests } from './support/requestAllowList';

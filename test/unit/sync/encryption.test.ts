@@ -3,6 +3,7 @@ import { createHash, hkdfSync } from 'node:crypto';
 import { range } from 'es-toolkit';
 import * as fc from 'fast-check';
 
+import { decryptBytes } from '@/sync/encryption/cipher';
 import { decryptEntry, encryptEntry } from '@/sync/encryption/entryEncryption';
 import {
   createKeyRegistration,
@@ -10,7 +11,6 @@ import {
   generateSyncCode,
   unwrapLibraryKey,
 } from '@/sync/encryption/syncKeys';
-import { decryptBytes } from '@/sync/encryption/cipher';
 import { createTombstone } from '@mitacho/core/library/fieldGroups';
 import {
   MAX_MERGED_NOTE_LENGTH,

@@ -7,8 +7,8 @@ import { deleteCloudData, replaceSyncCode, unlinkAccount } from '@/sync/engine/s
 import { ConfirmOperationDialog } from './ConfirmOperationDialog';
 import { IconParagraph } from './IconParagraph';
 import { JoinSheet } from './JoinSheet';
-import { SyncCodeCard } from './SyncCodeCard';
 import { ResumeDialog } from './ResumeDialog';
+import { SyncCodeCard } from './SyncCodeCard';
 import { SyncCodeSheet } from './SyncCodeSheet';
 import { SyncSetupSheet } from './SyncSetupSheet';
 import { UnsentChangesWarning } from './UnsentChangesWarning';
