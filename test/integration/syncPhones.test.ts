@@ -249,6 +249,8 @@ it.each([
     expect(phoneB.getLibrary()).toEqual({ 1: 'want', 2: 'want', 3: 'want' });
     expect(phoneB.getUid()).toBe(createThunk === deleteCloudData ? '' : uid);
     expect(phoneA.getLibrary()).toEqual({ 1: 'want', 2: 'want' });
-    expect((await getEntryReference(phoneB, 3).get()).exists).toBe(false);
+    expect((await server.firestore.doc(`libraries/${uid}/entries/${buildEntry(3).id}`).get()).exists).toBe(
+      false,
+    );
   },
 );

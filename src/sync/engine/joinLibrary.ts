@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+
 import { entriesReconciled } from '@/store/library/entriesSlice';
 import { restoreEntries } from '@/store/library/restoreEntries';
 import type { AppThunk, RootState } from '@/store/storeTypes';
@@ -39,7 +41,7 @@ export function joinSharedTitles(documents: RemoteDocument[]): AppThunk {
     const confirmedVersions: ConfirmedVersion[] = [];
     for (const { animeId, entry: cloudEntry, revision } of documents) {
       const phoneEntry = library.entries[animeId];
-      if (!phoneEntry || !cloudEntry) continue;
+      if (!phoneEntry || !cloudEntry || isEqual(phoneEntry, cloudEntry)) continue;
       entries.push(joinVersions(phoneEntry, cloudEntry, syncStatus.joinChoices?.[animeId]));
       confirmedVersions.push({ cloudEntry, revision, isPending: true });
     }
