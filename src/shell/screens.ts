@@ -8,3 +8,4 @@ export { default as SearchScreen } from '@/features/search/screens/SearchScreen'
 export { default as SettingsScreen } from '@/features/settings/screens/SettingsScreen';
 export { default as StatsScreen } from '@/features/stats/screens/StatsScreen';
 export { default as StatsTitlesScreen } from '@/features/stats/screens/StatsTitlesScreen';
+export { default as TopTenScreen } from '@/features/topTen/screens/TopTenScreen';

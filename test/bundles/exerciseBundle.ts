@@ -35,7 +35,7 @@ export async function exerciseBundle(bundle: Pick<Bundle, 'name' | 'code'>): Pro
   const device: Device = { languageCode: 'en', storedItems: new Map(), pickedFileText: buildBackup() };
 
   await runBundle(bundle, device, async (app) => {
-    await app.expectView('library-entry-count', /^0\b/);
+    await app.expectView('No titles here yet');
     await app.tapView('Stats');
     await app.expectView('Finish a title to see stats');
     await app.tapView('Library');

@@ -65,8 +65,9 @@ test('Acceptance 9: Backup round trip', async ({ page }) => {
   for (const entry of entries) {
     await longPressElement(await showEntryRow(page, entry));
     await getButton(page, 'Remove from library').click();
-    await expect(page.getByTestId('library-entry-count')).toHaveText(/^0\b/);
+    await expect(page.getByTestId(`library-row-${entry.animeId}`)).toHaveCount(0);
   }
+  await expect(page.getByTestId('library-first-run')).toBeVisible();
 
   await getButton(page, 'Settings').click();
   await chooseFile(page, 'Import JSON', backup.text);

@@ -175,6 +175,7 @@ for (const intervalMs of [120, 300]) {
 
 test('a double click toggles once, and two key presses toggle twice', async ({ page }) => {
   await openApp(page, '/', [1]);
+  await getButton(page, 'More actions').dblclick();
   await getButton(page, 'Select titles').dblclick();
   const checkbox = page.getByRole('checkbox', { name: /テスト作品/ });
   await checkbox.dblclick();

@@ -149,7 +149,7 @@ test('the Content-Security-Policy blocks a request, an image and a script for an
 }) => {
   consoleErrors.allowMessages(/Content Security Policy/);
   await page.goto('/');
-  await expect(page.getByTestId('library-entry-count')).toBeVisible();
+  await expect(page.getByTestId('library-first-run')).toBeVisible();
   const blockedDirectives = await page.evaluateHandle((url) => {
     const directives: string[] = [];
     document.addEventListener('securitypolicyviolation', (event) =>

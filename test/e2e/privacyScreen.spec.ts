@@ -87,7 +87,7 @@ test('"Clear cached data" keeps the library, and "Erase everything" leaves a fre
   await saveScreenshots(page, 'privacy-erased');
 
   await getButton(page, /^Back$/).tap();
-  await expect(page.getByTestId('library-entry-count')).toHaveText(/^0\b/);
+  await expect(page.getByTestId('library-first-run')).toBeVisible();
   await page.getByTestId('tab-search').tap();
   await expect(page.getByTestId('search-input')).toHaveValue('');
   expect(await readStoredKeys(page)).toEqual([]);

@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { AnimeRow } from '@/components/anime/AnimeRow';
-import { selectEntry } from '@/store/library/librarySelectors';
+import { selectEntries, selectEntry } from '@/store/library/librarySelectors';
 import { segmentSelected } from '@/store/library/libraryViewSlice';
 
 import { advanceTime, renderApp } from './support/renderApp';
@@ -111,15 +111,18 @@ it('does not let typed progress add a title back after its removal', async () =>
   expect(selectEntry(store.getState(), 1)).toBeUndefined();
 });
 
-it('applies a bulk edit only to the titles that the search shows', async () => {
+it('keeps the selection during a search, and asks before removing it', async () => {
   const { store } = await renderLibrary();
+  pressControl('button', 'More actions');
   pressControl('button', 'Select titles');
   pressControl('button', 'Select all');
   pressControl('button', 'Search in library');
-  fireEvent.changeText(screen.getByLabelText('Title in your library'), 'ﾕﾙｷｬﾝ');
+  fireEvent.changeText(screen.getByLabelText('Title, note or tag'), 'ﾕﾙｷｬﾝ');
   pressControl('button', 'Remove');
-  expect(getEntryCount()).toHaveTextContent('0 of 2');
-  expect(selectEntry(store.getState(), 2)).toBeUndefined();
+  expect(screen.getByText('2 selected outside this list')).toBeOnTheScreen();
+  expect(selectEntries(store.getState())).toHaveLength(4);
+  pressControl('button', 'Remove 3 titles');
+  expect(selectEntries(store.getState())).toMatchObject([{ animeId: 3 }]);
 });
 
 it('applies the title language and the app language from Settings', async () => {

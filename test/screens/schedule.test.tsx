@@ -172,7 +172,8 @@ test('a Watching row shows the next episode and the unwatched count', async () =
   await renderSchedule({ path: '/' });
   fireEvent.press(screen.getByTestId('library-segment-watching'));
   await screen.findByTestId('airing-status');
-  expect(screen.getByTestId('library-row-1')).toHaveTextContent(/2 behind.*Ep\. 5 · Sat 23:00/);
+  expect(screen.getByTestId('library-row-1')).toHaveTextContent(/Next: Ep\. 5 · Sat 23:00.*2 behind/);
   await resumeAt('2027-01-09 23:30');
-  expect(screen.getByTestId('airing-status')).toHaveTextContent('3 behind');
+  expect(screen.getByTestId('library-row-1')).toHaveTextContent(/3 behind/);
+  expect(screen.queryByTestId('airing-status')).toBeNull();
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COVER_ASPECT_RATIO, radii, spacing } from '@/theme';
+import { COVER_ASPECT_RATIO, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 import { AppText } from '../AppText';
 import { cardStyles } from '../Card';
@@ -21,7 +21,19 @@ export interface AnimeCardProps extends Omit<TouchableProps, 'children'> {
   actions?: ReactNode;
 }
 
+interface AnimeRowProps extends AnimeCardProps {
+  /** A smaller cover and tighter lines, with the last line at the bottom of the card. */
+  isCompact?: boolean;
+  /** Drawn over the top of the cover. */
+  badge?: ReactNode;
+  /** An absolutely positioned control above the main touch target. */
+  overlay?: ReactNode;
+}
+
 export function AnimeRow({
+  isCompact,
+  badge,
+  overlay,
   anime,
   title,
   isSelected,
@@ -30,19 +42,24 @@ export function AnimeRow({
   style,
   testID,
   ...props
-}: AnimeCardProps) {
+}: AnimeRowProps) {
   return (
     <View testID={testID} style={[cardStyles.surface, styles.row, isSelected && cardStyles.selected, style]}>
-      <Touchable {...props} style={styles.main}>
-        <CoverImage anime={anime} style={styles.cover} />
-        <View style={styles.text}>
+      <Touchable
+        {...props}
+        style={[styles.main, isCompact && [styles.compactMain, !actions && styles.withoutActions]]}
+      >
+        <CoverImage anime={anime} style={isCompact ? styles.compactCover : styles.cover} />
+        <View style={[styles.text, isCompact && styles.compactText]}>
           <AppText variant="label" numberOfLines={2}>
             {title}
           </AppText>
           {children}
         </View>
+        {badge && <View style={styles.badge}>{badge}</View>}
       </Touchable>
-      {actions && <View style={styles.actions}>{actions}</View>}
+      {overlay}
+      {actions && <View style={isCompact ? styles.compactActions : styles.actions}>{actions}</View>}
     </View>
   );
 }
@@ -80,5 +97,12 @@ const styles = StyleSheet.create({
   cover: { width: COVER_WIDTH },
   text: { flex: 1, gap: 6 },
   actions: { justifyContent: 'center', gap: spacing.sm, paddingRight: 10 },
+  compactMain: { alignItems: 'flex-start', gap: 10, padding: spacing.sm, paddingRight: spacing.xs },
+  // Lines keep their width, and so the row its height, while the actions are hidden.
+  withoutActions: { paddingRight: MIN_TOUCH_SIZE + spacing.md },
+  compactCover: { width: 58 },
+  compactText: { alignSelf: 'stretch', gap: 2 },
+  compactActions: { justifyContent: 'space-between', paddingRight: spacing.sm, paddingBottom: spacing.sm },
+  badge: { position: 'absolute', top: 10, left: 10 },
   skeletonList: { gap: spacing.md },
 });

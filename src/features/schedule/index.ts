@@ -1,3 +1,3 @@
 export { AiringStatus } from './components/AiringStatus';
-export { useNextAiringTimes } from './hooks/useNextAiringTimes';
+export { CatchUpButton } from './components/CatchUpButton';
 export { useScheduleRefresh } from './hooks/useScheduleRefresh';

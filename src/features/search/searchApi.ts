@@ -2,7 +2,7 @@ import { baseApi } from '@/store/api/baseApi';
 import { createQueryFn } from '@/store/api/queries';
 import type { SearchRequest } from '@mitacho/core/catalogue/catalogueApi';
 
-export const { searchAnime, getSearchFacets, getPopularAnime } = baseApi.injectEndpoints({
+export const { searchAnime, getSearchFacets } = baseApi.injectEndpoints({
   endpoints: (build) => ({
     searchAnime: build.query({
       queryFn: createQueryFn(({ animeApi, options }, request: SearchRequest) =>
@@ -11,9 +11,6 @@ export const { searchAnime, getSearchFacets, getPopularAnime } = baseApi.injectE
     }),
     getSearchFacets: build.query({
       queryFn: createQueryFn(({ animeApi, options }) => animeApi.getSearchFacets(options)),
-    }),
-    getPopularAnime: build.query({
-      queryFn: createQueryFn(({ animeApi, options }) => animeApi.getPopularAnime(options)),
     }),
   }),
 }).endpoints;

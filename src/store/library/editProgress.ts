@@ -1,3 +1,4 @@
+import type { EntryEdit } from '@mitacho/core/library/entryRules';
 import { getCurrentProgress, isReadyToComplete } from '@mitacho/core/library/progress';
 
 import { editEntries } from './editEntries';
@@ -20,15 +21,34 @@ export function commitProgressDraft(): AppThunk {
 }
 
 /** Sets the progress, and asks "Mark completed?" when this edit is the one that reaches the total. */
-export function setProgress(target: EditTarget, watchedEpisodes: number, isDated = false): AppThunk {
+function applyProgressEdit(target: EditTarget, edit: Extract<EntryEdit, { type: 'progress' }>): AppThunk {
   return (dispatch, getState) => {
     const previousEntry = selectEntry(getState(), target.animeId);
-    dispatch(editEntries([target], { type: 'progress', watchedEpisodes, isDated }));
+    dispatch(editEntries([target], edit));
     const entry = selectEntry(getState(), target.animeId);
     const { episodesTotal } = getTitleContext(getState(), target);
     if (entry && entry !== previousEntry && isReadyToComplete(entry, episodesTotal)) {
       dispatch(overlayOpened({ type: 'completionPrompt', animeId: target.animeId }));
     }
+  };
+}
+
+export function setProgress(target: EditTarget, watchedEpisodes: number, isDated = false): AppThunk {
+  return applyProgressEdit(target, { type: 'progress', watchedEpisodes, isDated });
+}
+
+/** Logs every episode up to `episodeNumber` as watched today. */
+export function catchUpProgress(target: EditTarget, episodeNumber: number): AppThunk {
+  return (dispatch, _getState, { haptics }) => {
+    haptics.playImpact();
+    dispatch(
+      applyProgressEdit(target, {
+        type: 'progress',
+        watchedEpisodes: episodeNumber,
+        isDated: true,
+        isCatchUp: true,
+      }),
+    );
   };
 }
 

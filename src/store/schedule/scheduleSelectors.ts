@@ -1,11 +1,15 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { createAirings } from '@mitacho/core/schedule/airings';
-import { createTitleTimelines, getAiringProgress } from '@mitacho/core/schedule/titleTimeline';
+import {
+  type AiringProgress,
+  createTitleTimelines,
+  getAiringProgress,
+} from '@mitacho/core/schedule/titleTimeline';
 
 import type { RootState } from '../storeTypes';
 
-type StartMsByAnimeId = ReadonlyMap<number, number>;
+type ValueByAnimeId = ReadonlyMap<number, number>;
 
 export const selectScheduleFetchedAt = (state: RootState) => state.scheduleCache.fetchedAt;
 export const selectChannelFilter = (state: RootState) => state.scheduleFilter.channelFilter;
@@ -23,19 +27,29 @@ export const selectTitleTimelines = createSelector(
   createTitleTimelines,
 );
 
-function hasSameEntries(left: StartMsByAnimeId, right: StartMsByAnimeId): boolean {
+function hasSameEntries(left: ValueByAnimeId, right: ValueByAnimeId): boolean {
   return left.size === right.size && [...left].every(([animeId, startMs]) => right.get(animeId) === startMs);
 }
 
-/** The start of each title's next episode. The result keeps its identity while `nowMs` changes none of them. */
-export const selectNextAiringTimes = createSelector(
-  [selectTitleTimelines, (_state: RootState, nowMs: number) => nowMs],
-  (timelines, nowMs): StartMsByAnimeId =>
-    new Map(
-      [...timelines].flatMap(([animeId, timeline]) => {
-        const { nextAiring } = getAiringProgress(timeline, nowMs);
-        return nextAiring ? [[animeId, nextAiring.startMs]] : [];
-      }),
-    ),
-  { memoize: lruMemoize, argsMemoize: lruMemoize, memoizeOptions: { resultEqualityCheck: hasSameEntries } },
+/** The result keeps its identity while `nowMs` changes none of its values. */
+function createAiringValueSelector(getValue: (progress: AiringProgress) => number | null) {
+  return createSelector(
+    [selectTitleTimelines, (_state: RootState, nowMs: number) => nowMs],
+    (timelines, nowMs): ValueByAnimeId =>
+      new Map(
+        [...timelines].flatMap(([animeId, timeline]) => {
+          const value = getValue(getAiringProgress(timeline, nowMs));
+          return value === null ? [] : [[animeId, value]];
+        }),
+      ),
+    { memoize: lruMemoize, argsMemoize: lruMemoize, memoizeOptions: { resultEqualityCheck: hasSameEntries } },
+  );
+}
+
+/** The start of each title's next episode. */
+export const selectNextAiringTimes = createAiringValueSelector(
+  ({ nextAiring }) => nextAiring?.startMs ?? null,
+);
+export const selectAiredEpisodeCounts = createAiringValueSelector(
+  ({ airedEpisodeCount }) => airedEpisodeCount,
 );

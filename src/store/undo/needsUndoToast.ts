@@ -5,7 +5,8 @@ import { countFinishedRewatches, getCurrentProgress } from '@mitacho/core/librar
 /** A score, a note or a step of one episode shows in its own control, unless it also changed the status. */
 export function needsUndoToast(edit: EntryEdit, changes: EntryChange[]): boolean {
   if (edit.type === 'score' || edit.type === 'note') return false;
-  if (edit.type !== 'progress') return true;
+  // The catch-up button disappears when it is tapped.
+  if (edit.type !== 'progress' || edit.isCatchUp) return true;
   return changes.some(
     ({ previousEntry, entry }) =>
       previousEntry?.status !== entry.status ||

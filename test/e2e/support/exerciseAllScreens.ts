@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { TITLE_PAGE_COUNT } from '@mitacho/core/catalogue/titlePage';
 
 import { expect } from './fixtures';
-import { getButton, selectTab } from './locators';
+import { chooseLibraryAction, getButton, selectTab } from './locators';
 import { buildBackupJson } from '../../fakes/backupBuilders';
 import { buildEntry } from '../../fakes/builders';
 
@@ -49,11 +49,11 @@ async function exerciseLibrary(page: Page) {
   await selectTab(page, 'library-segment-watching');
   await tapButton(page, /^\+1 episode/);
   await tapButton(page, 'Search in library');
-  await page.getByLabel('Title in your library').fill('frieren');
+  await page.getByLabel('Title, note or tag').fill('frieren');
   await tapButton(page, 'Close library search');
-  await tapButton(page, 'Show as posters');
-  await tapButton(page, 'Show as list');
-  await tapButton(page, /^Sort:/);
+  await chooseLibraryAction(page, 'Show as posters');
+  await chooseLibraryAction(page, 'Show as list');
+  await chooseLibraryAction(page, /^Sort:/);
   await tapOption(page, 'Next airing');
   await page.keyboard.press('Escape');
   await tapButton(page, /^Edit/);

@@ -3,4 +3,4 @@ export { expect, test } from './fixtures';
 export { saveScreenshots } from './saveScreenshots';
 export { stack } from './stack';
 export { dispatchTouchGesture, longPressElement, startTapSeries, swipeElement } from './touch';
-export { getButton, selectTab } from './locators';
+export { chooseLibraryAction, getButton, selectTab } from './locators';

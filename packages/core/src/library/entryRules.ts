@@ -37,7 +37,7 @@ import { formatTimestamp } from '../primitives';
 export type EntryEdit =
   | { type: 'status'; status: LibraryStatus }
   /** Applies to the active rewatch when there is one. `isDated` logs the added episodes today. */
-  | { type: 'progress'; watchedEpisodes: number; isDated?: boolean }
+  | { type: 'progress'; watchedEpisodes: number; isDated?: boolean; isCatchUp?: boolean }
   /** With `includesFinish`, the finish date of that viewing becomes `date` too. */
   | { type: 'episodeDate'; range: EpisodeRange; date: string | null; includesFinish?: boolean }
   | { type: 'startDate'; date: PartialDate | null }

@@ -1,20 +1,17 @@
 import { isKanji, toKatakana } from 'wanakana';
 
+import { getLastEditTime, OLDEST_EDIT_TIME } from './fieldGroups';
+import { getEpisodesBehind, getMinutesLeft, type LibraryContext } from './libraryContext';
 import type { LibraryEntry } from './libraryEntry';
+import { getCurrentProgress } from './progress';
 import type { SortKey, SortOrder } from './sortOrder';
-import {
-  type AnimeCache,
-  getPreferredTitle,
-  type MetadataByAnimeId,
-  type TitleLanguage,
-} from '../catalogue/anime';
+import { type AnimeCache, getPreferredTitle, type TitleLanguage } from '../catalogue/anime';
 import { getSeasonIndex } from '../catalogue/season';
 import { normalizeText } from '../search/normalizeText';
 
-export interface SortContext {
-  metadata: MetadataByAnimeId;
-  titleLanguage: TitleLanguage;
-  nextAiringMsByAnimeId?: ReadonlyMap<number, number>;
+/** Padding puts "Season 2" before "Season 10". */
+function padNumbers(text: string): string {
+  return text.replace(/\d+/g, (digits) => digits.padStart(6, '0'));
 }
 
 /** A title that starts with a kanji is sorted by its reading, as in a Japanese dictionary. */
@@ -23,29 +20,44 @@ function getTitleSortValue(anime: AnimeCache, titleLanguage: TitleLanguage): str
   const reading = isKanji(title.charAt(0))
     ? normalizeText(toKatakana(anime.titleRomaji.toLowerCase()))
     : title;
-  // Padding puts "Season 2" before "Season 10".
-  return reading.replace(/\d+/g, (digits) => digits.padStart(6, '0'));
+  return padNumbers(reading);
 }
 
-function getSortValue(entry: LibraryEntry, key: SortKey, context: SortContext): string | number | undefined {
+/** An import without dates leaves `OLDEST_EDIT_TIME`, which means "unknown". */
+export function getKnownTime(timestamp: string): string | undefined {
+  return timestamp === OLDEST_EDIT_TIME ? undefined : timestamp;
+}
+
+function getSortValue(
+  entry: LibraryEntry,
+  key: SortKey,
+  context: LibraryContext,
+): string | number | undefined {
   const anime = context.metadata[entry.animeId];
   switch (key) {
     case 'updated':
-      return entry.updatedAt;
+      return getKnownTime(getLastEditTime(entry));
     case 'added':
-      return entry.addedAt;
+      return getKnownTime(entry.addedAt);
     case 'title':
-      return anime && getTitleSortValue(anime, context.titleLanguage);
+      if (anime) return getTitleSortValue(anime, context.titleLanguage);
+      return entry.fallbackTitle && padNumbers(normalizeText(entry.fallbackTitle));
     case 'season':
       return anime?.year ? getSeasonIndex({ year: anime.year, season: anime.season ?? 'winter' }) : undefined;
     case 'progress':
-      return anime?.episodesTotal ? entry.watchedEpisodes / anime.episodesTotal : undefined;
+      return anime?.episodesTotal
+        ? getCurrentProgress(entry, anime.episodesTotal) / anime.episodesTotal
+        : undefined;
     case 'score':
       return entry.userScore;
     case 'completed':
       return entry.completedAt ?? undefined;
     case 'nextAiring':
-      return context.nextAiringMsByAnimeId?.get(entry.animeId);
+      return context.nextAiringMsByAnimeId.get(entry.animeId);
+    case 'episodesBehind':
+      return getEpisodesBehind(entry, context);
+    case 'timeLeft':
+      return getMinutesLeft(entry, anime);
   }
 }
 
@@ -53,7 +65,7 @@ function getSortValue(entry: LibraryEntry, key: SortKey, context: SortContext): 
 export function sortEntries(
   entries: readonly LibraryEntry[],
   { key, direction }: SortOrder,
-  context: SortContext,
+  context: LibraryContext,
 ): LibraryEntry[] {
   const sign = direction === 'asc' ? 1 : -1;
   return entries

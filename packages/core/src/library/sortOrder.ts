@@ -9,6 +9,8 @@ export const SORT_KEYS = [
   'score',
   'completed',
   'nextAiring',
+  'episodesBehind',
+  'timeLeft',
 ] as const;
 
 export const sortOrderSchema = z.object({ key: z.enum(SORT_KEYS), direction: z.enum(['asc', 'desc']) });

@@ -1,34 +1,101 @@
 import { useRouter } from 'expo-router';
-import { memo } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
+import { OptionRow } from '@/components/controls/OptionRow';
+import { Icon } from '@/components/Icon';
+import { BottomSheet } from '@/components/sheet/BottomSheet';
+import { useLayout } from '@/hooks/useLayout';
+import { spacing } from '@/theme';
 
-interface HeaderActionsProps {
-  isSearchOpen: boolean;
-  onToggleSearch: () => void;
-}
+import { FilterSheet } from './FilterSheet';
+import { SortSheet } from './SortSheet';
+import { TagListSheet } from './TagListSheet';
+import { type LibrarySheetName, useLibraryActions } from '../hooks/useLibraryActions';
+import type { LibraryScreenModel } from '../hooks/useLibraryScreen';
 
-export const HeaderActions = memo(function HeaderActions({
-  isSearchOpen,
-  onToggleSearch,
-}: HeaderActionsProps) {
+/** From this width, a fifth button fits beside the title. */
+const REGULAR_PHONE_WIDTH = 375;
+const BUTTON_COUNTS = { smallPhone: 2, phone: 3, wide: 6 };
+
+/** The first actions are buttons, as many as fit, and the others are in a menu. */
+export function HeaderActions({ model }: { model: LibraryScreenModel }) {
   const { t } = useTranslation();
   const router = useRouter();
+  const { isWide, contentWidth, fontScale } = useLayout();
+  const [openSheet, setOpenSheet] = useState<LibrarySheetName | 'menu'>();
+  const closeSheet = () => setOpenSheet(undefined);
+  const actions = useLibraryActions(model, setOpenSheet);
+  const { activeStatus, listedEntries, query, selection } = model;
+  const isNarrow = selection.selectedIds !== null || contentWidth < REGULAR_PHONE_WIDTH * fontScale;
+  const buttonCount = isNarrow ? BUTTON_COUNTS.smallPhone : BUTTON_COUNTS[isWide ? 'wide' : 'phone'];
+
   return (
-    <>
-      <IconButton
-        variant={isSearchOpen ? 'tinted' : 'outlined'}
-        icon={isSearchOpen ? 'close' : 'search'}
-        label={t(isSearchOpen ? 'library.search.close' : 'library.search.open')}
-        onPress={onToggleSearch}
-      />
-      <IconButton
-        variant="outlined"
-        icon="settings-outline"
-        label={t('settings.title')}
-        onPress={() => router.navigate('/settings')}
-      />
-    </>
+    <View style={styles.actions}>
+      {actions.slice(0, buttonCount).map(({ id, icon, label, isActive, isDisabled, onPress }) => (
+        <IconButton
+          key={id}
+          variant={isActive ? 'tinted' : 'plain'}
+          icon={icon}
+          iconSize={21}
+          label={label}
+          disabled={isDisabled}
+          onPress={onPress}
+        />
+      ))}
+      {selection.selectedIds ? (
+        <Button variant="text" label={t('common.actions.done')} onPress={selection.stopSelection} />
+      ) : (
+        <>
+          <IconButton
+            icon="ellipsis-horizontal-circle-outline"
+            iconSize={23}
+            label={t('library.menu')}
+            onPress={() => setOpenSheet('menu')}
+          />
+          <IconButton
+            icon="settings-outline"
+            iconSize={21}
+            label={t('settings.title')}
+            onPress={() => router.navigate('/settings')}
+          />
+        </>
+      )}
+      {openSheet === 'menu' && (
+        <BottomSheet title={t('library.menu')} onClose={closeSheet}>
+          <View>
+            {actions.slice(buttonCount).map(({ id, icon, label, isDisabled, onPress }) => (
+              <OptionRow
+                key={id}
+                role="button"
+                label={label}
+                leading={<Icon name={icon} color="accentText" />}
+                disabled={isDisabled}
+                onPress={() => {
+                  closeSheet();
+                  onPress();
+                }}
+              />
+            ))}
+          </View>
+        </BottomSheet>
+      )}
+      {openSheet === 'sort' && <SortSheet status={activeStatus} onClose={closeSheet} />}
+      {openSheet === 'filter' && (
+        <FilterSheet
+          filter={query.filter}
+          matchCount={listedEntries.length}
+          onChange={query.setFilter}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'tags' && <TagListSheet onTagReplaced={query.replaceFilterTag} onClose={closeSheet} />}
+    </View>
   );
-});
+}
+
+// The margin aligns the last icon, rather than its touch target, with the gutter.
+const styles = StyleSheet.create({ actions: { flexDirection: 'row', marginRight: -spacing.sm } });

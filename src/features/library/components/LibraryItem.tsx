@@ -3,28 +3,37 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { type AnimeCardProps, AnimeRow } from '@/components/anime/AnimeRow';
-import { PosterCard } from '@/components/anime/PosterCard';
-import { AppText } from '@/components/AppText';
+import { CoverAction, PosterCard } from '@/components/anime/PosterCard';
 import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
-import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { Icon } from '@/components/Icon';
 import { Tag } from '@/components/Tag';
 import { useEntryEditor } from '@/features/entry';
-import { AiringStatus } from '@/features/schedule';
-import { useFormatters } from '@/hooks/useFormatters';
+import { AiringStatus, CatchUpButton } from '@/features/schedule';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useAppDispatch } from '@/hooks/useStore';
 import { stepProgress } from '@/store/library/editProgress';
 import type { LibraryLayout } from '@/store/library/libraryViewSlice';
-import { spacing, statusColorNames } from '@/theme';
-import { isWatchedStatus, type LibraryEntry } from '@mitacho/core/library/libraryEntry';
+import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+import { isWatchedStatus, type LibraryEntry, type LibraryStatus } from '@mitacho/core/library/libraryEntry';
+import type { SortKey } from '@mitacho/core/library/sortOrder';
+import { getUnwatchedEpisodeCount } from '@mitacho/core/schedule/titleTimeline';
 
-export const ITEM_MARGIN = 5;
+import { AnnotationLine, FactsLine, ProgressLine } from './ItemLines';
+
+export const ITEM_MARGIN = 4;
+
+/** The space that the progress line leaves for the catch-up button above it. */
+const CATCH_UP_WIDTH = 92;
+const CHECK_MARK_SIZE = 24;
 
 interface LibraryItemProps {
   animeId: number;
+  /** Differs from the entry's status for a rewatch in Watching. */
+  segment: LibraryStatus;
   layout: LibraryLayout;
+  sortKey: SortKey;
+  airedEpisodeCount: number | null;
   /** Undefined outside bulk selection. */
   isSelected: boolean | undefined;
   onToggleSelection: (animeId: number) => void;
@@ -33,7 +42,10 @@ interface LibraryItemProps {
 
 export const LibraryItem = memo(function LibraryItem({
   animeId,
+  segment,
   layout,
+  sortKey,
+  airedEpisodeCount,
   isSelected,
   onToggleSelection,
   onBeforeIncrement,
@@ -41,35 +53,11 @@ export const LibraryItem = memo(function LibraryItem({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const openDetail = useOpenDetail();
-  const { formatSeason } = useFormatters();
-  const { entry, anime, title, openEntrySheet } = useEntryEditor({ animeId });
+  const { entry, anime, episodesTotal, title, openEntrySheet } = useEntryEditor({ animeId });
   if (!entry) return null;
 
   const isSelecting = isSelected !== undefined;
-  const episodesTotal = anime?.episodesTotal;
-  const actions = (
-    <>
-      {entry.status === 'watching' && (
-        <Button
-          label="+1"
-          aria-label={t('library.addEpisode', { title })}
-          style={styles.incrementButton}
-          isRepeatable
-          onPress={() => {
-            onBeforeIncrement(entry);
-            dispatch(stepProgress({ animeId }, 1));
-          }}
-        />
-      )}
-      <IconButton
-        icon="ellipsis-horizontal"
-        color="secondaryText"
-        iconSize={20}
-        label={t('entry.edit', { title })}
-        onPress={openEntrySheet}
-      />
-    </>
-  );
+  const isGrid = layout === 'grid';
   const cardProps: AnimeCardProps = {
     anime,
     title,
@@ -82,9 +70,39 @@ export const LibraryItem = memo(function LibraryItem({
           isSelected,
           onPress: () => onToggleSelection(animeId),
         }
-      : { actions, onPress: () => openDetail(animeId), onLongPress: openEntrySheet }),
+      : { onPress: () => openDetail(animeId), onLongPress: openEntrySheet }),
   };
 
+  const editButton = (
+    <IconButton
+      icon="ellipsis-horizontal"
+      color={isGrid ? 'bodyText' : 'secondaryText'}
+      iconSize={20}
+      label={t('entry.edit', { title })}
+      onPress={openEntrySheet}
+    />
+  );
+  const incrementButton = segment === 'watching' && (
+    <Button
+      label="+1"
+      aria-label={t('library.addEpisode', { title })}
+      style={styles.incrementButton}
+      isRepeatable
+      onPress={() => {
+        onBeforeIncrement(entry);
+        dispatch(stepProgress({ animeId }, 1));
+      }}
+    />
+  );
+  const unwatchedCount = getUnwatchedEpisodeCount(entry, airedEpisodeCount, episodesTotal);
+  const catchUpButton = !isSelecting && unwatchedCount > 0 && (
+    <CatchUpButton
+      animeId={animeId}
+      episodeCount={unwatchedCount}
+      style={isGrid ? styles.posterCatchUp : styles.rowCatchUp}
+      onBeforeCatchUp={() => onBeforeIncrement(entry)}
+    />
+  );
   const score = entry.userScore !== undefined && (
     <Tag
       icon="star"
@@ -94,54 +112,75 @@ export const LibraryItem = memo(function LibraryItem({
     />
   );
   const checkMark = isSelecting && (
-    <Icon
-      name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-      color={isSelected ? 'accentText' : 'secondaryText'}
-    />
+    <CoverAction style={[styles.corner, styles.checkMark]}>
+      <Icon
+        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        size={CHECK_MARK_SIZE}
+        color={isSelected ? 'accentText' : 'secondaryText'}
+      />
+    </CoverAction>
   );
-  const progress = (
+  const lines = (
     <>
-      <View style={styles.line}>
-        <AppText variant="captionBold" color="bodyText" style={styles.progressText}>
-          {`${entry.watchedEpisodes} / ${episodesTotal ?? '?'}`}
-        </AppText>
-        {checkMark}
-      </View>
-      <ProgressBar
-        fraction={episodesTotal ? entry.watchedEpisodes / episodesTotal : 0}
-        color={entry.inactiveReason ? 'secondaryText' : statusColorNames[entry.status]}
+      <FactsLine entry={entry} anime={anime} sortKey={sortKey} />
+      {!isWatchedStatus(entry.status) && entry.inactiveReason !== 'dropped' && (
+        <AiringStatus animeId={animeId} />
+      )}
+      {!isGrid && <AnnotationLine entry={entry} />}
+      <ProgressLine
+        entry={entry}
+        episodesTotal={episodesTotal}
+        segment={segment}
+        style={!isGrid && catchUpButton && styles.besideCatchUp}
       />
     </>
   );
 
-  if (layout === 'grid') {
+  if (isGrid) {
+    const actions = (
+      <>
+        <CoverAction style={styles.corner}>{editButton}</CoverAction>
+        {catchUpButton}
+        {incrementButton}
+      </>
+    );
     return (
-      <PosterCard {...cardProps} badges={score}>
-        {progress}
+      <PosterCard {...cardProps} badges={score} actions={checkMark || actions}>
+        {lines}
       </PosterCard>
     );
   }
-  const facts = anime
-    ? [formatSeason(anime), anime.mediaType && t(`common.mediaType.${anime.mediaType}`)]
-    : [];
+  const actions = !isSelecting && (
+    <>
+      {editButton}
+      {incrementButton}
+    </>
+  );
   return (
-    <AnimeRow {...cardProps}>
-      <View style={styles.line}>
-        {score}
-        <AppText variant="caption" color="secondaryText" numberOfLines={1} style={styles.facts}>
-          {facts.filter(Boolean).join(' · ')}
-        </AppText>
-      </View>
-      {!isWatchedStatus(entry.status) && <AiringStatus animeId={animeId} />}
-      {progress}
+    <AnimeRow {...cardProps} isCompact badge={score} overlay={checkMark || catchUpButton} actions={actions}>
+      {lines}
     </AnimeRow>
   );
 });
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, margin: ITEM_MARGIN },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  facts: { flexShrink: 1 },
-  progressText: { flex: 1, fontVariant: ['tabular-nums'] },
   incrementButton: { paddingHorizontal: 0 },
+  corner: { position: 'absolute', top: 6, right: 6 },
+  checkMark: {
+    width: CHECK_MARK_SIZE,
+    height: CHECK_MARK_SIZE,
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    pointerEvents: 'none',
+  },
+  rowCatchUp: {
+    position: 'absolute',
+    right: MIN_TOUCH_SIZE + 2 * spacing.sm,
+    bottom: 0,
+    justifyContent: 'flex-end',
+    paddingBottom: spacing.sm,
+  },
+  posterCatchUp: { flexShrink: 1, alignSelf: 'flex-end', justifyContent: 'flex-end', marginRight: 'auto' },
+  besideCatchUp: { minHeight: 23, marginRight: CATCH_UP_WIDTH },
 });

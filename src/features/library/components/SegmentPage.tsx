@@ -9,11 +9,13 @@ import { useLayout } from '@/hooks/useLayout';
 import { useListRenderProps } from '@/hooks/useListRenderProps';
 import { useAppSelector } from '@/hooks/useStore';
 import { spacing, TOAST_CLEARANCE } from '@/theme';
+import type { LibraryContext } from '@mitacho/core/library/libraryContext';
 import type { LibraryEntry, LibraryStatus } from '@mitacho/core/library/libraryEntry';
+import type { SortKey } from '@mitacho/core/library/sortOrder';
 
 import { EmptySegment, NoMatches } from './EmptySegment';
 import { ITEM_MARGIN, LibraryItem } from './LibraryItem';
-import { RandomPickButton } from './RandomPickButton';
+import { TopTenStrip } from './TopTenStrip';
 import type { MatchingIds } from '../hooks/useLibraryQuery';
 import { useSegmentList } from '../hooks/useSegmentList';
 import type { ListItem } from '../utils/buildListItems';
@@ -25,15 +27,18 @@ const setItemSpan: FlashListProps<ListItem>['overrideItemLayout'] = (layout, ite
   layout.span = typeof item === 'number' ? 1 : columnCount;
 };
 
-interface SelectionProps {
+interface SegmentProps {
+  context: LibraryContext;
   status: LibraryStatus;
   selectedIds: ReadonlySet<number> | null;
   onToggleSelection: (animeId: number) => void;
 }
 
-interface SegmentListProps extends SelectionProps {
+interface SegmentListProps extends SegmentProps {
   items: ListItem[];
   arrangementKey: string;
+  sortKey: SortKey;
+  hasQuery: boolean;
   pinEntry: (entry: LibraryEntry) => void;
 }
 
@@ -41,6 +46,9 @@ const SegmentList = memo(function SegmentList({
   status,
   items,
   arrangementKey,
+  sortKey,
+  hasQuery,
+  context: { airedEpisodeCountByAnimeId },
   pinEntry,
   selectedIds,
   onToggleSelection,
@@ -48,6 +56,7 @@ const SegmentList = memo(function SegmentList({
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const arrangementKeyRef = useRef(arrangementKey);
+  const firstVisibleIndexRef = useRef(0);
   const layout = useAppSelector((state) => state.libraryView.layout);
   const { listColumnCount, posterColumnCount } = useLayout();
   const listRenderProps = useListRenderProps();
@@ -62,18 +71,33 @@ const SegmentList = memo(function SegmentList({
       typeof item === 'number' ? (
         <LibraryItem
           animeId={item}
+          segment={status}
           layout={layout}
+          sortKey={sortKey}
+          airedEpisodeCount={airedEpisodeCountByAnimeId.get(item) ?? null}
           isSelected={selectedIds?.has(item)}
           onToggleSelection={onToggleSelection}
           onBeforeIncrement={pinEntry}
         />
       ) : (
         <View style={styles.heading}>
-          <SectionHeading title={t(`common.inactiveReason.${item}`)} />
+          <SectionHeading
+            title={item === 'rewatching' ? t('library.rewatching') : t(`common.inactiveReason.${item}`)}
+          />
         </View>
       ),
-    [layout, onToggleSelection, pinEntry, selectedIds, t],
+    [airedEpisodeCountByAnimeId, layout, onToggleSelection, pinEntry, selectedIds, sortKey, status, t],
   );
+
+  function recordScrollPosition() {
+    firstVisibleIndexRef.current = listRef.current?.getFirstVisibleIndex() ?? 0;
+  }
+
+  // A change of `layout` mounts a new list, which continues at the title that the previous one showed first.
+  function restoreScrollPosition() {
+    const index = firstVisibleIndexRef.current;
+    if (index > 0) void listRef.current?.scrollToIndex({ index });
+  }
 
   return (
     <FlashList
@@ -91,14 +115,14 @@ const SegmentList = memo(function SegmentList({
       keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        status === 'want' && !selectedIds && items.length > 1 ? <RandomPickButton items={items} /> : null
-      }
+      ListHeaderComponent={status === 'favourite' && !hasQuery && !selectedIds ? <TopTenStrip /> : null}
+      onScroll={recordScrollPosition}
+      onLoad={restoreScrollPosition}
     />
   );
 });
 
-interface SegmentPageProps extends SelectionProps {
+interface SegmentPageProps extends SegmentProps {
   matchingIds: MatchingIds;
   queryKey: string;
   onClearQuery: () => void;
@@ -110,10 +134,11 @@ export const SegmentPage = memo(function SegmentPage({
   onClearQuery,
   ...props
 }: SegmentPageProps) {
-  const { hasEntries, ...list } = useSegmentList(props.status, matchingIds, queryKey);
-  if (list.items.length > 0) return <SegmentList {...props} {...list} />;
+  const { hasEntries, ...list } = useSegmentList(props.status, matchingIds, queryKey, props.context);
+  if (list.items.length > 0) return <SegmentList {...props} {...list} hasQuery={matchingIds !== null} />;
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      {props.status === 'favourite' && !matchingIds && !props.selectedIds && <TopTenStrip />}
       {hasEntries ? <NoMatches onClearQuery={onClearQuery} /> : <EmptySegment status={props.status} />}
     </ScrollView>
   );

@@ -3,68 +3,119 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/controls/Button';
+import { Touchable, type TouchableProps } from '@/components/controls/Touchable';
+import { Banner } from '@/components/feedback/Banner';
+import { Icon, type IconName } from '@/components/Icon';
+import { ConfirmDialog } from '@/components/sheet/ConfirmDialog';
 import { StatusSheet } from '@/features/entry';
-import { spacing } from '@/theme';
+import { type ColorName, COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE } from '@/theme';
 import { isWatchedStatus, type LibraryStatus } from '@mitacho/core/library/libraryEntry';
 
+import { BulkTagSheet } from './BulkTagSheet';
 import type { BulkSelection } from '../hooks/useBulkSelection';
+
+interface ToolbarButtonProps extends Pick<TouchableProps, 'disabled' | 'onPress'> {
+  icon: IconName;
+  label: string;
+  color?: ColorName;
+}
+
+function ToolbarButton({ icon, label, color = 'accentText', ...props }: ToolbarButtonProps) {
+  return (
+    <Touchable aria-label={label} {...props} style={styles.button}>
+      <Icon name={icon} color={color} />
+      <AppText variant="badge" color={color} maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
 
 export function SelectionToolbar({ status, selection }: { status: LibraryStatus; selection: BulkSelection }) {
   const { t } = useTranslation();
-  const [isStatusSheetOpen, setIsStatusSheetOpen] = useState(false);
-  const { selectedCount, isAllSelected, applyEdit } = selection;
-  const actionProps = { disabled: selectedCount === 0, style: styles.action };
+  const [openSheet, setOpenSheet] = useState<'status' | 'tags' | 'removal'>();
+  const closeSheet = () => setOpenSheet(undefined);
+  const { selectedEntries, hiddenCount, isAllSelected, applyEdit } = selection;
+  const isEmpty = selectedEntries.length === 0;
+  const titleCount = t('common.titleCount', { count: selectedEntries.length });
   return (
-    <>
-      <View style={styles.row}>
-        <AppText variant="label" aria-live="polite" style={styles.count}>
-          {t('library.selection.count', { selectedCount })}
-        </AppText>
-        <Button
-          variant="text"
-          label={t(isAllSelected ? 'library.selection.deselectAll' : 'library.selection.selectAll')}
-          onPress={selection.toggleAll}
-        />
-        <Button variant="text" label={t('common.actions.done')} onPress={selection.stopSelection} />
-      </View>
-      <View style={[styles.row, styles.actions]}>
-        <Button
-          variant="secondary"
-          label={t('entry.status')}
-          {...actionProps}
-          onPress={() => setIsStatusSheetOpen(true)}
-        />
-        {isWatchedStatus(status) && (
-          <Button
-            variant="secondary"
-            label={t('entry.completionDate.label')}
-            {...actionProps}
-            onPress={selection.openCompletionDateSheet}
-          />
-        )}
-        <Button
-          variant="danger"
-          label={t('library.selection.remove')}
-          {...actionProps}
-          onPress={() => applyEdit({ type: 'remove' })}
-        />
-      </View>
-      {isStatusSheetOpen && (
-        <StatusSheet
-          title={t('common.titleCount', { count: selectedCount })}
-          value={status}
-          onSelect={(nextStatus) => applyEdit({ type: 'status', status: nextStatus })}
-          onClose={() => setIsStatusSheetOpen(false)}
+    <View style={styles.toolbar}>
+      <ToolbarButton
+        icon={isAllSelected ? 'checkmark-circle' : 'checkmark-circle-outline'}
+        label={t(isAllSelected ? 'library.selection.deselectAll' : 'library.selection.selectAll')}
+        onPress={selection.toggleAll}
+      />
+      <ToolbarButton
+        icon="albums-outline"
+        label={t('entry.status')}
+        disabled={isEmpty}
+        onPress={() => setOpenSheet('status')}
+      />
+      <ToolbarButton
+        icon="pricetags-outline"
+        label={t('library.tags.title')}
+        disabled={isEmpty}
+        onPress={() => setOpenSheet('tags')}
+      />
+      {isWatchedStatus(status) && (
+        <ToolbarButton
+          icon="calendar-outline"
+          label={t('entry.completionDate.label')}
+          disabled={isEmpty}
+          onPress={selection.openCompletionDateSheet}
         />
       )}
-    </>
+      <ToolbarButton
+        icon="trash-outline"
+        color="danger"
+        label={t('library.selection.remove')}
+        disabled={isEmpty}
+        onPress={() => setOpenSheet('removal')}
+      />
+      {openSheet === 'status' && (
+        <StatusSheet
+          title={titleCount}
+          value={selectedEntries.every((entry) => entry.status === status) ? status : undefined}
+          onSelect={(nextStatus) => applyEdit({ type: 'status', status: nextStatus })}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'tags' && (
+        <BulkTagSheet title={titleCount} entries={selectedEntries} onEdit={applyEdit} onClose={closeSheet} />
+      )}
+      {openSheet === 'removal' && (
+        <ConfirmDialog
+          isDestructive
+          title={t('library.selection.removeQuestion', { titleCount })}
+          message={t('library.selection.removeMessage')}
+          confirmLabel={t('library.selection.removeAction', { titleCount })}
+          onConfirm={() => {
+            closeSheet();
+            applyEdit({ type: 'remove' });
+          }}
+          onCancel={closeSheet}
+        >
+          {hiddenCount > 0 && (
+            <Banner
+              tone="warning"
+              icon="eye-off-outline"
+              title={t('library.selection.hiddenCount', { hiddenCount })}
+            />
+          )}
+        </ConfirmDialog>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  count: { flexGrow: 1 },
-  actions: { gap: spacing.sm, marginTop: -spacing.sm, paddingBottom: spacing.xs },
-  action: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  toolbar: { flexDirection: 'row', flexWrap: 'wrap' },
+  button: {
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
 });

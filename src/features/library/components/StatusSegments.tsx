@@ -7,7 +7,7 @@ import { AppText } from '@/components/AppText';
 import { cardStyles } from '@/components/Card';
 import { Touchable } from '@/components/controls/Touchable';
 import { useFormatters } from '@/hooks/useFormatters';
-import { colors, COMPACT_FONT_SCALE_LIMIT, radii, spacing } from '@/theme';
+import { colors, COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 import { LIBRARY_STATUSES, type LibraryStatus } from '@mitacho/core/library/libraryEntry';
 
 interface SegmentProps {
@@ -41,11 +41,11 @@ const Segment = memo(function Segment({ status, titleCount, isActive, onSelect }
     >
       <View style={styles.countLine}>
         <StatusIcon status={status} size={13} />
-        <AppText variant="subheading" {...textProps} style={styles.count}>
+        <AppText variant="label" {...textProps} style={styles.count}>
           {formatNumber(titleCount)}
         </AppText>
       </View>
-      <AppText variant="captionBold" {...textProps}>
+      <AppText variant="badge" {...textProps}>
         {label}
       </AppText>
     </Touchable>
@@ -83,7 +83,7 @@ export function StatusSegments({ activeStatus, titleCounts, pagerPosition, onSel
 }
 
 const styles = StyleSheet.create({
-  track: { overflow: 'hidden', padding: 3, borderRadius: radii.panel },
+  track: { overflow: 'hidden', borderRadius: radii.card + 1 },
   segments: { flexDirection: 'row' },
   indicator: {
     position: 'absolute',
@@ -94,7 +94,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.inset,
   },
-  segment: { flex: 1, alignItems: 'center', paddingVertical: spacing.sm, borderRadius: radii.card },
+  segment: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.card,
+  },
   countLine: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  count: { flexShrink: 1, fontWeight: '700' },
+  count: { flexShrink: 1 },
 });

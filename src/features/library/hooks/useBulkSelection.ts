@@ -1,17 +1,26 @@
 import { useCallback, useState } from 'react';
 
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { editEntries } from '@/store/library/editEntries';
 import { overlayOpened } from '@/store/library/entryEditorSlice';
+import { selectEntries } from '@/store/library/librarySelectors';
 import type { EntryEdit } from '@mitacho/core/library/entryRules';
-import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
+import type { LibraryEntry, LibraryStatus } from '@mitacho/core/library/libraryEntry';
 
-/** An edit applies only to selected titles among `visibleEntries`, never to ones that a filter hides. */
-export function useBulkSelection(visibleEntries: readonly LibraryEntry[]) {
+/**
+ * A selection lasts until `stopSelection`, across searches, filters and segments.
+ * @param listedEntries The entries that `segment` currently lists.
+ */
+export function useBulkSelection(segment: LibraryStatus, listedEntries: readonly LibraryEntry[]) {
   const dispatch = useAppDispatch();
+  const entries = useAppSelector(selectEntries);
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<number> | null>(null);
-  const targets = selectedIds ? visibleEntries.filter(({ animeId }) => selectedIds.has(animeId)) : [];
-  const isAllSelected = targets.length > 0 && targets.length === visibleEntries.length;
+  const filterSelected = (candidates: readonly LibraryEntry[]) =>
+    selectedIds ? candidates.filter(({ animeId }) => selectedIds.has(animeId)) : [];
+  const selectedEntries = filterSelected(entries);
+  // "Select all" in Watching must not include a rewatched Favourite in a removal or a status change.
+  const ownEntries = selectedIds ? listedEntries.filter(({ status }) => status === segment) : [];
+  const isAllSelected = ownEntries.length > 0 && filterSelected(ownEntries).length === ownEntries.length;
   const startSelection = useCallback(() => setSelectedIds(new Set()), []);
   const stopSelection = useCallback(() => setSelectedIds(null), []);
 
@@ -23,23 +32,32 @@ export function useBulkSelection(visibleEntries: readonly LibraryEntry[]) {
     });
   }, []);
 
+  function updateSelection(operation: 'add' | 'delete', changedEntries: readonly LibraryEntry[]) {
+    const nextIds = new Set(selectedIds);
+    for (const { animeId } of changedEntries) nextIds[operation](animeId);
+    setSelectedIds(nextIds);
+  }
+
   return {
     selectedIds,
-    selectedCount: targets.length,
+    selectedEntries,
+    hiddenCount: selectedEntries.length - filterSelected(listedEntries).length,
     isAllSelected,
     toggleSelection,
     stopSelection,
     startSelection,
-    toggleAll: () =>
-      setSelectedIds(new Set(isAllSelected ? [] : visibleEntries.map(({ animeId }) => animeId))),
+    toggleAll: () => (isAllSelected ? startSelection() : updateSelection('add', ownEntries)),
     applyEdit: (edit: EntryEdit) => {
-      dispatch(editEntries(targets, edit));
-      stopSelection();
+      dispatch(editEntries(selectedEntries, edit));
+      // A title that has left its segment would otherwise take part, unseen, in the next edit.
+      const hasLeftSegment = ({ status }: LibraryEntry) =>
+        edit.type === 'remove' || (edit.type === 'status' && edit.status !== status);
+      updateSelection('delete', selectedEntries.filter(hasLeftSegment));
     },
-    openCompletionDateSheet: () => {
-      dispatch(overlayOpened({ type: 'completionDate', animeIds: targets.map(({ animeId }) => animeId) }));
-      stopSelection();
-    },
+    openCompletionDateSheet: () =>
+      void dispatch(
+        overlayOpened({ type: 'completionDate', animeIds: selectedEntries.map(({ animeId }) => animeId) }),
+      ),
   };
 }
 

@@ -1,40 +1,48 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '@/hooks/useStore';
-import { selectMetadataByAnimeId } from '@/store/metadata/metadataSelectors';
+import { selectEntries } from '@/store/library/librarySelectors';
+import { createEntryKeywordMatcher, indexEntry } from '@mitacho/core/library/entryKeywordMatcher';
+import type { LibraryContext } from '@mitacho/core/library/libraryContext';
 import { countActiveFilters, EMPTY_FILTER, matchesFilter } from '@mitacho/core/library/libraryFilter';
-import { createKeywordMatcher, getSearchText } from '@mitacho/core/search/keywordMatcher';
 
 const INDEX_BATCH_SIZE = 250;
 
 /** Null means that no keyword or filter is set, so every title matches. */
 export type MatchingIds = ReadonlySet<number> | null;
 
-export function useLibraryQuery() {
-  const metadata = useAppSelector(selectMetadataByAnimeId);
+export function useLibraryQuery(context: LibraryContext) {
+  const { t } = useTranslation();
+  const { metadata } = context;
+  const entries = useAppSelector(selectEntries);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [keyword, setKeyword] = useState('');
   const [filter, setFilter] = useState(EMPTY_FILTER);
 
-  // Normalizing every title takes too long for one keystroke, so it starts when the field opens.
+  // Normalizing every title and note takes too long for one keystroke, so it starts when the field opens.
   useEffect(() => {
     if (!isSearchOpen) return;
-    const remainingAnime = Object.values(metadata);
+    const remainingEntries = [...entries];
     let timer = setTimeout(function indexBatch() {
-      remainingAnime.splice(-INDEX_BATCH_SIZE).forEach(getSearchText);
-      if (remainingAnime.length > 0) timer = setTimeout(indexBatch, 0);
+      for (const entry of remainingEntries.splice(-INDEX_BATCH_SIZE))
+        indexEntry(entry, metadata[entry.animeId]);
+      if (remainingEntries.length > 0) timer = setTimeout(indexBatch, 0);
     }, 0);
     return () => clearTimeout(timer);
-  }, [isSearchOpen, metadata]);
+  }, [entries, isSearchOpen, metadata]);
 
   const matchingIds = useMemo((): MatchingIds => {
     if (keyword.trim() === '' && countActiveFilters(filter) === 0) return null;
-    const matchesKeyword = createKeywordMatcher(keyword);
-    const matches = Object.values(metadata).filter(
-      (anime) => matchesFilter(anime, filter) && matchesKeyword(anime),
+    const matchesKeyword = createEntryKeywordMatcher(keyword, (animeId) =>
+      t('common.unknownTitle', { animeId }),
     );
-    return new Set(matches.map((anime) => anime.animeId));
-  }, [filter, keyword, metadata]);
+    const matches = entries.filter(
+      (entry) =>
+        matchesKeyword(entry, context.metadata[entry.animeId]) && matchesFilter(entry, filter, context),
+    );
+    return new Set(matches.map((entry) => entry.animeId));
+  }, [context, entries, filter, keyword, t]);
 
   const clearQuery = useCallback(() => {
     setKeyword('');
@@ -51,6 +59,12 @@ export function useLibraryQuery() {
     setKeyword,
     setFilter,
     clearQuery,
+    /** Lets the filter follow a tag that was renamed, or deleted when `newTag` is null. */
+    replaceFilterTag: (tag: string, newTag: string | null) =>
+      setFilter({
+        ...filter,
+        tags: [...new Set(filter.tags.flatMap((name) => (name === tag ? (newTag ?? []) : name)))],
+      }),
     toggleSearch: useCallback(() => {
       setIsSearchOpen((isOpen) => !isOpen);
       setKeyword('');

@@ -4,30 +4,33 @@ import { useCallback, useMemo, useState } from 'react';
 import { Animated, BackHandler, Platform } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { selectEntriesByStatus } from '@/store/library/librarySelectors';
+import { selectEntriesBySegment, selectEntriesByStatus } from '@/store/library/librarySelectors';
 import { segmentSelected } from '@/store/library/libraryViewSlice';
 import { LIBRARY_STATUSES } from '@mitacho/core/library/libraryEntry';
 
+import { useActiveSegment } from './useActiveSegment';
 import { useBulkSelection } from './useBulkSelection';
+import { useLibraryContext } from './useLibraryContext';
 import { useLibraryQuery } from './useLibraryQuery';
 
 export function useLibraryScreen() {
   const dispatch = useAppDispatch();
-  const activeStatus = useAppSelector((state) => state.libraryView.activeStatus);
-  const entriesByStatus = useAppSelector(selectEntriesByStatus);
+  const activeStatus = useActiveSegment();
+  const entriesBySegment = useAppSelector(selectEntriesBySegment);
   const activeIndex = LIBRARY_STATUSES.indexOf(activeStatus);
   const [pagerPosition] = useState(() => new Animated.Value(activeIndex));
-  const query = useLibraryQuery();
+  const context = useLibraryContext();
+  const query = useLibraryQuery(context);
   const { matchingIds, isSearchOpen, toggleSearch } = query;
 
-  const matchesByStatus = useMemo(
+  const matchesBySegment = useMemo(
     () =>
       matchingIds
-        ? mapValues(entriesByStatus, (entries) => entries.filter(({ animeId }) => matchingIds.has(animeId)))
-        : entriesByStatus,
-    [entriesByStatus, matchingIds],
+        ? mapValues(entriesBySegment, (entries) => entries.filter(({ animeId }) => matchingIds.has(animeId)))
+        : entriesBySegment,
+    [entriesBySegment, matchingIds],
   );
-  const selection = useBulkSelection(matchesByStatus[activeStatus]);
+  const selection = useBulkSelection(activeStatus, matchesBySegment[activeStatus]);
   const { stopSelection } = selection;
 
   // Android's Back button closes the selection, then the search, before it leaves the screen.
@@ -47,19 +50,29 @@ export function useLibraryScreen() {
     (pageIndex: number) => {
       const status = LIBRARY_STATUSES[pageIndex];
       if (status) dispatch(segmentSelected(status));
-      stopSelection();
     },
-    [dispatch, stopSelection],
+    [dispatch],
   );
+
+  const totalCount = useAppSelector((state) => selectEntriesByStatus(state)[activeStatus].length);
+  const rewatchCount = matchesBySegment.watching.filter(({ status }) => status !== 'watching').length;
 
   return {
     activeStatus,
+    context,
+    listedEntries: matchesBySegment[activeStatus],
+    rewatchCount,
     activeIndex,
     pagerPosition,
     query,
     selection,
-    matchCounts: mapValues(matchesByStatus, (entries) => entries.length),
-    totalCount: entriesByStatus[activeStatus].length,
+    matchCounts: mapValues(
+      matchesBySegment,
+      (entries, status) => entries.length - (status === 'watching' ? rewatchCount : 0),
+    ),
+    totalCount,
     selectPage,
   };
 }
+
+export type LibraryScreenModel = ReturnType<typeof useLibraryScreen>;

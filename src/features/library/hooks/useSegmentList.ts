@@ -1,11 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 
-import { useNextAiringTimes } from '@/features/schedule';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectEntriesByStatus } from '@/store/library/librarySelectors';
-import { selectMetadataByAnimeId } from '@/store/metadata/metadataSelectors';
+import { selectEntriesBySegment } from '@/store/library/librarySelectors';
 import type { RootState } from '@/store/storeTypes';
+import type { LibraryContext } from '@mitacho/core/library/libraryContext';
 import type { LibraryEntry, LibraryStatus } from '@mitacho/core/library/libraryEntry';
 import { sortEntries } from '@mitacho/core/library/sortEntries';
 
@@ -13,18 +12,27 @@ import type { MatchingIds } from './useLibraryQuery';
 import { usePinnedEntries } from './usePinnedEntries';
 import { buildListItems } from '../utils/buildListItems';
 
-function haveSameEntries(left: readonly LibraryEntry[], right: readonly LibraryEntry[]): boolean {
+function haveSameItems<Item>(left: readonly Item[], right: readonly Item[]): boolean {
   return (
-    left === right || (left.length === right.length && left.every((entry, index) => entry === right[index]))
+    left === right || (left.length === right.length && left.every((item, index) => item === right[index]))
   );
 }
 
-export function useSegmentList(status: LibraryStatus, matchingIds: MatchingIds, queryKey: string) {
-  const metadata = useAppSelector(selectMetadataByAnimeId);
-  const titleLanguage = useAppSelector((state) => state.settings.titleLang);
+/** Returns the previous array while `items` equals it. */
+function useStableArray<Item>(items: Item[]): Item[] {
+  const [stableItems, setStableItems] = useState(items);
+  if (haveSameItems(stableItems, items)) return stableItems;
+  setStableItems(items);
+  return items;
+}
+
+export function useSegmentList(
+  status: LibraryStatus,
+  matchingIds: MatchingIds,
+  queryKey: string,
+  context: LibraryContext,
+) {
   const sortOrder = useAppSelector((state) => state.libraryView.sortOrders[status]);
-  const nextAiringTimes = useNextAiringTimes();
-  const nextAiringMsByAnimeId = sortOrder.key === 'nextAiring' ? nextAiringTimes : undefined;
   const arrangementKey = `${queryKey} ${sortOrder.key} ${sortOrder.direction}`;
 
   // Only Watching has +1 buttons. They cannot be pressed while the entry sheet or another page is shown.
@@ -37,29 +45,32 @@ export function useSegmentList(status: LibraryStatus, matchingIds: MatchingIds, 
 
   const selectSegmentEntries = useCallback(
     (state: RootState) => {
-      const entries = selectEntriesByStatus(state)[status];
+      const entries = selectEntriesBySegment(state)[status];
       return pinnedEntries.size === 0
         ? entries
         : entries.map((entry) => pinnedEntries.get(entry.animeId) ?? entry);
     },
     [pinnedEntries, status],
   );
-  const selectedEntries = useAppSelector(selectSegmentEntries, haveSameEntries);
   // A new pin replaces the selector, whose first result is a new array even when it is equal to the last.
-  const [entries, setEntries] = useState(selectedEntries);
-  if (!haveSameEntries(entries, selectedEntries)) setEntries(selectedEntries);
+  const entries = useStableArray(useAppSelector(selectSegmentEntries, haveSameItems));
 
   const sortedEntries = useMemo(
-    () => sortEntries(entries, sortOrder, { metadata, titleLanguage, nextAiringMsByAnimeId }),
-    [entries, metadata, nextAiringMsByAnimeId, sortOrder, titleLanguage],
+    () => sortEntries(entries, sortOrder, context),
+    [context, entries, sortOrder],
   );
-  const items = useMemo(
-    () =>
-      buildListItems(
-        matchingIds ? sortedEntries.filter(({ animeId }) => matchingIds.has(animeId)) : sortedEntries,
-      ),
-    [matchingIds, sortedEntries],
-  );
+  const items = useMemo(() => {
+    // A pinned row stays although its +1 has ended a match, such as that of the Behind filter.
+    const isListed = ({ animeId }: LibraryEntry) =>
+      !matchingIds || matchingIds.has(animeId) || pinnedEntries.has(animeId);
+    return buildListItems(sortedEntries.filter(isListed), status);
+  }, [matchingIds, pinnedEntries, sortedEntries, status]);
 
-  return { items, hasEntries: entries.length > 0, arrangementKey, pinEntry };
+  return {
+    items: useStableArray(items),
+    hasEntries: entries.length > 0,
+    arrangementKey,
+    sortKey: sortOrder.key,
+    pinEntry,
+  };
 }

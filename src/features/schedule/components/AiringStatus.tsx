@@ -1,16 +1,11 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
-import { Tag } from '@/components/Tag';
+import { useEntryEditor } from '@/features/entry';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectEntry } from '@/store/library/librarySelectors';
-import { selectMetadata } from '@/store/metadata/metadataSelectors';
 import { selectTitleTimelines } from '@/store/schedule/scheduleSelectors';
-import { spacing } from '@/theme';
 import { type Airing, getAiringPhase } from '@mitacho/core/schedule/airings';
 import {
   getAiringProgress,
@@ -18,69 +13,61 @@ import {
   type TitleTimeline,
 } from '@mitacho/core/schedule/titleTimeline';
 
+import { CatchUpButton } from './CatchUpButton';
 import { useScheduleFormatters } from '../hooks/useScheduleFormatters';
 import { isJapanTimeZone } from '../utils/createScheduleFormatters';
 
 interface AiringStatusProps {
   animeId: number;
-  /** Adds the channel and the local time. */
+  /** Adds the channel, the local time and the catch-up button. */
   isDetailed?: boolean;
 }
 
-/** The next episode of a title and the number of unwatched ones. Renders nothing when it has neither. */
+/** The next episode of a title. Renders nothing when it has none. */
 export const AiringStatus = memo(function AiringStatus(props: AiringStatusProps) {
   const timeline = useAppSelector((state) => selectTitleTimelines(state).get(props.animeId));
   // Only a title that is in the schedule starts a timer.
-  return timeline ? <TimelineStatus {...props} timeline={timeline} /> : null;
+  if (!timeline) return null;
+  return (
+    <>
+      <TimelineStatus {...props} timeline={timeline} />
+      {props.isDetailed && <TimelineCatchUp animeId={props.animeId} timeline={timeline} />}
+    </>
+  );
 });
+
+function TimelineCatchUp({ animeId, timeline }: { animeId: number; timeline: TitleTimeline }) {
+  const { airedEpisodeCount } = getAiringProgress(timeline, useCurrentTime());
+  const { entry, episodesTotal } = useEntryEditor({ animeId });
+  const episodeCount = getUnwatchedEpisodeCount(entry, airedEpisodeCount, episodesTotal);
+  return episodeCount > 0 && <CatchUpButton animeId={animeId} episodeCount={episodeCount} />;
+}
 
 function TimelineStatus({ animeId, isDetailed, timeline }: AiringStatusProps & { timeline: TitleTimeline }) {
   const { t } = useTranslation();
   const { formatAiringTime, formatEpisode, formatLocalTime } = useScheduleFormatters();
   const nowMs = useCurrentTime();
-  const { nextAiring, airedEpisodeCount } = getAiringProgress(timeline, nowMs);
-  const unwatchedEpisodeCount = useAppSelector((state) =>
-    getUnwatchedEpisodeCount(
-      selectEntry(state, animeId),
-      airedEpisodeCount,
-      selectMetadata(state, animeId)?.episodesTotal ?? null,
-    ),
-  );
-  if (!nextAiring && unwatchedEpisodeCount === 0) return null;
+  const { nextAiring } = getAiringProgress(timeline, nowMs);
+  if (!nextAiring) return null;
 
   function describeAiring(airing: Airing): string {
     const isOnAir = getAiringPhase(airing, nowMs) === 'on-air';
     const time = formatAiringTime(airing, nowMs);
     const zonedTime = isJapanTimeZone(nowMs) ? time : t('schedule.withJapanTimeZone', { time });
-    return [
-      formatEpisode(airing) ?? (!isOnAir && t('schedule.next')),
+    const description = [
+      formatEpisode(airing),
       isOnAir ? t('schedule.badge.onAir') : zonedTime,
       isDetailed && airing.channel,
       isDetailed && !isOnAir && formatLocalTime(airing),
     ]
       .filter(Boolean)
       .join(' · ');
+    return isOnAir ? description : t('schedule.nextAiring', { description });
   }
 
   return (
-    <View testID="airing-status" style={styles.status}>
-      {unwatchedEpisodeCount > 0 && (
-        <Tag color="warning" label={t('schedule.unwatchedCount', { episodeCount: unwatchedEpisodeCount })} />
-      )}
-      {nextAiring && (
-        <View style={styles.nextAiring}>
-          <Icon name="time-outline" size={13} color="accentText" />
-          <AppText variant="badge" color="accentText" style={styles.text}>
-            {describeAiring(nextAiring)}
-          </AppText>
-        </View>
-      )}
-    </View>
+    <AppText testID="airing-status" variant={isDetailed ? 'captionBold' : 'badge'} color="accentText">
+      {describeAiring(nextAiring)}
+    </AppText>
   );
 }
-
-const styles = StyleSheet.create({
-  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: spacing.xs },
-  nextAiring: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  text: { flexShrink: 1 },
-});

@@ -3,12 +3,13 @@ import { Keyboard } from 'react-native';
 
 import { useOnlineQuery } from '@/hooks/useOnlineQuery';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { getPopularAnime } from '@/store/api/popularAnimeApi';
 import { selectIsOnline } from '@/store/network/networkSlice';
 import { searchRecorded } from '@/store/search/recentSearchesSlice';
 import type { SearchFilters } from '@mitacho/core/catalogue/catalogueApi';
 
 import { useSearchResults } from './useSearchResults';
-import { getPopularAnime, getSearchFacets } from '../searchApi';
+import { getSearchFacets } from '../searchApi';
 import type { FilterName } from '../utils/searchFilters';
 
 export function useSearchScreen() {

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { useAppSelector } from '@/hooks/useStore';
+import { spacing } from '@/theme';
+
+import type { LibraryScreenModel } from '../hooks/useLibraryScreen';
+
+/** The pinned count of the segment, followed by its sort order or by the selected titles that it lacks. */
+export function CountLine({ model }: { model: LibraryScreenModel }) {
+  const { t } = useTranslation();
+  const { activeStatus, matchCounts, totalCount, rewatchCount, query } = model;
+  const { hiddenCount } = model.selection;
+  const { key, direction } = useAppSelector((state) => state.libraryView.sortOrders[activeStatus]);
+  const titleCount = query.matchingIds
+    ? t('library.filteredCount', { matchCount: matchCounts[activeStatus], totalCount })
+    : t('common.titleCount', { count: totalCount });
+  const hasRewatches = activeStatus === 'watching' && rewatchCount > 0;
+  return (
+    <View style={styles.line}>
+      <AppText
+        variant="captionBold"
+        color="bodyText"
+        testID="library-entry-count"
+        aria-live="polite"
+        style={styles.count}
+      >
+        {hasRewatches ? `${titleCount} · ${t('library.rewatchingCount', { rewatchCount })}` : titleCount}
+      </AppText>
+      <AppText
+        variant="caption"
+        color={hiddenCount > 0 ? 'warning' : 'secondaryText'}
+        numberOfLines={1}
+        style={styles.note}
+      >
+        {hiddenCount > 0
+          ? t('library.selection.hiddenCount', { hiddenCount })
+          : `${t(`library.sort.keys.${key}`)} ${direction === 'asc' ? '↑' : '↓'}`}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The line lies in the header's bottom padding, as the title's subtitle.
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: -14,
+    paddingHorizontal: spacing.lg,
+    pointerEvents: 'none',
+  },
+  count: { maxWidth: '100%' },
+  note: { flexShrink: 1 },
+});
