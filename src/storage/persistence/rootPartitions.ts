@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { backupStateSchema } from '@/store/backup/backupSlice';
-import { importSnapshotRecordSchema } from '@mitacho/core/backup/importSnapshot';
 import { libraryViewStateSchema } from '@/store/library/libraryViewSlice';
 import { titleListStateSchema } from '@/store/metadata/metadataSlice';
 import { scheduleCacheStateSchema } from '@/store/schedule/scheduleCacheSlice';
@@ -9,6 +8,7 @@ import { scheduleFilterStateSchema } from '@/store/schedule/scheduleFilterSlice'
 import { recentSearchesStateSchema } from '@/store/search/recentSearchesSlice';
 import type { RootState } from '@/store/storeTypes';
 import { syncProgressStateSchema } from '@/store/sync/syncProgressSlice';
+import { importSnapshotRecordSchema } from '@mitacho/core/backup/importSnapshot';
 import { animeCacheSchema } from '@mitacho/core/catalogue/anime';
 import { libraryEntrySchema } from '@mitacho/core/library/libraryEntry';
 import { timestampSchema } from '@mitacho/core/primitives';

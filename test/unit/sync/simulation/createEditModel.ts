@@ -23,6 +23,7 @@ interface ModelEdit {
   state: 'required' | 'optional' | 'withdrawn' | 'reverted';
 }
 
+const DATE_FIELDS = ['addedAt', 'statusChangedAt', 'completedAt'] as const;
 const ABSENT_ENTRY = createTombstone(1);
 
 export const getContent = (entry: LibraryEntry | undefined, group: FieldGroup) =>
@@ -66,6 +67,9 @@ export function createEditModel() {
           // A backup file can carry an edit that was never sent.
           if (edit.author !== phone) edit.maybeSent = true;
           edit.viewers.add(phone);
+        } else if (isEqual(omit(content, DATE_FIELDS), omit(edit.content, DATE_FIELDS))) {
+          // An import brought this edit back, and lowered the dates that a fast clock put in the future.
+          Object.assign(edit, { state: 'reverted', maybeSent: true });
         } else if (edit.viewers.has(phone)) {
           edit.state = edit.maybeSent ? 'reverted' : 'withdrawn';
         }
