@@ -4,7 +4,7 @@ import { en } from '@/i18n/en';
 import { ja } from '@/i18n/ja';
 
 import { expect, expectAccessible, saveScreenshots, test } from './support';
-import { seedLibrary, seedStoredItems } from './support/seedLibrary';
+import { readStoredItems, readStoredKeys, seedLibrary, seedStoredItems } from './support/seedLibrary';
 import { buildAnime, buildEntry } from '../fakes/builders';
 import { createStoredItems } from '../fakes/createStoredItems';
 
@@ -60,6 +60,37 @@ for (const [locale, { storage, common, backup }] of [
       ]);
       await chooser.setFiles(await download.path());
       await expect(page.getByTestId(/^import-status-count-/)).toHaveText(['0', '2', '0', '0']);
+    });
+
+    test('a lost byte is repaired from the daily restore point, which Settings also restores', async ({
+      page,
+    }) => {
+      await seedLibrary(page, library);
+      await page.goto('/');
+      await addEpisode(page, 1);
+      await expect
+        .poll(() => readStoredKeys(page), { timeout: 15_000 })
+        .toContainEqual(expect.stringMatching(/^restorePoint:/));
+      const { keys, values } = await readStoredItems(page);
+      await seedStoredItems(
+        page,
+        new Map(keys.map((key, index) => [key, values[index]!.slice(key.startsWith('library:') ? 1 : 0)])),
+      );
+      await page.goto('/');
+      await expect(page.getByRole('button', { name: storage.recovery.chooseRestorePoint })).toBeVisible();
+      await saveScreenshots(page, `repair-${locale}`);
+      await page.getByRole('button', { name: storage.recovery.recover }).tap();
+      await page.getByRole('button', { name: storage.recovery.confirmRecover }).tap();
+      await expect(getRow(page, 1)).toContainText(ONE_EPISODE_PATTERN);
+
+      await page.goto('/settings');
+      await page.getByRole('button', { name: storage.restorePoints.title }).tap();
+      await page.getByRole('button', { name: storage.restorePoints.reason.daily }).tap();
+      await page.getByRole('button', { name: storage.restorePoints.confirm, exact: true }).tap();
+      await expect(page.getByText(storage.restorePoints.restored)).toBeVisible();
+      await expect(page.getByRole('button', { name: storage.restorePoints.reason.restore })).toBeVisible();
+      await saveScreenshots(page, `restore-points-${locale}`);
+      await expectAccessible(page);
     });
 
     test('a failed write is shown, and is repeated until it succeeds', async ({ page }) => {

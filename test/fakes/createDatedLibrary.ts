@@ -27,3 +27,25 @@ export function createDatedLibrary(entryCount: number) {
     ),
   };
 }
+
+/** Also gives each entry its own timestamps and a score, and every fifth a note of 200 characters and a tag. */
+export function createDatedLibraryWithNotes(entryCount: number) {
+  const { entries, metadata } = createDatedLibrary(entryCount);
+  const getTimestamp = (year: number, minuteIndex: number) =>
+    formatTimestamp(Date.UTC(year, 0, 1, 0, minuteIndex));
+  return {
+    metadata,
+    entries: entries.map((entry, index) => ({
+      ...entry,
+      addedAt: getTimestamp(2015, index),
+      statusChangedAt: getTimestamp(2016, index),
+      updatedAt: getTimestamp(2026, index),
+      startedOn: getDate(index % DAY_COUNT),
+      userScore: 1 + (index % 10),
+      ...(index % 5 === 0 && {
+        note: String(index).padEnd(200, '終盤の演出と音楽がとても良かった。'),
+        tags: [`tag ${index % 7}`],
+      }),
+    })),
+  };
+}

@@ -53,7 +53,7 @@ export async function seedStoredItems(
 }
 
 /** Returns the contents of the IndexedDB of the app that `page` has loaded. */
-function readStoredItems(page: Page) {
+export function readStoredItems(page: Page) {
   return page.evaluate(
     ({ databaseName, storeName }) =>
       new Promise<{ keys: string[]; values: string[] }>((resolve) => {
