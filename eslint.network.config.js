@@ -72,7 +72,7 @@ module.exports = defineConfig([
   },
   // AppLogo shows a bundled file.
   {
-    files: ['src/components/anime/CoverImage.tsx', 'src/shell/components/AppLogo.tsx'],
+    files: ['src/components/anime/CoverImage.tsx', 'src/components/AppLogo.tsx'],
     rules: { 'no-restricted-imports': restrictImports([]) },
   },
 ]);

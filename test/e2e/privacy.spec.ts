@@ -1,13 +1,13 @@
 import type { BrowserContext, Page } from '@playwright/test';
 
 import { expect, stack, test } from './support';
+import { exerciseAllScreens } from './support/exerciseAllScreens';
 import {
   findRequestViolations,
   isAppFileRequest,
   type RecordedRequest,
   recordRequests,
 } from './support/requestAllowList';
-import { exerciseAllScreens } from './support/exerciseAllScreens';
 
 /** Answers for every outside host, so that an opened link or a leak never leaves this machine. */
 async function recordOfflineRequests(context: BrowserContext) {

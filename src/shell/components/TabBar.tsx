@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppLogo } from '@/components/AppLogo';
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
@@ -16,7 +17,6 @@ import {
   spacing,
 } from '@/theme';
 
-import { AppLogo } from '@/components/AppLogo';
 import { TABS } from '../tabs';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {

@@ -2,6 +2,8 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PublicListContext } from '@/components/anime/PublicListContext';
+import { AppLogo } from '@/components/AppLogo';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Button } from '@/components/controls/Button';
@@ -9,7 +11,6 @@ import { IconButton } from '@/components/controls/IconButton';
 import { SettingsGroup, SettingsRow } from '@/components/controls/SettingsGroup';
 import { Icon } from '@/components/Icon';
 import { Screen, ScreenScrollView } from '@/components/Screen';
-import { AppLogo } from '@/components/AppLogo';
 import { useLayout } from '@/hooks/useLayout';
 import { useMoveInActions } from '@/hooks/useMoveInActions';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -101,7 +102,9 @@ export function FirstRun() {
         ) : (
           introduction
         )}
-        <SeasonPosters />
+        <PublicListContext value>
+          <SeasonPosters />
+        </PublicListContext>
         {!isWide && moveIn}
       </ScreenScrollView>
     </Screen>

@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { Tag } from '@/components/Tag';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useLayout } from '@/hooks/useLayout';
 import { spacing, statusColorNames } from '@/theme';
 import type { AnimeCache } from '@mitacho/core/catalogue/anime';
 import type { LibraryEntry, LibraryStatus } from '@mitacho/core/library/libraryEntry';
@@ -20,6 +21,9 @@ import { describeSortValue } from '../utils/describeSortValue';
 
 /** More than one line holds at any width. Laying out a whole note would slow scrolling. */
 const MAX_PREVIEW_LENGTH = 120;
+const CATCH_UP_SIZE = { width: 92, height: 23 };
+/** On a narrower screen, the catch-up button leaves too little room for a bar. */
+const MIN_SCREEN_WIDTH_FOR_BAR = 350;
 
 interface FactsLineProps {
   entry: LibraryEntry;
@@ -62,11 +66,12 @@ interface ProgressLineProps {
   entry: LibraryEntry;
   episodesTotal: number | null;
   segment: LibraryStatus;
+  hasBar?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Only Watching has a bar, which would always be empty or full elsewhere. */
-export function ProgressLine({ entry, episodesTotal, segment, style }: ProgressLineProps) {
+export function ProgressLine({ entry, episodesTotal, segment, hasBar = true, style }: ProgressLineProps) {
   const { t } = useTranslation();
   const isWatching = segment === 'watching';
   const progress = (isWatching ? getCurrentProgress : getEffectiveProgress)(entry, episodesTotal);
@@ -87,7 +92,7 @@ export function ProgressLine({ entry, episodesTotal, segment, style }: ProgressL
           })}
         />
       )}
-      {isWatching && episodesTotal !== null && (
+      {hasBar && isWatching && episodesTotal !== null && (
         <View style={styles.bar}>
           <ProgressBar
             fraction={progress / episodesTotal}
@@ -99,9 +104,20 @@ export function ProgressLine({ entry, episodesTotal, segment, style }: ProgressL
   );
 }
 
+/** Leaves room for a row's catch-up button: at the end of the line, or below it when the text is enlarged. */
+export function ProgressBesideCatchUp(props: ProgressLineProps) {
+  const { contentWidth, fontScale } = useLayout();
+  if (fontScale > 1) return <ProgressLine {...props} style={styles.aboveCatchUp} />;
+  return (
+    <ProgressLine {...props} hasBar={contentWidth >= MIN_SCREEN_WIDTH_FOR_BAR} style={styles.besideCatchUp} />
+  );
+}
+
 const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   progress: { minHeight: 19, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: 'auto' },
+  besideCatchUp: { minHeight: CATCH_UP_SIZE.height, marginRight: CATCH_UP_SIZE.width },
+  aboveCatchUp: { marginBottom: CATCH_UP_SIZE.height + spacing.sm },
   progressText: { fontVariant: ['tabular-nums'] },
   bar: { flex: 1, paddingRight: spacing.xs },
 });

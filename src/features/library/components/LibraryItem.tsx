@@ -19,12 +19,10 @@ import { isWatchedStatus, type LibraryEntry, type LibraryStatus } from '@mitacho
 import type { SortKey } from '@mitacho/core/library/sortOrder';
 import { getUnwatchedEpisodeCount } from '@mitacho/core/schedule/titleTimeline';
 
-import { AnnotationLine, FactsLine, ProgressLine } from './ItemLines';
+import { AnnotationLine, FactsLine, ProgressBesideCatchUp, ProgressLine } from './ItemLines';
 
 export const ITEM_MARGIN = 4;
 
-/** The space that the progress line leaves for the catch-up button above it. */
-const CATCH_UP_WIDTH = 92;
 const CHECK_MARK_SIZE = 24;
 
 interface LibraryItemProps {
@@ -112,7 +110,7 @@ export const LibraryItem = memo(function LibraryItem({
     />
   );
   const checkMark = isSelecting && (
-    <CoverAction style={[styles.corner, styles.checkMark]}>
+    <CoverAction style={styles.checkMark}>
       <Icon
         name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
         size={CHECK_MARK_SIZE}
@@ -120,6 +118,7 @@ export const LibraryItem = memo(function LibraryItem({
       />
     </CoverAction>
   );
+  const progressProps = { entry, episodesTotal, segment };
   const lines = (
     <>
       <FactsLine entry={entry} anime={anime} sortKey={sortKey} />
@@ -127,19 +126,21 @@ export const LibraryItem = memo(function LibraryItem({
         <AiringStatus animeId={animeId} />
       )}
       {!isGrid && <AnnotationLine entry={entry} />}
-      <ProgressLine
-        entry={entry}
-        episodesTotal={episodesTotal}
-        segment={segment}
-        style={!isGrid && catchUpButton && styles.besideCatchUp}
-      />
+      {catchUpButton && !isGrid ? (
+        <ProgressBesideCatchUp {...progressProps} />
+      ) : (
+        <ProgressLine {...progressProps} />
+      )}
     </>
   );
 
   if (isGrid) {
     const actions = (
       <>
-        <CoverAction style={styles.corner}>{editButton}</CoverAction>
+        <View style={styles.corner}>
+          <CoverAction style={styles.editBacking} />
+          {editButton}
+        </View>
         {catchUpButton}
         {incrementButton}
       </>
@@ -166,8 +167,12 @@ export const LibraryItem = memo(function LibraryItem({
 const styles = StyleSheet.create({
   card: { flexGrow: 1, margin: ITEM_MARGIN },
   incrementButton: { paddingHorizontal: 0 },
-  corner: { position: 'absolute', top: 6, right: 6 },
+  corner: { position: 'absolute', top: 0, right: 0 },
+  editBacking: { position: 'absolute', inset: 7, borderRadius: radii.pill },
   checkMark: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
     width: CHECK_MARK_SIZE,
     height: CHECK_MARK_SIZE,
     justifyContent: 'center',
@@ -182,5 +187,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   posterCatchUp: { flexShrink: 1, alignSelf: 'flex-end', justifyContent: 'flex-end', marginRight: 'auto' },
-  besideCatchUp: { minHeight: 23, marginRight: CATCH_UP_WIDTH },
 });

@@ -30,7 +30,7 @@ export const AiringStatus = memo(function AiringStatus(props: AiringStatusProps)
   if (!timeline) return null;
   return (
     <>
-      <TimelineStatus {...props} timeline={timeline} />
+      <TimelineStatus isDetailed={props.isDetailed} timeline={timeline} />
       {props.isDetailed && <TimelineCatchUp animeId={props.animeId} timeline={timeline} />}
     </>
   );
@@ -43,7 +43,7 @@ function TimelineCatchUp({ animeId, timeline }: { animeId: number; timeline: Tit
   return episodeCount > 0 && <CatchUpButton animeId={animeId} episodeCount={episodeCount} />;
 }
 
-function TimelineStatus({ animeId, isDetailed, timeline }: AiringStatusProps & { timeline: TitleTimeline }) {
+function TimelineStatus({ isDetailed, timeline }: { isDetailed?: boolean; timeline: TitleTimeline }) {
   const { t } = useTranslation();
   const { formatAiringTime, formatEpisode, formatLocalTime } = useScheduleFormatters();
   const nowMs = useCurrentTime();
