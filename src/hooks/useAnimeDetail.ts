@@ -1,13 +1,13 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useEffect, useState } from 'react';
 
-import { useOnlineQuery } from './useOnlineQuery';
-import { useServices } from './useServices';
 import { type CachedDetail, readCachedDetail } from '@/storage/detailCache';
-import { DAY_MS, isExpired } from '@mitacho/core/duration';
-
 import { getDetail } from '@/store/detail/detailApi';
 import { listIncompleteSections } from '@/store/detail/detailSections';
+import { DAY_MS, isExpired } from '@mitacho/core/duration';
+
+import { useOnlineQuery } from './useOnlineQuery';
+import { useServices } from './useServices';
 
 const DETAIL_MAX_AGE_MS = 7 * DAY_MS;
 

@@ -68,6 +68,17 @@ test('a record moves to yesterday in one tap, and a cleared date can be undone',
   await expect(getRecord(page, '2027-01-04', 1)).toContainText(/Episodes 24–26.*Rewatch.*Finished/);
 });
 
+test('one episode of a record moves without the others and without the finish', async ({ page }) => {
+  await openLibrary(page, '/history');
+  await getButton(getRecord(page, '2027-01-04', 1), /^Change date/).tap();
+  await page.getByRole('radio', { name: 'Ep. 24' }).tap();
+  await expectAccessible(page);
+  await saveScreenshots(page, 'history-episode');
+  await getButton(page, /^The day before/).tap();
+  await expect(getRecord(page, '2027-01-03', 1)).toContainText('Episode 24');
+  await expect(getRecord(page, '2027-01-04', 1)).toContainText(/Episodes 25–26.*Finished/);
+});
+
 test('route parameters filter the history, and an invalid one is reported', async ({ page }) => {
   await openLibrary(page, '/history?from=2027-01-01&to=2027-03-31&weekday=0');
   await expect(page.getByTestId(/^history-record-/)).toHaveText([/カウボーイビバップ/]);

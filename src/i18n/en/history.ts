@@ -17,6 +17,9 @@ export const history = {
   changeDate: 'Change date: {{record}}',
   dateSheet: {
     title: 'Move to another day',
+    episodes: 'Episodes to move',
+    allEpisodes: 'All',
+    episode: 'Ep. {{number}}',
     previousDay: 'The day before',
     clear: 'Clear date',
     clearHint: 'Stays watched, and leaves the history',

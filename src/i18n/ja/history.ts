@@ -13,6 +13,9 @@ export const history: Translation<typeof english> = {
   changeDate: '日付を変更：{{record}}',
   dateSheet: {
     title: '別の日に移動',
+    episodes: '移動するエピソード',
+    allEpisodes: 'すべて',
+    episode: '第{{number}}話',
     previousDay: '1日前',
     clear: '日付を消す',
     clearHint: '視聴済みのまま、履歴から外します',

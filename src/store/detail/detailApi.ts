@@ -1,11 +1,11 @@
 import { type CachedDetail, readCachedDetail, writeCachedDetail } from '@/storage/detailCache';
-import { baseApi } from '../api/baseApi';
-import { createQueryFn, type QueryContext } from '../api/queries';
-import { storeLibraryMetadata } from '../metadata/storeLibraryMetadata';
 import type { PreviewRequest } from '@mitacho/core/catalogue/animeDetail';
 import { formatTimestamp } from '@mitacho/core/primitives';
 
 import { mergeDetails } from './detailSections';
+import { baseApi } from '../api/baseApi';
+import { createQueryFn, type QueryContext } from '../api/queries';
+import { storeLibraryMetadata } from '../metadata/storeLibraryMetadata';
 
 async function loadDetail({ animeApi, storage, dispatch, options }: QueryContext, animeId: number) {
   const freshDetail = await animeApi.getDetail(animeId, options);

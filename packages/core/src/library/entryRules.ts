@@ -75,7 +75,7 @@ function computeEditedEntry(
       return setProgress(entry, edit.watchedEpisodes, edit.isDated ?? false, context);
     case 'episodeDate': {
       const movedEntry = setEpisodeDate(entry, edit.range, edit.date, context);
-      if (!edit.includesFinish) return movedEntry;
+      if (!edit.includesFinish || movedEntry === entry) return movedEntry;
       const finishDate = edit.date === null ? null : parsePartialDate(edit.date);
       return setFinishDate(movedEntry, finishDate, edit.range.rewatchIndex, context.nowMs);
     }

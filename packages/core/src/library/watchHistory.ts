@@ -107,3 +107,9 @@ export function filterHistoryDays(days: HistoryDay[], { from, to, weekday }: His
       (weekday === undefined || getWeekdayOfDate(date) === weekday),
   );
 }
+
+/** Returns one episode of `record`. A finish belongs to the last episode. */
+export function extractEpisode(record: HistoryRecord, episodeNumber: number): HistoryRecord {
+  const isLast = episodeNumber === record.firstEpisode + record.episodeCount - 1;
+  return { ...record, firstEpisode: episodeNumber, episodeCount: 1, isFinish: record.isFinish && isLast };
+}

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { listCredits } from '@/store/detail/detailSections';
 import type { AnimeDetail, Credit } from '@mitacho/core/catalogue/animeDetail';
 
 import { rowStyles } from './RowList';
 import { TruncatedList } from './TruncatedList';
-import { listCredits } from '@/store/detail/detailSections';
 
 const getSearchText = ({ character, role, name }: Credit) => `${character ?? role} ${name}`;
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/feedback/Banner';
 import { EmptyState, RequestErrorState } from '@/components/feedback/EmptyState';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
+import type { AnimeDetailQuery } from '@/hooks/useAnimeDetail';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
 import type { EditTarget } from '@/store/library/entryEditorSlice';
@@ -12,7 +13,6 @@ import { selectIsOnline } from '@/store/network/networkSlice';
 import { radii, spacing } from '@/theme';
 
 import { DetailSections } from './DetailSections';
-import type { AnimeDetailQuery } from '@/hooks/useAnimeDetail';
 
 function StatusBanner({ query: { receivedAt, requestState, retry } }: { query: AnimeDetailQuery }) {
   const { t } = useTranslation();

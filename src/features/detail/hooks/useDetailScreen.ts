@@ -2,14 +2,13 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useMemo } from 'react';
 
 import { useScheduleRefresh } from '@/features/schedule';
+import { useAnimeDetail } from '@/hooks/useAnimeDetail';
 import { useOnlineQuery } from '@/hooks/useOnlineQuery';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
 import type { EditTarget } from '@/store/library/entryEditorSlice';
 import { selectMetadata } from '@/store/metadata/metadataSelectors';
 import { metadataApi } from '@/store/metadata/refreshMetadata';
-
-import { useAnimeDetail } from '@/hooks/useAnimeDetail';
 
 const { getAnime } = metadataApi.endpoints;
 

@@ -2,9 +2,8 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useState } from 'react';
 
 import { useOnlineQuery } from '@/hooks/useOnlineQuery';
-import type { ThemeSong } from '@mitacho/core/catalogue/animeDetail';
-
 import { getPreview } from '@/store/detail/detailApi';
+import type { ThemeSong } from '@mitacho/core/catalogue/animeDetail';
 
 /** All viewers share the music catalogue's quota, so the other songs are looked up when tapped. */
 const PREFETCHED_SONG_COUNT = 4;

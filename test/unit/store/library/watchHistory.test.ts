@@ -69,18 +69,20 @@ it('moves any record whole, and undo restores the history', () => {
       fc.array(arbitraryEntryEdit, { minLength: 10, maxLength: 30 }),
       fc.nat(),
       (edits, recordIndex) => {
-        const { dispatch, getState } = createAppStore(createFakeServices());
-        for (const edit of edits) dispatch(editEntries([TARGET], edit));
-        const days = selectHistoryDays(getState());
+        const store = createAppStore(createFakeServices());
+        for (const edit of edits) store.dispatch(editEntries([TARGET], edit));
+        const days = selectHistoryDays(store.getState());
         const records = days.flatMap((day) => day.records);
         const record = records[recordIndex % records.length];
         fc.pre(record !== undefined);
 
-        dispatch(moveHistoryRecord(record, { year: 2019, month: 2, day: 3 }));
-        expect(selectHistoryDays(getState()).at(-1)?.records).toEqual([{ ...record, date: '2019-02-03' }]);
-        expect(libraryEntrySchema.safeParse(getState().library.entries[1]).error).toBeUndefined();
-        dispatch(undoLastEdit());
-        expect(selectHistoryDays(getState())).toEqual(days);
+        store.dispatch(moveHistoryRecord(record, { year: 2019, month: 2, day: 3 }));
+        expect(selectHistoryDays(store.getState()).at(-1)?.records).toEqual([
+          { ...record, date: '2019-02-03' },
+        ]);
+        expect(libraryEntrySchema.safeParse(store.getState().library.entries[1]).error).toBeUndefined();
+        store.dispatch(undoLastEdit());
+        expect(selectHistoryDays(store.getState())).toEqual(days);
       },
     ),
     { seed: 20270108, numRuns: 150 },
@@ -88,9 +90,11 @@ it('moves any record whole, and undo restores the history', () => {
 });
 
 it('finishes a rewatch that is already at the total on +1', () => {
-  const { dispatch, getState } = createAppStore(createFakeServices());
-  dispatch(entriesEdited([{ ...FINISHED_ENTRY, rewatches: [{ state: 'active', watchedEpisodes: 12 }] }]));
-  dispatch(stepProgress(TARGET, 1));
-  expect(getState().library.entries[1]?.rewatches).toMatchObject([{ state: 'finished' }]);
-  expect(getState().entryEditor.overlay).toBeNull();
+  const store = createAppStore(createFakeServices());
+  store.dispatch(
+    entriesEdited([{ ...FINISHED_ENTRY, rewatches: [{ state: 'active', watchedEpisodes: 12 }] }]),
+  );
+  store.dispatch(stepProgress(TARGET, 1));
+  expect(store.getState().library.entries[1]?.rewatches).toMatchObject([{ state: 'finished' }]);
+  expect(store.getState().entryEditor.overlay).toBeNull();
 });

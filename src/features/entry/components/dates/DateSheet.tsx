@@ -26,6 +26,10 @@ interface DateOption {
   onSelect: () => void;
 }
 
+interface NamedDate extends Pick<DateOption, 'icon' | 'label'> {
+  date: PartialDate;
+}
+
 interface DateSheetProps {
   title: string;
   /** A date before the premiere of one of these titles needs confirmation. */
@@ -33,6 +37,8 @@ interface DateSheetProps {
   currentDate?: PartialDate | null;
   requiresDay?: boolean;
   /** Listed after Today and Yesterday. */
+  extraDate?: NamedDate;
+  /** An option that is not one date. */
   extraOption?: DateOption;
   /** Names the option that calls `onSave` with null. */
   clearOption: Pick<DateOption, 'label' | 'description'>;
@@ -46,6 +52,7 @@ export function DateSheet({
   animeIds,
   currentDate,
   requiresDay = false,
+  extraDate,
   extraOption,
   clearOption,
   header,
@@ -68,19 +75,20 @@ export function DateSheet({
     saveDate,
   );
 
+  const namedDates: (NamedDate | undefined)[] = [
+    { icon: 'today-outline', label: t('entry.date.today'), date: today },
+    { icon: 'moon-outline', label: t('entry.date.yesterday'), date: yesterday },
+    extraDate,
+  ];
   const options: (DateOption | undefined)[] = [
-    {
-      icon: 'today-outline',
-      label: t('entry.date.today'),
-      description: formatDate(today),
-      onSelect: () => submitDate(today),
-    },
-    {
-      icon: 'moon-outline',
-      label: t('entry.date.yesterday'),
-      description: formatDate(yesterday),
-      onSelect: () => submitDate(yesterday),
-    },
+    ...namedDates.map(
+      (option) =>
+        option && {
+          ...option,
+          description: formatDate(option.date),
+          onSelect: () => submitDate(option.date),
+        },
+    ),
     extraOption && {
       ...extraOption,
       onSelect: () => {
