@@ -41,7 +41,7 @@ export function createBackend(config: FunctionsConfig, firestore: Firestore) {
     apiApp: createApp([
       createCatalogueRouter(context),
       createTitleListRouter(context),
-      createSearchRouter(context, sources.communityProvider),
+      createSearchRouter(context),
       createDetailRouter(sources),
       createPreviewRouter(sources),
       createScheduleRouter(scheduleService),

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { animeCacheSchema } from '@mitacho/core/catalogue/anime';
 import { foldWidthAndCase } from '@mitacho/core/search/normalizeText';
+import { getMainNames } from '@mitacho/core/search/searchKey';
 
 import type { RecordingsContext } from './RecordingsCheck';
 import { createCatalogueIndex } from '../../functions/src/catalogue/CatalogueIndex';
@@ -14,7 +15,6 @@ import {
 } from '../../functions/src/providers/jikan/createJikanProvider';
 import { isProviderError, type ProviderErrorKind } from '../../functions/src/providers/ProviderError';
 import { searchCatalogue } from '../../functions/src/search/searchCatalogue';
-import { getMainNames } from '../../functions/src/search/searchIndex';
 import { buildFunctionsConfig } from '../fakes/backendBuilders';
 import { startHttpServer } from '../fakes/startHttpServer';
 
@@ -105,7 +105,7 @@ export default async function checkCatalogue(context: RecordingsContext) {
   const names = titles.flatMap(getMainNames);
   let firstRankCount = 0;
   for (const keyword of names) {
-    const [firstTitle] = (await searchCatalogue(index, { keyword })).titles;
+    const [firstTitle] = searchCatalogue(index, { keyword });
     if (firstTitle && getMainNames(firstTitle).map(foldWidthAndCase).includes(foldWidthAndCase(keyword)))
       firstRankCount += 1;
   }
@@ -116,7 +116,7 @@ export default async function checkCatalogue(context: RecordingsContext) {
   for (const title of typoTitles) {
     const position = title.animeId % title.titleRomaji.length;
     const keyword = `${title.titleRomaji.slice(0, position)}q${title.titleRomaji.slice(position + 1)}`;
-    if ((await searchCatalogue(index, { keyword })).titles.slice(0, 5).includes(title)) foundCount += 1;
+    if (searchCatalogue(index, { keyword }).slice(0, 5).includes(title)) foundCount += 1;
   }
   context.reportShare('titles in the first five results after a typo', foundCount, typoTitles.length, 0.99);
 }

@@ -7,7 +7,7 @@ import {
   type SearchResponse,
 } from '@mitacho/core/catalogue/catalogueApi';
 
-import { type FallbackProvider, searchCatalogue } from './searchCatalogue';
+import { searchCatalogue } from './searchCatalogue';
 import { parseRequest } from '../api/parseRequest';
 import type { BackendContext } from '../BackendContext';
 import { convertToAnimeCaches } from '../catalogue/convertToAnimeCache';
@@ -17,21 +17,16 @@ const requestSchema = searchRequestSchema
   .strict()
   .refine(hasSearchCriteria, { path: ['keyword'], message: 'Required when no filter is set' });
 
-export function createSearchRouter(
-  { config, getCatalogueIndex }: Pick<BackendContext, 'config' | 'getCatalogueIndex'>,
-  fallbackProvider?: FallbackProvider,
-): Router {
+export function createSearchRouter({
+  config,
+  getCatalogueIndex,
+}: Pick<BackendContext, 'config' | 'getCatalogueIndex'>): Router {
   return Router().post('/search', async (request, response) => {
     const searchRequest = parseRequest(requestSchema, request.body);
-    const { titles, isPartial } = await searchCatalogue(
-      await getCatalogueIndex(),
-      searchRequest,
-      fallbackProvider,
-    );
+    const titles = searchCatalogue(await getCatalogueIndex(), searchRequest);
     response.json({
       results: convertToAnimeCaches(titles.slice(0, MAX_SEARCH_RESULT_COUNT), config.coverBaseUrl),
       totalCount: titles.length,
-      ...(isPartial && { isPartial }),
     } satisfies SearchResponse);
   });
 }

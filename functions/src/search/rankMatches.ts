@@ -1,0 +1,47 @@
+import { foldWidthAndCase, normalizeText } from '@mitacho/core/search/normalizeText';
+import { EXACT_SCORE } from '@mitacho/core/search/rules/MatchRule';
+import { getMainNames, listPunctuation, type SearchableTitle } from '@mitacho/core/search/searchKey';
+
+import type { CatalogueTitle } from '../catalogue/CatalogueProvider';
+
+/** Added for each factor of ten in members, so that a series precedes a special that matches slightly better. */
+const POPULARITY_WEIGHT = 0.09;
+const BONUSES = { verbatim: 3, samePunctuation: 2, exact: 1 };
+
+/** An exact title comes first. Punctuation separates けいおん! from its sequel けいおん!!. */
+function createExactTitleScorer(keyword: string): (title: CatalogueTitle) => number {
+  const foldedKeyword = foldWidthAndCase(keyword);
+  const normalizedKeyword = normalizeText(keyword);
+  const punctuation = listPunctuation(keyword).join('');
+  function scoreName(name: string): number {
+    if (foldWidthAndCase(name) === foldedKeyword) return BONUSES.verbatim;
+    if (normalizedKeyword === '' || normalizeText(name) !== normalizedKeyword) return 0;
+    return punctuation && listPunctuation(name).join('') === punctuation
+      ? BONUSES.samePunctuation
+      : BONUSES.exact;
+  }
+  // The reading of ONE PIECE is as exact as the name of a special that is written ワンピース.
+  const isReading = ({ titleReading }: SearchableTitle) =>
+    !punctuation && titleReading !== undefined && normalizeText(titleReading) === normalizedKeyword;
+  return (title) => (isReading(title) ? BONUSES.verbatim : Math.max(...getMainNames(title).map(scoreName)));
+}
+
+/** Orders the `titles` at the indexes of `scores` by match quality and popularity. */
+export function rankMatches(
+  titles: readonly CatalogueTitle[],
+  scores: Map<number, number>,
+  keyword: string,
+): CatalogueTitle[] {
+  const scoreExactTitle = createExactTitleScorer(keyword);
+  const matches: { title: CatalogueTitle; relevance: number }[] = [];
+  scores.forEach((score, index) => {
+    const title = titles[index];
+    if (!title) return;
+    const popularity = POPULARITY_WEIGHT * Math.log10(title.memberCount + 1);
+    matches.push({
+      title,
+      relevance: score + popularity + (score >= EXACT_SCORE ? scoreExactTitle(title) : 0),
+    });
+  });
+  return matches.sort((left, right) => right.relevance - left.relevance).map(({ title }) => title);
+}
