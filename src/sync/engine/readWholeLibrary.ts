@@ -1,3 +1,4 @@
+import { importSnapshotReplaced } from '@/store/backup/importSnapshotSlice';
 import { selectEntries } from '@/store/library/librarySelectors';
 import { createRestorePoint } from '@/store/storage/restorePoints';
 import type { AppThunk, RootState } from '@/store/storeTypes';
@@ -73,7 +74,11 @@ export async function readWholeLibrary({
   }
 
   if (missingEntries.length > 0) void store.dispatch(createRestorePoint('bulkRemoval'));
-  if (isJoining && documents.length > 0) void store.dispatch(createRestorePoint('join'));
+  if (isJoining && documents.length > 0) {
+    void store.dispatch(createRestorePoint('join'));
+    // Undoing an earlier import would remove its titles from the joined library too.
+    store.dispatch(importSnapshotReplaced({}));
+  }
   if (isJoining) store.dispatch(joinSharedTitles(documents));
   store.dispatch(purgeEntries(missingEntries));
   const pendingAnimeIds = Object.keys(selectPendingVersions(state)).map(Number);

@@ -1,4 +1,5 @@
 import { listRestorePoints } from '@/storage/restorePoints/readRestorePoints';
+import { importEntries, undoImport } from '@/store/backup/importEntries';
 import { joinChoicesMade } from '@/store/sync/syncStatusSlice';
 import { joinWithCode } from '@/sync/engine/syncAccount';
 import { getFurtherSide } from '@mitacho/core/library/joinEntries';
@@ -134,6 +135,17 @@ it('sends no removal that was made while the choice was open', async () => {
   phoneA.setOnline(true);
   await advanceTime();
   expect(newPhone.getLibrary()).toEqual({ 1: 'completed', 2: 'favourite' });
+});
+
+it('does not let the undo of an earlier import remove titles from the joined library', async () => {
+  const { server, phoneA } = await startLinkedPhones([buildEntry(1)]);
+  const newPhone = await startPhone(server);
+  newPhone.dispatch(importEntries({ format: 'json', entries: phoneA.getEntries() }, 'merge'));
+  await newPhone.dispatch(joinWithCode(await phoneA.getCode()));
+  await advanceTime();
+  newPhone.dispatch(undoImport());
+  await advanceTime();
+  expect(phoneA.getLibrary()).toEqual({ 1: 'want' });
 });
 
 it('sends nothing for a title that both sides have alike', async () => {

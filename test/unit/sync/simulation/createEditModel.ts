@@ -59,7 +59,7 @@ export function createEditModel() {
         if (edit.author === phone && edit.state !== 'withdrawn') edit.maybeSent = true;
     },
     /** An undo or an import can revert only the edits that its phone has shown. */
-    addRestore(phone: object, animeId: number, group: FieldGroup, content: Content) {
+    addRestore(phone: object, animeId: number, group: FieldGroup, content: Content, wasRemoved: boolean) {
       for (const edit of listEdits(animeId, group)) {
         const previousState = edit.state;
         if (holdsEdit(content, edit)) {
@@ -73,11 +73,14 @@ export function createEditModel() {
         } else if (edit.viewers.has(phone)) {
           edit.state = edit.maybeSent ? 'reverted' : 'withdrawn';
         }
-        // A removal is one edit of all four groups.
+        // A removal is one edit of all four groups. It can still stand when the title was added again.
         if (edit.content.deleted)
           for (const other of edits)
             if (other.animeId === animeId && other.timeMs === edit.timeMs && other.state === previousState)
-              other.state = edit.state;
+              other.state =
+                edit.state === 'withdrawn' && previousState !== 'withdrawn' && !wasRemoved
+                  ? 'optional'
+                  : edit.state;
       }
     },
     /** Replace also takes back an unsent edit whose content happens to equal the file's. */

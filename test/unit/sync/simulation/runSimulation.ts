@@ -102,6 +102,7 @@ export async function runSimulation(seed: number) {
           animeId,
           group,
           content,
+          wasRemoved: previousEntries[animeId]?.deleted !== false,
           hasChanged: !isEqual(content, getContent(previousEntries[animeId], group)),
         };
       }),
@@ -121,8 +122,8 @@ export async function runSimulation(seed: number) {
   }
 
   function undoChanges(phone: FakePhone, thunk: AppThunk) {
-    for (const { animeId, group, content, hasChanged } of changeEntries(phone, thunk))
-      if (hasChanged) model.addRestore(phone, animeId, group, content);
+    for (const { animeId, group, content, hasChanged, wasRemoved } of changeEntries(phone, thunk))
+      if (hasChanged) model.addRestore(phone, animeId, group, content, wasRemoved);
   }
 
   function importFile(phone: FakePhone) {
@@ -138,8 +139,8 @@ export async function runSimulation(seed: number) {
       [{ format: 'mal', entries: [trackerEntry] }, 'merge'],
     ]);
     const thunk = importEntries(source, mode);
-    for (const { animeId, group, content, hasChanged } of changeEntries(phone, thunk)) {
-      if (hasChanged) model.addRestore(phone, animeId, group, content);
+    for (const { animeId, group, content, hasChanged, wasRemoved } of changeEntries(phone, thunk)) {
+      if (hasChanged) model.addRestore(phone, animeId, group, content, wasRemoved);
       if (mode === 'replace') model.markOverwritten(phone, animeId, group);
     }
   }
