@@ -1,8 +1,9 @@
-import { range } from 'es-toolkit';
+import { delay, range } from 'es-toolkit';
 
 import { ApiError, createAnimeApi } from '@/services/animeApi';
 import { createNetworkLog } from '@/services/networkLog';
 import { openAppStore } from '@/storage/persistence/openAppStore';
+import { eraseAllData } from '@/storage/persistence/removeLocalData';
 import { entriesEdited } from '@/store/library/entriesSlice';
 import { mapAnilistIds } from '@/store/metadata/mapAnilistIds';
 import { refreshMetadata, selectMetadataRefresh } from '@/store/metadata/refreshMetadata';
@@ -185,4 +186,30 @@ it('maps AniList ids with progress, across a cancellation and a replaced version
   ]);
   expect(onProgress).toHaveBeenLastCalledWith(1);
   expect(getPageIndexes(server.requestedPaths)).toEqual(ALL_PAGE_INDEXES);
+});
+
+it('stops the download and keeps no page when all data is erased', async () => {
+  const app = await launchApp();
+  app.addEntries(1);
+  const { getTitlePage } = app.animeApi;
+  const getTitlePageSpy = jest.spyOn(app.animeApi, 'getTitlePage').mockImplementationOnce(getTitlePage);
+  getTitlePageSpy.mockImplementationOnce(async (version, pageIndex) => {
+    const page = await getTitlePage(version, pageIndex);
+    await app.store.dispatch(eraseAllData({ deleteCloudCopy: false }));
+    return page;
+  });
+  await app.runRefresh();
+  await delay(50);
+  expect(getTitlePageSpy).toHaveBeenCalledTimes(2);
+  expect(await app.storage.getAllKeys()).toEqual([]);
+});
+
+it('fills in the library with a full disk, and does not repeat the download', async () => {
+  const app = await launchApp();
+  app.storage.setDiskFull(true);
+  app.addEntries(4_001, 7);
+  expect(getPageIndexes([...(await app.runRefresh()), ...(await app.runRefresh())])).toEqual(ALL_PAGE_INDEXES);
+  expect(app.getMetadata(4_001)?.themes).toEqual(THEMES);
+  app.storage.setDiskFull(false);
+  await app.store.dispatch(flushStorage());
 });
