@@ -1,3 +1,4 @@
+import { ApiError } from '@/services/animeApi';
 import { readTitlePage, writeTitlePage } from '@/storage/titlePageCache';
 import type { TitleListManifest, TitlePage } from '@mitacho/core/catalogue/titlePage';
 
@@ -18,6 +19,8 @@ export async function readAllTitlePages(
     throwIfCancelled(context);
     const page = storedPage ?? (await animeApi.getTitlePage(version, pageIndex, options));
     throwIfCancelled(context);
+    // Only erasing all data removes `titleList`.
+    if (!context.getState().metadata.titleList) throw new ApiError('cancelled');
     if (!storedPage) await writeTitlePage(storage, 'complete', pageIndex, page);
     await visitPage(page, pageIndex);
   }

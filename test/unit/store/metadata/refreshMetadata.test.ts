@@ -208,7 +208,9 @@ it('fills in the library with a full disk, and does not repeat the download', as
   const app = await launchApp();
   app.storage.setDiskFull(true);
   app.addEntries(4_001, 7);
-  expect(getPageIndexes([...(await app.runRefresh()), ...(await app.runRefresh())])).toEqual(ALL_PAGE_INDEXES);
+  expect(getPageIndexes([...(await app.runRefresh()), ...(await app.runRefresh())])).toEqual(
+    ALL_PAGE_INDEXES,
+  );
   expect(app.getMetadata(4_001)?.themes).toEqual(THEMES);
   app.storage.setDiskFull(false);
   await app.store.dispatch(flushStorage());
