@@ -77,6 +77,7 @@ export async function separateTapTimestamps(context: BrowserContext): Promise<vo
       { capture: true },
     );
     Object.defineProperty(MouseEvent.prototype, 'timeStamp', {
+      configurable: true,
       get(this: MouseEvent) {
         return Reflect.get(Event.prototype, 'timeStamp', this) + offsetMs;
       },
