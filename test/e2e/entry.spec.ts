@@ -14,6 +14,7 @@ import {
 } from './support';
 import { seedLibrary } from './support/seedLibrary';
 import { buildAnime, buildEntry } from '../fakes/builders';
+import { buildDetail } from '../fakes/detailBuilders';
 
 /** Opens Watching with three titles, and returns the last row, to which `overrides` apply. */
 async function openWatchingRow(
@@ -33,6 +34,8 @@ async function openWatchingRow(
 }
 
 test('fast taps on +1 stay on one row and ask "Mark completed?" once', async ({ page }) => {
+  // The prompt requests the detail of a title that the sample catalogue lacks.
+  await page.route('**/detail/3', (route) => route.fulfill({ json: buildDetail(buildAnime(3)) }));
   const row = await openWatchingRow(page, { watchedEpisodes: 9 });
   const repeatTap = await startTapSeries(row.getByRole('button', { name: /^\+1/ }));
   await expect(row).toContainText('10 / 12');
@@ -90,7 +93,6 @@ test('the completion toast opens the finish date, which cannot be in the future'
   await page.getByRole('radio', { name: 'Completed' }).tap();
   await saveScreenshots(page, 'entry-toast');
   await page.getByRole('button', { name: 'Change date' }).tap();
-  await page.getByRole('textbox', { name: 'Day' }).fill('');
   await page.getByRole('textbox', { name: 'Month' }).fill('3');
   await page.getByRole('textbox', { name: 'Year' }).fill('2999');
   await page.getByRole('button', { name: 'Save' }).tap();
@@ -99,6 +101,7 @@ test('the completion toast opens the finish date, which cannot be in the future'
   await saveScreenshots(page, 'entry-date');
   await page.getByRole('textbox', { name: 'Year' }).fill('２０１９');
   await page.keyboard.press('Enter');
+  await page.getByRole('button', { name: 'Use this date' }).tap();
 
   await selectTab(page, 'library-segment-completed');
   await page.getByRole('button', { name: /^Edit/ }).tap();

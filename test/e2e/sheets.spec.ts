@@ -16,13 +16,14 @@ test.beforeEach(async ({ page }) => {
   await getEditButton(page).press('Enter');
 });
 
-test('the focus enters a sheet, follows its replacement and returns to the opener', async ({ page }) => {
+test('the focus enters a sheet, follows one above it and returns to each opener', async ({ page }) => {
   await expect(page.getByRole('dialog')).toBeFocused();
   await page.keyboard.press('Tab');
   await expect(page.getByRole('button', { name: 'Close' })).toBeFocused();
   await page.getByRole('button', { name: /^Finish date/ }).press('Enter');
-  await expect(page.getByTestId('entry-sheet')).toHaveCount(0);
-  await expect(page.getByRole('dialog')).toBeFocused();
+  await expect(page.getByRole('dialog', { name: 'Finish date' })).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('button', { name: /^Finish date/ })).toBeFocused();
   await page.keyboard.press('Escape');
   await expect(getEditButton(page)).toBeFocused();
 });
