@@ -1,12 +1,9 @@
-import { readFile } from 'node:fs/promises';
-
 import { range } from 'es-toolkit';
+import sharp from 'sharp';
 
 import { dispatchTouchGesture, expect, expectAccessible, getButton, test } from './support';
 import { seedLibrary } from './support/seedLibrary';
 import { buildAnime, buildEntry } from '../fakes/builders';
-
-const PNG_WIDTH_OFFSET = 16;
 
 test('the Top 10 is chosen, reordered by buttons and by drag, and saved as an image', async ({ page }) => {
   const animeIds = range(11, 22);
@@ -46,7 +43,13 @@ test('the Top 10 is chosen, reordered by buttons and by drag, and saved as an im
     getButton(page, 'Download image').tap(),
   ]);
   expect(download.suggestedFilename()).toBe('mitacho-top-10.png');
-  expect((await readFile(await download.path())).readUInt32BE(PNG_WIDTH_OFFSET)).toBe(1080);
+  const { data, info } = await sharp(await download.path())
+    .removeAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  // 412 by 515 points, the whole size nearest to 1080 by 1350 pixels at this device's pixel ratio of 2.625.
+  expect(info).toMatchObject({ width: 1081, height: 1351 });
+  expect(Math.max(...data.subarray(-info.channels)), 'the bottom right pixel is dark').toBeLessThan(100);
 
   await page.goto('/');
   await expect(getButton(page.getByTestId('library-top-ten'), 'No. 1: テスト作品 14')).toBeInViewport();

@@ -14,6 +14,8 @@ import { Banner } from '../feedback/Banner';
 import { BottomSheet } from '../sheet/BottomSheet';
 
 const IMAGE_WIDTH_PIXELS = 1080;
+/** Gives a 4:5 card a whole width and height. A browser's capture pads a fractional size with white. */
+const CAPTURE_WIDTH_STEP = 4;
 const MAX_PREVIEW_WIDTH = 400;
 
 export interface ImageCardProps {
@@ -66,7 +68,8 @@ export function ShareImageSheet({
       />
     </>
   );
-  const captureWidth = IMAGE_WIDTH_PIXELS / PixelRatio.get();
+  const captureWidth =
+    Math.round(IMAGE_WIDTH_PIXELS / PixelRatio.get() / CAPTURE_WIDTH_STEP) * CAPTURE_WIDTH_STEP;
 
   return (
     <BottomSheet title={title} footer={footer} onClose={onClose}>
