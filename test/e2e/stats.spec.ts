@@ -6,6 +6,7 @@ import { createCompletionFields, type PartialDate } from '@mitacho/core/library/
 import { expect, expectAccessible, getButton, longPressElement, saveScreenshots, test } from './support';
 import { seedLibrary } from './support/seedLibrary';
 import { buildEntry } from '../fakes/builders';
+import { createDetailedHistory } from '../fakes/createDetailedHistory';
 import { createViewingHistory } from '../fakes/createViewingHistory';
 
 const FRIEREN_ID = 52991;
@@ -33,6 +34,8 @@ async function selectPeriod(page: Page, name: RegExp): Promise<void> {
   await page.getByTestId('stats-period').tap();
   await page.getByRole('dialog').getByRole('radio', { name }).tap();
 }
+
+const selectView = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).tap();
 
 async function getWidth(locator: Locator): Promise<number> {
   return (await locator.boundingBox())?.width ?? 0;
@@ -69,7 +72,7 @@ test('titles completed from Search, Detail and Library all count', async ({ page
   await page.getByTestId('tab-library').tap();
   await longPressElement(page.getByTestId(`library-row-${STEINS_GATE_ID}`));
   await completeTitle(page.getByRole('dialog'), 3);
-  await expect(page.getByTestId('stats-total-episodes')).toHaveText(String(28 + 25 + 24));
+  await expect(page.getByTestId('stats-episode-count')).toHaveText(String(28 + 25 + 24));
 });
 
 test('going back from Detail returns to the title list, then to the same period and position', async ({
@@ -77,6 +80,7 @@ test('going back from Detail returns to the title list, then to the same period 
 }) => {
   await openStats(page);
   await selectPeriod(page, /^2024/);
+  await selectView(page, 'Taste');
   const studioBar = getButton(page, /^Madhouse, 1 title, 50%, up 1/);
   await studioBar.tap();
   await expect(page.getByRole('heading', { name: 'Madhouse' })).toBeVisible();
@@ -93,27 +97,54 @@ test('going back from Detail returns to the title list, then to the same period 
 
 test('a heat map day opens by touch and by keyboard', async ({ page }) => {
   await openStats(page);
-  await selectPeriod(page, /^Winter 2024/);
-  const grids = page.getByTestId(/^stats-calendar-.*-grid$/);
-  await expect(grids).toHaveCount(3);
-  const grid = grids.last();
-  const cellSize = (await getWidth(grid)) / 7;
-  // 22 March 2024 is the Friday of the fourth week.
-  await grid.tap({ position: { x: 4.5 * cellSize, y: 3.5 * cellSize } });
-  await expect(getTitleRows(page)).toHaveText([/葬送のフリーレン/]);
+  await selectView(page, 'Activity');
+  const calendar = page.getByTestId('stats-section-calendar');
+  await calendar.getByRole('button', { name: /^Mar 22, 2024, 28 episodes/ }).tap();
+  await expect(page).toHaveURL(/history\?from=2024-03-22&to=2024-03-22/);
+  await expect(getButton(page, /葬送のフリーレン/).first()).toBeVisible();
 
   await page.goBack();
-  await getButton(page, 'Mar 2024, 2 titles, on 2 days').press('Enter');
-  await expect(getTitleRows(page)).toHaveCount(2);
-  await getButton(page, 'Day: Whole month').press('Enter');
-  await page.getByRole('radio', { name: /Mar 4, 2024/ }).press('Space');
-  await expect(getTitleRows(page)).toHaveText([/進撃の巨人/]);
+  await calendar.getByRole('button', { name: /^Mar 4, 2024/ }).press('Enter');
+  await expect(getButton(page, /進撃の巨人/).first()).toBeVisible();
+});
+
+test('undated titles take their air dates in one action, which can be undone', async ({ page }) => {
+  await seedLibrary(page, {
+    entries: [FRIEREN_ID, STEINS_GATE_ID].map((animeId) =>
+      buildEntry(animeId, { status: 'completed', completedAt: null }),
+    ),
+  });
+  await page.goto('/stats');
+  await getButton(page, /^2 titles have no finish date/).tap();
+  await expect(page.getByText('Date all 2 titles')).toBeVisible();
+  await getButton(page, 'When it aired').tap();
+  await expect(getTitleRows(page)).toHaveCount(0);
+  await getButton(page, /^Undo/).tap();
+  await expect(getTitleRows(page)).toHaveText([/Finish date unknown/, /Finish date unknown/]);
+});
+
+test('a recap draws a title card for each cover that cannot be loaded', async ({ page, consoleErrors }) => {
+  consoleErrors.allowFailedRequests();
+  await page.route(/cover.*\/\d+/i, (route) => route.abort());
+  await openStats(page);
+  await selectView(page, 'Activity');
+  await getButton(page, 'Month recap, Mar 2024').tap();
+  const preview = page.getByRole('img', { name: /^Mar 2024, Finished 2, Episodes 53.*Watched on 2 days/ });
+  // The preview and the captured copy each have two.
+  await expect(preview.getByTestId('title-card')).toHaveCount(4);
+  await saveScreenshots(page, 'stats-recap');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Download image').tap(),
+  ]);
+  expect(download.suggestedFilename()).toBe('mitacho-recap-2024-03.png');
 });
 
 test('the recap downloads as a 1080 by 1350 image that matches its preview', async ({ page }) => {
   await openStats(page);
+  await selectView(page, 'Activity');
   await getButton(page, 'Year recap, 2024').tap();
-  const preview = page.getByRole('img', { name: /^2024, Titles 2, Episodes 53/ });
+  const preview = page.getByRole('img', { name: /^2024, Finished 2, Episodes 53/ });
   await expect(preview).toBeVisible();
   await preview
     .locator('img')
@@ -179,6 +210,7 @@ for (const reducedMotion of ['reduce', 'no-preference'] as const) {
 
 test('the tallest column of each chart reaches its full height', async ({ page }) => {
   await openStats(page);
+  await selectView(page, 'Taste');
   for (const dimension of ['length', 'releaseYear']) {
     const columns = page.getByTestId(`stats-section-${dimension}`).getByTestId('stats-column');
     await expect
@@ -194,42 +226,49 @@ test('the tallest column of each chart reaches its full height', async ({ page }
 test('with 5,000 titles, each kind of count equals the length of its list', async ({ page }) => {
   await seedLibrary(page, createViewingHistory(5_000));
   await page.goto('/stats');
-  const charts = ['genre', 'studio', 'format', 'releaseYear', 'length', 'score', 'history'];
-  const controls = [
-    getButton(page, /^Watched all time/),
-    getButton(page, /^Favourite, /),
-    page.getByTestId('stats-best-season'),
-    ...charts.map((chart) => page.getByTestId(new RegExp(`^stats-${chart}-`)).nth(1)),
-  ];
-  for (const control of controls) {
-    const label = (await control.getAttribute('aria-label')) ?? '';
-    await page.getByLabel(label, { exact: true }).tap();
-    await expect(page.getByTestId('stats-summary-titles')).toHaveText(
-      /(\d[\d,]*) titles/.exec(label)?.[1] ?? label,
-    );
-    await page.goBack();
+  const getBar = (chart: string) => page.getByTestId(new RegExp(`^stats-${chart}-`)).nth(1);
+  const controlsByView = {
+    Overview: [getButton(page, /^Watched all time/), getButton(page, /^Favourite, /), getBar('genre')],
+    Activity: [page.getByTestId('stats-best-season'), getBar('history')],
+    Taste: ['studio', 'format', 'releaseYear', 'length', 'score'].map(getBar),
+  };
+  for (const [view, controls] of Object.entries(controlsByView)) {
+    await selectView(page, view);
+    for (const control of controls) {
+      const label = (await control.getAttribute('aria-label')) ?? '';
+      await page.getByLabel(label, { exact: true }).tap();
+      await expect(page.getByTestId('stats-summary-titles')).toHaveText(
+        /(\d[\d,]*) titles/.exec(label)?.[1] ?? label,
+      );
+      await page.goBack();
+    }
   }
 });
+
+const VIEW_TEST_IDS = ['stats-section-genre', 'stats-section-calendar', 'stats-section-releaseYear'];
 
 for (const appLanguage of ['en', 'ja'] as const) {
   test(`every section is accessible at 320 points in ${appLanguage}`, async ({ page }) => {
     await page.setViewportSize({ width: 320, height: 568 });
-    await seedLibrary(page, { ...createViewingHistory(100), preferences: { settings: { appLanguage } } });
+    await seedLibrary(page, { ...createDetailedHistory(100), preferences: { settings: { appLanguage } } });
     await page.goto('/stats');
-    await expect(page.getByTestId('stats-section-releaseYear')).toBeVisible();
-    await expect(page.getByTestId(/^stats-genre-/).first()).toBeInViewport();
-    await expectAccessible(page);
+    await expect(page.getByTestId('stats-total-time')).toBeInViewport({ ratio: 1 });
+    for (const [viewIndex, testId] of VIEW_TEST_IDS.entries()) {
+      await page.getByRole('radio').nth(viewIndex).tap();
+      await expect(page.getByTestId(testId)).toBeVisible();
+      await expectAccessible(page);
 
-    const scrollView = page.getByTestId('stats-scroll-view');
-    expect(await scrollView.evaluate((element) => element.scrollWidth)).toBe(320);
-    const smallControls = await scrollView
-      .locator('button, [role="radio"]')
-      .evaluateAll((controls: HTMLElement[]) =>
-        controls
-          .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < 44)
-          .map((control) => control.innerText),
-      );
-    expect(smallControls).toEqual([]);
-    await saveScreenshots(page, `stats-${appLanguage}`);
+      const scrollView = page.getByTestId('stats-scroll-view');
+      expect(await scrollView.evaluate((element) => element.scrollWidth)).toBe(320);
+      const smallControls = await scrollView
+        .locator('button, [role="radio"]')
+        .evaluateAll((controls: HTMLElement[]) =>
+          controls
+            .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < 44)
+            .map((control) => control.innerText),
+        );
+      expect(smallControls).toEqual([]);
+      await saveScreenshots(page, `stats-${appLanguage}-${viewIndex}`);
+    }
   });
 }

@@ -67,6 +67,7 @@ describe('a recap with three covers and a title without one', () => {
       ),
     });
     await advanceTime(1_000);
+    await pressText('Activity');
     await pressText('Season recap');
     await advanceTime(1_000);
     return within(screen.UNSAFE_getAllByType(RecapCard)[0]!).UNSAFE_getAllByType(Image);

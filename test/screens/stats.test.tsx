@@ -69,7 +69,7 @@ test('a period changes the totals and charts but not the headline counts', async
   const headlineCounts = { 'stats-season-count': '2', 'stats-all-time-count': '4' };
   expectTexts({
     ...headlineCounts,
-    'stats-total-episodes': '50',
+    'stats-episode-count': '50',
     'stats-total-time': '15.2 h',
     'stats-mean-score': '8.5',
     'stats-completion-rate': '80%',
@@ -80,8 +80,10 @@ test('a period changes the totals and charts but not the headline counts', async
   expect(screen.getByText('1 title has no episode length')).toBeOnTheScreen();
 
   await pressControl('button', 'Period: All time');
-  await pressControl('radio', 'Winter 2026, 1 title');
-  expectTexts({ ...headlineCounts, 'stats-total-episodes': '12', 'stats-mean-score': '–' });
+  expect(screen.queryByRole('radio', { name: /^Summer 2026/ })).toBeNull();
+  await pressControl('radio', 'Winter 2026, 12 episodes');
+  expectTexts({ ...headlineCounts, 'stats-episode-count': '12' });
+  expect(screen.queryByTestId('stats-mean-score')).toBeNull();
   expect(screen.getByText('1 title has no finish date and counts in all time only')).toBeOnTheScreen();
 
   await pressControl('button', 'Next period');
@@ -106,13 +108,55 @@ test('a long breakdown shows its top ten, expands, and changes measure', async (
   expect(screen.getByLabelText('Genre 12, 4.8 h, 1 title')).toBeOnTheScreen();
 });
 
-test('a day of the heat map is reachable through labelled controls', async () => {
-  await renderStats(LIBRARY);
-  await pressControl('button', 'May 2026, 2 titles, on 2 days');
-  expect(screen.getAllByTestId(/^stats-title-/)).toHaveLength(2);
-  await pressControl('button', 'Day: Whole month');
-  await pressControl('radio', /May 20, 2026/);
-  expect(screen.getByTestId(/^stats-title-/)).toHaveTextContent(/テスト作品 2/);
+test('shows the activity of unfinished titles below the empty state, and opens a day', async () => {
+  const watchLog: LibraryEntry['watchLog'] = [
+    ['2026-06-22', 1, 1],
+    ['2026-06-28', 2, 4],
+    ['2026-06-29', 5, 6],
+  ];
+  await renderStats({
+    entries: [buildEntry(1, { status: 'watching', watchedEpisodes: 6, watchLog })],
+    metadata: [buildAnime(1)],
+  });
+  expect(screen.getByText('Finish a title to see stats')).toBeOnTheScreen();
+  expect(screen.queryByTestId('stats-season-count')).toBeNull();
+  expectTexts({
+    'stats-episode-count': '6',
+    'stats-current-week': '2 episodes',
+    'stats-current-streak': '2 days',
+    'stats-busiest-day': '3 episodes',
+    'stats-pace': '4.7 episodes a week',
+  });
+  expect(screen.getByText('Takes about 9 days')).toBeOnTheScreen();
+
+  await pressControl('button', 'Period: All time');
+  await pressControl('radio', 'This week, 2 episodes');
+  expect(screen.getByLabelText('Episodes, 2, down 2 from the previous period, Of 1 title')).toBeOnTheScreen();
+  fireEvent.press(
+    within(screen.getByTestId('stats-section-calendar')).getByLabelText('Jun 29, 2026, 2 episodes, 0.8 h'),
+  );
+  await advanceTime(1_000);
+  expect(screen.getByText('テスト作品 1')).toBeOnTheScreen();
+});
+
+test('Taste shows only the sections that have data', async () => {
+  await renderStats({
+    entries: [
+      buildFinishedEntry(1, null, { userScore: 10, rewatches: [{ state: 'finished', watchedEpisodes: 12 }] }),
+      buildEntry(2, { status: 'watching', inactiveReason: 'dropped', watchedEpisodes: 3 }),
+    ],
+    metadata: [buildAnime(1, { communityScore: 7.4, themes: [{ id: 62, name: 'Isekai' }] }), buildAnime(2)],
+  });
+  expectTexts({ 'stats-episode-count': '27' });
+  await pressControl('radio', 'Taste');
+  for (const label of [
+    'Isekai, 1 title, 100%',
+    'テスト作品 1, You 10 · Community 7.4',
+    'テスト作品 1, 1 rewatch',
+    '3 episodes, 1 title',
+  ])
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  expect(screen.queryByTestId(/^stats-section-(tag|demographic|source)$/)).toBeNull();
 });
 
 test('computes nothing while another tab is open', async () => {
@@ -149,6 +193,7 @@ test('shares the recap as a PNG, after showing a failed attempt', async () => {
   const files = createFakeFiles();
   jest.spyOn(files, 'shareFile').mockRejectedValueOnce(new Error('The disk is full'));
   await renderStats({ ...LIBRARY, services: { files } });
+  await pressControl('radio', 'Activity');
   await pressControl('button', 'Season recap, Spring 2026');
   await pressControl('button', 'Share image');
   expect(screen.getByText(/The image could not be created/)).toBeOnTheScreen();

@@ -1,11 +1,16 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { computeActivity } from '@mitacho/core/stats/activity';
 import { computeBreakdown } from '@mitacho/core/stats/breakdown';
-import type { Dimension } from '@mitacho/core/stats/dimensions';
-import { countFinishes } from '@mitacho/core/stats/history';
+import { createTagResolver, type Dimension } from '@mitacho/core/stats/dimensions';
+import { computeHabits } from '@mitacho/core/stats/habits';
+import { countFinishes } from '@mitacho/core/stats/periodCounts';
 import { ALL_TIME, type CalendarPeriod, type Period } from '@mitacho/core/stats/period';
 import { computeRecap } from '@mitacho/core/stats/recap';
+import { sortTitles } from '@mitacho/core/stats/sortTitles';
 import { createStatsTitle } from '@mitacho/core/stats/statsTitle';
+import { summarizeTitles } from '@mitacho/core/stats/summary';
+import { compareScores, findMostRewatched } from '@mitacho/core/stats/taste';
 import { countMissing, findTitles, type MissingField } from '@mitacho/core/stats/titleQuery';
 import { BACKLOG_SCOPES, computeBacklog, computeTotals } from '@mitacho/core/stats/totals';
 
@@ -25,9 +30,12 @@ const selectCalendarPeriod = createSelector(
 const selectPeriod = (state: RootState, period: Period) =>
   period.unit === 'all' ? ALL_TIME : selectCalendarPeriod(state, period);
 
+/** Shared by all states, so that an open title list keeps its tag after an edit. */
+const resolveTag = createTagResolver();
+
 export const selectStatsTitles = createSelector(
   [selectEntries, selectMetadataByAnimeId],
-  (entries, metadata) => entries.map((entry) => createStatsTitle(entry, metadata[entry.animeId])),
+  (entries, metadata) => entries.map((entry) => createStatsTitle(entry, metadata[entry.animeId], resolveTag)),
 );
 
 export const selectFinishedTitles = createSelector([selectStatsTitles, selectPeriod], (titles, period) =>
@@ -38,7 +46,48 @@ export const selectFinishCounts = createSelector([selectStatsTitles], countFinis
 
 export const selectTotals = createSelector([selectStatsTitles, selectPeriod], computeTotals);
 
-export const selectRecap = createSelector([selectStatsTitles, selectCalendarPeriod], computeRecap);
+const selectViewedTitles = createSelector([selectStatsTitles, selectPeriod], (titles, period) =>
+  findTitles(titles, { scope: 'viewed', period }),
+);
+
+/** The episodes of the period, including those of unfinished titles and rewatches. */
+export const selectViewedSummary = createSelector([selectViewedTitles], summarizeTitles);
+
+export const selectActivity = createSelector([selectStatsTitles], computeActivity);
+
+export const selectHabits = createSelector([selectActivity, selectPeriod], computeHabits);
+
+export const selectRecap = createSelector(
+  [selectFinishedTitles, selectViewedTitles, selectActivity, selectCalendarPeriod],
+  computeRecap,
+);
+
+const PREVIEW_COVER_COUNT = 3;
+
+const selectTopFinishedAnime = createSelector([selectFinishedTitles], (titles) =>
+  sortTitles(titles, 'score').flatMap((title) => title.anime ?? []),
+);
+
+/** The first covers of a recap. The watch logs are scanned only when too few titles were finished. */
+export function selectRecapCovers(state: RootState, period: CalendarPeriod) {
+  const finishedAnime = selectTopFinishedAnime(state, period);
+  const animeList =
+    finishedAnime.length >= PREVIEW_COVER_COUNT ? finishedAnime : selectRecap(state, period).topAnime;
+  return animeList.slice(0, PREVIEW_COVER_COUNT);
+}
+
+export const selectScoreComparison = createSelector([selectStatsTitles, selectPeriod], compareScores);
+
+export const selectMostRewatched = createSelector([selectStatsTitles, selectPeriod], findMostRewatched);
+
+export const selectInactiveSummary = createSelector([selectStatsTitles], (titles) => {
+  const droppedTitles = findTitles(titles, { scope: 'dropped', period: ALL_TIME });
+  return {
+    onHoldCount: findTitles(titles, { scope: 'on-hold', period: ALL_TIME }).length,
+    droppedCount: droppedTitles.length,
+    lastEpisodes: computeBreakdown(droppedTitles, 'lastEpisode'),
+  };
+});
 
 export const selectBacklogs = createSelector([selectStatsTitles], (titles) =>
   BACKLOG_SCOPES.map((scope) => computeBacklog(titles, scope)),

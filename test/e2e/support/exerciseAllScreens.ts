@@ -115,10 +115,11 @@ async function exerciseSettings(page: Page) {
 async function exerciseStats(page: Page) {
   await page.getByTestId('tab-stats').tap();
   await expect(page.getByTestId('stats-all-time-count')).toHaveText('1');
+  await page.getByRole('radio', { name: 'Activity' }).tap();
   await tapButton(page, /^Season recap/);
   await downloadFile(page, 'Download image');
   await tapButton(page, /^Close$/);
-  await page.getByTestId('stats-all-time-count').tap();
+  await page.getByTestId('stats-episode-count').tap();
   await tapButton(page, /^Back$/);
 }
 

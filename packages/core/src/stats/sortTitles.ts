@@ -1,5 +1,5 @@
 import { getPeriodIndex } from './period';
-import type { StatsTitle } from './statsTitle';
+import { getScoreDifference, type StatsTitle } from './statsTitle';
 import { MAX_USER_SCORE } from '../library/libraryEntry';
 
 /** A favourite outranks other titles of the same score, and ranks as a top score when it has none. */
@@ -16,11 +16,11 @@ const SORT_KEY_GETTERS = {
   date: getFinishDayIndex,
   score: getRank,
   time: (title: StatsTitle) => title.watchedMinutes ?? -1,
+  episodes: (title: StatsTitle) => title.watchedEpisodes,
+  difference: (title: StatsTitle) => Math.abs(getScoreDifference(title) ?? 0),
 };
 
-export const TITLE_ORDERS = ['date', 'score', 'time'] as const;
-
-export type TitleOrder = (typeof TITLE_ORDERS)[number];
+export type TitleOrder = keyof typeof SORT_KEY_GETTERS;
 
 /** Sorts in descending order. Ties are ordered by descending `statusChangedAt`. */
 export function sortTitles(titles: StatsTitle[], order: TitleOrder): StatsTitle[] {

@@ -1,14 +1,27 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
+
 import { type Dimension, DIMENSIONS, getCategories } from './dimensions';
 import { isInPeriod, type Period } from './period';
-import { getRemainingMinutes, type StatsTitle } from './statsTitle';
-import { LIBRARY_STATUSES } from '../library/libraryEntry';
+import {
+  getDurationMinutes,
+  getRemainingMinutes,
+  getScoreDifference,
+  getViewingStartDate,
+  type StatsTitle,
+} from './statsTitle';
+import { createEpisodeCounter, type Viewing } from './viewings';
+import { INACTIVE_REASONS, LIBRARY_STATUSES } from '../library/libraryEntry';
 
 export const TITLE_SCOPES = [
   'finished',
   'scored',
   'started',
+  'compared',
+  // These two select the same titles, for the time and for the episode count.
   'viewed',
+  'episodes',
   'inProgress',
+  ...INACTIVE_REASONS,
   ...LIBRARY_STATUSES,
 ] as const;
 
@@ -18,7 +31,6 @@ export const MISSING_FIELDS = [
   'remainingTime',
   'finishYear',
   'finishMonth',
-  'finishDay',
   ...DIMENSIONS,
 ] as const;
 
@@ -33,30 +45,56 @@ export interface TitleQuery {
   missingField?: MissingField;
 }
 
-function isInScope(title: StatsTitle, scope: TitleScope, period: Period): boolean {
-  const { entry } = title;
-  const isFinishedInPeriod = title.isFinished && isInPeriod(title.finishDate, period);
+const countAllEpisodes = (viewings: Viewing[]) => sumBy(viewings, (viewing) => viewing.progress);
+
+/** Returns the titles with an episode in `period`. Their episodes and time are of all viewings in `period`. */
+function findViewedTitles(titles: StatsTitle[], period: Period): StatsTitle[] {
+  const countEpisodes = period.unit === 'all' ? countAllEpisodes : createEpisodeCounter(period);
+  const viewedTitles: StatsTitle[] = [];
+  for (const title of titles) {
+    const watchedEpisodes = countEpisodes(title.viewings);
+    if (watchedEpisodes === 0) continue;
+    viewedTitles.push(
+      watchedEpisodes === title.watchedEpisodes
+        ? title
+        : { ...title, watchedEpisodes, watchedMinutes: getDurationMinutes(title.anime, watchedEpisodes) },
+    );
+  }
+  return viewedTitles;
+}
+
+function findTitlesInScope(titles: StatsTitle[], scope: TitleScope, period: Period): StatsTitle[] {
+  const isFinishedInPeriod = (title: StatsTitle) => title.isFinished && isInPeriod(title.finishDate, period);
   switch (scope) {
     case 'finished':
-      return isFinishedInPeriod;
+      return titles.filter(isFinishedInPeriod);
     case 'scored':
-      return isFinishedInPeriod && entry.userScore !== undefined;
+      return titles.filter((title) => title.userScore !== undefined && isFinishedInPeriod(title));
+    case 'compared':
+      return titles.filter((title) => getScoreDifference(title) !== null && isFinishedInPeriod(title));
     case 'started':
-      return isFinishedInPeriod || (entry.status === 'watching' && isInPeriod(title.startDate, period));
+      return titles.filter((title) =>
+        title.entry.status === 'watching'
+          ? isInPeriod(getViewingStartDate(title), period)
+          : isFinishedInPeriod(title),
+      );
     case 'viewed':
-      // The episodes of an unfinished title have no date, so they count in all time only.
-      return isFinishedInPeriod || (period.unit === 'all' && entry.watchedEpisodes > 0);
+    case 'episodes':
+      return findViewedTitles(titles, period);
     case 'inProgress':
-      return entry.status === 'watching' && entry.inactiveReason !== 'dropped';
+      return titles.filter(({ entry }) => entry.status === 'watching' && entry.inactiveReason !== 'dropped');
+    case 'on-hold':
+    case 'dropped':
+      return titles.filter(({ entry }) => entry.inactiveReason === scope);
     default:
-      return entry.status === scope;
+      return titles.filter(({ entry }) => entry.status === scope);
   }
 }
 
 function isFieldMissing(title: StatsTitle, field: MissingField): boolean {
   switch (field) {
     case 'progress':
-      return title.entry.watchedEpisodes === 0;
+      return title.watchedEpisodes === 0;
     case 'episodeLength':
       return title.watchedMinutes === null;
     case 'remainingTime':
@@ -65,8 +103,6 @@ function isFieldMissing(title: StatsTitle, field: MissingField): boolean {
       return title.finishDate === null;
     case 'finishMonth':
       return title.finishDate?.month === undefined;
-    case 'finishDay':
-      return title.finishDate?.day === undefined;
     default:
       return getCategories(title, field).length === 0;
   }
@@ -80,9 +116,10 @@ export function findTitles(
   titles: StatsTitle[],
   { scope, period, category, missingField }: TitleQuery,
 ): StatsTitle[] {
-  return titles.filter(
+  const scopeTitles = findTitlesInScope(titles, scope, period);
+  if (!category && !missingField) return scopeTitles;
+  return scopeTitles.filter(
     (title) =>
-      isInScope(title, scope, period) &&
       (!category || getCategories(title, category.dimension).some(({ id }) => id === category.id)) &&
       (!missingField || isFieldMissing(title, missingField)),
   );

@@ -7,9 +7,7 @@ import { countMissing, findTitles } from './titleQuery';
 
 export interface Totals {
   finished: Summary;
-  /** The finished titles and, in all time, the unfinished titles with a watched episode. */
-  viewed: Summary;
-  /** The finished titles and the titles that moved to Watching in the period and are still there. */
+  /** The finished titles and the titles that were started in the period and are still in Watching. */
   startedCount: number;
   /** From 0 to 1, or null when `startedCount` is 0. */
   completionRate: number | null;
@@ -22,7 +20,6 @@ export function computeTotals(titles: StatsTitle[], period: Period): Totals {
   const startedCount = findTitles(titles, { scope: 'started', period }).length;
   return {
     finished: summarizeTitles(finishedTitles),
-    viewed: summarizeTitles(findTitles(titles, { scope: 'viewed', period })),
     startedCount,
     completionRate: startedCount > 0 ? finishedTitles.length / startedCount : null,
     missingProgressCount: countMissing(finishedTitles, 'progress'),

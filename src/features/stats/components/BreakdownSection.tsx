@@ -13,7 +13,7 @@ import { getPeriodKey } from '@mitacho/core/stats/period';
 import { type Measure, MEASURES } from '@mitacho/core/stats/summary';
 
 import { BarChart } from './charts/BarChart';
-import { ColumnChart } from './charts/ColumnChart';
+import { ColumnChart, listColumns } from './charts/ColumnChart';
 import { DonutChart } from './charts/DonutChart';
 import type { Gradient } from './charts/GradientFill';
 import { MissingDataNote } from './MissingDataNote';
@@ -22,7 +22,7 @@ import { useBreakdownData } from '../hooks/useBreakdownData';
 import { useStatsContext } from '../hooks/useStatsContext';
 import type { ChartDatum } from '../utils/chartDatum';
 
-const TOP_ROW_COUNT = 10;
+const INITIAL_ROW_LIMITS: Partial<Record<Dimension, number>> = { genre: 10, theme: 6, tag: 6, studio: 6 };
 /** A large library has hundreds of studios, which are too many to mount at once. */
 const EXPANSION_ROW_COUNT = 70;
 
@@ -45,7 +45,6 @@ function BreakdownChart({
 }) {
   const { t } = useTranslation();
   const chartProps = {
-    data,
     gradient: MEASURE_GRADIENTS[measure],
     maxValue: measure === 'meanScore' ? MAX_USER_SCORE : undefined,
   };
@@ -56,11 +55,11 @@ function BreakdownChart({
       </AppText>
     );
   }
-  if (dimension === 'releaseYear') return <ColumnChart {...chartProps} />;
+  if (dimension === 'releaseYear') return <ColumnChart {...listColumns(data)} {...chartProps} />;
   if (dimension === 'length') {
     return (
       <>
-        <ColumnChart {...chartProps} />
+        <ColumnChart {...listColumns(data)} {...chartProps} />
         <AppText variant="caption" color="secondaryText" style={styles.axisTitle}>
           {t('stats.chart.lengthAxis')}
         </AppText>
@@ -68,19 +67,19 @@ function BreakdownChart({
     );
   }
   if (dimension === 'score')
-    return <BarChart data={data} gradient={MEASURE_GRADIENTS.meanScore} labelIcon="star" />;
+    return <BarChart isInline data={data} gradient={MEASURE_GRADIENTS.meanScore} labelIcon="star" />;
   // Means are not parts of a whole, so they are never drawn as slices.
-  return dimension === 'format' && measure !== 'meanScore' ? (
+  return (dimension === 'format' || dimension === 'source') && measure !== 'meanScore' ? (
     <DonutChart data={data} />
   ) : (
-    <BarChart {...chartProps} />
+    <BarChart data={data} {...chartProps} />
   );
 }
 
 export function BreakdownSection({ dimension }: { dimension: Dimension }) {
   const { t } = useTranslation();
   const { state, period } = useStatsContext();
-  const initialLimit = dimension === 'genre' || dimension === 'studio' ? TOP_ROW_COUNT : Infinity;
+  const initialLimit = INITIAL_ROW_LIMITS[dimension] ?? Infinity;
   const [limit, setLimit] = useState(initialLimit);
   const [measure, setMeasure] = useState<Measure>('titles');
   const { data, rowCount, missingCount } = useBreakdownData(dimension, measure, limit);

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { CoverImage } from '@/components/anime/CoverImage';
+import { CardText } from '@/components/share/CardText';
+import { useTitleFormatter } from '@/hooks/useTitleFormatter';
 import { colors, COVER_ASPECT_RATIO } from '@/theme';
 import type { AnimeCache, CoverSize } from '@mitacho/core/catalogue/anime';
 
@@ -21,6 +23,23 @@ interface CoverStackProps {
   onCoverSettled?: (animeId: number) => void;
 }
 
+/** Replaces a cover that is neither stored nor available. */
+function TitleCard({ anime, width }: { anime: AnimeCache; width: number }) {
+  const formatTitle = useTitleFormatter();
+  const fontSize = width / 8;
+  return (
+    <View testID="title-card" style={[StyleSheet.absoluteFill, styles.titleCard, { padding: width / 12 }]}>
+      <CardText
+        numberOfLines={6}
+        color="onAccent"
+        style={[styles.title, { fontSize, lineHeight: 1.3 * fontSize }]}
+      >
+        {formatTitle(anime.animeId, anime)}
+      </CardText>
+    </View>
+  );
+}
+
 /** Overlapping covers, with the first in front and the others receding to both sides. */
 export function CoverStack({ animeList, coverWidth, size, onCoverSettled }: CoverStackProps) {
   const covers = POSITIONS.slice(0, animeList.length).map(({ offset, scale }, rank) => ({
@@ -39,6 +58,7 @@ export function CoverStack({ animeList, coverWidth, size, onCoverSettled }: Cove
           key={rank}
           anime={animeList[rank]}
           size={size}
+          fallback={animeList[rank] && <TitleCard anime={animeList[rank]} width={bounds.width} />}
           onSettled={onCoverSettled}
           style={[styles.cover, frame, bounds, { left: left - minLeft }]}
         />
@@ -47,4 +67,8 @@ export function CoverStack({ animeList, coverWidth, size, onCoverSettled }: Cove
   );
 }
 
-const styles = StyleSheet.create({ cover: { position: 'absolute', borderColor: colors.inset } });
+const styles = StyleSheet.create({
+  cover: { position: 'absolute', borderColor: colors.inset },
+  titleCard: { justifyContent: 'center', backgroundColor: colors.accentFill },
+  title: { textAlign: 'center' },
+});

@@ -10,7 +10,7 @@ import { getSeasonOfMonth, type Season } from '@mitacho/core/catalogue/season';
 import { ALL_TIME, getPeriodOfDate, type Period } from '@mitacho/core/stats/period';
 
 import { GradientFill } from './charts/GradientFill';
-import { TitlesLink } from './TitlesLink';
+import { RecordsLink } from './RecordsLink';
 import { useStatsContext } from '../hooks/useStatsContext';
 import { useStatsFormatters } from '../hooks/useStatsFormatters';
 
@@ -34,7 +34,7 @@ function HeadlineCount({ label, caption, icon, period, isHighlighted, testID }: 
   const { describeValue, formatValue, joinPhrases } = useStatsFormatters();
   const count = selectFinishedTitles(useStatsContext().state, period).length;
   return (
-    <TitlesLink
+    <RecordsLink
       aria-label={joinPhrases(label, describeValue(count, 'titles'), caption)}
       query={{ scope: 'finished', period }}
       style={[cardStyles.surface, styles.tile, isHighlighted && styles.highlightedTile]}
@@ -54,7 +54,7 @@ function HeadlineCount({ label, caption, icon, period, isHighlighted, testID }: 
       <AppText variant="caption" color={isHighlighted ? 'onAccent' : 'secondaryText'}>
         {caption}
       </AppText>
-    </TitlesLink>
+    </RecordsLink>
   );
 }
 

@@ -7,7 +7,7 @@ import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 import type { Period } from '@mitacho/core/stats/period';
 import type { MissingField, TitleScope } from '@mitacho/core/stats/titleQuery';
 
-import { TitlesLink } from './TitlesLink';
+import { RecordsLink } from './RecordsLink';
 
 interface MissingDataNoteProps {
   count: number;
@@ -30,13 +30,13 @@ export function MissingDataNote({
   if (count === 0) return null;
   const note = t(`stats.missing.${field}`, { count });
   return (
-    <TitlesLink query={{ scope, period, missingField: field }} style={styles.note}>
+    <RecordsLink query={{ scope, period, missingField: field }} style={styles.note}>
       <Icon name="information-circle-outline" size={16} />
       <AppText variant="caption" color="secondaryText" style={styles.text}>
         {scopeLabel ? t('stats.scopedNote', { scope: scopeLabel, note }) : note}
       </AppText>
       <Icon name="chevron-forward" size={14} />
-    </TitlesLink>
+    </RecordsLink>
   );
 }
 

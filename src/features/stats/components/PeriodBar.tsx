@@ -6,15 +6,15 @@ import { IconButton } from '@/components/controls/IconButton';
 import { SelectField } from '@/components/controls/SelectField';
 import { useLayout } from '@/hooks/useLayout';
 import { colors, spacing } from '@/theme';
-import { getPeriodIndex, type Period, shiftPeriod } from '@mitacho/core/stats/period';
+import { getPeriodIndex, shiftPeriod } from '@mitacho/core/stats/period';
 
 import { PeriodSheet } from './PeriodSheet';
 import { useStatsContext } from '../hooks/useStatsContext';
 import { useStatsFormatters } from '../hooks/useStatsFormatters';
 
-export function PeriodBar({ onChange }: { onChange: (period: Period) => void }) {
+export function PeriodBar() {
   const { t } = useTranslation();
-  const { period, today } = useStatsContext();
+  const { period, setPeriod, today } = useStatsContext();
   const { formatPeriod } = useStatsFormatters();
   const { isWide } = useLayout();
   const [isSheetOpen, setSheetOpen] = useState(false);
@@ -35,7 +35,7 @@ export function PeriodBar({ onChange }: { onChange: (period: Period) => void }) 
             isRepeatable
             icon="chevron-back"
             label={t('stats.period.previous')}
-            onPress={() => onChange(shiftPeriod(period, -1))}
+            onPress={() => setPeriod(shiftPeriod(period, -1))}
           />
           <IconButton
             variant="outlined"
@@ -43,7 +43,7 @@ export function PeriodBar({ onChange }: { onChange: (period: Period) => void }) 
             icon="chevron-forward"
             label={t('stats.period.next')}
             disabled={period.index >= getPeriodIndex(today, period.unit)}
-            onPress={() => onChange(shiftPeriod(period, 1))}
+            onPress={() => setPeriod(shiftPeriod(period, 1))}
           />
         </>
       )}
@@ -51,7 +51,7 @@ export function PeriodBar({ onChange }: { onChange: (period: Period) => void }) 
         <PeriodSheet
           onSelect={(selectedPeriod) => {
             setSheetOpen(false);
-            onChange(selectedPeriod);
+            setPeriod(selectedPeriod);
           }}
           onClose={() => setSheetOpen(false)}
         />

@@ -40,28 +40,40 @@ export function Section({ title, caption, control, children, testID }: SectionPr
 /** Lays out its children side by side on a wide screen, and one above another on a phone. */
 export function SectionRow({ children, gap = spacing.xl }: { children: ReactNode; gap?: number }) {
   const { isWide } = useLayout();
-  return (
-    <View style={isWide ? styles.row : { gap }}>
-      {Children.map(
-        children,
-        (child) => child && <View style={[styles.cell, isWide && styles.wideCell]}>{child}</View>,
-      )}
-    </View>
+  const cells = Children.map(
+    children,
+    (child) => child && <View style={isWide && styles.wideCell}>{child}</View>,
   );
+  return cells?.length ? <View style={[{ gap }, isWide && styles.row]}>{cells}</View> : null;
+}
+
+/** Stacks sections at their own heights within one cell of a `SectionRow`. */
+export function SectionColumn({ children }: { children: ReactNode }) {
+  return <View style={styles.column}>{children}</View>;
 }
 
 /** Has half the usual padding, so that six columns of full touch size fit in 320 points. */
-export function ChartCard({ children }: { children: ReactNode }) {
-  return <Card style={styles.chartCard}>{children}</Card>;
+export function ChartCard({ title, children }: { title?: string; children: ReactNode }) {
+  return (
+    <Card style={styles.chartCard}>
+      {title && (
+        <AppText variant="captionBold" color="bodyText" headingLevel={3} style={styles.chartTitle}>
+          {title}
+        </AppText>
+      )}
+      {children}
+    </Card>
+  );
 }
 
 const styles = StyleSheet.create({
   section: { flexGrow: 1, gap: spacing.md },
   alignedHeading: { minHeight: CONTROL_HEIGHT, justifyContent: 'center' },
-  control: { width: '60%', minWidth: CONTROL_WIDTH, maxWidth: 270 },
+  control: { width: '52%', minWidth: CONTROL_WIDTH, maxWidth: 270 },
   caption: { maxWidth: '65%' },
-  row: { flexDirection: 'row', gap: spacing.xl },
-  cell: { gap: spacing.xl },
+  row: { flexDirection: 'row' },
+  chartTitle: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  column: { gap: spacing.xl },
   wideCell: { flex: 1 },
   chartCard: { flexGrow: 1, padding: spacing.sm },
 });

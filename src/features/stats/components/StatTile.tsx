@@ -6,12 +6,12 @@ import { cardStyles } from '@/components/Card';
 import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { Icon, type IconName } from '@/components/Icon';
 import { type ColorName, radii, spacing } from '@/theme';
-import type { TitleQuery } from '@mitacho/core/stats/titleQuery';
 
 import { ChangeLabel } from './ChangeLabel';
 import { GradientFill } from './charts/GradientFill';
-import { TitlesLink } from './TitlesLink';
+import { RecordsLink } from './RecordsLink';
 import { useStatsFormatters } from '../hooks/useStatsFormatters';
+import type { RecordsQuery } from '../utils/chartDatum';
 import type { Quantity } from '../utils/createStatsFormatters';
 
 interface StatTileProps {
@@ -24,8 +24,12 @@ interface StatTileProps {
   /** Draws `value` as a share of this maximum. */
   maxValue?: number;
   caption?: string;
-  isLarge?: boolean;
-  query: TitleQuery;
+  /** An emphasized line below the caption. */
+  footnote?: string;
+  isHighlighted?: boolean;
+  /** Names the unit of a count that `label` does not imply. */
+  hasUnit?: boolean;
+  query: RecordsQuery;
   testID: string;
 }
 
@@ -38,25 +42,30 @@ export function StatTile({
   previousValue = null,
   maxValue,
   caption,
-  isLarge,
+  footnote,
+  isHighlighted,
+  hasUnit,
   query,
   testID,
 }: StatTileProps) {
   const { describeValue, formatAmount, formatChange, joinPhrases } = useStatsFormatters();
-  const amount = formatAmount(value, quantity);
+  const amount = (hasUnit ? describeValue : formatAmount)(value, quantity);
   const change = formatChange(value, previousValue, quantity);
   return (
-    <TitlesLink
+    <RecordsLink
       aria-label={joinPhrases(
         label,
         value === null ? describeValue(value, quantity) : amount,
         change?.description,
         caption,
+        footnote,
       )}
       query={query}
       style={[cardStyles.surface, styles.tile]}
     >
-      {isLarge && <GradientFill startColor="accentFill" endColor={color} direction="right" opacity={0.18} />}
+      {isHighlighted && (
+        <GradientFill startColor="accentFill" endColor={color} direction="right" opacity={0.18} />
+      )}
       <View style={styles.labelLine}>
         <Icon name={icon} size={14} color={color} />
         <AppText variant="captionBold" color="bodyText" style={styles.label}>
@@ -64,18 +73,23 @@ export function StatTile({
         </AppText>
       </View>
       <View style={styles.valueLine}>
-        <AppText testID={testID} variant={isLarge ? 'display' : 'title'}>
+        <AppText testID={testID} variant={hasUnit ? 'heading' : 'title'}>
           {amount}
         </AppText>
         <ChangeLabel change={change} />
       </View>
       {maxValue !== undefined && <ProgressBar fraction={(value ?? 0) / maxValue} color={color} />}
       {caption && (
-        <AppText variant="caption" color={isLarge ? 'bodyText' : 'secondaryText'}>
+        <AppText variant="caption" color={isHighlighted ? 'bodyText' : 'secondaryText'}>
           {caption}
         </AppText>
       )}
-    </TitlesLink>
+      {footnote && (
+        <AppText variant="captionBold" color={color}>
+          {footnote}
+        </AppText>
+      )}
+    </RecordsLink>
   );
 }
 

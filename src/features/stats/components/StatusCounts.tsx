@@ -10,7 +10,7 @@ import { ALL_TIME } from '@mitacho/core/stats/period';
 
 import { GradientFill } from './charts/GradientFill';
 import { ChartCard } from './Section';
-import { TitlesLink } from './TitlesLink';
+import { RecordsLink } from './RecordsLink';
 import { useChartAnimation } from '../hooks/useChartAnimation';
 import { useStatsContext } from '../hooks/useStatsContext';
 import { useStatsFormatters } from '../hooks/useStatsFormatters';
@@ -32,7 +32,7 @@ export function StatusCounts() {
     <ChartCard>
       <View style={styles.columns}>
         {counts.map(({ status, count, label }) => (
-          <TitlesLink
+          <RecordsLink
             key={status}
             aria-label={joinPhrases(label, describeValue(count, 'titles'))}
             query={{ scope: status, period: ALL_TIME }}
@@ -51,7 +51,7 @@ export function StatusCounts() {
             <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
               {label}
             </AppText>
-          </TitlesLink>
+          </RecordsLink>
         ))}
       </View>
       <Animated.View style={[styles.bar, { transform: [{ scaleX: progress }] }]}>

@@ -1,7 +1,7 @@
 import { selectBreakdown, selectFinishedTitles } from '@/store/stats/statsSelectors';
 import { MAX_USER_SCORE } from '@mitacho/core/library/libraryEntry';
 import { type BreakdownRow, fillRowGaps, getRow, rankRows } from '@mitacho/core/stats/breakdown';
-import { type Dimension, LENGTH_RANGES } from '@mitacho/core/stats/dimensions';
+import { type Dimension, EPISODE_RANGES } from '@mitacho/core/stats/dimensions';
 import { getMeasureValue, type Measure } from '@mitacho/core/stats/summary';
 
 import { useStatsContext } from './useStatsContext';
@@ -16,7 +16,7 @@ function arrangeRows(rows: BreakdownRow[], dimension: Dimension, measure: Measur
     case 'releaseYear':
       return fillRowGaps(rows, [Math.max(...rows.map((row) => row.category.id)) - MIN_YEAR_SPAN]);
     case 'length':
-      return fillRowGaps(rows, [0, LENGTH_RANGES.length - 1]);
+      return fillRowGaps(rows, [...EPISODE_RANGES.length.keys()]);
     case 'score':
       return fillRowGaps(rows, [MAX_USER_SCORE]).reverse();
     default:

@@ -8,6 +8,7 @@ export interface StatsContextValue {
   period: Period;
   /** Null for all time. */
   previousPeriod: CalendarPeriod | null;
+  setPeriod: (period: Period) => void;
   today: CalendarDate;
 }
 

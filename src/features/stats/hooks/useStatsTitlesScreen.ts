@@ -2,15 +2,24 @@ import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectFinishCounts, selectStatsTitles } from '@/store/stats/statsSelectors';
+import { selectStatsTitles } from '@/store/stats/statsSelectors';
 import { getCategories } from '@mitacho/core/stats/dimensions';
 import { sortTitles, type TitleOrder } from '@mitacho/core/stats/sortTitles';
 import { summarizeTitles } from '@mitacho/core/stats/summary';
-import { findTitles, type TitleQuery } from '@mitacho/core/stats/titleQuery';
+import { findTitles, type TitleQuery, type TitleScope } from '@mitacho/core/stats/titleQuery';
 import { parseQueryParams } from '@mitacho/core/stats/titleQueryParams';
 
 import { useStatsFormatters } from './useStatsFormatters';
 import { useVisibleState } from './useVisibleState';
+
+/** The first order of each list is its default. */
+const DEFAULT_ORDERS: TitleOrder[] = ['date', 'score', 'time'];
+const SCOPE_ORDERS: Partial<Record<TitleScope, TitleOrder[]>> = {
+  scored: ['score', 'date', 'time'],
+  compared: ['difference', 'score', 'date'],
+  viewed: ['time', 'date', 'score'],
+  episodes: ['episodes', 'date', 'score'],
+};
 
 function useTitleQuery(): TitleQuery | null {
   const { scope, unit, index, dimension, id, missingField } = useLocalSearchParams();
@@ -25,10 +34,8 @@ export function useStatsTitlesScreen() {
   const { formatCategory, formatPeriod } = useStatsFormatters();
   const state = useVisibleState();
   const query = useTitleQuery();
-  const [order, setOrder] = useState<TitleOrder>(() => {
-    if (query?.scope === 'scored') return 'score';
-    return query?.scope === 'viewed' ? 'time' : 'date';
-  });
+  const orders = (query && SCOPE_ORDERS[query.scope]) ?? DEFAULT_ORDERS;
+  const [order, setOrder] = useState(orders[0] ?? 'date');
   const titles = useMemo(
     () => (query ? sortTitles(findTitles(selectStatsTitles(state), query), order) : []),
     [state, query, order],
@@ -54,10 +61,15 @@ export function useStatsTitlesScreen() {
       case 'finished':
       case 'scored':
       case 'started':
+      case 'compared':
       case 'viewed':
+      case 'episodes':
         return [t(`stats.titles.scope.${scope}`), formatPeriod(period)];
       case 'inProgress':
         return [t('common.status.watching'), t('stats.titles.excludesDropped')];
+      case 'on-hold':
+      case 'dropped':
+        return [t(`common.inactiveReason.${scope}`)];
       default:
         return [t(`common.status.${scope}`)];
     }
@@ -70,7 +82,7 @@ export function useStatsTitlesScreen() {
     caption,
     titles,
     summary: summarizeTitles(titles),
-    finishCounts: selectFinishCounts(state),
+    orders,
     order,
     setOrder,
   };

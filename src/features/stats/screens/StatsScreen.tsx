@@ -1,75 +1,70 @@
-import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/controls/Button';
-import { EmptyState } from '@/components/feedback/EmptyState';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { Screen, ScreenScrollView } from '@/components/Screen';
+import { useLayout } from '@/hooks/useLayout';
 import { spacing } from '@/theme';
 
-import { BacklogSection } from '../components/BacklogSection';
+import { BacklogSection } from '../components/activity/BacklogSection';
 import { HeadlineCounts } from '../components/HeadlineCounts';
 import { MetadataBanner } from '../components/MetadataBanner';
+import { NoFinishedTitles } from '../components/NoFinishedTitles';
 import { PeriodBar } from '../components/PeriodBar';
-import { PrimarySections, SecondarySections } from '../components/PeriodSections';
 import { SectionRow } from '../components/Section';
 import { StatusCounts } from '../components/StatusCounts';
+import { ActivityView } from '../components/views/ActivityView';
+import { OverviewView } from '../components/views/OverviewView';
+import { TasteView } from '../components/views/TasteView';
 import { StatsContext } from '../hooks/useStatsContext';
-import { useStatsScreen } from '../hooks/useStatsScreen';
+import { STATS_VIEWS, useStatsScreen } from '../hooks/useStatsScreen';
 
 const PERIOD_BAR_INDEX = 1;
+const VIEW_COMPONENTS = { overview: OverviewView, activity: ActivityView, taste: TasteView };
 
 export default function StatsScreen() {
   const { t } = useTranslation();
-  const router = useRouter();
-  const { context, deferredContext, setPeriod, hasTitles, hasFinishedTitles } = useStatsScreen();
+  const { isWide } = useLayout();
+  const { context, view, setView, hasTitles, hasFinishedTitles, hasStatistics } = useStatsScreen();
+  const ViewComponent = VIEW_COMPONENTS[view];
   return (
     <Screen title={t('common.tabs.stats')}>
       <StatsContext value={context}>
-        {hasFinishedTitles ? (
-          <ScreenScrollView
-            testID="stats-scroll-view"
-            stickyHeaderIndices={[PERIOD_BAR_INDEX]}
-            contentContainerStyle={styles.content}
-          >
-            <View style={styles.overview}>
+        <ScreenScrollView
+          testID="stats-scroll-view"
+          stickyHeaderIndices={[PERIOD_BAR_INDEX]}
+          contentContainerStyle={styles.content}
+        >
+          <View style={styles.header}>
+            {hasFinishedTitles && (
+              <View style={isWide && styles.wideViewControl}>
+                <SegmentedControl
+                  label={t('stats.view.label')}
+                  options={STATS_VIEWS.map((value) => ({ value, label: t(`stats.view.${value}`) }))}
+                  value={view}
+                  onChange={setView}
+                />
+              </View>
+            )}
+            {(view === 'overview' || !hasFinishedTitles) && (
               <SectionRow gap={spacing.md}>
-                <HeadlineCounts />
-                <StatusCounts />
+                {hasFinishedTitles ? <HeadlineCounts /> : <NoFinishedTitles isCompact={hasStatistics} />}
+                {hasTitles && <StatusCounts />}
               </SectionRow>
-              <MetadataBanner />
-            </View>
-            <PeriodBar onChange={setPeriod} />
-            <View style={styles.sections}>
-              <PrimarySections onChangePeriod={setPeriod} />
-              <StatsContext value={deferredContext}>{deferredContext && <SecondarySections />}</StatsContext>
-            </View>
-          </ScreenScrollView>
-        ) : (
-          <ScreenScrollView>
-            {hasTitles && <StatusCounts />}
-            <EmptyState
-              icon="stats-chart-outline"
-              title={t('stats.empty.title')}
-              message={t('stats.empty.message')}
-            >
-              <Button
-                icon="search"
-                label={t('stats.empty.action')}
-                onPress={() => router.navigate('/search')}
-              />
-            </EmptyState>
-            {hasTitles && <BacklogSection />}
+            )}
             <MetadataBanner />
-          </ScreenScrollView>
-        )}
+          </View>
+          <View>{hasStatistics && <PeriodBar />}</View>
+          <View style={styles.sections}>{hasStatistics ? <ViewComponent /> : <BacklogSection />}</View>
+        </ScreenScrollView>
       </StatsContext>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingTop: 0 },
-  overview: { gap: spacing.md },
+  content: { gap: spacing.xs, paddingTop: 0 },
+  header: { gap: spacing.md, marginBottom: spacing.xs },
+  wideViewControl: { maxWidth: 384 },
   sections: { gap: spacing.xl },
 });

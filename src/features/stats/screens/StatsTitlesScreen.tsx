@@ -10,9 +10,9 @@ import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen } from '@/components/Screen';
 import { spacing } from '@/theme';
-import { TITLE_ORDERS } from '@mitacho/core/stats/sortTitles';
+import { getDateRange } from '@mitacho/core/stats/period';
 
-import { DayField } from '../components/titles/DayField';
+import { AiredDateAction } from '../components/titles/AiredDateAction';
 import { SummaryCard } from '../components/titles/SummaryCard';
 import { TitleRow } from '../components/titles/TitleRow';
 import { useStatsTitlesScreen } from '../hooks/useStatsTitlesScreen';
@@ -22,8 +22,8 @@ export default function StatsTitlesScreen() {
   const { t } = useTranslation();
   const router = useRouter();
   const { bottom } = useSafeAreaInsets();
-  const { query, heading, caption, titles, summary, finishCounts, order, setOrder } = useStatsTitlesScreen();
-  const period = query?.period;
+  const { query, heading, caption, titles, summary, orders, order, setOrder } = useStatsTitlesScreen();
+  const isViewingList = query?.scope === 'viewed' || query?.scope === 'episodes';
 
   const header = (
     <View style={styles.header}>
@@ -33,17 +33,26 @@ export default function StatsTitlesScreen() {
         </AppText>
       )}
       {titles.length > 0 && <SummaryCard summary={summary} />}
-      {(period?.unit === 'month' || period?.unit === 'day') && (
-        <DayField
-          period={period}
-          finishCounts={finishCounts}
-          onChange={({ unit, index }) => router.setParams({ unit, index })}
+      {(query?.missingField === 'finishYear' || query?.missingField === 'finishMonth') && (
+        <AiredDateAction titles={titles} />
+      )}
+      {isViewingList && titles.length > 0 && (
+        <Button
+          variant="secondary"
+          icon="time-outline"
+          label={t('stats.titles.openHistory')}
+          onPress={() =>
+            router.navigate({
+              pathname: '/history',
+              params: query.period.unit === 'all' ? {} : getDateRange(query.period),
+            })
+          }
         />
       )}
       {titles.length > 1 && (
         <SegmentedControl
           label={t('stats.titles.orderLabel')}
-          options={TITLE_ORDERS.map((value) => ({ value, label: t(`stats.titles.order.${value}`) }))}
+          options={orders.map((value) => ({ value, label: t(`stats.titles.order.${value}`) }))}
           value={order}
           onChange={setOrder}
         />
@@ -56,7 +65,7 @@ export default function StatsTitlesScreen() {
       <FlashList
         data={titles}
         keyExtractor={(title) => title.entry.id}
-        renderItem={({ item }) => <TitleRow title={item} />}
+        renderItem={({ item }) => <TitleRow title={item} scope={query?.scope} />}
         // Anchoring would scroll to wherever the first row moves when the order changes.
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}

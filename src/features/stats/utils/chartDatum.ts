@@ -1,6 +1,9 @@
+import type { HistoryFilter } from '@mitacho/core/library/watchHistory';
 import type { TitleQuery } from '@mitacho/core/stats/titleQuery';
 
 import type { Change } from './createStatsFormatters';
+
+export type RecordsQuery = TitleQuery | HistoryFilter;
 
 /** One bar, column or slice. */
 export interface ChartDatum {
@@ -16,10 +19,10 @@ export interface ChartDatum {
   description: string;
   /** True for a column outside the selected period, shown for comparison. */
   isComparison?: boolean;
-  query: TitleQuery;
+  query: RecordsQuery;
 }
 
 /** Never returns 0, so that the result can be a divisor. */
-export function getMaxValue(data: ChartDatum[]): number {
-  return Math.max(0, ...data.map((datum) => datum.value)) || 1;
+export function getMaxValue(values: number[]): number {
+  return values.reduce((maxValue, value) => Math.max(maxValue, value), 0) || 1;
 }

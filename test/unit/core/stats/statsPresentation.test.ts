@@ -3,12 +3,19 @@ import { mapValues } from 'es-toolkit';
 import { createStatsFormatters } from '@/features/stats/utils/createStatsFormatters';
 import { createFormatters } from '@/i18n/createFormatters';
 import { type AppLanguage, getI18n } from '@/i18n/getI18n';
-import { selectBreakdown, selectFinishCounts, selectRecap, selectTotals } from '@/store/stats/statsSelectors';
+import {
+  selectActivity,
+  selectBreakdown,
+  selectFinishCounts,
+  selectRecap,
+  selectTotals,
+} from '@/store/stats/statsSelectors';
 import { createCompletionFields } from '@mitacho/core/library/completionDate';
 import { fillRowGaps, rankRows } from '@mitacho/core/stats/breakdown';
-import { computeHeatMap } from '@mitacho/core/stats/heatMap';
-import { computeTimeline, findBestSeason } from '@mitacho/core/stats/history';
-import { ALL_TIME, type CalendarUnit, getIndexRange, getPeriodOfDate } from '@mitacho/core/stats/period';
+import { estimateDayCount } from '@mitacho/core/stats/habits';
+import { listHeatMapCells } from '@mitacho/core/stats/heatMap';
+import { computeTimeline, findPeakPeriod } from '@mitacho/core/stats/periodCounts';
+import { ALL_TIME, type CalendarUnit, getPeriodOfDate } from '@mitacho/core/stats/period';
 import { findRecapPeriods, getRecapFileName } from '@mitacho/core/stats/recap';
 import type { TitleQuery } from '@mitacho/core/stats/titleQuery';
 import { formatQueryParams, parseQueryParams } from '@mitacho/core/stats/titleQueryParams';
@@ -83,8 +90,11 @@ test('the timeline of the current year starts at the previous year and ends at t
 });
 
 test('the latest season wins a tie for best season', () => {
-  expect(findBestSeason(counts, ALL_TIME)).toEqual({ period: getPeriod('season', 2025, 7), count: 2 });
-  expect(findBestSeason(counts, getPeriod('year', 2026))).toBeNull();
+  expect(findPeakPeriod(counts, 'season', ALL_TIME)).toEqual({
+    period: getPeriod('season', 2025, 7),
+    count: 2,
+  });
+  expect(findPeakPeriod(counts, 'season', getPeriod('year', 2026))).toBeNull();
 });
 
 test.each([
@@ -92,7 +102,7 @@ test.each([
   [2021, 2, { column: 0, row: 0 }, { column: 6, row: 3 }],
   [1969, 10, { column: 2, row: 0 }, { column: 4, row: 4 }],
 ])('lays out %i-%i in weeks that start on Monday', (year, month, expectedFirstCell, expectedLastCell) => {
-  const cells = computeHeatMap(counts, getIndexRange(getPeriod('month', year, month), 'month'))[0]?.cells;
+  const cells = listHeatMapCells(counts, getPeriod('month', year, month));
   expect([cells?.at(0), cells?.at(-1)]).toMatchObject([expectedFirstCell, expectedLastCell]);
 });
 
@@ -104,20 +114,25 @@ describe('recap', () => {
   });
 
   test.each([
-    [ALL_TIME, ['mitacho-recap-2025-summer.png', 'mitacho-recap-2026.png']],
-    [getPeriod('season', 2025), ['mitacho-recap-2025-winter.png', 'mitacho-recap-2025.png']],
+    [ALL_TIME, ['mitacho-recap-2025-08.png', 'mitacho-recap-2025-summer.png', 'mitacho-recap-2026.png']],
+    [
+      getPeriod('season', 2025),
+      ['mitacho-recap-2025-03.png', 'mitacho-recap-2025-winter.png', 'mitacho-recap-2025.png'],
+    ],
     [getPeriod('year', 2026), ['mitacho-recap-2026.png']],
     [getPeriod('year', 2024), []],
   ])('offers only periods with a finish for %j', (period, expectedFileNames) => {
-    expect(findRecapPeriods(counts, period).map(getRecapFileName)).toEqual(expectedFileNames);
+    expect(findRecapPeriods(counts, selectActivity(state), period).map(getRecapFileName)).toEqual(
+      expectedFileNames,
+    );
   });
 
   test('marks hours as a lower bound when a title has no episode length', () => {
     const figures = getFormatters('en').formatSummary(selectRecap(state, getPeriod('year', 2025)).summary);
     expect(figures.map(({ text, label }) => `${text} ${label}`)).toEqual([
       '4 Titles',
-      '40 Episodes',
-      '18+ Hours',
+      '48 Episodes',
+      '21.6+ Hours',
       '8.0 Mean score',
     ]);
   });
@@ -133,6 +148,24 @@ describe('formatters', () => {
     [8, null, 'meanScore', undefined],
   ] as const)('the change to %s from %s %s reads %s', (value, previousValue, quantity, expectedText) => {
     expect(getFormatters('en').formatChange(value, previousValue, quantity)?.text).toBe(expectedText);
+  });
+
+  test.each([
+    ['en', 2025, 10, 'Sep 29 – Oct 5, 2025'],
+    ['en', 2025, 1, 'Dec 30, 2024 – Jan 5, 2025'],
+    ['ja', 2025, 10, '2025年9月29日〜10月5日'],
+  ] as const)('names a week in %s: the first of %i-%i', (language, year, month, expectedText) => {
+    expect(getFormatters(language).formatPeriod(getPeriod('week', year, month))).toBe(expectedText);
+  });
+
+  test.each([
+    [1, '2 days'],
+    [12, '3 weeks'],
+    [100, '6 months'],
+    [1_000, '5 years'],
+  ])('%i episodes at 16 in four weeks take %s', (episodeCount, expectedText) => {
+    const dayCount = estimateDayCount(episodeCount, { startIndex: 0, dayCount: 28, episodeCount: 16 });
+    expect(getFormatters('en').describeDuration(dayCount)).toBe(expectedText);
   });
 
   test('names periods and categories in Japanese', () => {

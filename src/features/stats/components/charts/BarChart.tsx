@@ -2,13 +2,14 @@ import { Animated, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
+import { useLayout } from '@/hooks/useLayout';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 import { type Gradient, GradientFill } from './GradientFill';
 import { useChartAnimation } from '../../hooks/useChartAnimation';
 import { type ChartDatum, getMaxValue } from '../../utils/chartDatum';
 import { ChangeLabel } from '../ChangeLabel';
-import { TitlesLink } from '../TitlesLink';
+import { RecordsLink } from '../RecordsLink';
 
 const BAR_HEIGHT = 8;
 
@@ -16,17 +17,25 @@ interface BarChartProps {
   data: ChartDatum[];
   gradient: Gradient;
   maxValue?: number;
-  /** Puts this icon and the label beside each bar. Without it, the label is above the bar. */
+  /** Puts a short label beside each bar instead of above it. */
+  isInline?: boolean;
   labelIcon?: IconName;
 }
 
-export function BarChart({ data, gradient, maxValue = getMaxValue(data), labelIcon }: BarChartProps) {
+export function BarChart({
+  data,
+  gradient,
+  maxValue = getMaxValue(data.map(({ value }) => value)),
+  isInline,
+  labelIcon,
+}: BarChartProps) {
   const progress = useChartAnimation();
+  const { fontScale } = useLayout();
   const hasChanges = data.some((datum) => datum.change);
 
   return data.map(({ key, label, caption, value, valueText, change, description, query }) => {
     const bar = (
-      <View style={[styles.track, labelIcon && styles.expanded]}>
+      <View style={[styles.track, isInline && styles.expanded]}>
         {value > 0 && (
           <Animated.View
             testID="stats-bar"
@@ -38,13 +47,17 @@ export function BarChart({ data, gradient, maxValue = getMaxValue(data), labelIc
       </View>
     );
     return (
-      <TitlesLink key={key} testID={key} aria-label={description} query={query} style={styles.row}>
+      <RecordsLink key={key} testID={key} aria-label={description} query={query} style={styles.row}>
         <View style={styles.line}>
           {labelIcon && <Icon name={labelIcon} size={13} color={gradient.endColor} />}
-          <AppText variant="label" numberOfLines={2} style={labelIcon ? styles.shortLabel : styles.expanded}>
+          <AppText
+            variant="label"
+            numberOfLines={2}
+            style={isInline ? { minWidth: (labelIcon ? 22 : 36) * fontScale } : styles.expanded}
+          >
             {label}
           </AppText>
-          {labelIcon && bar}
+          {isInline && bar}
           {caption && (
             <AppText variant="caption" color="secondaryText">
               {caption}
@@ -59,8 +72,8 @@ export function BarChart({ data, gradient, maxValue = getMaxValue(data), labelIc
             </View>
           )}
         </View>
-        {!labelIcon && bar}
-      </TitlesLink>
+        {!isInline && bar}
+      </RecordsLink>
     );
   });
 }
@@ -76,7 +89,6 @@ const styles = StyleSheet.create({
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   expanded: { flex: 1 },
-  shortLabel: { minWidth: 22 },
   value: { minWidth: 40, textAlign: 'right', fontVariant: ['tabular-nums'] },
   change: { minWidth: 28, alignItems: 'flex-end' },
   track: { height: BAR_HEIGHT, borderRadius: radii.pill, backgroundColor: colors.inset },

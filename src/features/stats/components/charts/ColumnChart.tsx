@@ -9,14 +9,24 @@ import { type Gradient, GradientFill } from './GradientFill';
 import { useChartAnimation } from '../../hooks/useChartAnimation';
 import { type ChartDatum, getMaxValue } from '../../utils/chartDatum';
 import { ChangeLabel } from '../ChangeLabel';
-import { TitlesLink } from '../TitlesLink';
+import { RecordsLink } from '../RecordsLink';
 
 const MAX_BAR_HEIGHT = 124;
 const MIN_BAR_HEIGHT = 4;
 const VALUE_LABEL_HEIGHT = 22;
 
-interface ColumnChartProps {
-  data: ChartDatum[];
+/** A timeline can have thousands of items, so `createDatum` formats only those that are rendered. */
+interface Columns<Item> {
+  items: Item[];
+  getValue: (item: Item) => number;
+  createDatum: (item: Item) => ChartDatum;
+}
+
+export function listColumns(data: ChartDatum[]): Columns<ChartDatum> {
+  return { items: data, getValue: (datum) => datum.value, createDatum: (datum) => datum };
+}
+
+interface ColumnChartProps<Item> extends Columns<Item> {
   gradient: Gradient;
   maxValue?: number;
   minColumnWidth?: number;
@@ -28,19 +38,21 @@ function getVisibleColumnCount(columnCount: number, capacity: number): number {
 }
 
 /** Scrolls horizontally, starting at its last bar. */
-export function ColumnChart({
-  data,
+export function ColumnChart<Item>({
+  items,
+  getValue,
+  createDatum,
   gradient,
-  maxValue = getMaxValue(data),
+  maxValue = getMaxValue(items.map(getValue)),
   minColumnWidth = MIN_TOUCH_SIZE,
-}: ColumnChartProps) {
+}: ColumnChartProps<Item>) {
   const layout = useLayout();
   const [width, setWidth] = useState(layout.contentWidth);
   const progress = useChartAnimation(width);
   const textScale = Math.max(1, layout.fontScale);
-  const visibleCount = getVisibleColumnCount(data.length, width / (minColumnWidth * textScale));
+  const visibleCount = getVisibleColumnCount(items.length, width / (minColumnWidth * textScale));
   const columnWidth = width / visibleCount;
-  const lastBarIndex = data.map(({ value }) => value > 0).lastIndexOf(true);
+  const lastBarIndex = items.map((item) => getValue(item) > 0).lastIndexOf(true);
 
   const renderColumn = ({
     key,
@@ -53,7 +65,7 @@ export function ColumnChart({
     isComparison,
     query,
   }: ChartDatum) => (
-    <TitlesLink
+    <RecordsLink
       testID={key}
       aria-label={description}
       query={query}
@@ -92,16 +104,16 @@ export function ColumnChart({
         </AppText>
       )}
       <ChangeLabel change={change} />
-    </TitlesLink>
+    </RecordsLink>
   );
 
   return (
-    <View style={styles.chart} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View style={styles.chart} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
       <FlatList
         key={width}
         horizontal
-        data={data}
-        renderItem={({ item }) => renderColumn(item)}
+        data={items}
+        renderItem={({ item }) => renderColumn(createDatum(item))}
         getItemLayout={(_data, index) => ({ index, length: columnWidth, offset: index * columnWidth })}
         initialScrollIndex={Math.max(0, lastBarIndex + 1 - Math.floor(visibleCount))}
         initialNumToRender={Math.ceil(visibleCount)}

@@ -9,7 +9,7 @@ import { useChartAnimation } from '../../hooks/useChartAnimation';
 import { useStatsFormatters } from '../../hooks/useStatsFormatters';
 import type { ChartDatum } from '../../utils/chartDatum';
 import { ChangeLabel } from '../ChangeLabel';
-import { TitlesLink } from '../TitlesLink';
+import { RecordsLink } from '../RecordsLink';
 
 const SLICE_COLORS: ColorName[] = ['accent', 'info', 'favourite', 'warning', 'success', 'accentBright'];
 const RADIUS = 43;
@@ -59,7 +59,7 @@ export function DonutChart({ data }: { data: ChartDatum[] }) {
       </View>
       <View style={styles.expanded}>
         {data.map(({ key, label, valueText, change, description, query }, sliceIndex) => (
-          <TitlesLink key={key} testID={key} aria-label={description} query={query} style={styles.legendRow}>
+          <RecordsLink key={key} testID={key} aria-label={description} query={query} style={styles.legendRow}>
             <View style={[styles.swatch, { backgroundColor: getSliceColor(sliceIndex) }]} />
             <AppText variant="label" style={styles.expanded}>
               {label}
@@ -68,7 +68,7 @@ export function DonutChart({ data }: { data: ChartDatum[] }) {
               <AppText variant="label">{valueText}</AppText>
               <ChangeLabel change={change} />
             </View>
-          </TitlesLink>
+          </RecordsLink>
         ))}
       </View>
     </View>

@@ -1,98 +1,92 @@
 import { range } from 'es-toolkit/math/range';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Rect } from 'react-native-svg';
 
 import { AppText } from '@/components/AppText';
-import { Touchable } from '@/components/controls/Touchable';
-import { type ColorName, colors, COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { colors, COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+import type { Activity } from '@mitacho/core/stats/activity';
+import { type HeatMapCell, listHeatMapCells } from '@mitacho/core/stats/heatMap';
 import {
+  type CalendarPeriod,
   DAYS_PER_WEEK,
-  type HeatMapCell,
-  type HeatMapMonth,
-  MAX_HEAT_LEVEL,
-  MAX_WEEKS_PER_MONTH,
-} from '@mitacho/core/stats/heatMap';
-import { getPeriodKey } from '@mitacho/core/stats/period';
+  getDateRange,
+  getPeriodIndex,
+  getStartDate,
+} from '@mitacho/core/stats/period';
+import { getPeriodCount } from '@mitacho/core/stats/periodCounts';
 
+import { useStatsContext } from '../../hooks/useStatsContext';
 import { useStatsFormatters } from '../../hooks/useStatsFormatters';
-import { useOpenTitles, TitlesLink } from '../TitlesLink';
+import { getHeatLevel, HEAT_LEVELS } from '../../utils/heatLevels';
+import { RecordsLink } from '../RecordsLink';
 
-const CELL_SIZE = 10;
-const LEVEL_COLORS: ColorName[] = ['accent', 'accentText', 'accentBright'];
-
-/** A cell grows as well as brightens with its count, so that the level does not depend on colour. */
-function Cell({ count, column, row }: Omit<HeatMapCell, 'period'>) {
-  const [centerX, centerY] = [(column + 0.5) * CELL_SIZE, (row + 0.5) * CELL_SIZE];
-  if (count === 0) return <Circle cx={centerX} cy={centerY} r={1.2} fill={colors.faint} />;
-  const size = 5.2 + Math.min(count, MAX_HEAT_LEVEL);
+function DayCell({ cell: { period, count }, minuteCount }: { cell: HeatMapCell; minuteCount: number }) {
+  const { describeActivity, formatPeriod, joinPhrases } = useStatsFormatters();
+  const todayIndex = getPeriodIndex(useStatsContext().today, 'day');
+  const level = getHeatLevel(count);
+  const fill = count === 0 && period.index > todayIndex ? 'transparent' : level.fill;
+  const content = (
+    <View
+      style={[styles.day, { backgroundColor: colors[fill] }, period.index === todayIndex && styles.today]}
+    >
+      <AppText
+        variant={count > 0 ? 'label' : 'caption'}
+        color={level.text}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+      >
+        {getStartDate(period).day}
+      </AppText>
+    </View>
+  );
+  if (count === 0)
+    return (
+      <View aria-hidden style={styles.cell}>
+        {content}
+      </View>
+    );
   return (
-    <Rect
-      x={centerX - size / 2}
-      y={centerY - size / 2}
-      width={size}
-      height={size}
-      rx={2}
-      fill={colors[LEVEL_COLORS[count - 1] ?? 'primaryText']}
-    />
+    <RecordsLink
+      aria-label={joinPhrases(formatPeriod(period), describeActivity(count, minuteCount))}
+      query={getDateRange(period)}
+      style={styles.cell}
+    >
+      {content}
+    </RecordsLink>
   );
 }
 
-/** The cells are a shortcut for touch. The heading opens the month's list, which has a day picker of full size. */
-export function MonthHeatMap({ month }: { month: HeatMapMonth }) {
-  const { t } = useTranslation();
-  const { describeValue, formatPeriod, formatShortPeriod, formatValue, joinPhrases } = useStatsFormatters();
-  const openTitles = useOpenTitles();
-  const activeCells = month.cells.filter((cell) => cell.count > 0);
-  const testID = `stats-calendar-${getPeriodKey(month.period)}`;
+/** A calendar of one month. Each day with an episode opens its records. */
+export function MonthHeatMap({ activity, month }: { activity: Activity; month: CalendarPeriod }) {
+  const { formatShortWeekday } = useStatsFormatters();
+  const cells = listHeatMapCells(activity.episodes, month);
+
+  function renderCell(row: number, column: number) {
+    const cell = cells.find((candidate) => candidate.row === row && candidate.column === column);
+    if (!cell) return <View key={column} style={styles.cell} />;
+    return <DayCell key={column} cell={cell} minuteCount={getPeriodCount(activity.minutes, cell.period)} />;
+  }
 
   return (
-    <>
-      <TitlesLink
-        testID={testID}
-        aria-label={joinPhrases(
-          formatPeriod(month.period),
-          describeValue(month.count, 'titles'),
-          activeCells.length > 0 ? t('stats.calendar.dayCount', { count: activeCells.length }) : undefined,
-        )}
-        query={{ scope: 'finished', period: month.period }}
-        style={styles.heading}
-      >
-        <AppText variant="captionBold" color="bodyText" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
-          {formatShortPeriod(month.period)}
-        </AppText>
-        <AppText
-          variant="captionBold"
-          color={month.count > 0 ? 'accentText' : 'secondaryText'}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-        >
-          {formatValue(month.count, 'titles')}
-        </AppText>
-      </TitlesLink>
-      <View aria-hidden testID={`${testID}-grid`} style={styles.grid}>
-        <Svg
-          width="100%"
-          height="100%"
-          viewBox={`0 0 ${DAYS_PER_WEEK * CELL_SIZE} ${MAX_WEEKS_PER_MONTH * CELL_SIZE}`}
-        >
-          {month.cells.map(({ period, ...cell }) => (
-            <Cell key={period.index} {...cell} />
-          ))}
-        </Svg>
-        {activeCells.map(({ period, column, row }) => (
-          <Touchable
-            key={period.index}
-            role="none"
-            tabIndex={-1}
-            style={[
-              styles.cellTarget,
-              { left: `${(100 * column) / DAYS_PER_WEEK}%`, top: `${(100 * row) / MAX_WEEKS_PER_MONTH}%` },
-            ]}
-            onPress={() => openTitles({ scope: 'finished', period })}
-          />
+    <View>
+      <View aria-hidden style={styles.week}>
+        {range(DAYS_PER_WEEK).map((weekday) => (
+          <AppText
+            key={weekday}
+            variant="caption"
+            color="secondaryText"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            style={styles.weekday}
+          >
+            {formatShortWeekday(weekday)}
+          </AppText>
         ))}
       </View>
-    </>
+      {range((cells.at(-1)?.row ?? 0) + 1).map((row) => (
+        <View key={row} style={styles.week}>
+          {range(DAYS_PER_WEEK).map((column) => renderCell(row, column))}
+        </View>
+      ))}
+    </View>
   );
 }
 
@@ -100,43 +94,29 @@ export function HeatMapLegend() {
   const { t } = useTranslation();
   return (
     <View aria-hidden style={styles.legend}>
-      <AppText variant="caption" color="secondaryText">
+      <AppText variant="caption" color="secondaryText" style={styles.legendTitle}>
         {t('stats.calendar.legend')}
       </AppText>
-      <View style={styles.levels}>
-        {range(1, MAX_HEAT_LEVEL + 1).map((count) => (
-          <View key={count} style={styles.level}>
-            <Svg width={14} height={14} viewBox={`0 0 ${CELL_SIZE} ${CELL_SIZE}`}>
-              <Cell count={count} column={0} row={0} />
-            </Svg>
-            <AppText variant="caption" color="secondaryText">
-              {count === MAX_HEAT_LEVEL ? t('stats.value.openRange', { min: count }) : count}
-            </AppText>
-          </View>
-        ))}
-      </View>
+      {HEAT_LEVELS.map(({ minCount, fill }) => (
+        <View key={minCount} style={styles.level}>
+          <View style={[styles.swatch, { backgroundColor: colors[fill] }]} />
+          <AppText variant="caption" color="secondaryText">
+            {minCount === 1 ? minCount : t('stats.value.openRange', { min: minCount })}
+          </AppText>
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    paddingHorizontal: spacing.xs,
-    paddingBottom: 6,
-  },
-  grid: { aspectRatio: DAYS_PER_WEEK / MAX_WEEKS_PER_MONTH },
-  cellTarget: { position: 'absolute', width: `${100 / DAYS_PER_WEEK}%`, aspectRatio: 1 },
-  legend: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-    padding: spacing.sm,
-  },
-  levels: { flexDirection: 'row', gap: spacing.sm },
-  level: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  week: { flexDirection: 'row' },
+  weekday: { flex: 1, marginBottom: spacing.xs, textAlign: 'center' },
+  cell: { flex: 1, height: MIN_TOUCH_SIZE, padding: 2 },
+  day: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.cover },
+  today: { borderWidth: 1.5, borderColor: colors.primaryText },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, padding: spacing.sm },
+  legendTitle: { flexGrow: 1 },
+  level: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  swatch: { width: 12, height: 12, borderRadius: 3 },
 });

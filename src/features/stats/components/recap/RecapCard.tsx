@@ -8,6 +8,7 @@ import { useTitleFormatter } from '@/hooks/useTitleFormatter';
 import { colors } from '@/theme';
 import type { Recap } from '@mitacho/core/stats/recap';
 
+import { RecapActivity } from './RecapActivity';
 import { getRecapVariant } from './recapVariant';
 import { useStatsFormatters } from '../../hooks/useStatsFormatters';
 import { CoverStack } from '../CoverStack';
@@ -33,18 +34,18 @@ export function RecapCard({ recap, width, onCoverSettled }: ImageCardProps & { r
       <View style={styles.covers}>
         <CoverStack
           animeList={topAnime}
-          coverWidth={106 * scale}
+          coverWidth={94 * scale}
           size="large"
           onCoverSettled={onCoverSettled}
         />
         {topAnime[0] && (
-          <CardText numberOfLines={2} style={styles.topTitle}>
+          <CardText numberOfLines={1} style={styles.topTitle}>
             {formatTitle(topAnime[0].animeId, topAnime[0])}
           </CardText>
         )}
       </View>
       <View style={styles.figures}>
-        {formatSummary(summary).map(({ quantity, label, text }) => (
+        {formatSummary(summary, t('stats.recap.finished')).map(({ quantity, label, text }) => (
           <View key={quantity} style={styles.figure}>
             <CardText style={styles.figureValue}>{text}</CardText>
             <CardText color="accentBright" style={styles.small}>
@@ -53,6 +54,7 @@ export function RecapCard({ recap, width, onCoverSettled }: ImageCardProps & { r
           </View>
         ))}
       </View>
+      <RecapActivity recap={recap} scale={scale} textStyle={styles.small} />
       <View style={styles.genres}>
         {topGenres.map((genre) => (
           <View key={genre.category.id} style={styles.genre}>

@@ -14,7 +14,13 @@ export function RecapSheet({ recap, onClose }: { recap: Recap; onClose: () => vo
   const { formatCategory, formatPeriod, formatSummary, joinPhrases } = useStatsFormatters();
   const description = joinPhrases(
     formatPeriod(recap.period),
-    ...formatSummary(recap.summary).map(({ label, text }) => `${label} ${text}`),
+    ...formatSummary(recap.summary, t('stats.recap.finished')).map(({ label, text }) => `${label} ${text}`),
+    ...(recap.habits
+      ? [
+          t('stats.recap.activeDays', { count: recap.habits.activeDayCount }),
+          t('stats.recap.longestStreak', { count: recap.habits.longestStreak.dayCount }),
+        ]
+      : []),
     ...recap.topGenres.map(({ category }) => formatCategory('genre', category)),
     ...recap.topAnime.map((anime) => formatTitle(anime.animeId, anime)),
   );

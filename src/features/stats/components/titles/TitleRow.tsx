@@ -11,24 +11,26 @@ import { useTitleFormatter } from '@/hooks/useTitleFormatter';
 import { spacing, statusColorNames } from '@/theme';
 import { getRemainingMinutes, type StatsTitle } from '@mitacho/core/stats/statsTitle';
 import { MINUTES_PER_HOUR } from '@mitacho/core/stats/summary';
+import type { TitleScope } from '@mitacho/core/stats/titleQuery';
 
 import { useStatsFormatters } from '../../hooks/useStatsFormatters';
 
-export const TitleRow = memo(function TitleRow({ title }: { title: StatsTitle }) {
+export const TitleRow = memo(function TitleRow({ title, scope }: { title: StatsTitle; scope?: TitleScope }) {
   const { t } = useTranslation();
   const formatTitle = useTitleFormatter();
   const openDetail = useOpenDetail();
-  const { formatAmount, formatDate } = useStatsFormatters();
-  const { entry, anime, isFinished, finishDate, watchedMinutes } = title;
-  const { animeId, status, inactiveReason, userScore, watchedEpisodes } = entry;
+  const { describeScores, describeValue, formatAmount, formatDate } = useStatsFormatters();
+  const { entry, anime, isFinished, finishDate, watchedEpisodes, watchedMinutes } = title;
+  const { animeId, status, inactiveReason, userScore } = entry;
   const formatMinutes = (minutes: number) =>
     minutes < MINUTES_PER_HOUR
       ? t('stats.value.minutes', { value: Math.ceil(minutes) })
       : formatAmount(minutes / MINUTES_PER_HOUR, 'hours');
-  const progress = t('stats.titles.progress', {
-    watched: watchedEpisodes,
-    total: anime?.episodesTotal ?? '?',
-  });
+  // These scopes count the episodes of all viewings in one period, which is no share of the total.
+  const progress =
+    scope === 'viewed' || scope === 'episodes'
+      ? describeValue(watchedEpisodes, 'episodes')
+      : t('stats.titles.progress', { watched: watchedEpisodes, total: anime?.episodesTotal ?? '?' });
 
   function describeCompletion(): string | undefined {
     if (isFinished)
@@ -64,7 +66,7 @@ export const TitleRow = memo(function TitleRow({ title }: { title: StatsTitle })
           {watchedMinutes ? `${progress} · ${formatMinutes(watchedMinutes)}` : progress}
         </AppText>
         <AppText variant="caption" color="secondaryText">
-          {describeCompletion()}
+          {scope === 'compared' ? describeScores(title) : describeCompletion()}
         </AppText>
       </View>
     </AnimeRow>

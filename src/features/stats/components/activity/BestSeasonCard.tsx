@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
-import { selectFinishCounts, selectRecap } from '@/store/stats/statsSelectors';
+import { selectFinishCounts, selectRecapCovers } from '@/store/stats/statsSelectors';
 import { colors, radii, spacing } from '@/theme';
-import { findBestSeason } from '@mitacho/core/stats/history';
+import { findPeakPeriod } from '@mitacho/core/stats/periodCounts';
 import { convertPeriod } from '@mitacho/core/stats/period';
 
-import { CoverStack } from './CoverStack';
-import { TitlesLink } from './TitlesLink';
-import { useStatsContext } from '../hooks/useStatsContext';
-import { useStatsFormatters } from '../hooks/useStatsFormatters';
+import { CoverStack } from '../CoverStack';
+import { RecordsLink } from '../RecordsLink';
+import { useStatsContext } from '../../hooks/useStatsContext';
+import { useStatsFormatters } from '../../hooks/useStatsFormatters';
 
 /** A selected season is compared with the other seasons of its year. */
 export function BestSeasonCard() {
@@ -19,7 +19,7 @@ export function BestSeasonCard() {
   const { state, period } = useStatsContext();
   const { describeValue, formatPeriod, joinPhrases } = useStatsFormatters();
   const year = period.unit === 'all' ? null : convertPeriod(period, 'year');
-  const bestSeason = findBestSeason(selectFinishCounts(state), year ?? period);
+  const bestSeason = findPeakPeriod(selectFinishCounts(state), 'season', year ?? period);
   if (!bestSeason) return null;
 
   const label = year
@@ -28,7 +28,7 @@ export function BestSeasonCard() {
   const seasonName = formatPeriod(bestSeason.period);
   const countText = describeValue(bestSeason.count, 'titles');
   return (
-    <TitlesLink
+    <RecordsLink
       testID="stats-best-season"
       aria-label={joinPhrases(label, seasonName, countText)}
       query={{ scope: 'finished', period: bestSeason.period }}
@@ -44,8 +44,8 @@ export function BestSeasonCard() {
           {countText}
         </AppText>
       </View>
-      <CoverStack animeList={selectRecap(state, bestSeason.period).topAnime.slice(0, 3)} coverWidth={38} />
-    </TitlesLink>
+      <CoverStack animeList={selectRecapCovers(state, bestSeason.period)} coverWidth={38} />
+    </RecordsLink>
   );
 }
 

@@ -3,27 +3,26 @@ import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { selectFinishCounts, selectMissingCount } from '@/store/stats/statsSelectors';
-import { computeTimeline, type PeriodCount } from '@mitacho/core/stats/history';
+import { computeTimeline, FINISH_UNITS, type PeriodCount } from '@mitacho/core/stats/periodCounts';
 import { getPeriodKey, getStartDate, isInPeriod } from '@mitacho/core/stats/period';
 
 import { BestSeasonCard } from './BestSeasonCard';
-import { ColumnChart } from './charts/ColumnChart';
-import { MissingDataNote } from './MissingDataNote';
-import { ChartCard, Section } from './Section';
-import { useStatsContext } from '../hooks/useStatsContext';
-import { useStatsFormatters } from '../hooks/useStatsFormatters';
-import type { ChartDatum } from '../utils/chartDatum';
+import { ColumnChart } from '../charts/ColumnChart';
+import { MissingDataNote } from '../MissingDataNote';
+import { ChartCard, Section } from '../Section';
+import { useStatsContext } from '../../hooks/useStatsContext';
+import { useStatsFormatters } from '../../hooks/useStatsFormatters';
+import type { ChartDatum } from '../../utils/chartDatum';
 
-const TIMELINE_UNITS = ['month', 'season', 'year'] as const;
 /** Fits the longest season name. */
 const MIN_SEASON_COLUMN_WIDTH = 48;
 
-export function HistorySection() {
+export function FinishesSection() {
   const { t } = useTranslation();
   const { state, period, today } = useStatsContext();
-  const { describeValue, formatPeriod, formatShortPeriod, formatValue, joinPhrases } = useStatsFormatters();
-  const [selectedUnit, setUnit] = useState<(typeof TIMELINE_UNITS)[number]>('season');
-  const units = TIMELINE_UNITS.filter((value) => value !== 'year' || period.unit !== 'season');
+  const { describeValue, formatAxisLabels, formatPeriod, formatValue, joinPhrases } = useStatsFormatters();
+  const [selectedUnit, setUnit] = useState<(typeof FINISH_UNITS)[number]>('season');
+  const units = FINISH_UNITS.filter((value) => value !== 'year' || period.unit !== 'season');
   const unit = units.includes(selectedUnit) ? selectedUnit : 'season';
   const missingField = unit === 'year' ? 'finishYear' : 'finishMonth';
 
@@ -31,8 +30,7 @@ export function HistorySection() {
     const startDate = getStartDate(columnPeriod);
     return {
       key: `stats-history-${getPeriodKey(columnPeriod)}`,
-      label: formatShortPeriod(columnPeriod),
-      caption: unit === 'year' ? undefined : String(startDate.year),
+      ...formatAxisLabels(columnPeriod),
       value: count,
       valueText: formatValue(count, 'titles'),
       description: joinPhrases(formatPeriod(columnPeriod), describeValue(count, 'titles')),
@@ -48,7 +46,7 @@ export function HistorySection() {
       control={
         <SegmentedControl
           label={t('stats.history.unitLabel')}
-          options={units.map((value) => ({ value, label: t(`stats.history.unit.${value}`) }))}
+          options={units.map((value) => ({ value, label: t(`stats.unit.${value}`) }))}
           value={unit}
           onChange={setUnit}
         />
@@ -58,7 +56,9 @@ export function HistorySection() {
         <BestSeasonCard />
         <ColumnChart
           key={`${getPeriodKey(period)} ${unit}`}
-          data={computeTimeline(selectFinishCounts(state), unit, period, today).map(createDatum)}
+          items={computeTimeline(selectFinishCounts(state), unit, period, today)}
+          getValue={({ count }) => count}
+          createDatum={createDatum}
           gradient={{ startColor: 'accentFill', endColor: 'favourite' }}
           minColumnWidth={unit === 'season' ? MIN_SEASON_COLUMN_WIDTH : undefined}
         />

@@ -1,0 +1,36 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { selectFinishedTitles } from '@/store/stats/statsSelectors';
+
+import { useStatsContext } from '../../hooks/useStatsContext';
+import { BacklogSection } from '../activity/BacklogSection';
+import { BreakdownSection } from '../BreakdownSection';
+import { EmptyPeriod } from '../EmptyPeriod';
+import { SectionColumn, SectionRow } from '../Section';
+import { TotalsSection } from '../TotalsSection';
+import { UndatedTitleNotes } from '../UndatedTitleNotes';
+import { ViewedTotals } from '../ViewedTotals';
+
+export const OverviewView = memo(function OverviewView() {
+  const { state, period } = useStatsContext();
+  return (
+    <>
+      <ViewedTotals />
+      {selectFinishedTitles(state, period).length > 0 ? (
+        <SectionRow>
+          <BreakdownSection dimension="genre" />
+          <SectionColumn>
+            <TotalsSection />
+            <BacklogSection />
+          </SectionColumn>
+        </SectionRow>
+      ) : (
+        <View>
+          <EmptyPeriod reason="nothingFinished" />
+          <UndatedTitleNotes />
+        </View>
+      )}
+    </>
+  );
+});
