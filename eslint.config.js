@@ -44,7 +44,7 @@ const featureZones = featureNames.map((featureName) => ({
 
 const packageZones = [
   {
-    target: ['./index.ts', './src', './functions', './packages'],
+    target: ['./index.ts', './src', './functions', './packages', './web'],
     from: ['./dev', './test', './bench'],
     message: 'Production code must not import from dev/, test/ or bench/.',
   },

@@ -1,5 +1,6 @@
 import { registerApp } from '@/registerApp';
 import { parseAppConfig } from '@/services/appConfig';
+import { registerServiceWorker } from '@/services/installation';
 import { applyConnectionPolicy } from '@/services/requestPolicy';
 import { createServices } from '@/services/services';
 import { DEFAULT_CONNECTION } from '@/sync/firebase/FirebaseConnection';
@@ -13,3 +14,4 @@ const config = parseAppConfig({
 
 applyConnectionPolicy(config.functionsUrl, DEFAULT_CONNECTION);
 registerApp(createServices(config, () => import('@/sync/firebase/createSyncClient')));
+registerServiceWorker();

@@ -18,6 +18,8 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'Asia/Tokyo',
     actionTimeout: 30_000,
+    // A request that a service worker answers cannot be intercepted.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: getChromiumOptions(),
   },

@@ -1,4 +1,4 @@
-// Writes the icons in assets/. Run with `npx tsx dev/renderIcons.ts`.
+// Writes the icons in assets/ and public/. Run with `npx tsx dev/renderIcons.ts`.
 import { join } from 'node:path';
 
 import sharp from 'sharp';
@@ -32,16 +32,18 @@ function drawBackground(extent: number, cornerRadius: number): string {
 const notebook = drawNotebook('url(#cover)', colors.favourite);
 
 const ICONS = [
-  { name: 'icon', pixelSize: 1024, extent: 760, content: drawBackground(760, 0) + notebook },
-  { name: 'adaptive-icon', pixelSize: 1024, extent: 1080, content: notebook },
-  { name: 'monochrome-icon', pixelSize: 1024, extent: 1080, content: drawNotebook('white', 'white') },
-  { name: 'favicon', pixelSize: 96, extent: 660, content: drawBackground(660, 150) + notebook },
+  { path: 'assets/icon', pixelSize: 1024, extent: 760, content: drawBackground(760, 0) + notebook },
+  { path: 'assets/adaptive-icon', pixelSize: 1024, extent: 1080, content: notebook },
+  { path: 'assets/monochrome-icon', pixelSize: 1024, extent: 1080, content: drawNotebook('white', 'white') },
+  { path: 'assets/favicon', pixelSize: 96, extent: 660, content: drawBackground(660, 150) + notebook },
+  { path: 'public/icon-192', pixelSize: 192, extent: 760, content: drawBackground(760, 0) + notebook },
+  { path: 'public/icon-512', pixelSize: 512, extent: 800, content: drawBackground(800, 0) + notebook },
 ];
 
-for (const { name, pixelSize, extent, content } of ICONS) {
+for (const { path, pixelSize, extent, content } of ICONS) {
   const viewBox = `${-extent / 2} ${-extent / 2} ${extent} ${extent}`;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${pixelSize}" height="${pixelSize}" viewBox="${viewBox}">${content}</svg>`;
   void sharp(Buffer.from(svg))
     .png({ compressionLevel: 9 })
-    .toFile(join(__dirname, `../assets/${name}.png`));
+    .toFile(join(__dirname, `../${path}.png`));
 }

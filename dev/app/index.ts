@@ -1,4 +1,5 @@
 import { registerApp } from '@/registerApp';
+import { registerServiceWorker } from '@/services/installation';
 import { applyConnectionPolicy } from '@/services/requestPolicy';
 import { createServices } from '@/services/services';
 import Constants from 'expo-constants';
@@ -22,3 +23,5 @@ registerApp(
     async () => (await import('./connectEmulators')).connectEmulators(addresses),
   ),
 );
+// Metro serves no service worker.
+if (!__DEV__) registerServiceWorker();

@@ -1,4 +1,4 @@
-const { mkdirSync, readFileSync, writeFileSync } = require('node:fs');
+const { cpSync, readFileSync, writeFileSync } = require('node:fs');
 const { resolve } = require('node:path');
 
 const createDevPage = require('./createDevPage');
@@ -9,7 +9,7 @@ config.watchFolders = [repositoryRoot];
 
 // Expo reads the page template only from a directory inside the project.
 const productionHtml = readFileSync(resolve(repositoryRoot, 'public/index.html'), 'utf8');
-mkdirSync(resolve(__dirname, 'public'), { recursive: true });
+cpSync(resolve(repositoryRoot, 'public'), resolve(__dirname, 'public'), { recursive: true });
 writeFileSync(resolve(__dirname, 'public/index.html'), createDevPage(productionHtml));
 
 module.exports = config;

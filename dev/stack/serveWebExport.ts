@@ -8,6 +8,7 @@ import type { Scope } from './runInScope';
 import { runProcess } from './runProcess';
 import { serveHttp } from './serveHttp';
 import { OperatorError } from '../../functions/src/OperatorError';
+import { addServiceWorker } from '../../web/addServiceWorker';
 import { TOOL_ENVIRONMENT } from '../toolEnvironment';
 
 async function exportWebApp(scope: Scope, outputDirectory: string): Promise<void> {
@@ -24,14 +25,18 @@ async function exportWebApp(scope: Scope, outputDirectory: string): Promise<void
   if (exitCode !== 0) throw new OperatorError(`The web export failed:\n${outputLines.join('\n')}`);
 }
 
+export function createWebExportApp(outputDirectory: string) {
+  return express()
+    .use(express.static(outputDirectory))
+    .use(['/_expo', '/assets'], (_request, response) => response.sendStatus(404))
+    .use((_request, response) => response.sendFile('index.html', { root: outputDirectory }));
+}
+
 /** Exports `dev/app` for the web in production mode, and serves the files without compression. */
 export async function serveWebExport(scope: Scope, portOffset: number): Promise<void> {
   const outputDirectory = join(getStackDirectory(portOffset), 'web');
   console.log('Exporting the web app…');
   await exportWebApp(scope, outputDirectory);
-  const app = express()
-    .use(express.static(outputDirectory))
-    .use(['/_expo', '/assets'], (_request, response) => response.sendStatus(404))
-    .use((_request, response) => response.sendFile('index.html', { root: outputDirectory }));
-  await serveHttp(scope, app, getPorts(portOffset).app);
+  await addServiceWorker(outputDirectory);
+  await serveHttp(scope, createWebExportApp(outputDirectory), getPorts(portOffset).app);
 }

@@ -13,6 +13,7 @@ import { type CoverStore, createCoverStore } from './covers';
 import { deviceFiles, type FileService } from './files';
 import { deviceHaptics, type HapticsService } from './haptics';
 import { createImageCache, type ImageCache } from './imageCache';
+import { deviceInstallation, type InstallationService } from './installation';
 import { createLinkService, type LinkService } from './links';
 import { createNetworkLog, type NetworkLog } from './networkLog';
 import { deviceNetworkMonitor, type NetworkMonitor } from './networkMonitor';
@@ -32,6 +33,7 @@ export interface Services {
   viewCapture: ViewCapture;
   covers: CoverStore;
   imageCache: ImageCache;
+  installation: InstallationService;
   clipboard: ClipboardService;
   secureStorage: SecureStorage;
   sync: SyncService;
@@ -62,6 +64,7 @@ export function createServices(config: AppConfig, importSyncModule: SyncModuleIm
     viewCapture: deviceViewCapture,
     covers,
     imageCache: createImageCache(covers),
+    installation: deviceInstallation,
     clipboard: deviceClipboard,
     secureStorage: deviceSecureStorage,
     sync: createSyncService(importSyncModule, { config, networkLog, storage: deviceStorage }),

@@ -30,6 +30,10 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
       measureCovers: () => Promise.resolve({ titleCount: 0, byteCount: 0 }),
     },
     imageCache: { clearImages: () => Promise.resolve() },
+    installation: {
+      isStorageEvictable: () => Promise.resolve(false),
+      removeOfflineFiles: () => Promise.resolve(),
+    },
     clipboard: createFakeClipboard(),
     secureStorage: createFakeSecureStorage(),
     sync: createFakeSyncService(),

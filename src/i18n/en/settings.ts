@@ -1,5 +1,10 @@
 export const settings = {
   title: 'Settings',
+  eviction: {
+    title: 'This browser may delete your library',
+    message:
+      'It has not agreed to keep Mitacho’s data when space runs low or you stay away. Add Mitacho to your home screen, and keep a backup or use cloud sync.',
+  },
   language: {
     title: 'Language',
     titleLanguage: 'Title language',

@@ -3,6 +3,11 @@ import type { Translation } from '../Translation';
 
 export const settings: Translation<typeof english> = {
   title: '設定',
+  eviction: {
+    title: 'ブラウザがライブラリを削除する場合があります',
+    message:
+      '空き容量が少ないときや長く使わないときの保存が保証されていません。ホーム画面に追加し、バックアップかクラウド同期もご利用ください。',
+  },
   language: {
     title: '言語',
     titleLanguage: 'タイトルの表記',

@@ -26,11 +26,12 @@ export function clearCachedData(): AppThunk<Promise<void>> {
 
 /** Stops sync first and creates no tombstone, so nothing is removed from another phone. */
 export function eraseAllData(options: { deleteCloudCopy: boolean }): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { imageCache, files, networkLog }) => {
+  return async (dispatch, _getState, { imageCache, files, networkLog, installation }) => {
     await dispatch(eraseSyncData(options));
     networkLog.clearRecords();
     return waitForRemovals([
       dispatch(eraseStorage()),
+      installation.removeOfflineFiles(),
       imageCache.clearImages(),
       files.deleteTemporaryFiles(),
     ]);

@@ -8,6 +8,7 @@ import { StorageSection } from '@/features/sync';
 import type { SettingsSheetName } from '@/hooks/useMoveInActions';
 
 import { AboutSection } from '../components/AboutSection';
+import { EvictionBanner } from '../components/EvictionBanner';
 import { LanguageSection } from '../components/LanguageSection';
 
 export default function SettingsScreen() {
@@ -23,6 +24,7 @@ export default function SettingsScreen() {
     <Screen isSubPage title={t('settings.title')}>
       <ScreenScrollView>
         <StorageSection isJoinRequested={sheet === 'join'} />
+        <EvictionBanner />
         <DataSection />
         <LanguageSection />
         <AboutSection />

@@ -1,0 +1,29 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/feedback/Banner';
+import { useServices } from '@/hooks/useServices';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectEntries } from '@/store/library/librarySelectors';
+
+/** The storage adapter asks for persistence with the first entry, so an empty library has no answer yet. */
+export function EvictionBanner() {
+  const { t } = useTranslation();
+  const { installation } = useServices();
+  const hasEntries = useAppSelector((state) => selectEntries(state).length > 0);
+  const [isEvictable, setIsEvictable] = useState(false);
+  useEffect(() => {
+    if (hasEntries) installation.isStorageEvictable().then(setIsEvictable, () => setIsEvictable(true));
+  }, [hasEntries, installation]);
+
+  if (!hasEntries || !isEvictable) return null;
+  return (
+    <Banner
+      testID="eviction-banner"
+      icon="warning-outline"
+      tone="warning"
+      title={t('settings.eviction.title')}
+      message={t('settings.eviction.message')}
+    />
+  );
+}
