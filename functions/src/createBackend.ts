@@ -49,6 +49,9 @@ export function createBackend(config: FunctionsConfig, firestore: Firestore) {
     coverApp: createApp([createCoverRouter(config, catalogueStore)]),
     refreshSchedule: scheduleService.refreshSchedule,
     refreshCatalogue: (options?: RefreshOptions) =>
-      refreshCatalogue(context.catalogueProvider, catalogueStore, options),
+      refreshCatalogue(context.catalogueProvider, catalogueStore, {
+        ...options,
+        nameSources: sources.nameSources,
+      }),
   };
 }

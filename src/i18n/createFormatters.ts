@@ -38,6 +38,7 @@ export function createFormatters(t: TFunction, language: string) {
       formatCalendarDate({ year: 2024, month: 1, day: 1 + weekday }, 'weekday'),
     formatGenre: ({ id, name }: NamedResource) =>
       language === 'ja' ? (JAPANESE_GENRE_NAMES[id] ?? name) : name,
+    formatStudio: ({ name, nameJa }: NamedResource) => (language === 'ja' ? (nameJa ?? name) : name),
     /** Returns "" when `year` is unknown. */
     formatSeason: ({ year, season }: Pick<AnimeCache, 'year' | 'season'>): string => {
       if (year === null) return '';

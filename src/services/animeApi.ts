@@ -15,6 +15,7 @@ import type { ApiErrorCode } from '@mitacho/core/catalogue/apiError';
 import {
   type PopularAnime,
   popularAnimeSchema,
+  SEARCH_CONTENT_TYPE,
   type SearchFacets,
   searchFacetsSchema,
   type SearchRequest,
@@ -64,6 +65,7 @@ interface ApiRequest<Result> extends RequestOptions {
   purpose: RequestPurpose;
   path: string;
   body?: object;
+  contentType?: string;
   schema: z.ZodType<Result>;
 }
 
@@ -80,7 +82,7 @@ async function sendApiRequest<Result>(
   { apiUrl, headers, networkLog }: ApiConnection,
   request: ApiRequest<Result>,
 ): Promise<Result> {
-  const { purpose, path, body, schema, signal, onRateLimit } = request;
+  const { purpose, path, body, contentType = 'application/json', schema, signal, onRateLimit } = request;
   const url = apiUrl + path;
   const method = body ? 'POST' : 'GET';
   // React Native sends cookies unless withCredentials is false.
@@ -100,7 +102,13 @@ async function sendApiRequest<Result>(
   });
 
   const response = await client
-    .request<unknown>({ url, method, signal, data: body })
+    .request<unknown>({
+      url,
+      method,
+      signal,
+      data: body && JSON.stringify(body),
+      headers: body && { 'Content-Type': contentType },
+    })
     .catch((error: unknown) => Promise.reject(convertToApiError(error)));
   const result = parseLeniently(schema, response.data);
   if (!result.success)
@@ -136,7 +144,14 @@ export function createAnimeApi({ coverUrl, ...connection }: ApiConnection & { co
   const sendRequest = <Result>(request: ApiRequest<Result>) => sendApiRequest(connection, request);
   return {
     searchAnime: (body, options) =>
-      sendRequest({ ...options, purpose: 'search', path: '/search', body, schema: searchResponseSchema }),
+      sendRequest({
+        ...options,
+        purpose: 'search',
+        path: '/search',
+        body,
+        contentType: SEARCH_CONTENT_TYPE,
+        schema: searchResponseSchema,
+      }),
     getSearchFacets: (options) =>
       sendRequest({
         ...options,

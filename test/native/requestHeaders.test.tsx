@@ -36,7 +36,7 @@ test('an API request has constant headers and no cookies', async () => {
   expect(requests[0]?.headers.toJSON()).toEqual({
     ...EXPECTED_HEADERS,
     Accept: 'application/json, text/plain, */*',
-    'Content-Type': 'application/json',
+    'Content-Type': 'application/octet-stream',
   });
 });
 

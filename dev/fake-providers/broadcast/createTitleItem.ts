@@ -42,6 +42,7 @@ export function createTitleItem({ calendarId, show, work }: CalendarTitle) {
   return {
     TID: calendarId,
     Title: work?.titleJa ?? show?.title,
+    TitleYomi: work?.reading,
     Comment: work && formatComment(work),
     Cat: show?.category ?? (show && !show.isRerun ? AIRING_ANIME_CATEGORY : ENDED_ANIME_CATEGORY),
     FirstYear: firstYear,

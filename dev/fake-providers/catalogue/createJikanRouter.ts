@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { createPage, createResourceBody } from './createResourceBody';
 import type { JikanRecord } from './JikanRecord';
+import { PRODUCER_RECORDS } from './producerRecords';
 import { getCoverImages } from '../covers/createCoverRouter';
 import { getRequestOrigin } from '../getRequestOrigin';
 import type { SampleWork } from '../samples/loadSampleData';
@@ -28,7 +29,11 @@ export function createJikanRouter(recordsById: Map<number, JikanRecord>, works: 
   const sortedRecords = sortBy([...recordsById.values()], ['mal_id']);
   const worksById = new Map(works.map((work) => [work.animeId, work]));
 
-  return Router().get('/anime{/:animeId/:resource}', (request, response) => {
+  const router = Router().get('/producers', (request, response) => {
+    const { page, limit } = pageQuerySchema.parse(request.query);
+    response.json(createPage(PRODUCER_RECORDS, page, limit));
+  });
+  return router.get('/anime{/:animeId/:resource}', (request, response) => {
     const { data: query } = pageQuerySchema.safeParse(request.query);
     if (!query) return sendError(response, 400, 'ValidationException', 'Invalid page or limit');
     const { animeId, resource } = request.params;

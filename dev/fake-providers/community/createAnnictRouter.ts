@@ -6,14 +6,13 @@ import { FAKE_COMMUNITY_TOKEN } from '../getFakeProviderEnvironment';
 import { listEpisodes } from '../samples/listEpisodes';
 import type { SampleWork } from '../samples/loadSampleData';
 
-const PAGE_SIZES = { SearchWorks: 50, SeasonWorks: 200, WorkDetail: 1 };
+const PAGE_SIZES = { WorkNames: 500, SeasonWorks: 200, WorkDetail: 1 };
 const STANDARD_ROLES = ['原作', '総監督', '監督', 'シリーズ構成', '脚本', 'キャラクターデザイン', '音楽'];
 
 // The fake does not parse GraphQL; it recognizes the adapter's operations by name.
 const operationSchema = z.object({
-  operationName: z.enum(['SearchWorks', 'SeasonWorks', 'WorkDetail']),
+  operationName: z.enum(['WorkNames', 'SeasonWorks', 'WorkDetail']),
   variables: z.object({
-    titles: z.array(z.string()).optional(),
     seasons: z.array(z.string().regex(/^\d{4}-(winter|spring|summer|autumn)$/)).optional(),
     annictIds: z.array(z.number()).optional(),
     after: z.coerce.number().int().min(0).default(0),
@@ -22,12 +21,8 @@ const operationSchema = z.object({
 
 type Variables = z.infer<typeof operationSchema>['variables'];
 
-/** Like the real service, this ignores case but folds neither width nor kana, and reads no romanised title. */
-function matchesVariables(work: SampleWork, { titles, seasons, annictIds }: Variables): boolean {
-  const matchesTitle = (title: string) =>
-    work.titleJa.toLowerCase().includes(title.toLowerCase()) || work.reading.includes(title);
+function matchesVariables(work: SampleWork, { seasons, annictIds }: Variables): boolean {
   return (
-    (titles?.some(matchesTitle) ?? true) &&
     (seasons?.includes(`${work.year}-${work.season === 'fall' ? 'autumn' : work.season}`) ?? true) &&
     (annictIds?.includes(work.communityId) ?? true)
   );
@@ -37,6 +32,8 @@ function createWorkNode(work: SampleWork) {
   return {
     annictId: work.communityId,
     title: work.titleJa,
+    titleKana: work.reading,
+    twitterHashtag: null,
     malAnimeId: String(work.animeId),
     syobocalTid: work.calendarId,
   };

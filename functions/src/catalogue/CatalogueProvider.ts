@@ -3,6 +3,12 @@ import type { Relation } from '@mitacho/core/catalogue/animeDetail';
 
 import type { ProviderRequestOptions } from '../providers/createProviderClient';
 
+export interface TitleNames {
+  /** In kana. */
+  reading?: string;
+  aliases: string[];
+}
+
 /** One row of the catalogue index. */
 export interface CatalogueTitle extends Pick<
   AnimeCache,
@@ -24,8 +30,11 @@ export interface CatalogueTitle extends Pick<
   | 'sourceMaterial'
   | 'communityScore'
   | 'anilistId'
+  | 'titleReading'
 > {
   synonyms: string[];
+  /** Only searched, and never sent: the community service's terms forbid redistribution. */
+  searchData?: { community?: TitleNames; calendar?: TitleNames; key?: { version: number; text: string } };
   /** The date of the change file that lists the title. Absent in an index that release 1.0 stored. */
   changedOn?: string;
   /** The number of the catalogue's users who list the title, which measures popularity. */

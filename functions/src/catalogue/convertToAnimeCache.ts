@@ -13,7 +13,7 @@ export function convertToAnimeCache(
   title: CatalogueTitle,
   { coverBaseUrl, fetchedAt }: ConversionOptions,
 ): AnimeCache {
-  const { synonyms, changedOn, memberCount, isExplicit, coverSources, ...metadata } = title;
+  const { synonyms, searchData, changedOn, memberCount, isExplicit, coverSources, ...metadata } = title;
   return {
     ...metadata,
     imageUrl: coverSources ? `${coverBaseUrl}/${title.animeId}` : '',

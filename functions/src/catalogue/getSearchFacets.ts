@@ -17,6 +17,8 @@ export const getSearchFacets = memoizeByIndex((index): SearchFacets => {
   const titles = index.titles.filter(({ isExplicit }) => !isExplicit);
   return {
     genres: rankResources(titles.flatMap(({ genres }) => genres)),
+    themes: rankResources(titles.flatMap(({ themes }) => themes ?? [])),
+    demographics: rankResources(titles.flatMap(({ demographics }) => demographics ?? [])),
     studios: rankResources(titles.flatMap(({ studios }) => studios)),
     years: uniq(titles.flatMap(({ year }) => year ?? []))
       .filter((year) => searchRequestSchema.safeParse({ year }).success)

@@ -3,6 +3,7 @@ import pRetry from 'p-retry';
 
 import { MINUTE_MS } from '@mitacho/core/duration';
 
+import { addJapaneseNames, type NameSources } from './addJapaneseNames';
 import { createCatalogueIndex } from './CatalogueIndex';
 import type { CatalogueProvider, CatalogueTitle } from './CatalogueProvider';
 import type { CatalogueStore } from './CatalogueStore';
@@ -21,6 +22,7 @@ const PAGES_PER_LOG_ENTRY = 25;
 type RefreshProgress = Record<'fetchedPageCount' | 'pageCount' | 'titleCount' | 'invalidRecordCount', number>;
 
 export interface RefreshOptions {
+  nameSources?: NameSources;
   /** Replaces the progress entries in the log. */
   onProgress?: (progress: RefreshProgress) => void;
 }
@@ -61,7 +63,7 @@ function fetchPage(provider: CatalogueProvider, pageNumber: number) {
 export async function refreshCatalogue(
   provider: CatalogueProvider,
   store: CatalogueStore,
-  { onProgress = logProgress }: RefreshOptions = {},
+  { nameSources = {}, onProgress = logProgress }: RefreshOptions = {},
 ): Promise<void> {
   // The catalogue repeats ids, even within one page.
   const titlesById = new Map<number, CatalogueTitle>();
@@ -94,7 +96,11 @@ export async function refreshCatalogue(
       (error: unknown) => void logWarning('Previous catalogue version is unreadable', error),
     ));
   await store.writeVersion({
-    titles: assignChangeDates(titles, previousIndex, Date.now()),
+    titles: assignChangeDates(
+      await addJapaneseNames(titles, previousIndex, nameSources),
+      previousIndex,
+      Date.now(),
+    ),
     covers: titles.flatMap(({ animeId, coverSources }) => (coverSources ? [[animeId, coverSources]] : [])),
   });
 }

@@ -1,5 +1,7 @@
 import type { YearSeason } from '@mitacho/core/catalogue/season';
 
+import type { TitleNames } from '../catalogue/CatalogueProvider';
+import type { ProviderRequestOptions } from './createProviderClient';
 import type { JapaneseDetail } from './detailRecords';
 
 export interface CommunityWork {
@@ -11,10 +13,12 @@ export interface CommunityWork {
   title: string;
 }
 
-/** The anime community service: search by Japanese reading, and Japanese episodes, cast and staff. */
+export type NamedCommunityWork = CommunityWork & TitleNames;
+
+/** The anime community service: readings and aliases, and Japanese episodes, cast and staff. */
 export interface CommunityProvider {
-  /** Matches `keyword` and its kana variants against titles and readings; the most watched is first. */
-  searchWorks(keyword: string, signal?: AbortSignal): Promise<CommunityWork[]>;
+  /** Pages through every work. */
+  listWorkNames(options?: ProviderRequestOptions): Promise<NamedCommunityWork[]>;
   listSeasonWorks(season: YearSeason): Promise<CommunityWork[]>;
   /** Resolves to null when no work has `communityId`. */
   getWorkDetail(communityId: number): Promise<JapaneseDetail | null>;

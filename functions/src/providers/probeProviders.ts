@@ -32,7 +32,10 @@ const PROBES: Record<ProviderName, Probe> = {
     return `${describeItems(page.titles, 'titles')}, pages: ${page.pageCount}`;
   },
   community: async (provider) =>
-    describeItems(await createAnnictProvider(provider).searchWorks('フリーレン'), 'works'),
+    describeItems(
+      await createAnnictProvider(provider).listSeasonWorks({ year: 2023, season: 'fall' }),
+      'works',
+    ),
   broadcast: async (provider) =>
     describeItems(await createSyoboiProvider(createProviderClient(provider)).getChannels(), 'channels'),
   async encyclopedia(provider) {

@@ -1,6 +1,6 @@
 import { foldWidthAndCase, normalizeText } from '@mitacho/core/search/normalizeText';
 import { EXACT_SCORE } from '@mitacho/core/search/rules/MatchRule';
-import { getMainNames, listPunctuation, type SearchableTitle } from '@mitacho/core/search/searchKey';
+import { getMainNames, listPunctuation } from '@mitacho/core/search/searchKey';
 
 import type { CatalogueTitle } from '../catalogue/CatalogueProvider';
 
@@ -21,8 +21,15 @@ function createExactTitleScorer(keyword: string): (title: CatalogueTitle) => num
       : BONUSES.exact;
   }
   // The reading of ONE PIECE is as exact as the name of a special that is written ワンピース.
-  const isReading = ({ titleReading }: SearchableTitle) =>
-    !punctuation && titleReading !== undefined && normalizeText(titleReading) === normalizedKeyword;
+  // A sequel that extends the keyword only shares the reading of its series.
+  const isReading = ({ titleJa, titleReading, searchData }: CatalogueTitle) =>
+    !punctuation &&
+    [titleReading, searchData?.community?.reading].some(
+      (reading) => reading && normalizeText(reading) === normalizedKeyword,
+    ) &&
+    !normalizeText(titleJa ?? '')
+      .slice(0, -1)
+      .startsWith(normalizedKeyword);
   return (title) => (isReading(title) ? BONUSES.verbatim : Math.max(...getMainNames(title).map(scoreName)));
 }
 

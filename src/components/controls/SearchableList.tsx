@@ -1,17 +1,18 @@
 import { FlashList } from '@shopify/flash-list';
+import { once } from 'es-toolkit/function/once';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme';
-import { normalizeText, splitKeyword } from '@mitacho/core/search/normalizeText';
+import { createScannedCorpus, findClosestMatches } from '@mitacho/core/search/findMatches';
 
 import { KEYBOARD_DISMISS_MODE } from '../keyboard';
 import { SearchField } from './TextField';
 
 export interface SearchableListProps<Item> {
   items: readonly Item[];
-  /** Must keep its identity between renders. */
-  getSearchText: (item: Item) => string;
+  /** Returns a key from `searchKey.ts`. Must keep its identity between renders. */
+  getSearchKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
   keywordLabel: string;
   emptyState: ReactElement;
@@ -20,21 +21,21 @@ export interface SearchableListProps<Item> {
 /** A keyword field above a virtualized list, as the content of a sheet. */
 export function SearchableList<Item>({
   items,
-  getSearchText,
+  getSearchKey,
   renderItem,
   keywordLabel,
   emptyState,
 }: SearchableListProps<Item>) {
   const [keyword, setKeyword] = useState('');
-  const hasKeyword = keyword !== '';
-  const searchTexts = useMemo(
-    () => (hasKeyword ? items.map((item) => normalizeText(getSearchText(item))) : []),
-    [getSearchText, hasKeyword, items],
+  const getCorpus = useMemo(
+    () => once(() => createScannedCorpus(items.map(getSearchKey))),
+    [getSearchKey, items],
   );
   const matches = useMemo(() => {
-    const words = splitKeyword(keyword);
-    return items.filter((_, index) => words.every((word) => searchTexts[index]?.includes(word)));
-  }, [items, keyword, searchTexts]);
+    if (keyword.trim() === '') return items;
+    const scores = findClosestMatches(getCorpus(), keyword);
+    return items.filter((_, index) => scores.has(index));
+  }, [getCorpus, items, keyword]);
 
   return (
     <>

@@ -8,6 +8,7 @@ import { selectEntries } from '@/store/library/librarySelectors';
 import { useKeyedHistoryEntry } from '../hooks/useKeyedHistoryEntry';
 import { useMetadataRefresh } from '../hooks/useMetadataRefresh';
 import { useSyncEngine } from '../hooks/useSyncEngine';
+import { useTitleKeyRefresh } from '../hooks/useTitleKeyRefresh';
 import { useScreenPreload } from '../screenLoader';
 
 const START_DELAY_MS = 300;
@@ -15,6 +16,7 @@ const START_DELAY_MS = 300;
 function RunningTasks() {
   const isLibraryOpen = usePathname() === '/';
   useMetadataRefresh();
+  useTitleKeyRefresh();
   // Any title enables the request, so that it reveals nothing about statuses.
   useScheduleRefresh(useAppSelector((state) => isLibraryOpen && selectEntries(state).length > 0));
   useSyncEngine();

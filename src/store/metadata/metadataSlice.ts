@@ -1,8 +1,9 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
 import type { AnimeCache, MetadataByAnimeId } from '@mitacho/core/catalogue/anime';
 import { calendarDateSchema, timestampSchema } from '@mitacho/core/primitives';
+import { hasSameKeySource } from '@mitacho/core/search/titleKeys';
 
 export const titleListStateSchema = z.object({
   /** The metadata and the stored pages include the change files up to this date. */
@@ -36,9 +37,12 @@ const metadataSlice = createSlice({
   initialState,
   reducers: {
     metadataReceived(state, { payload }: PayloadAction<MetadataBatch>) {
-      for (const { synopsisSource, ...anime } of payload.results) {
+      for (const { synopsisSource, titleKeys, ...anime } of payload.results) {
+        const storedAnime = state.byAnimeId[anime.animeId];
         state.byAnimeId[anime.animeId] = {
           ...anime,
+          ...(storedAnime?.titleKeys &&
+            hasSameKeySource(storedAnime, anime) && { titleKeys: storedAnime.titleKeys }),
           synopsisJa: null,
           synopsisEn: null,
           fetchedAt: payload.receivedAt,
@@ -48,6 +52,10 @@ const metadataSlice = createSlice({
       for (const animeId of payload.notFoundAnimeIds ?? [])
         state.notFoundAtByAnimeId[animeId] = payload.receivedAt;
     },
+    titleKeysComputed: (state, { payload }: PayloadAction<MetadataByAnimeId>) => ({
+      ...state,
+      byAnimeId: { ...original(state.byAnimeId), ...payload },
+    }),
     titleListUpdated(state, { payload }: PayloadAction<TitleListState>) {
       state.titleList = payload;
     },
@@ -63,6 +71,6 @@ const metadataSlice = createSlice({
   },
 });
 
-export const { metadataReceived, metadataEvicted, titleListUpdated, fullReadNeedChanged } =
+export const { metadataReceived, metadataEvicted, titleKeysComputed, titleListUpdated, fullReadNeedChanged } =
   metadataSlice.actions;
 export const metadataReducer = metadataSlice.reducer;

@@ -4,10 +4,11 @@ const WORK_FIELDS = 'annictId title malAnimeId syobocalTid';
 const BY_WATCHERS = 'orderBy: { field: WATCHERS_COUNT, direction: DESC }';
 const BY_SORT_NUMBER = 'orderBy: { field: SORT_NUMBER, direction: ASC }';
 
-export const SEARCH_WORKS_QUERY = `
-  query SearchWorks($titles: [String!]) {
-    searchWorks(titles: $titles, first: 50, ${BY_WATCHERS}) {
-      nodes { ${WORK_FIELDS} }
+export const WORK_NAMES_QUERY = `
+  query WorkNames($after: String) {
+    searchWorks(first: 500, after: $after, orderBy: { field: CREATED_AT, direction: ASC }) {
+      nodes { ${WORK_FIELDS} titleKana twitterHashtag }
+      pageInfo { hasNextPage endCursor }
     }
   }`;
 

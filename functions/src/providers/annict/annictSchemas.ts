@@ -54,6 +54,9 @@ const workDetailSchema = workSchema.extend({
 });
 
 export const worksResponseSchema = createResponseSchema(workSchema);
+export const workNamesResponseSchema = createResponseSchema(
+  workSchema.extend({ titleKana: textSchema, twitterHashtag: textSchema }),
+);
 export const workDetailResponseSchema = createResponseSchema(workDetailSchema);
 
 export type AnnictWork = z.infer<typeof workSchema>;

@@ -1,28 +1,21 @@
-import { uniq, uniqBy } from 'es-toolkit';
-import { toHiragana, toKatakana } from 'wanakana';
+import { compact, uniqBy } from 'es-toolkit';
+import type { z } from 'zod';
 
 import type { ProviderConfig } from '../../config';
-import type { CommunityProvider, CommunityWork } from '../CommunityProvider';
-import { createProviderClient } from '../createProviderClient';
+import type { CommunityProvider } from '../CommunityProvider';
+import { createProviderClient, type ProviderRequestOptions } from '../createProviderClient';
 import { ProviderError } from '../ProviderError';
-import { SEARCH_WORKS_QUERY, SEASON_WORKS_QUERY, WORK_DETAIL_QUERY } from './annictQueries';
-import { workDetailResponseSchema, worksResponseSchema } from './annictSchemas';
+import { SEASON_WORKS_QUERY, WORK_DETAIL_QUERY, WORK_NAMES_QUERY } from './annictQueries';
+import {
+  type AnnictWork,
+  workDetailResponseSchema,
+  workNamesResponseSchema,
+  worksResponseSchema,
+} from './annictSchemas';
 import { mapAnnictWork, mapAnnictWorkDetail } from './mapAnnictWork';
 
-/** A season has a few hundred works, so more pages than this mean that the cursor does not advance. */
-const MAX_SEASON_PAGE_COUNT = 10;
-
-/** The service folds neither width nor kana, and stores readings in hiragana. */
-function getKanaVariants(keyword: string): string[] {
-  const foldedKeyword = keyword.normalize('NFKC');
-  const options = { passRomaji: true, convertLongVowelMark: false };
-  return uniq([
-    keyword,
-    foldedKeyword,
-    toKatakana(foldedKeyword, options),
-    toHiragana(foldedKeyword, options),
-  ]);
-}
+/** Several times the pages of the longest list, which holds every work. */
+const MAX_PAGE_COUNT = 100;
 
 function createOperation(operationName: string, query: string, variables: object) {
   return { path: '/graphql', body: { operationName, query, variables } };
@@ -31,29 +24,47 @@ function createOperation(operationName: string, query: string, variables: object
 export function createAnnictProvider(config: ProviderConfig): CommunityProvider {
   const client = createProviderClient(config, { headers: { Authorization: `Bearer ${config.token}` } });
 
+  async function listWorks<Work extends AnnictWork>(
+    createPageOperation: (after: string | null) => ReturnType<typeof createOperation>,
+    schema: z.ZodType<{ works: Work[]; nextCursor: string | null }>,
+    options?: ProviderRequestOptions,
+  ): Promise<Work[]> {
+    const works: Work[] = [];
+    let after: string | null = null;
+    for (let pageCount = 0; pageCount < MAX_PAGE_COUNT; pageCount++) {
+      const page: z.infer<typeof schema> = await client.requestJson(
+        { ...options, ...createPageOperation(after) },
+        schema,
+      );
+      works.push(...page.works);
+      if (!page.nextCursor) return uniqBy(works, ({ annictId }) => annictId);
+      if (page.nextCursor === after) break;
+      after = page.nextCursor;
+    }
+    throw new ProviderError(config.name, 'invalid-response');
+  }
+
   return {
-    async searchWorks(keyword, signal) {
-      // A blank title would disable the filter and match every work.
-      if (!keyword.trim()) return [];
-      const operation = createOperation('SearchWorks', SEARCH_WORKS_QUERY, {
-        titles: getKanaVariants(keyword.trim()),
-      });
-      const { works } = await client.requestJson({ ...operation, signal }, worksResponseSchema);
-      return works.map(mapAnnictWork);
+    async listWorkNames(options) {
+      const works = await listWorks(
+        (after) => createOperation('WorkNames', WORK_NAMES_QUERY, { after }),
+        workNamesResponseSchema,
+        options,
+      );
+      return works.map((work) => ({
+        ...mapAnnictWork(work),
+        reading: work.titleKana || undefined,
+        aliases: compact([work.title, work.twitterHashtag]),
+      }));
     },
 
     async listSeasonWorks({ year, season }) {
       const seasons = [`${year}-${season === 'fall' ? 'autumn' : season}`];
-      const seasonWorks: CommunityWork[] = [];
-      let after: string | null = null;
-      for (let pageCount = 0; pageCount < MAX_SEASON_PAGE_COUNT; pageCount++) {
-        const operation = createOperation('SeasonWorks', SEASON_WORKS_QUERY, { seasons, after });
-        const { works, nextCursor } = await client.requestJson(operation, worksResponseSchema);
-        seasonWorks.push(...works.map(mapAnnictWork));
-        if (!nextCursor) return uniqBy(seasonWorks, ({ communityId }) => communityId);
-        after = nextCursor;
-      }
-      throw new ProviderError(config.name, 'invalid-response');
+      const works = await listWorks(
+        (after) => createOperation('SeasonWorks', SEASON_WORKS_QUERY, { seasons, after }),
+        worksResponseSchema,
+      );
+      return works.map(mapAnnictWork);
     },
 
     async getWorkDetail(communityId) {

@@ -17,8 +17,17 @@ export const SOURCE_MATERIALS = [
 export const COVER_SIZES = ['small', 'large'] as const;
 export const TITLE_LANGUAGES = ['ja', 'romaji', 'en'] as const;
 
-/** A genre or a studio. */
-export const namedResourceSchema = z.object({ id: z.int(), name: z.string() });
+/** A genre or a studio. Only a studio has `nameJa`. */
+export const namedResourceSchema = z.object({ id: z.int(), name: z.string(), nameJa: z.string().optional() });
+
+/** The search key, and the sort key of each title language. */
+const titleKeysSchema = z.object({
+  version: z.number(),
+  search: z.string(),
+  ja: z.string(),
+  romaji: z.string(),
+  en: z.string(),
+});
 
 export const animeCacheSchema = z.object({
   animeId: animeIdSchema,
@@ -51,13 +60,16 @@ export const animeCacheSchema = z.object({
   /** The mean score of the catalogue's users, rounded to one decimal place. */
   communityScore: z.number().min(1).max(10).optional(),
   anilistId: z.int().positive().optional(),
-  /** The kana reading of `titleJa`. */
+  /** The kana reading of `titleJa`, from the broadcast calendar. */
   titleReading: z.string().optional(),
+  /** Computed and stored by the phone. Keys of another shape are dropped without their record. */
+  titleKeys: titleKeysSchema.optional().catch(undefined),
   /** The encyclopedia article that `synopsisJa` is an excerpt of. */
   synopsisSource: z.object({ title: z.string(), url: httpUrlSchema }).optional(),
 });
 
 export type AnimeCache = z.infer<typeof animeCacheSchema>;
+export type TitleKeys = z.infer<typeof titleKeysSchema>;
 export type NamedResource = z.infer<typeof namedResourceSchema>;
 export type MediaType = (typeof MEDIA_TYPES)[number];
 export type CoverSize = (typeof COVER_SIZES)[number];
@@ -68,6 +80,14 @@ export type AnimeTitles = Pick<AnimeCache, 'titleJa' | 'titleRomaji' | 'titleEn'
 export function getPreferredTitle(titles: AnimeTitles, titleLanguage: TitleLanguage): string {
   if (titleLanguage === 'romaji') return titles.titleRomaji;
   return (titleLanguage === 'ja' ? titles.titleJa : titles.titleEn) || titles.titleRomaji;
+}
+
+export function listAllGenres({
+  genres,
+  themes = [],
+  demographics = [],
+}: Pick<AnimeCache, 'genres' | 'themes' | 'demographics'>): NamedResource[] {
+  return genres.concat(themes, demographics);
 }
 
 /** The metadata of library titles, without synopses. `fetchedAt` is the time of receipt on this phone. */

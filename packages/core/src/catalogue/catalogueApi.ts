@@ -1,28 +1,35 @@
 import { z } from 'zod';
 
-import { animeCacheSchema, namedResourceSchema } from './anime';
+import { animeCacheSchema, MEDIA_TYPES, namedResourceSchema } from './anime';
 import { SEASONS } from './season';
 
 export const MAX_KEYWORD_LENGTH = 200;
 export const MAX_SEARCH_RESULT_COUNT = 50;
+export const SEARCH_SORT_KEYS = ['relevance', 'popularity', 'score', 'date'] as const;
+/** The hosting platform logs a malformed `application/json` body, but passes this type on as bytes. */
+export const SEARCH_CONTENT_TYPE = 'application/octet-stream';
 
 export const searchRequestSchema = z.object({
   keyword: z.string().trim().max(MAX_KEYWORD_LENGTH).optional(),
   season: z.enum(SEASONS).optional(),
   year: z.int().min(1900).max(2200).optional(),
+  /** Genres, themes and demographics. A title must have all of them. */
   genreIds: z.array(z.int().positive()).max(100).optional(),
   studioId: z.int().positive().optional(),
+  mediaType: z.enum(MEDIA_TYPES).optional(),
+  /** Descending. The default is relevance, which without a keyword is popularity. */
+  sort: z.enum(SEARCH_SORT_KEYS).optional(),
 });
 
 export const searchResponseSchema = z.object({
   results: z.array(animeCacheSchema).max(MAX_SEARCH_RESULT_COUNT),
   totalCount: z.int().min(0),
-  /** True when the search by Japanese reading failed, so `results` holds only the index's matches. */
-  isPartial: z.boolean().optional(),
 });
 
 export const searchFacetsSchema = z.object({
   genres: z.array(namedResourceSchema),
+  themes: z.array(namedResourceSchema).optional(),
+  demographics: z.array(namedResourceSchema).optional(),
   studios: z.array(namedResourceSchema),
   years: z.array(z.int()),
 });
@@ -38,8 +45,8 @@ export type SearchFacets = z.infer<typeof searchFacetsSchema>;
 export type PopularAnime = z.infer<typeof popularAnimeSchema>;
 export type SearchFilters = Omit<SearchRequest, 'keyword'>;
 
-export function hasSearchFilter({ season, year, genreIds, studioId }: SearchFilters): boolean {
-  return Boolean(season ?? year ?? studioId ?? genreIds?.length);
+export function hasSearchFilter({ season, year, genreIds, studioId, mediaType }: SearchFilters): boolean {
+  return Boolean(season ?? year ?? studioId ?? mediaType ?? genreIds?.length);
 }
 
 /** A request needs a keyword that is not blank, or a filter. */

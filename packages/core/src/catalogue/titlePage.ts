@@ -10,6 +10,7 @@ export const TITLE_COLUMNS = [
   'titleJa',
   'titleRomaji',
   'titleEn',
+  'titleReading',
   'season',
   'year',
   'genres',

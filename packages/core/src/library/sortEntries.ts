@@ -1,27 +1,11 @@
-import { isKanji, toKatakana } from 'wanakana';
-
 import { getLastEditTime, OLDEST_EDIT_TIME } from './fieldGroups';
 import { getEpisodesBehind, getMinutesLeft, type LibraryContext } from './libraryContext';
 import type { LibraryEntry } from './libraryEntry';
 import { getCurrentProgress } from './progress';
 import type { SortKey, SortOrder } from './sortOrder';
-import { type AnimeCache, getPreferredTitle, type TitleLanguage } from '../catalogue/anime';
 import { getSeasonIndex } from '../catalogue/season';
-import { normalizeText } from '../search/normalizeText';
-
-/** Padding puts "Season 2" before "Season 10". */
-function padNumbers(text: string): string {
-  return text.replace(/\d+/g, (digits) => digits.padStart(6, '0'));
-}
-
-/** A title that starts with a kanji is sorted by its reading, as in a Japanese dictionary. */
-function getTitleSortValue(anime: AnimeCache, titleLanguage: TitleLanguage): string {
-  const title = normalizeText(getPreferredTitle(anime, titleLanguage));
-  const reading = isKanji(title.charAt(0))
-    ? normalizeText(toKatakana(anime.titleRomaji.toLowerCase()))
-    : title;
-  return padNumbers(reading);
-}
+import { getSortKey } from '../search/titleKeys';
+import { createNameSortKey } from '../search/titleSortKey';
 
 /** An import without dates leaves `OLDEST_EDIT_TIME`, which means "unknown". */
 export function getKnownTime(timestamp: string): string | undefined {
@@ -40,8 +24,8 @@ function getSortValue(
     case 'added':
       return getKnownTime(entry.addedAt);
     case 'title':
-      if (anime) return getTitleSortValue(anime, context.titleLanguage);
-      return entry.fallbackTitle && padNumbers(normalizeText(entry.fallbackTitle));
+      if (anime) return getSortKey(anime, context.titleLanguage);
+      return entry.fallbackTitle && createNameSortKey(entry.fallbackTitle);
     case 'season':
       return anime?.year ? getSeasonIndex({ year: anime.year, season: anime.season ?? 'winter' }) : undefined;
     case 'progress':

@@ -21,8 +21,11 @@ const TRAILING_YEAR = /^(.*\D)\(?((?:19|20)\d\d)年?\)?$/;
 export interface SearchCorpus {
   /** The results of `createSearchKey`. Among equal candidates, the earlier ones are preferred. */
   keys: readonly string[];
-  /** Returns for each key how many of `substrings` it contains in lower case. A count may be too high. */
-  countSubstrings: (substrings: string[]) => Uint16Array;
+  /**
+   * Returns for each key how many of `substrings` it contains in lower case. A count may be too high, and
+   * one below `minimumCount` may be too low.
+   */
+  countSubstrings: (substrings: string[], minimumCount: number) => Uint16Array;
 }
 
 /** Returns the indexes of the `maxCount` keys that contain the most substrings of `rule`. */
@@ -31,7 +34,7 @@ function findCandidates(
   { substrings, minimumCount }: MatchRule,
   maxCount: number,
 ): number[] {
-  const counts = corpus.countSubstrings(substrings);
+  const counts = corpus.countSubstrings(substrings, minimumCount);
   const indexesByMissingCount: number[][] = [];
   for (let index = 0; index < counts.length; index += 1) {
     const count = counts[index] ?? 0;
@@ -63,8 +66,11 @@ function parseKeyword(keyword: string) {
   };
 }
 
-/** The matcher of both the catalogue and the library. Returns the score of each match by the index of its key. */
-export function findMatches(corpus: SearchCorpus, keyword: string): Map<number, number> {
+function matchKeyword(
+  corpus: SearchCorpus,
+  keyword: string,
+  needsApproximateMatches: (directMatchCount: number) => boolean,
+): Map<number, number> {
   const { words, seriesWords, hasKana, getBonus } = parseKeyword(keyword);
   let bestScore = 0;
   function applyRules(rules: (MatchRule | undefined)[], maxCandidateCount: number, minimumScore: number) {
@@ -82,6 +88,7 @@ export function findMatches(corpus: SearchCorpus, keyword: string): Map<number, 
   }
 
   const scores = applyRules([createLiteralRule(keyword), createReadingRule(words)], Infinity, 0);
+  if (!needsApproximateMatches(scores.size)) return scores;
   const approximateRules = [
     createOverlapRule(words),
     createAbbreviationRule(seriesWords),
@@ -94,14 +101,33 @@ export function findMatches(corpus: SearchCorpus, keyword: string): Map<number, 
   return scores;
 }
 
-/** A corpus without an index, for a library. */
+/** Returns the score of each direct and each approximate match, by the index of its key. */
+export function findMatches(corpus: SearchCorpus, keyword: string): Map<number, number> {
+  return matchKeyword(corpus, keyword, () => true);
+}
+
+/** Returns only the keys that contain `keyword` as it is written or read. */
+export function findDirectMatches(corpus: SearchCorpus, keyword: string): Map<number, number> {
+  return matchKeyword(corpus, keyword, () => false);
+}
+
+/** For a list that is not ordered by score: approximate matches appear only when there is no direct one. */
+export function findClosestMatches(corpus: SearchCorpus, keyword: string): Map<number, number> {
+  return matchKeyword(corpus, keyword, (directMatchCount) => directMatchCount === 0);
+}
+
+/** A corpus without an index, for a list on the phone. */
 export function createScannedCorpus(keys: readonly string[]): SearchCorpus {
   const texts = keys.map((key) => key.toLowerCase());
-  function countSubstrings(substrings: string[]): Uint16Array {
+  function countSubstrings(substrings: string[], minimumCount: number): Uint16Array {
     const counts = new Uint16Array(texts.length);
-    for (const substring of substrings)
-      for (let index = 0; index < texts.length; index += 1)
-        if (texts[index]?.includes(substring)) counts[index] = (counts[index] ?? 0) + 1;
+    const substringCount = substrings.length;
+    texts.forEach((text, textIndex) => {
+      let count = substringCount;
+      for (let index = 0; index < substringCount && count >= minimumCount; index += 1)
+        if (!text.includes(substrings[index] ?? '')) count -= 1;
+      counts[textIndex] = count;
+    });
     return counts;
   }
   return { keys, countSubstrings };

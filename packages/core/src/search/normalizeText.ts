@@ -9,7 +9,7 @@ const IGNORED_CHARACTERS = /[\u0300-\u036f]|[\ufe00-\ufe0f]|[\p{P}\p{S}\p{Z}\p{C
  */
 export function normalizeText(text: string): string {
   const foldedText = text.normalize('NFKD').toLowerCase().replace(IGNORED_CHARACTERS, '').normalize('NFC');
-  return toKatakana(foldedText, { passRomaji: true });
+  return foldedText.replace(/[ぁ-ゖ]+/g, (hiragana) => toKatakana(hiragana, { passRomaji: true }));
 }
 
 /** Folds only width and case, for comparisons in which punctuation is significant. */

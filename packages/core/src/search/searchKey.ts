@@ -5,6 +5,9 @@ import { foldWidthAndCase, normalizeText } from './normalizeText';
 import { createConsonantText, createPhoneticText, romanizeWords } from './phoneticText';
 import type { AnimeTitles } from '../catalogue/anime';
 
+/** Increase it when a search key or a sort key changes for any title: stored keys are then computed again. */
+export const KEY_VERSION = 1;
+
 const MAX_CONSONANT_WORD_COUNT = 6;
 export const INITIALS_PATTERN = /^[a-z]{2}[a-z\d]{0,5}$/;
 
@@ -67,6 +70,10 @@ export function createSearchKey(title: SearchableTitle): string {
       ).join(' '),
     ),
   ].join('\t');
+}
+
+export function createNameKey(name: string): string {
+  return createSearchKey({ titleJa: null, titleRomaji: name, titleEn: null, year: null });
 }
 
 export function getNormalizedNames(key: string): string {

@@ -6,11 +6,12 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { listCredits } from '@/store/detail/detailSections';
 import type { AnimeDetail, Credit } from '@mitacho/core/catalogue/animeDetail';
+import { createNameKey } from '@mitacho/core/search/searchKey';
 
 import { rowStyles } from './RowList';
 import { TruncatedList } from './TruncatedList';
 
-const getSearchText = ({ character, role, name }: Credit) => `${character ?? role} ${name}`;
+const getSearchKey = ({ character, role, name }: Credit) => createNameKey(`${character ?? role} ${name}`);
 
 function renderCredit({ character, role, name }: Credit) {
   return (
@@ -33,7 +34,7 @@ export function CreditList({ detail, kind }: { detail: AnimeDetail; kind: Credit
     <TruncatedList
       title={t(`detail.sections.${kind}.title`)}
       items={credits}
-      getSearchText={getSearchText}
+      getSearchKey={getSearchKey}
       renderItem={renderCredit}
     />
   );

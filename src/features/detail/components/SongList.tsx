@@ -4,12 +4,13 @@ import { AppText } from '@/components/AppText';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectIsOnline } from '@/store/network/networkSlice';
 import type { ThemeSong } from '@mitacho/core/catalogue/animeDetail';
+import { createNameKey } from '@mitacho/core/search/searchKey';
 
 import { SongRow } from './SongRow';
 import { TruncatedList } from './TruncatedList';
 import { useSongPreviews } from '../hooks/useSongPreviews';
 
-const getSearchText = ({ song, artist }: ThemeSong) => `${song} ${artist}`;
+const getSearchKey = ({ song, artist }: ThemeSong) => createNameKey(`${song} ${artist}`);
 
 export function SongList({ songs }: { songs: ThemeSong[] }) {
   const { t } = useTranslation();
@@ -26,7 +27,7 @@ export function SongList({ songs }: { songs: ThemeSong[] }) {
       <TruncatedList
         title={t('detail.sections.themeSongs.title')}
         items={songs}
-        getSearchText={getSearchText}
+        getSearchKey={getSearchKey}
         sheetFooter={footnote}
         renderItem={(song) => (
           <SongRow

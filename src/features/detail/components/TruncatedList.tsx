@@ -15,7 +15,7 @@ const MAX_UNTRUNCATED_ROW_COUNT = 8;
 
 interface TruncatedListProps<Item> extends Pick<
   SearchableListProps<Item>,
-  'items' | 'renderItem' | 'getSearchText'
+  'items' | 'renderItem' | 'getSearchKey'
 > {
   title: string;
   sheetFooter?: ReactNode;

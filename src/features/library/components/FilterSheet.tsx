@@ -34,7 +34,7 @@ interface FilterSheetProps {
 
 export function FilterSheet({ filter, matchCount, onChange, onClose }: FilterSheetProps) {
   const { t } = useTranslation();
-  const { formatGenre } = useFormatters();
+  const { formatGenre, formatStudio } = useFormatters();
   const entries = useAppSelector(selectEntries);
   const metadata = useAppSelector(selectMetadataByAnimeId);
   const tagCounts = useAppSelector(selectTagCounts);
@@ -131,7 +131,7 @@ export function FilterSheet({ filter, matchCount, onChange, onClose }: FilterShe
       />
       <FilterGroup
         title={t('library.filter.facets.studio')}
-        options={options.studios.map(({ id, name }) => ({ value: id, label: name }))}
+        options={options.studios.map((studio) => ({ value: studio.id, label: formatStudio(studio) }))}
         {...bindSingleChoice('studioId')}
       />
     </BottomSheet>

@@ -10,10 +10,11 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { replaceTag } from '@/store/library/replaceTag';
 import { selectTagCounts } from '@/store/library/tagSelectors';
 import type { TagCount } from '@mitacho/core/library/tags';
+import { createNameKey } from '@mitacho/core/search/searchKey';
 
 import { TagRenameDialog } from './TagRenameDialog';
 
-const getSearchText = ({ tag }: TagCount) => tag;
+const getSearchKey = ({ tag }: TagCount) => createNameKey(tag);
 
 interface TagListSheetProps {
   onTagReplaced: (tag: string, newTag: string | null) => void;
@@ -30,7 +31,7 @@ export function TagListSheet({ onTagReplaced, onClose }: TagListSheetProps) {
       <BottomSheet hasListContent title={t('library.tags.title')} onClose={onClose}>
         <SearchableList
           items={tagCounts}
-          getSearchText={getSearchText}
+          getSearchKey={getSearchKey}
           keywordLabel={t('library.tags.find')}
           renderItem={(item) => (
             <OptionRow

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '@/hooks/useStore';
 import { selectEntries } from '@/store/library/librarySelectors';
-import { createEntryKeywordMatcher, indexEntry } from '@mitacho/core/library/entryKeywordMatcher';
 import type { LibraryContext } from '@mitacho/core/library/libraryContext';
 import { countActiveFilters, EMPTY_FILTER, matchesFilter } from '@mitacho/core/library/libraryFilter';
+import { indexEntry, searchEntries } from '@mitacho/core/library/searchEntries';
 
 const INDEX_BATCH_SIZE = 250;
 
@@ -34,13 +34,9 @@ export function useLibraryQuery(context: LibraryContext) {
 
   const matchingIds = useMemo((): MatchingIds => {
     if (keyword.trim() === '' && countActiveFilters(filter) === 0) return null;
-    const matchesKeyword = createEntryKeywordMatcher(keyword, (animeId) =>
+    const matches = searchEntries(entries, context.metadata, keyword, (animeId) =>
       t('common.unknownTitle', { animeId }),
-    );
-    const matches = entries.filter(
-      (entry) =>
-        matchesKeyword(entry, context.metadata[entry.animeId]) && matchesFilter(entry, filter, context),
-    );
+    ).filter((entry) => matchesFilter(entry, filter, context));
     return new Set(matches.map((entry) => entry.animeId));
   }, [context, entries, filter, keyword, t]);
 

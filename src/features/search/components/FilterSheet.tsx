@@ -8,13 +8,21 @@ import type { OnlineQuery } from '@/hooks/useOnlineQuery';
 import { radii, spacing } from '@/theme';
 import type { SearchFacets } from '@mitacho/core/catalogue/catalogueApi';
 
+import { FormatPicker } from './FormatPicker';
 import { GenrePicker } from './GenrePicker';
 import { RequestPlaceholder } from './RequestPlaceholder';
 import { SeasonPicker } from './SeasonPicker';
+import { SortPicker } from './SortPicker';
 import { StudioPicker } from './StudioPicker';
 import { CLEARED_FILTERS, type FilterName, type FilterPickerProps } from '../utils/searchFilters';
 
-const PICKERS = { season: SeasonPicker, genre: GenrePicker, studio: StudioPicker };
+const PICKERS = {
+  season: SeasonPicker,
+  genre: GenrePicker,
+  format: FormatPicker,
+  studio: StudioPicker,
+  sort: SortPicker,
+};
 const SKELETON_CHIP_WIDTHS = [84, 104, 72, 96, 80, 112, 88, 76];
 
 interface FilterSheetProps extends Omit<FilterPickerProps, 'facets'> {
@@ -55,7 +63,7 @@ export function FilterSheet({ filterName, facetsRequest, ...props }: FilterSheet
       testID="search-filter-sheet"
       title={t(`search.filter.${filterName}`)}
       hasListContent={filterName === 'studio' && state.type === 'loaded'}
-      footer={state.type === 'loaded' && footer}
+      footer={state.type === 'loaded' && filterName !== 'format' && filterName !== 'sort' && footer}
       onClose={props.onClose}
     >
       {state.type === 'loaded' ? (

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Chip, ChipGroup } from '@/components/controls/Chip';
+import { GroupLabel } from '@/components/SectionHeading';
 import { useFormatters } from '@/hooks/useFormatters';
+import { spacing } from '@/theme';
 
-import type { FilterPickerProps } from '../utils/searchFilters';
+import { type FilterPickerProps, GENRE_GROUPS } from '../utils/searchFilters';
 
 export function GenrePicker({ facets, filters: { genreIds = [] }, onChange }: FilterPickerProps) {
   const { t } = useTranslation();
@@ -20,17 +23,24 @@ export function GenrePicker({ facets, filters: { genreIds = [] }, onChange }: Fi
   return (
     <>
       <AppText color="secondaryText">{t('search.filter.genreHint')}</AppText>
-      <ChipGroup role="group" aria-label={t('search.filter.genre')}>
-        {facets.genres.map((genre) => (
-          <Chip
-            key={genre.id}
-            role="checkbox"
-            label={formatGenre(genre)}
-            isSelected={genreIds.includes(genre.id)}
-            onPress={() => toggleGenre(genre.id)}
-          />
-        ))}
-      </ChipGroup>
+      {GENRE_GROUPS.filter((group) => facets[group]?.length).map((group) => (
+        <View key={group} style={styles.group}>
+          <GroupLabel title={t(`search.genreGroup.${group}`)} />
+          <ChipGroup role="group" aria-label={t(`search.genreGroup.${group}`)}>
+            {facets[group]?.map((genre) => (
+              <Chip
+                key={genre.id}
+                role="checkbox"
+                label={formatGenre(genre)}
+                isSelected={genreIds.includes(genre.id)}
+                onPress={() => toggleGenre(genre.id)}
+              />
+            ))}
+          </ChipGroup>
+        </View>
+      ))}
     </>
   );
 }
+
+const styles = StyleSheet.create({ group: { gap: spacing.xs } });

@@ -54,7 +54,12 @@ export const ResultList = memo(function ResultList({
         data={results}
         keyExtractor={({ animeId }) => String(animeId)}
         renderItem={({ item }) => (
-          <ResultRow anime={item} keyword={keyword} filteredGenreIds={filters.genreIds} />
+          <ResultRow
+            anime={item}
+            keyword={keyword}
+            filteredGenreIds={filters.genreIds}
+            showsScore={filters.sort === 'score'}
+          />
         )}
         numColumns={listColumnCount}
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}

@@ -12,7 +12,7 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
 import { searchRecorded } from '@/store/search/recentSearchesSlice';
 import { spacing } from '@/theme';
-import type { NamedResource, AnimeCache } from '@mitacho/core/catalogue/anime';
+import { type AnimeCache, listAllGenres, type NamedResource } from '@mitacho/core/catalogue/anime';
 
 const ROW_GENRE_COUNT = 3;
 
@@ -30,15 +30,21 @@ interface ResultRowProps {
   /** Becomes a recent search when the viewer opens or adds the title. */
   keyword: string;
   filteredGenreIds: number[] | undefined;
+  showsScore: boolean;
 }
 
-export const ResultRow = memo(function ResultRow({ anime, keyword, filteredGenreIds }: ResultRowProps) {
+export const ResultRow = memo(function ResultRow({
+  anime,
+  keyword,
+  filteredGenreIds,
+  showsScore,
+}: ResultRowProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { formatGenre, formatSeason } = useFormatters();
   const formatTitle = useTitleFormatter();
   const openDetail = useOpenDetail();
-  const { animeId, mediaType, episodesTotal } = anime;
+  const { animeId, mediaType, episodesTotal, communityScore } = anime;
   const facts = [
     formatSeason(anime),
     mediaType && t(`common.mediaType.${mediaType}`),
@@ -46,6 +52,7 @@ export const ResultRow = memo(function ResultRow({ anime, keyword, filteredGenre
     episodesTotal &&
       episodesTotal > 1 &&
       t('common.episodeCount', { count: episodesTotal }).replace(' ', '\u00a0'),
+    showsScore && communityScore && t('common.communityScore', { score: communityScore.toFixed(1) }),
   ].filter(Boolean);
   const recordSearch = () => dispatch(searchRecorded(keyword));
 
@@ -68,7 +75,7 @@ export const ResultRow = memo(function ResultRow({ anime, keyword, filteredGenre
       )}
       <View style={styles.tags}>
         <LibraryStatusTag animeId={animeId} />
-        {selectRowGenres(anime.genres, filteredGenreIds).map((genre) => (
+        {selectRowGenres(listAllGenres(anime), filteredGenreIds).map((genre) => (
           <Tag
             key={genre.id}
             label={formatGenre(genre)}

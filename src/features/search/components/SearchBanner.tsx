@@ -9,25 +9,15 @@ interface SearchBannerProps {
   isOnline: boolean;
   /** The request whose data the screen shows. */
   request: OnlineQuery<unknown>;
-  isPartial: boolean;
 }
 
-export function SearchBanner({ isOnline, request: { state, retry }, isPartial }: SearchBannerProps) {
+export function SearchBanner({ isOnline, request: { state } }: SearchBannerProps) {
   const { t } = useTranslation();
   const props = { tone: 'warning', style: styles.banner } as const;
   if (!isOnline) return <Banner {...props} icon="cloud-offline-outline" title={t('search.offline.title')} />;
   if (state.type === 'loading' && state.isRateLimited)
     return <Banner {...props} icon="hourglass-outline" title={t('common.retrying')} />;
-  if (!isPartial) return null;
-  return (
-    <Banner
-      {...props}
-      icon="alert-circle-outline"
-      title={t('search.results.partial')}
-      message={t('search.results.partialHint')}
-      action={{ label: t('common.actions.retry'), onPress: retry }}
-    />
-  );
+  return null;
 }
 
 const styles = StyleSheet.create({ banner: { marginHorizontal: spacing.lg, marginVertical: spacing.xs } });

@@ -4,14 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { OptionRow } from '@/components/controls/OptionRow';
 import { SearchableList } from '@/components/controls/SearchableList';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { useFormatters } from '@/hooks/useFormatters';
 import type { NamedResource } from '@mitacho/core/catalogue/anime';
+import { createSearchKey } from '@mitacho/core/search/searchKey';
 
 import type { FilterPickerProps } from '../utils/searchFilters';
 
-const getStudioName = ({ name }: NamedResource) => name;
+const getStudioKey = ({ name, nameJa }: NamedResource) =>
+  createSearchKey({ titleJa: nameJa ?? null, titleRomaji: name, titleEn: null, year: null });
 
 export function StudioPicker({ facets, filters: { studioId }, onChange, onClose }: FilterPickerProps) {
   const { t } = useTranslation();
+  const { formatStudio } = useFormatters();
   const studios = useMemo(
     () =>
       [...facets.studios].sort((left, right) => Number(right.id === studioId) - Number(left.id === studioId)),
@@ -20,14 +24,14 @@ export function StudioPicker({ facets, filters: { studioId }, onChange, onClose 
   return (
     <SearchableList
       items={studios}
-      getSearchText={getStudioName}
+      getSearchKey={getStudioKey}
       keywordLabel={t('search.filter.studioKeyword')}
-      renderItem={({ id, name }) => (
+      renderItem={(studio) => (
         <OptionRow
-          label={name}
-          isSelected={id === studioId}
+          label={formatStudio(studio)}
+          isSelected={studio.id === studioId}
           onPress={() => {
-            onChange({ studioId: id });
+            onChange({ studioId: studio.id });
             onClose();
           }}
         />

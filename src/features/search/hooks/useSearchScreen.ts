@@ -8,6 +8,7 @@ import { selectIsOnline } from '@/store/network/networkSlice';
 import { searchRecorded } from '@/store/search/recentSearchesSlice';
 import type { SearchFilters } from '@mitacho/core/catalogue/catalogueApi';
 
+import { useLinkedFilters } from './useLinkedFilters';
 import { useSearchResults } from './useSearchResults';
 import { getSearchFacets } from '../searchApi';
 import type { FilterName } from '../utils/searchFilters';
@@ -20,6 +21,10 @@ export function useSearchScreen() {
   const [filters, setFilters] = useState<SearchFilters>({});
   const [openFilterName, setOpenFilterName] = useState<FilterName>();
   const { skipDebounce, ...search } = useSearchResults(inputText.trim(), filters);
+  useLinkedFilters((linkedFilters) => {
+    setInputText('');
+    setFilters(linkedFilters);
+  });
 
   return {
     isOnline,
@@ -38,7 +43,7 @@ export function useSearchScreen() {
       dispatch(searchRecorded(text));
     },
     changeFilters: (changes: SearchFilters) => setFilters((current) => ({ ...current, ...changes })),
-    clearFilters: () => setFilters({}),
+    clearFilters: () => setFilters(({ sort }) => ({ sort })),
     openFilter: (filterName: FilterName) => {
       Keyboard.dismiss();
       setOpenFilterName(filterName);

@@ -41,7 +41,6 @@ export default function SearchScreen() {
       <SearchBanner
         isOnline={screen.isOnline}
         request={search.hasCriteria ? search.request : popularRequest}
-        isPartial={Boolean(search.results?.isPartial)}
       />
       <PublicListContext value>
         {!search.hasCriteria && (

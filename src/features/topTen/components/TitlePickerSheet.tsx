@@ -17,6 +17,8 @@ import { selectTopTenIds, setTopTen } from '@/store/library/topTen';
 import { selectMetadataByAnimeId } from '@/store/metadata/metadataSelectors';
 import { type LibraryEntry, MAX_TOP_RANK } from '@mitacho/core/library/libraryEntry';
 import { listTopTenCandidates } from '@mitacho/core/library/topTen';
+import { createNameKey } from '@mitacho/core/search/searchKey';
+import { getSearchKey } from '@mitacho/core/search/titleKeys';
 
 /** The choices are saved on closing, as one change that can be undone. */
 export function TitlePickerSheet({ onClose }: { onClose: () => void }) {
@@ -31,12 +33,10 @@ export function TitlePickerSheet({ onClose }: { onClose: () => void }) {
   const isFull = rankedIds.length >= MAX_TOP_RANK;
   const candidates = useMemo(() => listTopTenCandidates(entriesByStatus), [entriesByStatus]);
 
-  const getSearchText = useCallback(
+  const getEntryKey = useCallback(
     ({ animeId }: LibraryEntry) => {
       const anime = metadata[animeId];
-      return anime
-        ? [anime.titleJa, anime.titleReading, anime.titleRomaji, anime.titleEn].join(' ')
-        : formatTitle(animeId, anime);
+      return anime ? getSearchKey(anime) : createNameKey(formatTitle(animeId, anime));
     },
     [formatTitle, metadata],
   );
@@ -85,7 +85,7 @@ export function TitlePickerSheet({ onClose }: { onClose: () => void }) {
     >
       <SearchableList
         items={candidates}
-        getSearchText={getSearchText}
+        getSearchKey={getEntryKey}
         keywordLabel={t('library.topTen.find')}
         renderItem={renderItem}
         emptyState={

@@ -1,12 +1,11 @@
 import { keyBy } from 'es-toolkit';
 
 import { buildListItems } from '@/features/library/utils/buildListItems';
-import { createEntryKeywordMatcher } from '@mitacho/core/library/entryKeywordMatcher';
 import type { LibraryContext } from '@mitacho/core/library/libraryContext';
 import { EMPTY_FILTER, type LibraryFilter, matchesFilter } from '@mitacho/core/library/libraryFilter';
+import { searchEntries } from '@mitacho/core/library/searchEntries';
 import { sortEntries } from '@mitacho/core/library/sortEntries';
 import type { SortKey, SortOrder } from '@mitacho/core/library/sortOrder';
-import { createKeywordMatcher } from '@mitacho/core/search/keywordMatcher';
 
 import { buildAnime, buildEntry } from '../../../fakes/builders';
 
@@ -35,7 +34,7 @@ const ANIME_LIST = [
     mediaType: 'ona',
   }),
 ];
-const getIds = (items: { animeId: number }[]) => items.map(({ animeId }) => animeId);
+const getIds = (items: readonly { animeId: number }[]) => items.map(({ animeId }) => animeId);
 
 it.each([
   ['ﾌﾘｰﾚﾝ', [1]],
@@ -48,7 +47,8 @@ it.each([
   ['null', []],
   [' ', [1, 2, 3]],
 ])('keyword %j matches %j', (keyword, expectedIds) => {
-  expect(getIds(ANIME_LIST.filter(createKeywordMatcher(keyword)))).toEqual(expectedIds);
+  const entries = ANIME_LIST.map(({ animeId }) => buildEntry(animeId));
+  expect(getIds(searchEntries(entries, CONTEXT.metadata, keyword, String))).toEqual(expectedIds);
 });
 
 const CONTEXT: LibraryContext = {
@@ -90,8 +90,7 @@ it.each([
   ['Title ＃９９９９９９', [999999]],
   ['undefined', []],
 ])('library keyword %j matches %j', (keyword, expectedIds) => {
-  const matchesKeyword = createEntryKeywordMatcher(keyword, (animeId) => `Title #${animeId}`);
-  expect(getIds(ENTRIES.filter((entry) => matchesKeyword(entry, CONTEXT.metadata[entry.animeId])))).toEqual(
+  expect(getIds(searchEntries(ENTRIES, CONTEXT.metadata, keyword, (animeId) => `Title #${animeId}`))).toEqual(
     expectedIds,
   );
 });

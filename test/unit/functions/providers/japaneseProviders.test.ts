@@ -8,18 +8,16 @@ import {
 import { startDetailBackend } from '../detail/startDetailBackend';
 
 describe('community adapter', () => {
-  it('sends the typed form and its kana variants as variables, with the token', async () => {
-    const { sources, requests } = await startDetailBackend();
-    expect(await sources.communityProvider?.searchWorks(' ｽﾀｰ"Z ')).toMatchObject([{ animeId: ANIME_ID }]);
+  it('lists the reading and aliases of every work, with the token', async () => {
+    const { sources, requests, responders } = await startDetailBackend();
+    responders.WorkNames = (response) =>
+      response.json(
+        buildWorksResponse([{ ...COMMUNITY_WORK, titleKana: 'ほしのたび', twitterHashtag: '星旅' }]),
+      );
+    expect(await sources.communityProvider?.listWorkNames()).toMatchObject([
+      { animeId: ANIME_ID, reading: 'ほしのたび', aliases: [COMMUNITY_WORK.title, '星旅'] },
+    ]);
     expect(requests[0]?.request.headers.authorization).toBe('Bearer test-token');
-    expect(requests[0]?.request.body).toMatchObject({
-      variables: { titles: ['ｽﾀｰ"Z', 'スター"Z', 'すたー"Z'] },
-    });
-  });
-
-  it('sends no blank keyword, which would match every work', async () => {
-    const { sources, requests } = await startDetailBackend();
-    expect([await sources.communityProvider?.searchWorks('\u3000'), requests]).toEqual([[], []]);
   });
 
   it('pages through a season, calls fall "autumn", and skips null nodes and malformed ids', async () => {
@@ -38,9 +36,9 @@ describe('community adapter', () => {
 
   it('rejects a response with status 200 that has errors', async () => {
     const { sources, responders } = await startDetailBackend();
-    responders.SearchWorks = (response) =>
+    responders.WorkNames = (response) =>
       response.json({ ...buildWorksResponse([]), errors: [{ message: 'Failed' }] });
-    await expect(sources.communityProvider?.searchWorks('星')).rejects.toMatchObject({
+    await expect(sources.communityProvider?.listWorkNames()).rejects.toMatchObject({
       kind: 'invalid-response',
     });
   });

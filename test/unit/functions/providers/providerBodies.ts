@@ -111,7 +111,7 @@ export const PROVIDER_BODIES = {
       { person: { name: 'Yamada, Hajime' }, positions: ['Director'] },
     ],
   },
-  SearchWorks: buildWorksResponse([COMMUNITY_WORK]),
+  WorkNames: buildWorksResponse([COMMUNITY_WORK]),
   SeasonWorks: buildWorksResponse([COMMUNITY_WORK]),
   WorkDetail: buildWorksResponse([COMMUNITY_WORK]),
   'db.php': CALENDAR_TITLE_XML,

@@ -159,9 +159,9 @@ it('never counts fewer substrings in the index than a scan does', () => {
       fc.array(createText(12), { maxLength: 100, size: 'max' }),
       fc.array(createText(5), { maxLength: 3 }),
       (keys, substrings) => {
-        const counts = createIndexedCorpus(keys).countSubstrings(substrings);
+        const counts = createIndexedCorpus(keys).countSubstrings(substrings, 0);
         createScannedCorpus(keys)
-          .countSubstrings(substrings)
+          .countSubstrings(substrings, 0)
           .forEach((count, keyIndex) => expect(counts[keyIndex]).toBeGreaterThanOrEqual(count));
       },
     ),
