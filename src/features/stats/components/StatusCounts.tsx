@@ -9,8 +9,8 @@ import { LIBRARY_STATUSES } from '@mitacho/core/library/libraryEntry';
 import { ALL_TIME } from '@mitacho/core/stats/period';
 
 import { GradientFill } from './charts/GradientFill';
-import { ChartCard } from './Section';
 import { RecordsLink } from './RecordsLink';
+import { ChartCard } from './Section';
 import { useChartAnimation } from '../hooks/useChartAnimation';
 import { useStatsContext } from '../hooks/useStatsContext';
 import { useStatsFormatters } from '../hooks/useStatsFormatters';

@@ -7,11 +7,11 @@ import { statusColorNames } from '@/theme';
 import { estimateDayCount, getDatesOfDayRange, type Pace } from '@mitacho/core/stats/habits';
 import { ALL_TIME, DAYS_PER_WEEK } from '@mitacho/core/stats/period';
 
+import { useStatsContext } from '../../hooks/useStatsContext';
+import { useStatsFormatters } from '../../hooks/useStatsFormatters';
 import { MissingDataNote } from '../MissingDataNote';
 import { Section } from '../Section';
 import { StatTile, TileRow } from '../StatTile';
-import { useStatsContext } from '../../hooks/useStatsContext';
-import { useStatsFormatters } from '../../hooks/useStatsFormatters';
 
 const SCOPE_STATUSES = { inProgress: 'watching', want: 'want' } as const;
 

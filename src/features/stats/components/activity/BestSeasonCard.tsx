@@ -5,13 +5,13 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { selectFinishCounts, selectRecapCovers } from '@/store/stats/statsSelectors';
 import { colors, radii, spacing } from '@/theme';
-import { findPeakPeriod } from '@mitacho/core/stats/periodCounts';
 import { convertPeriod } from '@mitacho/core/stats/period';
+import { findPeakPeriod } from '@mitacho/core/stats/periodCounts';
 
-import { CoverStack } from '../CoverStack';
-import { RecordsLink } from '../RecordsLink';
 import { useStatsContext } from '../../hooks/useStatsContext';
 import { useStatsFormatters } from '../../hooks/useStatsFormatters';
+import { CoverStack } from '../CoverStack';
+import { RecordsLink } from '../RecordsLink';
 
 /** A selected season is compared with the other seasons of its year. */
 export function BestSeasonCard() {

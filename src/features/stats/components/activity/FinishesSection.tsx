@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { selectFinishCounts, selectMissingCount } from '@/store/stats/statsSelectors';
-import { computeTimeline, FINISH_UNITS, type PeriodCount } from '@mitacho/core/stats/periodCounts';
 import { getPeriodKey, getStartDate, isInPeriod } from '@mitacho/core/stats/period';
+import { computeTimeline, FINISH_UNITS, type PeriodCount } from '@mitacho/core/stats/periodCounts';
 
 import { BestSeasonCard } from './BestSeasonCard';
-import { ColumnChart } from '../charts/ColumnChart';
-import { MissingDataNote } from '../MissingDataNote';
-import { ChartCard, Section } from '../Section';
 import { useStatsContext } from '../../hooks/useStatsContext';
 import { useStatsFormatters } from '../../hooks/useStatsFormatters';
 import type { ChartDatum } from '../../utils/chartDatum';
+import { ColumnChart } from '../charts/ColumnChart';
+import { MissingDataNote } from '../MissingDataNote';
+import { ChartCard, Section } from '../Section';
 
 /** Fits the longest season name. */
 const MIN_SEASON_COLUMN_WIDTH = 48;
