@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
+import { router } from 'expo-router';
 
 import { ApiError } from '@/services/animeApi';
 import { selectEntries } from '@/store/library/librarySelectors';
@@ -127,8 +128,9 @@ test('details load in batches with progress, and a retry continues after a faile
     .mockRejectedValueOnce(new ApiError('not-found'));
   const { store, chooseFile } = await renderSettings({ entries: [], services: { animeApi } });
   await chooseFile(buildMalXml(animeIds.map((animeId) => buildMalAnime(animeId))));
-  await pressText('Merge');
-  await pressText('Done');
+  await pressText('Import 601 titles');
+  expect(await screen.findByTestId('title-language-offer')).toBeOnTheScreen();
+  act(() => router.push('/settings'));
   expect(await screen.findByText('345 of 601')).toBeOnTheScreen();
 
   await pressText('Try again');
