@@ -1,10 +1,14 @@
 import { inspect } from 'node:util';
 import { gunzipSync, gzipSync } from 'node:zlib';
 
+import { http as registerHttpFunction } from '@google-cloud/functions-framework';
+import { getTestServer } from '@google-cloud/functions-framework/testing';
 import express from 'express';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { type DocumentReference, type Firestore, getFirestore } from 'firebase-admin/firestore';
 import * as platformLogger from 'firebase-functions/logger';
+
+import { SEARCH_CONTENT_TYPE } from '@mitacho/core/catalogue/catalogueApi';
 
 import { createFullRecords } from '../../dev/fake-providers/catalogue/createFullRecords';
 import { createFakeProviders } from '../../dev/fake-providers/createFakeProviders';
@@ -17,10 +21,8 @@ import { type HttpServer, startHttpServer } from '../fakes/startHttpServer';
 jest.mock('firebase-functions/logger');
 
 const ANIME_ID = 52991;
-// The kana make the keyword reach the community service.
 const MARKER_KEYWORD = 'しるしkeywordmarker';
 const CLIENT_HEADERS = {
-  'Content-Type': 'application/json',
   Authorization: 'Bearer headermarker',
   Cookie: 'id=headermarker',
   Referer: 'https://headermarker.invalid/',
@@ -63,18 +65,30 @@ async function readDocuments(parent: Firestore | DocumentReference = firestore):
   return texts.join('\n');
 }
 
-/** Sends the markers to every endpoint of a new instance, and returns the status of each path. */
-async function sendMarkerRequests(): Promise<Record<string, number>> {
+/** Serves a new instance behind the framework that Cloud Functions runs, whose body parsers come first. */
+function startInstance(): Promise<HttpServer> {
   const { apiApp, coverApp } = createInstance();
-  const server = await startHttpServer(express().use('/cover', coverApp).use(apiApp));
+  registerHttpFunction('serveApi', express().use('/cover', coverApp).use(apiApp));
+  // Express logs an unhandled error unless its app was created with NODE_ENV=test.
+  const environment = jest.replaceProperty(process, 'env', { ...process.env, NODE_ENV: 'production' });
+  const frameworkServer = getTestServer('serveApi');
+  environment.restore();
+  return startHttpServer((request, response) => frameworkServer.emit('request', request, response));
+}
+
+/** Sends the markers to every endpoint of a new instance, and returns the status of each path. */
+async function sendMarkerRequests(
+  searchContentType: string = SEARCH_CONTENT_TYPE,
+): Promise<Record<string, number>> {
+  const server = await startInstance();
   const requests: [path: string, body?: object | string][] = [
     ['/search', { keyword: MARKER_KEYWORD }],
     ['/search?invalid', { keyword: MARKER_KEYWORD, season: MARKER_KEYWORD }],
-    ['/search?malformed', `{"keyword":${MARKER_KEYWORD}`],
+    ['/search?malformed', '[keywordmarker'],
     ['/search?large', { keyword: MARKER_KEYWORD.repeat(1_000) }],
     [`/anime/${ANIME_ID}`],
     [`/detail/${ANIME_ID}`],
-    ['/detail/%E0keywordmarker'],
+    ['/detail/keywordmarker'],
     ['/preview', { animeId: ANIME_ID, kind: 'OP', order: 1, song: '勇者' }],
     ['/preview?unknown', { animeId: ANIME_ID, kind: 'OP', order: 1, song: MARKER_KEYWORD }],
     ['/schedule'],
@@ -87,7 +101,10 @@ async function sendMarkerRequests(): Promise<Record<string, number>> {
   for (const [path, body] of requests) {
     const response = await fetch(server.url + path, {
       method: body ? 'POST' : 'GET',
-      headers: CLIENT_HEADERS,
+      headers: {
+        ...CLIENT_HEADERS,
+        'Content-Type': path.startsWith('/search') ? searchContentType : 'application/json',
+      },
       body: typeof body === 'object' ? JSON.stringify(body) : body,
     });
     await response.arrayBuffer();
@@ -136,8 +153,10 @@ it('logs, stores and forwards no request data when every provider answers', asyn
     [`/cover/${ANIME_ID}`]: 200,
   });
   expect(
-    serializeValue(interceptProviderRequest.mock.calls.map(([request]): unknown => request.body)),
-  ).toContain(MARKER_KEYWORD);
+    serializeValue(
+      interceptProviderRequest.mock.calls.map(([request]): unknown => [request.url, request.body]),
+    ),
+  ).not.toContain(MARKER_KEYWORD);
   await expectNoRequestData();
 });
 
@@ -151,8 +170,17 @@ it.each<[string, express.RequestHandler]>([
   const statuses = await sendMarkerRequests();
   expect(statuses['/search']).toBe(200);
   expect([429, 502]).toContain(statuses[`/detail/${ANIME_ID}`]);
-  expect(readLogs()).toContain('Search fallback failed');
+  expect(readLogs()).toContain('Provider request failed');
   await expectNoRequestData();
+});
+
+it('detects that the platform logs a malformed application/json search, which the app never sends', async () => {
+  jest.mocked(console.error).mockImplementationOnce(() => undefined);
+  expect(await sendMarkerRequests('application/json')).toMatchObject({
+    '/search': 200,
+    '/search?malformed': 400,
+  });
+  await expect(expectNoRequestData()).rejects.toThrow('keywordmarker');
 });
 
 it('does not log the message of an unexpected error', async () => {

@@ -3,15 +3,6 @@ import { isKana, isKanji, toHiragana } from 'wanakana';
 import { hasJapaneseScript, normalizeText } from './normalizeText';
 import { type AnimeCache, getPreferredTitle, type TitleLanguage } from '../catalogue/anime';
 
-/** Returns undefined when `titleRomaji` starts with a word that is not Japanese, as "Fullmetal Alchemist" does. */
-function deriveReading(titleRomaji: string): string | undefined {
-  const words = titleRomaji
-    .split(/[\s-]+/)
-    .map((word) => toHiragana(normalizeText(word)))
-    .filter(Boolean);
-  return isKana(words[0]) ? words.join('') : undefined;
-}
-
 /** Padding puts "Season 2" before "Season 10". A dictionary ignores voicing marks and spells out long vowels. */
 function collateText(normalizedText: string): string {
   return normalizedText
@@ -25,13 +16,25 @@ export function createNameSortKey(name: string): string {
   return collateText(normalizeText(name));
 }
 
+/** Returns undefined when `titleRomaji` is not a reading of `collatedTitle`, as "Fullmetal Alchemist" is not. */
+function deriveReading(collatedTitle: string, titleRomaji: string): string | undefined {
+  const kanjiIndex = collatedTitle.split('').findIndex((character) => isKanji(character));
+  if (kanjiIndex < 0) return undefined;
+  const words = titleRomaji
+    .split(/[\s-]+/)
+    .map((word) => toHiragana(normalizeText(word)))
+    .filter(Boolean);
+  const reading = collateText(words.join(''));
+  return isKana(words[0]) && reading.startsWith(collatedTitle.slice(0, kanjiIndex)) ? reading : undefined;
+}
+
 /** A title that starts in Japanese script is sorted by its reading, as in a Japanese dictionary. */
 export function createTitleSortKey(anime: AnimeCache, titleLanguage: TitleLanguage): string {
   const title = createNameSortKey(getPreferredTitle(anime, titleLanguage));
-  const firstCharacter = title.charAt(0);
-  if (!hasJapaneseScript(firstCharacter)) return title;
-  const reading =
-    anime.titleReading ?? (isKanji(firstCharacter) ? deriveReading(anime.titleRomaji) : undefined);
+  if (!hasJapaneseScript(title.charAt(0))) return title;
+  const reading = anime.titleReading
+    ? createNameSortKey(anime.titleReading)
+    : deriveReading(title, anime.titleRomaji);
   // The calendar gives the seasons of a series one reading.
-  return reading ? `${createNameSortKey(reading)} ${anime.airedFrom ?? anime.year ?? '~'}` : title;
+  return reading ? `${reading} ${anime.airedFrom ?? anime.year ?? '~'}` : title;
 }

@@ -79,6 +79,8 @@ it('resolves metadata by id, explicit titles included, with no provider address'
 it('lists the facets of searchable titles, the most frequent or recent first', async () => {
   expect((await sendRequest('/search-facets')).body).toEqual({
     genres: [FANTASY, DRAMA],
+    themes: [],
+    demographics: [],
     studios: [MADHOUSE],
     years: [2027, 2026],
   });

@@ -167,3 +167,30 @@ it('never counts fewer substrings in the index than a scan does', () => {
     ),
   );
 });
+
+it.each<[SearchRequest, number[]]>([
+  [{ genreIds: [62, 27] }, [2]],
+  [{ mediaType: 'movie' }, [3]],
+  [{ keyword: 'star' }, [3, 1, 2]],
+  [{ keyword: 'star', sort: 'popularity' }, [1, 2, 3]],
+  [{ keyword: 'star', sort: 'score' }, [2, 3, 1]],
+  [{ keyword: 'star', sort: 'date' }, [2, 1, 3]],
+])('filters and sorts by %j', (request, expectedIds) => {
+  const fields: Partial<CatalogueTitle>[] = [
+    { titleRomaji: 'Star Road', airedFrom: '2023-07-01' },
+    {
+      titleRomaji: 'Star Sea',
+      ...FALL_2023,
+      communityScore: 9,
+      themes: [{ id: 62, name: 'Isekai' }],
+      demographics: [{ id: 27, name: 'Shounen' }],
+    },
+    { titleRomaji: 'Star', year: null, communityScore: 7, mediaType: 'movie' },
+  ];
+  const titles = fields.map((title, position) =>
+    buildCatalogueTitle({ animeId: position + 1, memberCount: 9 - position, ...title }),
+  );
+  expect(searchCatalogue(createCatalogueIndex(titles), request).map(({ animeId }) => animeId)).toEqual(
+    expectedIds,
+  );
+});
