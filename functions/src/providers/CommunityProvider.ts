@@ -1,8 +1,8 @@
 import type { YearSeason } from '@mitacho/core/catalogue/season';
 
-import type { TitleNames } from '../catalogue/CatalogueProvider';
 import type { ProviderRequestOptions } from './createProviderClient';
 import type { JapaneseDetail } from './detailRecords';
+import type { TitleNames } from '../catalogue/CatalogueProvider';
 
 export interface CommunityWork {
   communityId: number;

@@ -86,19 +86,19 @@ it('ignores stored keys of another version', () => {
 });
 
 it('stores keys until a name changes, and does not restore an evicted record', async () => {
-  const { dispatch, getState } = createAppStore(createFakeServices());
+  const store = createAppStore(createFakeServices());
   const anime = buildTitle(['星', 'Hoshi']);
   const receiveAnime = (fields: Partial<AnimeCache>) =>
-    dispatch(metadataReceived({ results: [{ ...anime, ...fields }], receivedAt: anime.fetchedAt }));
+    store.dispatch(metadataReceived({ results: [{ ...anime, ...fields }], receivedAt: anime.fetchedAt }));
   receiveAnime({});
-  await dispatch(storeTitleKeys());
+  await store.dispatch(storeTitleKeys());
   receiveAnime({ episodesTotal: 99 });
-  expect(getState().metadata.byAnimeId[1]?.titleKeys).toEqual(getTitleKeys(anime));
+  expect(store.getState().metadata.byAnimeId[1]?.titleKeys).toEqual(getTitleKeys(anime));
   receiveAnime({ titleReading: 'すたー' });
-  expect(getState().metadata.byAnimeId[1]).not.toHaveProperty('titleKeys');
+  expect(store.getState().metadata.byAnimeId[1]).not.toHaveProperty('titleKeys');
 
-  const pendingTask = dispatch(storeTitleKeys());
-  dispatch(metadataEvicted([1]));
+  const pendingTask = store.dispatch(storeTitleKeys());
+  store.dispatch(metadataEvicted([1]));
   await pendingTask;
-  expect(getState().metadata.byAnimeId).toEqual({});
+  expect(store.getState().metadata.byAnimeId).toEqual({});
 });
