@@ -9,6 +9,8 @@ import { OperatorError } from '../../functions/src/OperatorError';
 import { ProviderError } from '../../functions/src/providers/ProviderError';
 
 const PROGRESS_INTERVAL_MS = 5_000;
+/** The current season and the next. */
+const PREQUEL_SEASON_COUNT = 2;
 
 /** Runs the `refreshCatalogue` job in this process, which can report progress, unless an index exists. */
 export async function buildCatalogueIndex(config: FunctionsConfig): Promise<void> {
@@ -18,10 +20,12 @@ export async function buildCatalogueIndex(config: FunctionsConfig): Promise<void
   try {
     if ((await firestore.doc('catalogue/manifest').get()).exists)
       return console.log('Using the catalogue index of the previous run.');
-    await createBackend(config, firestore).refreshCatalogue({
+    const backend = createBackend(config, firestore);
+    await backend.refreshCatalogue({
       onProgress: ({ fetchedPageCount, pageCount }) =>
         logProgress(`Building the catalogue index: page ${fetchedPageCount} of ${pageCount}…`),
     });
+    await backend.refreshPrequels(PREQUEL_SEASON_COUNT);
   } catch (error) {
     throw error instanceof ProviderError
       ? new OperatorError(`The catalogue index was not built: ${error.message}`)

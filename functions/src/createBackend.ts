@@ -19,6 +19,8 @@ import { createJikanClient, createJikanProvider } from './providers/jikan/create
 import { createScheduleRouter } from './schedule/createScheduleRouter';
 import { createScheduleService } from './schedule/createScheduleService';
 import { createSearchRouter } from './search/createSearchRouter';
+import { createSeasonRouter } from './season/createSeasonRouter';
+import { refreshPrequels } from './season/refreshPrequels';
 
 /** Connects the providers, stores and routers of one process. It performs no I/O. */
 export function createBackend(config: FunctionsConfig, firestore: Firestore) {
@@ -42,12 +44,14 @@ export function createBackend(config: FunctionsConfig, firestore: Firestore) {
       createCatalogueRouter(context),
       createTitleListRouter(context),
       createSearchRouter(context),
+      createSeasonRouter(sources),
       createDetailRouter(sources),
       createPreviewRouter(sources),
       createScheduleRouter(scheduleService),
     ]),
     coverApp: createApp([createCoverRouter(config, catalogueStore)]),
     refreshSchedule: scheduleService.refreshSchedule,
+    refreshPrequels: (maxSeasonCount?: number) => refreshPrequels(sources, maxSeasonCount),
     refreshCatalogue: (options?: RefreshOptions) =>
       refreshCatalogue(context.catalogueProvider, catalogueStore, {
         ...options,

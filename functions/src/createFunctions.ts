@@ -53,6 +53,16 @@ export function createFunctions({ environment, secretNames = [] }: FunctionsOpti
           logInfo('Catalogue refreshed');
         }),
     ),
+    refreshPrequels: onSchedule(
+      {
+        schedule: '37 5 * * *',
+        timeZone: 'Asia/Tokyo',
+        memory: '1GiB',
+        maxInstances: 1,
+        timeoutSeconds: 1_800,
+      },
+      () => runLoggedJob('Prequel refresh failed', () => getBackend().refreshPrequels()),
+    ),
     refreshSchedule: createScheduleJob(() => getBackend().refreshSchedule()),
     ...createSyncFunctions(),
   };

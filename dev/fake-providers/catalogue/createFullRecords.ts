@@ -23,6 +23,18 @@ function listExternalLinks(work: SampleWork) {
   ].filter(({ url }) => url);
 }
 
+/** The addresses are fictional. */
+function createVideoLinks({ animeId, isUpcoming }: SampleWork) {
+  const serviceNames = isUpcoming ? [] : ['Crunchyroll', 'Netflix'];
+  return {
+    trailer: { youtube_id: String(animeId).padStart(11, '0') },
+    streaming: serviceNames.map((name) => ({
+      name,
+      url: `https://${name.toLowerCase()}.example/${animeId}`,
+    })),
+  };
+}
+
 /** Returns the `/anime/{id}/full` record of every work. */
 export function createFullRecords(works: SampleWork[]): JikanRecord[] {
   const titlesById = new Map(works.map(({ animeId, titleRomaji }) => [animeId, titleRomaji]));
@@ -34,5 +46,6 @@ export function createFullRecords(works: SampleWork[]): JikanRecord[] {
     })),
     theme: { openings: formatThemes(work.songs, 'OP'), endings: formatThemes(work.songs, 'ED') },
     external: listExternalLinks(work),
+    ...(work.memberCount > 0 && createVideoLinks(work)),
   }));
 }

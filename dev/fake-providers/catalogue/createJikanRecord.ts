@@ -20,6 +20,11 @@ function formatDuration({ episodeMinutes, episodeCount }: SampleTitle): string {
   return `${hourText}${episodeMinutes % 60} min${episodeCount === 1 ? '' : ' per ep'}`;
 }
 
+function formatStatus({ isUpcoming, isAiring }: SampleTitle): string {
+  if (isUpcoming) return 'Not yet aired';
+  return isAiring ? 'Currently Airing' : 'Finished Airing';
+}
+
 function createResources<Name extends string>(idsByName: Record<Name, number>, names: Name[] = []) {
   return names.map((name) => ({ mal_id: idsByName[name], type: 'anime', name }));
 }
@@ -36,7 +41,7 @@ export function createJikanRecord(title: SampleTitle): JikanRecord {
     title_synonyms: title.synonyms,
     type: title.type,
     episodes: title.episodeCount,
-    status: title.isAiring ? 'Currently Airing' : 'Finished Airing',
+    status: formatStatus(title),
     airing: title.isAiring,
     aired: {
       from: formatJikanTimestamp(title.airedFrom),

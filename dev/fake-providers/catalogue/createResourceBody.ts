@@ -18,6 +18,9 @@ function createEpisodeRows(work: SampleWork) {
     title: titleRomaji,
     title_japanese: null,
     aired: formatJikanTimestamp(airedDate),
+    // Fictional marks, which only long series reach.
+    filler: number % 50 > 46,
+    recap: number % 50 === 0,
   }));
 }
 

@@ -101,6 +101,7 @@ export const sampleTitleSchema = z.object({
   synopsis: z.string().nullable(),
   officialSiteUrl: z.string().nullable().default(null),
   isAiring: z.boolean().default(false),
+  isUpcoming: z.boolean().optional(),
 });
 
 export type SampleTitle = z.infer<typeof sampleTitleSchema>;

@@ -21,7 +21,7 @@ function getLastAiring({ show, isAiring, episodeCount, airedFrom, airedTo }: Sam
 
 /** Lists the episodes up to the current week, spread in whole weeks over the title's run. */
 export function listEpisodes(work: SampleWork): SampleEpisode[] {
-  if (work.type === 'Movie' || !work.airedFrom) return [];
+  if (work.type === 'Movie' || work.isUpcoming || !work.airedFrom) return [];
   const { lastNumber, lastMs } = getLastAiring(work);
   const firstMs = Date.parse(work.airedFrom);
   const weeksPerEpisode = Math.max(1, (lastMs - firstMs) / WEEK_MS / Math.max(1, lastNumber - 1));

@@ -1,6 +1,8 @@
 import { arm } from '@kawaiioverflow/arm';
+import { partition } from 'es-toolkit';
 
 import { extendLargeDetail, LARGE_TITLE_ID } from './extendLargeDetail';
+import { generateSeasonTitles } from './generateSeasonTitles';
 import { loadSampleShows, type SampleShow } from './loadSampleShows';
 import { getYearSeason, loadSampleTitles } from './loadSampleTitles';
 import { sampleDetailSchema, type SampleDetail } from './SampleDetail';
@@ -45,7 +47,10 @@ export function loadSampleData(nowMs: number): SampleData {
     readDataFile('details.jsonl', sampleDetailSchema).map((detail) => [detail.animeId, detail]),
   );
 
-  const works = loadSampleTitles().map((title) => {
+  const [curatedTitles, otherTitles] = partition(loadSampleTitles(), ({ memberCount }) => memberCount > 0);
+  const titles = [...curatedTitles, ...generateSeasonTitles(curatedTitles, nowMs), ...otherTitles];
+
+  const works = titles.map((title) => {
     const { animeId } = title;
     const show = showsById.get(animeId);
     const detail = detailsById.get(animeId) ?? sampleDetailSchema.parse({ animeId });

@@ -63,6 +63,8 @@ export interface FullCatalogueTitle {
   endings: string[];
   /** As the provider sends them: `url` can be any text. */
   externalLinks: { name: string; url: string }[];
+  streamingLinks: { name: string; url: string }[];
+  trailerUrl: string | undefined;
 }
 
 export interface CatalogueProvider {

@@ -1,15 +1,11 @@
-import { getSeasonOfMonth } from '@mitacho/core/catalogue/season';
-import { JAPAN_UTC_OFFSET_MS } from '@mitacho/core/schedule/broadcastTime';
-
 import type { CatalogueIndex } from './CatalogueIndex';
+import { getJapanSeason } from '../season/getJapanSeason';
 
 export const POPULAR_TITLE_COUNT = 24;
 
 /** The current season is Japan's at `nowMs`, because a request carries no time zone. */
 export function getPopularTitles(index: CatalogueIndex, nowMs: number) {
-  const japanDate = new Date(nowMs + JAPAN_UTC_OFFSET_MS);
-  const year = japanDate.getUTCFullYear();
-  const season = getSeasonOfMonth(japanDate.getUTCMonth() + 1);
+  const { year, season } = getJapanSeason(nowMs);
   const titles = index.titles.filter(({ isExplicit }) => !isExplicit);
   return {
     thisSeason: titles

@@ -2,7 +2,8 @@ import { setMaxListeners } from 'node:events';
 
 import { memoize, once } from 'es-toolkit';
 
-import { DAY_MS } from '@mitacho/core/duration';
+import { canGainEpisodes } from '@mitacho/core/catalogue/animeDetail';
+import { DAY_MS, HOUR_MS } from '@mitacho/core/duration';
 import { formatTimestamp } from '@mitacho/core/primitives';
 
 import { calendarRecordSchema, createCalendarRecord } from './calendarRecord';
@@ -23,6 +24,8 @@ import { synopsisExcerptSchema } from '../providers/EncyclopediaProvider';
 import { isProviderError } from '../providers/ProviderError';
 
 const MAX_AGE_MS = 7 * DAY_MS;
+/** Well under the day for which the app keeps such a list, because the two ages add up. */
+const GROWING_LIST_MAX_AGE_MS = 6 * HOUR_MS;
 /** Leaves time to send the response within 8 seconds. */
 const SOURCE_TIMEOUT_MS = 7_500;
 
@@ -46,8 +49,9 @@ export function createSourceLoaders(context: DetailContext, animeId: number) {
   async function loadCached<Value>(
     lookup: CacheLookup<Value>,
     loadValue: () => Promise<Value>,
+    maxAgeMs = MAX_AGE_MS,
   ): Promise<Value> {
-    return (await cache.getOrLoad({ ...lookup, maxAgeMs: MAX_AGE_MS, loadValue, signal })).value;
+    return (await cache.getOrLoad({ ...lookup, maxAgeMs, loadValue, signal })).value;
   }
 
   async function fetchCatalogueRecord() {
@@ -72,6 +76,12 @@ export function createSourceLoaders(context: DetailContext, animeId: number) {
     return Promise.any([indexMetadata, recordMetadata]).catch(() => recordMetadata);
   });
 
+  async function loadEpisodeSource<Value>(lookup: CacheLookup<Value>, loadValue: () => Promise<Value>) {
+    const metadata = await loadMetadata().catch(() => undefined);
+    const isGrowing = metadata && canGainEpisodes(metadata, Date.now());
+    return loadCached(lookup, loadValue, isGrowing ? GROWING_LIST_MAX_AGE_MS : MAX_AGE_MS);
+  }
+
   const titleReference: CatalogueTitleReference = {
     animeId,
     getMetadata: loadMetadata,
@@ -84,7 +94,7 @@ export function createSourceLoaders(context: DetailContext, animeId: number) {
     loadCatalogueRecord,
 
     loadCatalogueEpisodes: () =>
-      loadCached({ key: `catalogue-episodes-${animeId}`, schema: catalogueEpisodeListSchema }, () =>
+      loadEpisodeSource({ key: `catalogue-episodes-${animeId}`, schema: catalogueEpisodeListSchema }, () =>
         catalogueDetailProvider.getEpisodes(animeId),
       ),
 
@@ -101,7 +111,7 @@ export function createSourceLoaders(context: DetailContext, animeId: number) {
     loadCommunityRecord: async () => {
       const communityId = communityProvider && (await idMapping.findCommunityId(titleReference, signal));
       if (!communityId) return null;
-      return loadCached(
+      return loadEpisodeSource(
         { key: `community-work-${communityId}`, schema: japaneseDetailSchema.nullable() },
         () => communityProvider.getWorkDetail(communityId),
       );
@@ -112,7 +122,7 @@ export function createSourceLoaders(context: DetailContext, animeId: number) {
         broadcastProvider && (await waitUnlessAborted(idMapping.findCalendarId(titleReference), signal));
       if (!calendarId) return null;
       const lookup = { key: `calendar-title-${calendarId}`, schema: calendarRecordSchema.nullable() };
-      const record = await loadCached(lookup, async () => {
+      const record = await loadEpisodeSource(lookup, async () => {
         const [title] = await broadcastProvider.getTitles([calendarId]);
         return title ? createCalendarRecord(title) : null;
       });

@@ -5,6 +5,7 @@ import { formatTimestamp } from '@mitacho/core/primitives';
 
 import { createSourceLoaders } from './createSourceLoaders';
 import type { DetailContext } from './DetailContext';
+import { listRelations } from './listRelations';
 import { mergeEpisodes } from './mergeEpisodes';
 import { convertToThemeSong, mergeSongs } from './mergeSongs';
 import { settleSource, type SourceResult } from './SourceResult';
@@ -117,15 +118,12 @@ export async function getAnimeDetail(context: DetailContext, animeId: number): P
     },
     episodes: episodes.map((episode) => ({ animeId, ...episode })),
     credits: [...cast.credits, ...staff.credits].map((credit) => ({ animeId, ...credit })),
-    relations: relations.map((relation) => {
-      const related = getIndexedMetadata(relation.relatedId);
-      return {
-        ...relation,
-        titleJa: related?.titleJa,
-        titleEn: related?.titleEn,
-        imageUrl: related?.imageUrl,
-      };
-    }),
+    creditsEn: [catalogueCast, catalogueStaff]
+      .flatMap(({ value }) => (value === cast.credits || value === staff.credits ? [] : (value ?? [])))
+      .map((credit) => ({ animeId, ...credit })),
+    relations: listRelations(relations, getIndexedMetadata),
+    trailerUrl: record.value?.trailerUrl,
+    streamingServices: record.value?.streamingServices,
     themeSongs: songs.map((song) => convertToThemeSong(animeId, song)),
     ...classifySections(sectionStates),
   };

@@ -44,23 +44,24 @@ function renumberEpisodes(
 
 /**
  * Gives each episode the first title among `japaneseSources`, else the catalogue's, and the
- * catalogue's air date.
+ * catalogue's other fields.
  */
 export function mergeEpisodes(
   catalogueEpisodes: CatalogueEpisode[],
   japaneseSources: JapaneseEpisodeSource[],
   episodesTotal: number | null,
 ): Omit<Episode, 'animeId'>[] {
-  const episodesByNumber = new Map(
-    catalogueEpisodes.map(({ number, titleJa, titleEn, airedAt }) => [
-      number,
-      { number, title: titleJa ?? titleEn ?? '', airedAt },
+  const episodesByNumber = new Map<number, Omit<Episode, 'animeId'>>(
+    catalogueEpisodes.map(({ titleJa, titleEn, ...episode }) => [
+      episode.number,
+      { ...episode, title: titleJa ?? titleEn ?? '', titleEn: titleEn ?? undefined },
     ]),
   );
   for (const source of [...japaneseSources].reverse()) {
     for (const { number, title } of renumberEpisodes(source, catalogueEpisodes, episodesTotal)) {
       const fallback = episodesByNumber.get(number);
       episodesByNumber.set(number, {
+        ...fallback,
         number,
         title: title || (fallback?.title ?? ''),
         airedAt: fallback?.airedAt ?? null,

@@ -9,7 +9,7 @@ const episodeTitleSchema = episodeSchema.pick({ number: true, title: true });
 
 export const catalogueEpisodeListSchema = z.array(
   episodeSchema
-    .pick({ number: true, airedAt: true })
+    .pick({ number: true, airedAt: true, isFiller: true, isRecap: true })
     .extend({ titleJa: z.string().nullable(), titleEn: z.string().nullable() }),
 );
 

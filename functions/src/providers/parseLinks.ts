@@ -5,7 +5,7 @@ const X_RESERVED_PATHS = ['hashtag', 'home', 'i', 'intent', 'search', 'share'];
 const BARE_HOST_PATTERN = /^(?:[a-z\d-]+\.)+[a-z]{2,}(?:\/|$)/i;
 
 /** Accepts http and https addresses, and a host name without a scheme. */
-function parseHttpUrl(text: string): URL | null {
+export function parseHttpUrl(text: string): URL | null {
   const trimmedText = text.trim();
   const address = BARE_HOST_PATTERN.test(trimmedText) ? `https://${trimmedText}` : trimmedText;
   return /^https?:\/\//i.test(address) && URL.canParse(address) ? new URL(address) : null;

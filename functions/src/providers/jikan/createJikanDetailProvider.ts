@@ -20,8 +20,10 @@ const episodeSchema = z
     title: optionalTextSchema,
     title_japanese: optionalTextSchema,
     aired: optionalTextSchema,
+    filler: z.boolean().catch(false),
+    recap: z.boolean().catch(false),
   })
-  .transform(({ mal_id, title, title_japanese, aired }): CatalogueEpisode => {
+  .transform(({ mal_id, title, title_japanese, aired, filler, recap }): CatalogueEpisode => {
     // `aired` is a calendar date in the form of a timestamp; applying its offset could change the day.
     const airedDate = calendarDateSchema.safeParse(aired?.slice(0, 10)).data;
     return {
@@ -29,6 +31,8 @@ const episodeSchema = z
       titleJa: title_japanese,
       titleEn: title,
       airedAt: airedDate ? `${airedDate}T00:00:00.000Z` : null,
+      ...(filler && { isFiller: true }),
+      ...(recap && { isRecap: true }),
     };
   });
 

@@ -17,6 +17,7 @@ export function createListSchema<Item extends z.ZodType>(itemSchema: Item) {
 }
 
 const resourceListSchema = createListSchema(z.object({ mal_id: z.int(), name: z.string() }));
+const linkListSchema = createListSchema(z.object({ name: optionalTextSchema, url: optionalTextSchema }));
 const imageSetSchema = z
   .object({ image_url: optionalTextSchema, large_image_url: optionalTextSchema })
   .nullish();
@@ -58,7 +59,9 @@ export const jikanFullAnimeSchema = jikanAnimeSchema.extend({
   theme: z
     .object({ openings: createListSchema(z.string()), endings: createListSchema(z.string()) })
     .nullish(),
-  external: createListSchema(z.object({ name: optionalTextSchema, url: optionalTextSchema })),
+  external: linkListSchema,
+  streaming: linkListSchema.catch([]),
+  trailer: z.object({ youtube_id: optionalTextSchema, embed_url: optionalTextSchema }).nullable().catch(null),
 });
 
 export type JikanAnime = z.infer<typeof jikanAnimeSchema>;

@@ -105,6 +105,16 @@ export function mapJikanAnime(record: JikanAnime): CatalogueTitle {
   };
 }
 
+function mapLinks(links: JikanFullAnime['external']) {
+  return links.flatMap(({ name, url }) => (url ? [{ name: name ?? '', url }] : []));
+}
+
+/** `youtube_id` can be null although `embed_url` names the video. */
+function getTrailerUrl({ trailer }: JikanFullAnime): string | undefined {
+  const videoId = trailer?.youtube_id ?? /\/embed\/([^/?]+)/.exec(trailer?.embed_url ?? '')?.[1];
+  return videoId && /^[\w-]{11}$/.test(videoId) ? `https://www.youtube.com/watch?v=${videoId}` : undefined;
+}
+
 export function mapJikanFullAnime(record: JikanFullAnime): FullCatalogueTitle {
   const animeId = record.mal_id;
   const relations = record.relations.flatMap(({ relation, entry }) =>
@@ -121,6 +131,8 @@ export function mapJikanFullAnime(record: JikanFullAnime): FullCatalogueTitle {
     relations: uniqBy(relations, ({ relatedId }) => relatedId),
     openings: record.theme?.openings ?? [],
     endings: record.theme?.endings ?? [],
-    externalLinks: record.external.flatMap(({ name, url }) => (url ? [{ name: name ?? '', url }] : [])),
+    externalLinks: mapLinks(record.external),
+    streamingLinks: mapLinks(record.streaming),
+    trailerUrl: getTrailerUrl(record),
   };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { animeCacheSchema } from './anime';
+import { type AnimeCache, animeCacheSchema } from './anime';
+import { DAY_MS } from '../duration';
 import { animeIdSchema, httpUrlSchema, timestampSchema } from '../primitives';
 
 export const DETAIL_SECTIONS = ['synopsis', 'episodes', 'cast', 'staff', 'relations', 'themeSongs'] as const;
@@ -12,6 +13,10 @@ export const episodeSchema = z.object({
   title: z.string(),
   /** A calendar date at midnight UTC: read its UTC fields in every time zone. */
   airedAt: timestampSchema.nullable(),
+  /** The catalogue's title, in English or romanised. */
+  titleEn: z.string().optional(),
+  isFiller: z.boolean().optional(),
+  isRecap: z.boolean().optional(),
 });
 
 export const creditSchema = z.object({
@@ -33,6 +38,8 @@ export const relationSchema = z.object({
   titleJa: animeCacheSchema.shape.titleJa.optional(),
   titleEn: animeCacheSchema.shape.titleEn.optional(),
   imageUrl: animeCacheSchema.shape.imageUrl.optional(),
+  year: animeCacheSchema.shape.year.optional(),
+  season: animeCacheSchema.shape.season.optional(),
 });
 
 export const themeSongSchema = z.object({
@@ -47,11 +54,19 @@ export const themeSongSchema = z.object({
   musicStoreUrl: httpUrlSchema.optional(),
 });
 
+export const streamingServiceSchema = z.object({ name: z.string(), url: httpUrlSchema });
+
 export const animeDetailSchema = z.object({
   anime: animeCacheSchema,
   episodes: z.array(episodeSchema),
   credits: z.array(creditSchema),
+  /** The catalogue's credits of each kind that `credits` has in Japanese. */
+  creditsEn: z.array(creditSchema).optional(),
+  /** In release order. */
   relations: z.array(relationSchema),
+  trailerUrl: httpUrlSchema.optional(),
+  /** The catalogue does not say in which countries a service offers the title. */
+  streamingServices: z.array(streamingServiceSchema).optional(),
   themeSongs: z.array(themeSongSchema),
   /** The sections that are empty because a source failed. */
   failedSections: z.array(z.enum(DETAIL_SECTIONS)),
@@ -73,3 +88,14 @@ export type ThemeSong = z.infer<typeof themeSongSchema>;
 export type AnimeDetail = z.infer<typeof animeDetailSchema>;
 export type DetailSection = (typeof DETAIL_SECTIONS)[number];
 export type PreviewRequest = z.infer<typeof previewRequestSchema>;
+
+/** The sources list the last episodes some days after they air. */
+const EPISODE_LISTING_DELAY_MS = 14 * DAY_MS;
+
+export function canGainEpisodes(
+  { airingStatus, airedTo }: Pick<AnimeCache, 'airingStatus' | 'airedTo'>,
+  nowMs: number,
+): boolean {
+  if (airingStatus === 'airing' || airingStatus === 'upcoming') return true;
+  return airedTo !== undefined && nowMs - Date.parse(airedTo) < EPISODE_LISTING_DELAY_MS;
+}

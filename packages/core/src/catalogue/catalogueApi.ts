@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { animeCacheSchema, MEDIA_TYPES, namedResourceSchema } from './anime';
 import { SEASONS } from './season';
+import { animeIdSchema } from '../primitives';
 
 export const MAX_KEYWORD_LENGTH = 200;
 export const MAX_SEARCH_RESULT_COUNT = 50;
@@ -39,6 +40,22 @@ export const popularAnimeSchema = z.object({
   allTime: z.array(animeCacheSchema),
 });
 
+/** The path parameters of a season, in the API and in the app's route. */
+export const seasonParametersSchema = z.object({
+  year: z
+    .string()
+    .regex(/^(19|2[01])\d\d$/, 'Expected a year from 1900 to 2199')
+    .transform(Number),
+  season: z.enum(SEASONS),
+});
+
+const seasonTitleSchema = animeCacheSchema.extend({ prequelIds: z.array(animeIdSchema) });
+
+/** `results` is in descending order of popularity. */
+export const seasonResponseSchema = z.object({ results: z.array(seasonTitleSchema) });
+
+export type SeasonTitle = z.infer<typeof seasonTitleSchema>;
+export type SeasonResponse = z.infer<typeof seasonResponseSchema>;
 export type SearchRequest = z.infer<typeof searchRequestSchema>;
 export type SearchResponse = z.infer<typeof searchResponseSchema>;
 export type SearchFacets = z.infer<typeof searchFacetsSchema>;
