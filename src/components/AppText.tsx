@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { type ColorName, colors, japaneseFont, type TextVariant, textVariants } from '@/theme';
+import { type ColorName, colors, japaneseFont, phraseLineBreaks, type TextVariant, textVariants } from '@/theme';
 import { hasJapaneseScript } from '@mitacho/core/search/normalizeText';
 
 interface AppTextProps extends TextProps {
@@ -26,10 +26,10 @@ export function AppText({
   const isJapanese = containsJapanese(props.children);
   return (
     <Text
-      {...(isJapanese && { lang: 'ja', accessibilityLanguage: 'ja' })}
+      {...(isJapanese && { lang: 'ja', accessibilityLanguage: 'ja', lineBreakStrategyIOS: 'standard' })}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...props}
-      style={[textVariants[variant], colorStyles[color], isJapanese && japaneseFont, style]}
+      style={[textVariants[variant], colorStyles[color], isJapanese && styles.japanese, style]}
     />
   );
 }
@@ -37,3 +37,5 @@ export function AppText({
 const colorStyles = StyleSheet.create(
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
 );
+
+const styles = StyleSheet.create({ japanese: { ...japaneseFont, ...phraseLineBreaks } });

@@ -25,3 +25,9 @@ export const japaneseFont = Platform.select<TextStyle>({
   ios: { fontFamily: 'Hiragino Sans' },
   android: { fontFamily: 'NotoSansJP', includeFontPadding: false },
 });
+
+/**
+ * Breaks Japanese lines between phrases instead of inside words. React Native's types lack the CSS
+ * property, and its Android text layout has no such option.
+ */
+export const phraseLineBreaks = Platform.select({ web: { wordBreak: 'auto-phrase' } as TextStyle });
