@@ -1,7 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { type ColorName, colors, japaneseFont, phraseLineBreaks, type TextVariant, textVariants } from '@/theme';
+import {
+  type ColorName,
+  colors,
+  japaneseFont,
+  phraseLineBreaks,
+  type TextVariant,
+  textVariants,
+} from '@/theme';
 import { hasJapaneseScript } from '@mitacho/core/search/normalizeText';
 
 interface AppTextProps extends TextProps {
