@@ -33,7 +33,7 @@ const ALLOWED_HEADER_VALUES: Record<string, RegExp> = {
   // The browser's own preference, which the policy discloses.
   'accept-language': /^[a-z]{2}(-[A-Z]{2})?(,[a-z]{2};q=0\.9)?$/,
   'cache-control': /^(no-cache|max-age=0)$/,
-  'content-type': /^application\/json$/,
+  'content-type': /^application\/(json|octet-stream)$/,
   pragma: /^no-cache$/,
   range: /^bytes=\d+-\d*$/,
   referer: /^$/,
