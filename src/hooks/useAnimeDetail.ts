@@ -16,7 +16,7 @@ function isCurrent({ receivedAt, detail }: CachedDetail): boolean {
 }
 
 /** Returns the cached copy as soon as it is read, and requests a new one when it is old or incomplete. */
-export function useAnimeDetail(animeId: number) {
+export function useAnimeDetail(animeId: number, { isCacheOnly = false } = {}) {
   const { storage } = useServices();
   const [cacheRead, setCacheRead] = useState<{ copy: CachedDetail | null; needsRequest: boolean }>();
   useEffect(() => {
@@ -25,7 +25,8 @@ export function useAnimeDetail(animeId: number) {
     );
   }, [animeId, storage]);
 
-  const { state, retry } = useOnlineQuery(getDetail, cacheRead?.needsRequest ? animeId : skipToken);
+  const isSkipped = isCacheOnly || !cacheRead?.needsRequest;
+  const { state, retry } = useOnlineQuery(getDetail, isSkipped ? skipToken : animeId);
   // The latest copy stays on screen while a retry is pending, has failed or is offline.
   if (state.type === 'loaded' && state.data !== cacheRead?.copy)
     setCacheRead({ copy: state.data, needsRequest: true });

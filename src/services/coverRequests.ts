@@ -1,6 +1,7 @@
 import axios from 'axios';
 import { Platform } from 'react-native';
 
+import { readCachedImage } from './cachedImages';
 import type { NetworkLog } from './networkLog';
 import { CONSTANT_HEADERS } from './requestPolicy';
 
@@ -13,18 +14,18 @@ export function recordNativeCoverRequest(networkLog: NetworkLog, url: string): v
   if (Platform.OS !== 'web') networkLog.recordRequest({ purpose: 'cover', method: 'GET', url });
 }
 
-/** Records the cover requests that the browser's HTTP cache did not answer. */
+/** Records the cover requests that the browser's HTTP cache did not answer, failed ones included. */
 export function observeCoverRequests(networkLog: NetworkLog, coverUrl: string): void {
   if (Platform.OS !== 'web') return;
   new PerformanceObserver((list) => {
-    for (const { name: url, transferSize } of list.getEntries() as PerformanceResourceTiming[])
-      if (url.startsWith(coverUrl) && transferSize > 0)
+    for (const { name: url, transferSize, responseStart } of list.getEntries() as PerformanceResourceTiming[])
+      if (url.startsWith(coverUrl) && (transferSize > 0 || (responseStart === 0 && navigator.onLine)))
         networkLog.recordRequest({ purpose: 'cover', method: 'GET', url });
   }).observe({ type: 'resource' });
 }
 
 /** Resolves with no bytes when the server has no such cover. */
-export async function downloadCover(networkLog: NetworkLog, url: string): Promise<Uint8Array<ArrayBuffer>> {
+async function downloadCover(networkLog: NetworkLog, url: string): Promise<Uint8Array<ArrayBuffer>> {
   recordNativeCoverRequest(networkLog, url);
   const { status, headers, data } = await axios.get<ArrayBuffer>(url, {
     responseType: 'arraybuffer',
@@ -32,10 +33,21 @@ export async function downloadCover(networkLog: NetworkLog, url: string): Promis
     withCredentials: false,
     headers: CONSTANT_HEADERS,
     validateStatus: null,
+    // In the HTTP cache, this response would make a public list omit its request for the same cover.
+    ...(Platform.OS === 'web' && { adapter: 'fetch', fetchOptions: { cache: 'no-store' } }),
   });
   // The content type excludes the pages of a proxy or of the hosting platform.
   const contentType = String(headers['content-type']);
   if (status === HTTP_OK && contentType.startsWith('image/')) return new Uint8Array(data);
   if (status === HTTP_NOT_FOUND && contentType.startsWith('application/json')) return new Uint8Array();
   throw new Error(`Cover request failed with status=${status}, contentType=${contentType}`);
+}
+
+/** Prefers a cached copy of `url` or `alternativeUrl`, so that adding a displayed title sends no request. */
+export async function loadCover(networkLog: NetworkLog, url: string, alternativeUrl: string) {
+  for (const cachedUrl of new Set([url, alternativeUrl])) {
+    const bytes = await readCachedImage(cachedUrl).catch(() => undefined);
+    if (bytes?.length) return bytes;
+  }
+  return downloadCover(networkLog, url);
 }

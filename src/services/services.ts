@@ -8,7 +8,7 @@ import type { AppConfig } from './appConfig';
 import { type AudioService, createAudioService } from './audio';
 import { type ClipboardService, deviceClipboard } from './clipboard';
 import { deviceCoverFiles } from './coverFiles';
-import { downloadCover, observeCoverRequests } from './coverRequests';
+import { loadCover, observeCoverRequests } from './coverRequests';
 import { type CoverStore, createCoverStore } from './covers';
 import { deviceFiles, type FileService } from './files';
 import { deviceHaptics, type HapticsService } from './haptics';
@@ -50,7 +50,7 @@ export function createServices(config: AppConfig, importSyncModule: SyncModuleIm
     networkLog,
   });
   const covers = createCoverStore(deviceCoverFiles, (animeId, size) =>
-    downloadCover(networkLog, animeApi.getCoverUrl(animeId, size)),
+    loadCover(networkLog, animeApi.getCoverUrl(animeId, size), animeApi.getCoverUrl(animeId, 'large')),
   );
   observeCoverRequests(networkLog, coverUrl);
   return {

@@ -128,6 +128,23 @@ test('finishing takes a score and the sequel, asks again after "Not yet", and of
     });
 });
 
+test('the prompt sends nothing about the finished title until the viewer looks for a sequel', async ({
+  page,
+}) => {
+  const requestedUrls: string[] = [];
+  page.on('request', (request) => requestedUrls.push(request.url()));
+  const listRevealingUrls = () =>
+    requestedUrls.filter((url) => url.includes('/detail/') || url.includes(`/${SEQUEL_ID}`));
+  await openLibrary(page, '/', { watchedEpisodes: 27 });
+  await getButton(page, /^\+1 episode/).tap();
+  await page.getByRole('radio', { name: 'Score 9' }).tap();
+  await expect(getButton(page, 'Look for a sequel')).toBeVisible();
+  expect(listRevealingUrls()).toEqual([]);
+  await getButton(page, 'Look for a sequel').tap();
+  await expect(page.getByTestId(`sequel-offer-${SEQUEL_ID}`)).toBeVisible();
+  expect(listRevealingUrls()).toEqual([expect.stringContaining(`/detail/${FRIEREN_ID}`)]);
+});
+
 test('a rewatch has its own progress and dates, and leaves the first viewing unchanged', async ({ page }) => {
   await openLibrary(page, `/anime/${FRIEREN_ID}`, { status: 'favourite' });
   const progress = page.getByRole('textbox', { name: 'Episodes watched' });

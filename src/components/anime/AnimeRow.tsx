@@ -26,6 +26,8 @@ interface AnimeRowProps extends AnimeCardProps {
   isCompact?: boolean;
   /** Drawn over the top of the cover. */
   badge?: ReactNode;
+  /** Positioned absolutely within the cover. */
+  coverLabel?: ReactNode;
   /** An absolutely positioned control above the main touch target. */
   overlay?: ReactNode;
 }
@@ -33,6 +35,7 @@ interface AnimeRowProps extends AnimeCardProps {
 export function AnimeRow({
   isCompact,
   badge,
+  coverLabel,
   overlay,
   anime,
   title,
@@ -49,7 +52,10 @@ export function AnimeRow({
         {...props}
         style={[styles.main, isCompact && [styles.compactMain, !actions && styles.withoutActions]]}
       >
-        <CoverImage anime={anime} style={isCompact ? styles.compactCover : styles.cover} />
+        <View>
+          <CoverImage anime={anime} style={isCompact ? styles.compactCover : styles.cover} />
+          {coverLabel}
+        </View>
         <View style={[styles.text, isCompact && styles.compactText]}>
           <AppText variant="label" numberOfLines={2}>
             {title}

@@ -19,6 +19,8 @@ interface CoverImageProps {
   size?: CoverSize;
   /** Downloads `size` although another size is stored. Only for a title that the viewer has opened. */
   needsExactSize?: boolean;
+  /** Sends no request. For a title that was selected from the library's contents, such as a sequel. */
+  isStoredOnly?: boolean;
   /** Replaces the icon when no cover can be displayed. */
   fallback?: ReactNode;
   blurRadius?: number;
@@ -32,17 +34,18 @@ export const CoverImage = memo(function CoverImage({
   anime,
   size = 'small',
   needsExactSize = false,
+  isStoredOnly = false,
   fallback,
   blurRadius,
   onSettled,
   style,
 }: CoverImageProps) {
   const { networkLog } = useServices();
-  const { uri, isRemote, isOnline } = useCoverUri(
-    anime?.imageUrl === '' ? undefined : anime?.animeId,
+  const { uri, isRemote, isOnline } = useCoverUri(anime?.imageUrl === '' ? undefined : anime?.animeId, {
     size,
     needsExactSize,
-  );
+    isStoredOnly,
+  });
   // The key includes connectivity, so that a cover that failed offline loads after reconnection.
   const requestKey = `${uri} ${isOnline}`;
   const [failedRequestKey, setFailedRequestKey] = useState<string>();

@@ -2,6 +2,7 @@ import { createContext } from 'react';
 
 /**
  * True inside a list that is the same for every viewer. Its covers load alike for every title, because
- * the omitted requests for stored covers would reveal which titles are in the library.
+ * the omitted requests for stored covers would reveal which titles are in the library. For the same
+ * reason, neither the order nor the height of its rows may depend on the library.
  */
 export const PublicListContext = createContext(false);

@@ -7,19 +7,28 @@ import type { CoverSize } from '@mitacho/core/catalogue/anime';
 
 import { PublicListContext } from './PublicListContext';
 
+interface CoverOptions {
+  size: CoverSize;
+  needsExactSize: boolean;
+  isStoredOnly: boolean;
+}
+
 /**
  * Returns the address to display: null without a cover, and undefined while a stored one is read.
  * A library title's cover is stored when it is first displayed. Loading all of them after an import
  * would send the list of the library's ids.
  */
-export function useCoverUri(animeId: number | undefined, size: CoverSize, needsExactSize: boolean) {
+export function useCoverUri(
+  animeId: number | undefined,
+  { size, needsExactSize, isStoredOnly }: CoverOptions,
+) {
   const { animeApi, covers } = useServices();
   const isOnline = useAppSelector(selectIsOnline);
-  const ignoresLibrary = use(PublicListContext) && isOnline;
+  const ignoresLibrary = use(PublicListContext) && isOnline && !isStoredOnly;
   const isInLibrary = useAppSelector(
     (state) => !ignoresLibrary && animeId !== undefined && state.library.entries[animeId]?.deleted === false,
   );
-  const remoteUrl = animeId === undefined ? null : animeApi.getCoverUrl(animeId, size);
+  const remoteUrl = animeId === undefined || isStoredOnly ? null : animeApi.getCoverUrl(animeId, size);
   const openedUri = animeId !== undefined && isInLibrary ? covers.getOpenedCover(animeId, size) : undefined;
   const isOpened = openedUri !== undefined;
   const [result, setResult] = useState({ remoteUrl, uri: isInLibrary ? undefined : remoteUrl });
@@ -30,13 +39,14 @@ export function useCoverUri(animeId: number | undefined, size: CoverSize, needsE
   useEffect(() => {
     if (animeId === undefined || !isInLibrary || isOpened) return;
     let isCurrent = true;
+    const canDownload = isOnline && remoteUrl !== null;
     const showUri = (uri: string | null) => isCurrent && setResult({ remoteUrl, uri });
     void covers.findStoredCover(animeId, size).then(async (storedUri) => {
       if (storedUri !== undefined) showUri(storedUri);
       // The image cache may have it from Search.
-      else if (!isOnline) showUri(remoteUrl);
+      else if (!canDownload) showUri(remoteUrl);
       // With a full disk, the cover is still displayed from the server.
-      if (isCurrent && isOnline && (storedUri === undefined || needsExactSize))
+      if (isCurrent && canDownload && (storedUri === undefined || needsExactSize))
         showUri(await covers.storeCover(animeId, size).catch(() => storedUri ?? remoteUrl));
     });
     return () => {

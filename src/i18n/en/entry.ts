@@ -71,6 +71,9 @@ export const entry = {
     message: 'You have watched every episode of {{title}}.',
     confirm: 'Mark completed',
     cancel: 'Not yet',
+    findSequel: 'Look for a sequel',
+    noSequel: 'No sequel is listed.',
+    sequelFailed: 'The sequel could not be looked up. Check your connection.',
     addSequel: 'Add the sequel {{title}} to Want',
   },
   completionDate: {

@@ -73,6 +73,9 @@ export const entry: Translation<typeof english> = {
     message: '『{{title}}』を最終話まで観ました。',
     confirm: '「観た」にする',
     cancel: 'あとで',
+    findSequel: '続編を調べる',
+    noSequel: '続編の情報はありません。',
+    sequelFailed: '続編を調べられませんでした。接続を確認してください。',
     addSequel: '続編『{{title}}』を「観たい」に追加',
   },
   completionDate: {

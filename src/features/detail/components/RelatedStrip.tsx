@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PosterCard } from '@/components/anime/PosterCard';
+import { PublicListContext } from '@/components/anime/PublicListContext';
 import { Tag } from '@/components/Tag';
 import { LibraryStatusTag } from '@/features/entry';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
@@ -58,13 +59,15 @@ function RelatedCard({
 
 export function RelatedStrip({ relations }: { relations: Relation[] }) {
   return (
-    <FlashList
-      horizontal
-      data={relations}
-      style={styles.strip}
-      contentContainerStyle={styles.content}
-      renderItem={({ item }) => <RelatedCard relation={item} />}
-    />
+    <PublicListContext value>
+      <FlashList
+        horizontal
+        data={relations}
+        style={styles.strip}
+        contentContainerStyle={styles.content}
+        renderItem={({ item }) => <RelatedCard relation={item} />}
+      />
+    </PublicListContext>
   );
 }
 

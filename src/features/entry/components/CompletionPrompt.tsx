@@ -3,18 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
-import { useAnimeDetail } from '@/hooks/useAnimeDetail';
 
 import { ScorePicker } from './ScorePicker';
-import { SequelOffer } from './SequelOffer';
+import { SequelSection } from './SequelSection';
 import { useEntryEditor } from '../hooks/useEntryEditor';
 
 /** A sheet grows upwards, so a sequel that loads late moves neither the scores nor the buttons. */
 export function CompletionPrompt({ animeId, onClose }: { animeId: number; onClose: () => void }) {
   const { t } = useTranslation();
   const { entry, title, applyEdit } = useEntryEditor({ animeId });
-  const { detail } = useAnimeDetail(animeId);
-  const sequels = detail?.relations.filter(({ relation }) => relation.toLowerCase() === 'sequel');
   const footer = (
     <>
       <Button
@@ -30,9 +27,7 @@ export function CompletionPrompt({ animeId, onClose }: { animeId: number; onClos
   return (
     <BottomSheet title={t('entry.completionPrompt.title')} footer={footer} onClose={onClose}>
       <AppText color="bodyText">{t('entry.completionPrompt.message', { title })}</AppText>
-      {sequels?.map((relation) => (
-        <SequelOffer key={relation.relatedId} relation={relation} />
-      ))}
+      <SequelSection animeId={animeId} />
       <ScorePicker
         userScore={entry?.userScore}
         onChange={(userScore) => applyEdit({ type: 'score', userScore })}

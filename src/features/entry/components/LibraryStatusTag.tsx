@@ -1,31 +1,50 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { STATUS_ICON_NAMES } from '@/components/anime/StatusIcon';
+import { AppText } from '@/components/AppText';
 import { Tag } from '@/components/Tag';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectEntry } from '@/store/library/librarySelectors';
-import { statusColorNames } from '@/theme';
+import { colors, radii, statusColorNames } from '@/theme';
+
+interface LibraryStatusTagProps {
+  animeId: number;
+  /** Covers the bottom of its parent and takes no space, so a row's height does not depend on the library. */
+  isOnCover?: boolean;
+}
 
 /** Renders nothing for a title that is not in the library. */
-export function LibraryStatusTag({ animeId }: { animeId: number }) {
+export function LibraryStatusTag({ animeId, isOnCover }: LibraryStatusTagProps) {
   const { t } = useTranslation();
   const entry = useAppSelector((state) => selectEntry(state, animeId));
   if (!entry) return null;
   const { status, inactiveReason } = entry;
-  if (inactiveReason) {
+  const color = inactiveReason ? 'secondaryText' : statusColorNames[status];
+  const label = t(inactiveReason ? `common.inactiveReason.${inactiveReason}` : `common.status.${status}`);
+  if (isOnCover) {
     return (
-      <Tag
-        icon={inactiveReason === 'dropped' ? 'stop' : 'pause'}
-        color="secondaryText"
-        label={t(`common.inactiveReason.${inactiveReason}`)}
-      />
+      <View style={styles.strip}>
+        <AppText variant="badge" color={color} numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
+          {label}
+        </AppText>
+      </View>
     );
   }
-  return (
-    <Tag
-      icon={STATUS_ICON_NAMES[status]}
-      color={statusColorNames[status]}
-      label={t(`common.status.${status}`)}
-    />
-  );
+  const inactiveIcon = inactiveReason === 'dropped' ? 'stop' : 'pause';
+  return <Tag icon={inactiveReason ? inactiveIcon : STATUS_ICON_NAMES[status]} color={color} label={label} />;
 }
+
+const styles = StyleSheet.create({
+  strip: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    paddingVertical: 2,
+    borderBottomLeftRadius: radii.cover,
+    borderBottomRightRadius: radii.cover,
+    backgroundColor: colors.imageBadge,
+  },
+  label: { fontSize: 10, textAlign: 'center' },
+});

@@ -20,7 +20,7 @@ export function SequelOffer({ relation }: { relation: Relation }) {
   const title = formatTitle(animeId, { titleRomaji, titleJa, titleEn });
   return (
     <View testID={`sequel-offer-${animeId}`} style={[cardStyles.surface, styles.card]}>
-      <CoverImage anime={{ animeId, imageUrl }} style={styles.cover} />
+      <CoverImage isStoredOnly anime={{ animeId, imageUrl }} style={styles.cover} />
       <View style={styles.text}>
         <AppText variant="captionBold" color="accentText">
           {t('detail.relations.sequel')}

@@ -35,7 +35,10 @@ export function AiringSummary({ airing, title, phase }: AiringSummaryProps) {
   return (
     <>
       <PublicListContext value={!isLibraryOnly}>
-        <CoverImage anime={anime?.hasCover ? anime : undefined} style={styles.cover} />
+        <View style={styles.coverFrame}>
+          <CoverImage anime={anime?.hasCover ? anime : undefined} style={styles.cover} />
+          {animeId !== null && <LibraryStatusTag isOnCover animeId={animeId} />}
+        </View>
       </PublicListContext>
       <View style={styles.text}>
         <View>
@@ -65,7 +68,6 @@ export function AiringSummary({ airing, title, phase }: AiringSummaryProps) {
           {episodeLabel && <Tag label={episodeLabel} />}
           {airing.isFirstEpisode && <Tag color="success" label={t('schedule.badge.firstEpisode')} />}
           {airing.isFinalEpisode && <Tag color="accentBright" label={t('schedule.badge.finalEpisode')} />}
-          {animeId !== null && <LibraryStatusTag animeId={animeId} />}
         </View>
       </View>
     </>
@@ -73,6 +75,7 @@ export function AiringSummary({ airing, title, phase }: AiringSummaryProps) {
 }
 
 const styles = StyleSheet.create({
+  coverFrame: { alignSelf: 'center' },
   cover: { width: 60 },
   text: { flex: 1, gap: spacing.xs },
   timeLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },

@@ -61,6 +61,7 @@ export const ResultRow = memo(function ResultRow({
       testID={`search-result-${animeId}`}
       anime={anime}
       title={formatTitle(animeId, anime)}
+      coverLabel={<LibraryStatusTag isOnCover animeId={animeId} />}
       actions={<QuickAddButton anime={anime} onOpen={recordSearch} />}
       style={styles.row}
       onPress={() => {
@@ -74,7 +75,6 @@ export const ResultRow = memo(function ResultRow({
         </AppText>
       )}
       <View style={styles.tags}>
-        <LibraryStatusTag animeId={animeId} />
         {selectRowGenres(listAllGenres(anime), filteredGenreIds).map((genre) => (
           <Tag
             key={genre.id}
