@@ -28,6 +28,8 @@ const READ_BATCH_SIZE = 20;
 const DETAIL_KEY_PATTERN = new RegExp(`^${DETAIL_CACHE_KEY_PREFIX}\\d+$`);
 const CATEGORY_BY_PARTITION_KEY: Record<string, StorageCategory> = {
   library: 'library',
+  restorePoint: 'library',
+  recentChanges: 'library',
   metadata: 'metadata',
   titleList: 'metadata',
   scheduleCache: 'schedule',

@@ -58,6 +58,9 @@ export function planShards(input: ShardPlanInput): ShardReference[] {
   return storedShards.flatMap((storedShard, shardIndex) => {
     const startIndex = endIndex;
     const nextFirstId = storedShards[shardIndex + 1]?.firstId ?? Infinity;
+    // Most ranges still hold as many rows as were stored, so the search starts after those.
+    if ((allIds[startIndex + storedShard.rowCount - 1] ?? Infinity) < nextFirstId)
+      endIndex += storedShard.rowCount;
     while ((allIds[endIndex] ?? Infinity) < nextFirstId) endIndex += 1;
     return planRange(allIds.slice(startIndex, endIndex), storedShard);
   });

@@ -63,12 +63,15 @@ export function decodeShard(text: string, table: Table): void {
 
   for (const [name, { values, indexes }] of Object.entries(columns)) {
     const impliedStep = values.length > 1 ? 1 : 0;
-    const needsDefinition = name === '__proto__';
+    if (name === '__proto__') {
+      // Once the property exists, the assignment below no longer reaches the prototype's setter.
+      rows.forEach(
+        (row, rowIndex) => indexes?.[rowIndex] !== ABSENT_INDEX && setOwnProperty(row, name, null),
+      );
+    }
     rows.forEach((row, rowIndex) => {
       const index = indexes?.[rowIndex] ?? rowIndex * impliedStep;
-      if (index === ABSENT_INDEX) return;
-      if (needsDefinition) setOwnProperty(row, name, values[index]);
-      else row[name] = values[index];
+      if (index !== ABSENT_INDEX) row[name] = values[index];
     });
   }
 

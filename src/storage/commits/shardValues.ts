@@ -1,6 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 
-import { getShardKeyPrefix, listValueKeys, type ShardReference } from './manifest';
+import { getShardKeyPrefix, type ShardReference } from './manifest';
 import { computeChecksum } from './shardCodec';
 import type { StorageItem } from '../adapters/KeyValueStorage';
 

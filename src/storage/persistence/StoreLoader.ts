@@ -4,8 +4,8 @@ import type { EntriesByAnimeId } from '@mitacho/core/library/libraryEntry';
 
 import { openAppStore } from './openAppStore';
 import { removePartition } from './openPartition';
+import { replaceLibrary } from './recovery/replaceLibrary';
 import { LIBRARY_PARTITION } from './rootPartitions';
-import { replaceLibrary } from '../recovery/replaceLibrary';
 import { type ReadFailureReason, StorageReadError } from '../storageErrors';
 
 export type LoadState =

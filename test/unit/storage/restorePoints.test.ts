@@ -1,8 +1,8 @@
 import { pick, range } from 'es-toolkit';
 
+import { createRecoveryFile } from '@/storage/persistence/recovery/createRecoveryFile';
+import { salvageLibrary } from '@/storage/persistence/recovery/salvageLibrary';
 import { createStoreLoader } from '@/storage/persistence/StoreLoader';
-import { createRecoveryFile } from '@/storage/recovery/createRecoveryFile';
-import { salvageLibrary } from '@/storage/recovery/salvageLibrary';
 import { selectKeptPoints } from '@/storage/restorePoints/pruneRestorePoints';
 import { listRestorePoints, readRestorePoint } from '@/storage/restorePoints/readRestorePoints';
 import { editEntries } from '@/store/library/editEntries';

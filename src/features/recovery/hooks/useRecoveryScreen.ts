@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useAsyncOperation } from '@/hooks/useAsyncOperation';
 import { useServices } from '@/hooks/useServices';
+import { createRecoveryFile } from '@/storage/persistence/recovery/createRecoveryFile';
+import { salvageLibrary } from '@/storage/persistence/recovery/salvageLibrary';
 import type { StoreLoader } from '@/storage/persistence/StoreLoader';
-import { createRecoveryFile } from '@/storage/recovery/createRecoveryFile';
-import { salvageLibrary } from '@/storage/recovery/salvageLibrary';
 import { listRestorePoints, readRestorePoint } from '@/storage/restorePoints/readRestorePoints';
 import { writeRestorePoint } from '@/storage/restorePoints/writeRestorePoint';
 

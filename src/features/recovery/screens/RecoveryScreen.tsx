@@ -8,8 +8,8 @@ import { Button } from '@/components/controls/Button';
 import { Banner } from '@/components/feedback/Banner';
 import { Icon } from '@/components/Icon';
 import { ConfirmDialog } from '@/components/sheet/ConfirmDialog';
+import type { SalvagedLibrary } from '@/storage/persistence/recovery/salvageLibrary';
 import type { StoreLoader } from '@/storage/persistence/StoreLoader';
-import type { SalvagedLibrary } from '@/storage/recovery/salvageLibrary';
 import type { ReadFailureReason } from '@/storage/storageErrors';
 import { colors, contentWidths, radii, spacing } from '@/theme';
 

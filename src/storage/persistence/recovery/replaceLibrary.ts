@@ -1,12 +1,12 @@
 import { initialRootState } from '@/store/rootReducer';
 import type { EntriesByAnimeId } from '@mitacho/core/library/libraryEntry';
 
-import type { KeyValueStorage } from '../adapters/KeyValueStorage';
-import { createEmptyCommit } from '../commits/Partition';
-import { replaceManifest } from '../commits/writeCommit';
-import { LIBRARY_PARTITION } from '../persistence/rootPartitions';
-import { StorageWriteError } from '../storageErrors';
-import { LIBRARY_KEY } from '../storageKeys';
+import type { KeyValueStorage } from '../../adapters/KeyValueStorage';
+import { createEmptyCommit } from '../../commits/Partition';
+import { replaceManifest } from '../../commits/writeCommit';
+import { StorageWriteError } from '../../storageErrors';
+import { LIBRARY_KEY } from '../../storageKeys';
+import { LIBRARY_PARTITION } from '../rootPartitions';
 
 /**
  * Commits `entries` over a library that cannot be opened, so a failed write leaves that one as it was. The phone is

@@ -7,19 +7,19 @@ import {
 } from '@mitacho/core/library/libraryEntry';
 import { mergeEntries } from '@mitacho/core/library/mergeEntries';
 
-import type { KeyValueStorage } from '../adapters/KeyValueStorage';
-import { listValueKeys, manifestSchema, type ShardReference } from '../commits/manifest';
-import { decodeShard, type Table } from '../commits/shardCodec';
-import { joinShardValues } from '../commits/shardValues';
-import { findPartitionKeys } from '../persistence/openPartition';
-import { LIBRARY_PARTITION } from '../persistence/rootPartitions';
+import type { KeyValueStorage } from '../../adapters/KeyValueStorage';
+import { listValueKeys, manifestSchema, type ShardReference } from '../../commits/manifest';
+import { decodeShard, type Table } from '../../commits/shardCodec';
+import { joinShardValues } from '../../commits/shardValues';
 import {
   listRestorePoints,
   readRestorePoint,
   type StoredRestorePoint,
-} from '../restorePoints/readRestorePoints';
-import { StorageReadError } from '../storageErrors';
-import { LIBRARY_KEY } from '../storageKeys';
+} from '../../restorePoints/readRestorePoints';
+import { StorageReadError } from '../../storageErrors';
+import { LIBRARY_KEY } from '../../storageKeys';
+import { findPartitionKeys } from '../openPartition';
+import { LIBRARY_PARTITION } from '../rootPartitions';
 
 export interface SalvagedLibrary {
   /** The library's stored values by key, as they are. A key that cannot be read has null. */
