@@ -89,6 +89,19 @@ test('an English synopsis has its note, and Completed fills the progress', async
   await saveScreenshots(page, 'detail-english');
 });
 
+test("a sequel labels the series' story, beside its own English synopsis", async ({ page }) => {
+  await page.goto('/anime/25777');
+  const synopsis = page.getByTestId('detail-synopsis');
+  await expect(synopsis).toContainText(en.detail.synopsis.seriesStory);
+  await expect(synopsis).toContainText(`${en.detail.synopsis.titleStory}Titans appear inside a wall`);
+  await synopsis.scrollIntoViewIfNeeded();
+  await saveScreenshots(page, 'detail-series-story');
+
+  await page.goto('/anime/59978');
+  await expect(getButton(page, en.detail.synopsis.showEnglish)).toBeVisible();
+  await expect(synopsis).not.toContainText(en.detail.synopsis.seriesStory);
+});
+
 test('a failed section loads on retry while the others stay', async ({ page, providers }) => {
   await providers.addFault({ provider: 'catalogue', includes: '/anime/457/characters', status: 503 });
   await page.goto('/anime/457');

@@ -17,7 +17,7 @@ import { buildCast, buildDetail, buildEpisodes } from '../fakes/detailBuilders';
 const ANIME = buildAnime(1, {
   synopsisJa: '日本語のあらすじ',
   synopsisEn: 'English synopsis',
-  synopsisSource: { title: 'テスト作品', url: 'https://encyclopedia.test/wiki/1' },
+  synopsisSource: { title: 'テスト作品', url: 'https://encyclopedia.test/wiki/1', scope: 'title' as const },
   officialSiteUrl: 'https://site.test/',
 });
 const DETAIL = buildDetail(ANIME, { episodes: buildEpisodes(1, 12), credits: buildCast(1, 2) });

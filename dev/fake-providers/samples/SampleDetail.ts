@@ -18,6 +18,8 @@ export const sampleDetailSchema = z.object({
   reading: z.string().default(''),
   xHandle: z.string().optional(),
   synopsisJa: z.string().optional(),
+  /** The series' article, when the title has none of its own. `synopsisJa` is then a section of its plot. */
+  seriesArticle: z.object({ title: z.string(), section: z.string() }).optional(),
   cast: creditsSchema,
   staff: creditsSchema,
   romajiCast: creditsSchema,

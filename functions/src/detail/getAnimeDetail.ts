@@ -8,6 +8,7 @@ import type { DetailContext } from './DetailContext';
 import { listRelations } from './listRelations';
 import { mergeEpisodes } from './mergeEpisodes';
 import { convertToThemeSong, mergeSongs } from './mergeSongs';
+import { selectSynopsis } from './selectSynopsis';
 import { settleSource, type SourceResult } from './SourceResult';
 import { convertToAnimeCache } from '../catalogue/convertToAnimeCache';
 import type { CreditRecord, TitleLinks } from '../providers/detailRecords';
@@ -78,7 +79,11 @@ export async function getAnimeDetail(context: DetailContext, animeId: number): P
   const metadata = getIndexedMetadata(animeId) ?? record.value?.anime;
   if (!metadata) throw record.error;
 
-  const excerpt = excerpts.find(({ value }) => value)?.value;
+  const synopsis = selectSynopsis(compact(excerpts.map(({ value }) => value)), {
+    titles: metadata,
+    relations: record.value?.relations,
+    index,
+  });
   const synopsisEn = record.value?.anime.synopsisEn ?? null;
   const linkSources = compact([community.value, record.value, calendar.value]);
   const episodes = mergeEpisodes(
@@ -95,8 +100,8 @@ export async function getAnimeDetail(context: DetailContext, animeId: number): P
 
   const sectionStates: SectionStates = {
     synopsis: {
-      hasContent: Boolean(excerpt ?? synopsisEn),
-      sources: excerpt ? [] : [record, community, calendar, ...excerpts],
+      hasContent: Boolean(synopsis.synopsisJa ?? synopsisEn),
+      sources: synopsis.synopsisSource?.scope === 'title' ? [] : [record, community, calendar, ...excerpts],
     },
     episodes: { hasContent: episodes.length > 0, sources: [community, calendar, catalogueEpisodes] },
     cast,
@@ -110,9 +115,8 @@ export async function getAnimeDetail(context: DetailContext, animeId: number): P
   return {
     anime: {
       ...metadata,
-      synopsisJa: excerpt?.text ?? null,
+      ...synopsis,
       synopsisEn,
-      synopsisSource: excerpt ? { title: excerpt.articleTitle, url: excerpt.articleUrl } : undefined,
       officialSiteUrl: linkSources.find(({ officialSiteUrl }) => officialSiteUrl)?.officialSiteUrl ?? null,
       xUrl: linkSources.find(({ xUrl }) => xUrl)?.xUrl ?? null,
     },

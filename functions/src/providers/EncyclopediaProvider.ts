@@ -3,7 +3,10 @@ import { z } from 'zod';
 import { httpUrlSchema } from '@mitacho/core/primitives';
 
 export const synopsisExcerptSchema = z.object({
+  /** The start of the article's main plot. */
   text: z.string(),
+  /** The plots of the seasons, arcs and films that have a section in the article. */
+  sectionPlots: z.array(z.object({ heading: z.string(), text: z.string() })),
   articleTitle: z.string(),
   articleUrl: httpUrlSchema,
 });

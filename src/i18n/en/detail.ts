@@ -28,6 +28,8 @@ export const detail = {
   },
   synopsis: {
     untranslated: 'Translated synopsis unavailable',
+    seriesStory: 'Story of the series (Japanese)',
+    titleStory: 'This title (English)',
     readMore: 'Read more',
     readLess: 'Show less',
     showEnglish: 'Read in English',

@@ -31,6 +31,8 @@ export const detail: Translation<typeof english> = {
   },
   synopsis: {
     untranslated: '日本語のあらすじがないため、英語で表示しています',
+    seriesStory: 'シリーズのあらすじ',
+    titleStory: 'この作品のあらすじ（英語）',
     readMore: '続きを読む',
     readLess: '折りたたむ',
     showEnglish: '英語で読む',

@@ -21,6 +21,8 @@ export const SEASON_WORKS_QUERY = `
     }
   }`;
 
+// `roleOther` is declared non-null but is null for a standard role such as 監督, which turns the whole node
+// into null with an error. It is therefore selected in a second list, whose null nodes lose nothing.
 export const WORK_DETAIL_QUERY = `
   query WorkDetail($annictIds: [Int!]) {
     searchWorks(annictIds: $annictIds, first: 1, ${BY_WATCHERS}) {
@@ -28,7 +30,8 @@ export const WORK_DETAIL_QUERY = `
         ${WORK_FIELDS} officialSiteUrl twitterUsername wikipediaUrl
         episodes(first: 3000, ${BY_SORT_NUMBER}) { nodes { number numberText title } }
         casts(first: 2000, ${BY_SORT_NUMBER}) { nodes { name character { name } } }
-        staffs(first: 200, ${BY_SORT_NUMBER}) { nodes { name roleText roleOther } }
+        staffs(first: 200, ${BY_SORT_NUMBER}) { nodes { annictId name roleText } }
+        otherRoles: staffs(first: 200, ${BY_SORT_NUMBER}) { nodes { annictId roleOther } }
       }
     }
   }`;

@@ -16,12 +16,21 @@ function createNodeListSchema<Node>(nodeSchema: z.ZodType<Node>) {
     .transform((connection) => (connection?.nodes ?? []).filter((node) => node !== null));
 }
 
-function createResponseSchema<Work>(workSchema: z.ZodType<Work>) {
+/** graphql-ruby omits `path` from this error in some versions, so the message also identifies it. */
+const otherRoleErrorSchema = z.union([
+  z.object({ path: z.array(z.unknown()).refine((path) => path.at(-1) === 'roleOther') }),
+  z.object({ message: z.string().includes('non-nullable field Staff.roleOther') }),
+]);
+
+function createResponseSchema<Work>(
+  workSchema: z.ZodType<Work>,
+  toleratedErrorSchema: z.ZodType = z.never(),
+) {
   const pageInfoSchema = z.object({ hasNextPage: z.boolean(), endCursor: z.string().nullable() });
   return z
     .object({
       // GraphQL reports a failure with status 200, possibly beside partial data.
-      errors: z.array(z.unknown()).max(0).nullish(),
+      errors: z.array(toleratedErrorSchema).nullish(),
       data: z.object({
         searchWorks: z.object({ nodes: z.array(workSchema.nullable()), pageInfo: pageInfoSchema.optional() }),
       }),
@@ -50,14 +59,15 @@ const workDetailSchema = workSchema.extend({
   casts: createNodeListSchema(
     z.object({ name: textSchema, character: z.object({ name: textSchema }).nullish() }),
   ),
-  staffs: createNodeListSchema(z.object({ name: textSchema, roleText: textSchema, roleOther: textSchema })),
+  staffs: createNodeListSchema(z.object({ annictId: z.int(), name: textSchema, roleText: textSchema })),
+  otherRoles: createNodeListSchema(z.object({ annictId: z.int(), roleOther: textSchema })),
 });
 
 export const worksResponseSchema = createResponseSchema(workSchema);
 export const workNamesResponseSchema = createResponseSchema(
   workSchema.extend({ titleKana: textSchema, twitterHashtag: textSchema }),
 );
-export const workDetailResponseSchema = createResponseSchema(workDetailSchema);
+export const workDetailResponseSchema = createResponseSchema(workDetailSchema, otherRoleErrorSchema);
 
 export type AnnictWork = z.infer<typeof workSchema>;
 export type AnnictWorkDetail = z.infer<typeof workDetailSchema>;

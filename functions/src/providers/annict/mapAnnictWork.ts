@@ -27,6 +27,7 @@ function mapEpisodes(episodes: AnnictWorkDetail['episodes']): EpisodeTitle[] {
 }
 
 export function mapAnnictWorkDetail(work: AnnictWorkDetail): JapaneseDetail {
+  const otherRolesById = new Map(work.otherRoles.map(({ annictId, roleOther }) => [annictId, roleOther]));
   return {
     officialSiteUrl: parseOfficialSiteUrl(work.officialSiteUrl),
     xUrl: createXUrl(work.twitterUsername),
@@ -37,10 +38,10 @@ export function mapAnnictWorkDetail(work: AnnictWorkDetail): JapaneseDetail {
       .map(({ name, character }) => ({ kind: 'cast', name, role: '', character: character?.name || null })),
     staff: work.staffs
       .filter(({ name }) => name)
-      .map(({ name, roleText, roleOther }) => ({
+      .map(({ annictId, name, roleText }) => ({
         kind: 'staff',
         name,
-        role: (roleText === OTHER_ROLE && roleOther) || roleText,
+        role: (roleText === OTHER_ROLE && otherRolesById.get(annictId)) || roleText,
         character: null,
       })),
   };

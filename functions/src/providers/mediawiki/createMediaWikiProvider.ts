@@ -5,7 +5,7 @@ import { httpUrlSchema } from '@mitacho/core/primitives';
 import type { ProviderConfig } from '../../config';
 import { createProviderClient } from '../createProviderClient';
 import type { EncyclopediaProvider } from '../EncyclopediaProvider';
-import { extractPlot } from './extractPlot';
+import { extractPlot, extractSectionPlots } from './extractPlot';
 
 // The API cannot select a section, so the query asks for the whole article.
 const EXTRACT_QUERY = {
@@ -50,7 +50,14 @@ export function createMediaWikiProvider(config: ProviderConfig): EncyclopediaPro
       const isDisambiguation = page?.pageprops?.disambiguation !== undefined;
       if (!page?.extract || !page.fullurl || isSectionRedirect || isDisambiguation) return null;
       const text = extractPlot(page.extract);
-      return text ? { text, articleTitle: page.title, articleUrl: page.fullurl } : null;
+      return text
+        ? {
+            text,
+            sectionPlots: extractSectionPlots(page.extract),
+            articleTitle: page.title,
+            articleUrl: page.fullurl,
+          }
+        : null;
     },
   };
 }

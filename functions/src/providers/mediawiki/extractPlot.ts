@@ -6,14 +6,17 @@ interface Section {
   level: number;
   heading: string;
   paragraphs: string[];
+  parent: Section | undefined;
 }
 
 function splitSections(extract: string): Section[] {
   const sections: Section[] = [];
   for (const line of extract.split('\n').map((text) => text.trim())) {
     const [, marker, heading = ''] = /^(={2,6})([^=].*)\1$/.exec(line) ?? [];
-    if (marker) sections.push({ level: marker.length, heading: heading.trim(), paragraphs: [] });
-    else if (line) sections.at(-1)?.paragraphs.push(line);
+    if (marker) {
+      const parent = sections.filter(({ level }) => level < marker.length).at(-1);
+      sections.push({ level: marker.length, heading: heading.trim(), paragraphs: [], parent });
+    } else if (line) sections.at(-1)?.paragraphs.push(line);
   }
   return sections;
 }
@@ -52,4 +55,18 @@ export function extractPlot(extract: string): string | null {
     .map((section) => getSectionText(sections, section))
     .find(Boolean);
   return text ? truncateAtSentence(text) : null;
+}
+
+function isWithinPlot(section: Section | undefined): boolean {
+  return section !== undefined && (isCompoundPlotHeading(section.heading) || isWithinPlot(section.parent));
+}
+
+/** Returns each subsection of a plot section, and each plot subsection under the heading of its parent. */
+export function extractSectionPlots(extract: string): { heading: string; text: string }[] {
+  const sections = splitSections(extract);
+  return sections.filter(isWithinPlot).flatMap((section) => {
+    const heading = isWithinPlot(section.parent) ? section.heading : section.parent?.heading;
+    const text = truncateAtSentence(getSectionText(sections, section));
+    return heading && text ? [{ heading, text }] : [];
+  });
 }

@@ -65,7 +65,14 @@ export const animeCacheSchema = z.object({
   /** Computed and stored by the phone. Keys of another shape are dropped without their record. */
   titleKeys: titleKeysSchema.optional().catch(undefined),
   /** The encyclopedia article that `synopsisJa` is an excerpt of. */
-  synopsisSource: z.object({ title: z.string(), url: httpUrlSchema }).optional(),
+  synopsisSource: z
+    .object({
+      title: z.string(),
+      url: httpUrlSchema,
+      /** Whose story the excerpt tells. Release 1.0 did not check, so an absent value counts as `series`. */
+      scope: z.enum(['title', 'series']).optional(),
+    })
+    .optional(),
 });
 
 export type AnimeCache = z.infer<typeof animeCacheSchema>;

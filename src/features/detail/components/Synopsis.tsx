@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,24 +16,26 @@ const COLLAPSED_LINE_COUNT = 6;
 /** The character counts that exceed the collapsed lines on every phone. */
 const LONG_TEXT_LENGTH = { ja: 200, en: 420 };
 
-export function Synopsis({ anime: { synopsisJa, synopsisEn, synopsisSource } }: { anime: AnimeCache }) {
+interface SynopsisTextProps {
+  text: string;
+  language: 'ja' | 'en';
+  label?: string;
+  source?: AnimeCache['synopsisSource'];
+  action?: ReactNode;
+}
+
+function SynopsisText({ text, language, label, source, action }: SynopsisTextProps) {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const [isExpanded, setIsExpanded] = useState(false);
-  const [isEnglishSelected, setIsEnglishSelected] = useState(false);
-  const language = !synopsisJa || (isEnglishSelected && synopsisEn) ? 'en' : 'ja';
-  const text = (language === 'ja' ? synopsisJa : synopsisEn) ?? '';
   const isCollapsible = !isWide && text.length > LONG_TEXT_LENGTH[language];
   return (
     <View>
-      {!synopsisJa && (
-        <View style={styles.note}>
-          <Icon name="language-outline" size={15} color="warning" />
-          <AppText variant="caption" color="warning" style={styles.noteText}>
-            {t('detail.synopsis.untranslated')}
-          </AppText>
-        </View>
-      )}
+      {label ? (
+        <AppText variant="label" style={styles.label}>
+          {label}
+        </AppText>
+      ) : null}
       <AppText
         color="bodyText"
         numberOfLines={isCollapsible && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
@@ -49,22 +51,12 @@ export function Synopsis({ anime: { synopsisJa, synopsisEn, synopsisSource } }: 
             onPress={() => setIsExpanded(!isExpanded)}
           />
         )}
-        {synopsisJa && synopsisEn ? (
-          <Button
-            variant="text"
-            icon="language-outline"
-            label={t(language === 'ja' ? 'detail.synopsis.showEnglish' : 'detail.synopsis.showJapanese')}
-            onPress={() => setIsEnglishSelected(language === 'ja')}
-          />
-        ) : null}
+        {action}
       </View>
-      {language === 'ja' && synopsisSource && (
+      {source && (
         <View style={styles.row}>
           <View style={styles.source}>
-            <ExternalLink
-              url={synopsisSource.url}
-              label={t('detail.synopsis.source', { title: synopsisSource.title })}
-            />
+            <ExternalLink url={source.url} label={t('detail.synopsis.source', { title: source.title })} />
           </View>
           <ExternalLink url={LICENCE_URL} label={t('detail.synopsis.licence')} />
         </View>
@@ -73,7 +65,52 @@ export function Synopsis({ anime: { synopsisJa, synopsisEn, synopsisSource } }: 
   );
 }
 
+export function Synopsis({ anime: { synopsisJa, synopsisEn, synopsisSource } }: { anime: AnimeCache }) {
+  const { t } = useTranslation();
+  const [isEnglishSelected, setIsEnglishSelected] = useState(false);
+  const english = { language: 'en', text: synopsisEn ?? '' } as const;
+
+  if (!synopsisJa)
+    return (
+      <View>
+        <View style={styles.note}>
+          <Icon name="language-outline" size={15} color="warning" />
+          <AppText variant="caption" color="warning" style={styles.noteText}>
+            {t('detail.synopsis.untranslated')}
+          </AppText>
+        </View>
+        <SynopsisText {...english} />
+      </View>
+    );
+
+  const japanese = { language: 'ja', text: synopsisJa, source: synopsisSource } as const;
+  if (synopsisSource && synopsisSource.scope !== 'title')
+    return (
+      <View style={styles.stories}>
+        <SynopsisText {...japanese} label={t('detail.synopsis.seriesStory')} />
+        {synopsisEn ? <SynopsisText {...english} label={t('detail.synopsis.titleStory')} /> : null}
+      </View>
+    );
+
+  if (!synopsisEn) return <SynopsisText {...japanese} />;
+  return (
+    <SynopsisText
+      {...(isEnglishSelected ? english : japanese)}
+      action={
+        <Button
+          variant="text"
+          icon="language-outline"
+          label={t(isEnglishSelected ? 'detail.synopsis.showJapanese' : 'detail.synopsis.showEnglish')}
+          onPress={() => setIsEnglishSelected(!isEnglishSelected)}
+        />
+      }
+    />
+  );
+}
+
 const styles = StyleSheet.create({
+  stories: { gap: spacing.md },
+  label: { marginBottom: spacing.xs },
   note: { flexDirection: 'row', alignItems: 'center', gap: 6, marginBottom: spacing.sm },
   noteText: { flex: 1 },
   row: { flexDirection: 'row', columnGap: spacing.md },

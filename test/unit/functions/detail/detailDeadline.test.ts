@@ -40,6 +40,7 @@ it('answers within 8 seconds without a slow source, and caches its late response
   installFakeTimers();
   const excerpt = {
     text: '遅れた要約。',
+    sectionPlots: [],
     articleTitle: '星の旅',
     articleUrl: 'https://encyclopedia.invalid/1',
   };

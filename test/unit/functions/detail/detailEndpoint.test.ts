@@ -26,7 +26,7 @@ it("puts Japanese first in every section and keeps the catalogue's air dates", a
     anime: {
       synopsisJa: '少女が旅に出る。',
       synopsisEn: 'A journey begins.',
-      synopsisSource: { title: '星の旅', url: 'https://encyclopedia.invalid/wiki/1' },
+      synopsisSource: { title: '星の旅', url: 'https://encyclopedia.invalid/wiki/1', scope: 'title' },
       officialSiteUrl: 'https://hoshi.example/',
       xUrl: 'https://x.com/hoshi_pr',
     },
@@ -87,7 +87,7 @@ it.each<[Resource[], DetailSection[], DetailSection[]]>([
   [['characters', 'staff'], [], []],
   [['WorkDetail'], [], ['episodes', 'cast', 'staff']],
   [['db.php'], [], ['episodes', 'themeSongs']],
-  [['full'], ['relations'], ['themeSongs']],
+  [['full'], ['relations'], ['synopsis', 'themeSongs']],
   [['WorkDetail', 'characters', 'db.php'], ['cast'], ['episodes', 'staff', 'themeSongs']],
 ])(
   'isolates a failure of %j and requests only that again',

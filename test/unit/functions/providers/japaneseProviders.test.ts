@@ -1,4 +1,10 @@
-import { ANIME_ID, buildWorksResponse, COMMUNITY_WORK, PROVIDER_BODIES } from './providerBodies';
+import {
+  ANIME_ID,
+  buildWorksResponse,
+  COMMUNITY_ID,
+  COMMUNITY_WORK,
+  PROVIDER_BODIES,
+} from './providerBodies';
 import { extractPlot, MAX_EXCERPT_LENGTH } from '../../../../functions/src/providers/mediawiki/extractPlot';
 import {
   parseArticleTitle,
@@ -32,6 +38,22 @@ describe('community adapter', () => {
     expect(requests[1]?.request.body).toMatchObject({
       variables: { seasons: ['2023-autumn'], after: 'next' },
     });
+  });
+
+  it('keeps standard and other staff roles, and tolerates errors only for roleOther', async () => {
+    const { sources, responders } = await startDetailBackend();
+    const getDetailWithError = (field: string) => {
+      const errors = [
+        { message: 'Failed', path: ['searchWorks', 'nodes', 0, 'otherRoles', 'nodes', 0, field] },
+      ];
+      responders.WorkDetail = (response) => response.json({ ...PROVIDER_BODIES.WorkDetail, errors });
+      return sources.communityProvider?.getWorkDetail(COMMUNITY_ID);
+    };
+    expect((await getDetailWithError('roleOther'))?.staff.map(({ role }) => role)).toEqual([
+      '監督',
+      '色彩設計',
+    ]);
+    await expect(getDetailWithError('annictId')).rejects.toMatchObject({ kind: 'invalid-response' });
   });
 
   it('rejects a response with status 200 that has errors', async () => {

@@ -61,10 +61,11 @@ export const COMMUNITY_WORK = {
   casts: { nodes: [{ name: '青木花', character: { name: 'ミラ' } }] },
   staffs: {
     nodes: [
-      { name: '山田一', roleText: '監督', roleOther: '' },
-      { name: '川野二', roleText: 'その他', roleOther: '色彩設計' },
+      { annictId: 1, name: '山田一', roleText: '監督' },
+      { annictId: 2, name: '川野二', roleText: 'その他' },
     ],
   },
+  otherRoles: { nodes: [null, { annictId: 2, roleOther: '色彩設計' }] },
 };
 
 const CALENDAR_TITLE_XML = `<?xml version="1.0" encoding="UTF-8"?>
@@ -113,7 +114,10 @@ export const PROVIDER_BODIES = {
   },
   WorkNames: buildWorksResponse([COMMUNITY_WORK]),
   SeasonWorks: buildWorksResponse([COMMUNITY_WORK]),
-  WorkDetail: buildWorksResponse([COMMUNITY_WORK]),
+  WorkDetail: {
+    ...buildWorksResponse([COMMUNITY_WORK]),
+    errors: [{ message: 'Cannot return null for non-nullable field Staff.roleOther' }],
+  },
   'db.php': CALENDAR_TITLE_XML,
   'api.php': {
     query: {
