@@ -11,14 +11,21 @@ import { SCREEN_KEYBOARD_BEHAVIOR } from './keyboard';
 
 interface ScreenProps {
   title: string;
-  /** A sub-page has a back button and a narrower column. */
+  /** A sub-page has a back button and, unless `isFullWidth` is set, a narrower column. */
   isSubPage?: boolean;
+  isFullWidth?: boolean;
   headerActions?: ReactNode;
   children: ReactNode;
 }
 
 /** Safe areas, a header and a centred column. The children supply their own gutter. */
-export function Screen({ title, isSubPage = false, headerActions, children }: ScreenProps) {
+export function Screen({
+  title,
+  isSubPage = false,
+  isFullWidth = !isSubPage,
+  headerActions,
+  children,
+}: ScreenProps) {
   const { top, left, right } = useSafeAreaInsets();
   const { isWide } = useLayout();
   return (
@@ -27,7 +34,7 @@ export function Screen({ title, isSubPage = false, headerActions, children }: Sc
       role="main"
       style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
-      <View style={[styles.column, isSubPage && styles.textColumn]}>
+      <View style={[styles.column, !isFullWidth && styles.textColumn]}>
         <View style={[styles.header, isWide && styles.wideHeader]}>
           {isSubPage && <BackButton />}
           <AppText

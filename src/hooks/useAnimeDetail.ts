@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { type CachedDetail, readCachedDetail } from '@/storage/detailCache';
 import { getDetail } from '@/store/detail/detailApi';
 import { listIncompleteSections } from '@/store/detail/detailSections';
+import { canGainEpisodes } from '@mitacho/core/catalogue/animeDetail';
 import { DAY_MS, isExpired } from '@mitacho/core/duration';
 
 import { useOnlineQuery } from './useOnlineQuery';
@@ -12,7 +13,15 @@ import { useServices } from './useServices';
 const DETAIL_MAX_AGE_MS = 7 * DAY_MS;
 
 function isCurrent({ receivedAt, detail }: CachedDetail): boolean {
-  return !isExpired(receivedAt, DETAIL_MAX_AGE_MS, Date.now()) && listIncompleteSections(detail).length === 0;
+  const { anime, episodes } = detail;
+  // A copy that release 1.0 cached has no `airingStatus`.
+  const isGrowing = anime.airingStatus
+    ? canGainEpisodes(anime, Date.now())
+    : episodes.length < (anime.episodesTotal ?? Infinity);
+  return (
+    !isExpired(receivedAt, isGrowing ? DAY_MS : DETAIL_MAX_AGE_MS, Date.now()) &&
+    listIncompleteSections(detail).length === 0
+  );
 }
 
 /** Returns the cached copy as soon as it is read, and requests a new one when it is old or incomplete. */
@@ -36,7 +45,9 @@ export function useAnimeDetail(animeId: number, { isCacheOnly = false } = {}) {
     receivedAt: cacheRead?.copy?.receivedAt,
     /** Undefined while the cache is being read, and when its copy is current. */
     requestState: cacheRead?.needsRequest ? state : undefined,
-    retry,
+    /** Requests a new copy, even when the cached one is current. */
+    retry: () =>
+      cacheRead?.needsRequest === false ? setCacheRead({ ...cacheRead, needsRequest: true }) : retry(),
   };
 }
 

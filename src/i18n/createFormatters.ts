@@ -11,6 +11,7 @@ const DATE_FORMATS = {
   day: { year: 'numeric', month: 'short', day: 'numeric' },
   dayOfYear: { month: 'short', day: 'numeric' },
   weekday: { weekday: 'long' },
+  shortWeekday: { weekday: 'short' },
   minute: { year: 'numeric', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -36,6 +37,7 @@ export function createFormatters(t: TFunction, language: string) {
     /** `weekday` is 0 for Monday, which was the first day of 2024. */
     formatWeekdayName: (weekday: number) =>
       formatCalendarDate({ year: 2024, month: 1, day: 1 + weekday }, 'weekday'),
+    formatShortWeekday: (date: Required<PartialDate>) => formatCalendarDate(date, 'shortWeekday'),
     formatGenre: ({ id, name }: NamedResource) =>
       language === 'ja' ? (JAPANESE_GENRE_NAMES[id] ?? name) : name,
     formatStudio: ({ name, nameJa }: NamedResource) => (language === 'ja' ? (nameJa ?? name) : name),

@@ -21,8 +21,11 @@ import {
   type SearchRequest,
   type SearchResponse,
   searchResponseSchema,
+  type SeasonResponse,
+  seasonResponseSchema,
 } from '@mitacho/core/catalogue/catalogueApi';
 import { parseLeniently } from '@mitacho/core/catalogue/parseLeniently';
+import type { YearSeason } from '@mitacho/core/catalogue/season';
 import {
   type TitleListManifest,
   titleListManifestSchema,
@@ -128,6 +131,7 @@ export interface AnimeApi {
   searchAnime: (request: SearchRequest, options?: RequestOptions) => Promise<SearchResponse>;
   getSearchFacets: (options?: RequestOptions) => Promise<SearchFacets>;
   getPopularAnime: (options?: RequestOptions) => Promise<PopularAnime>;
+  getSeason: (yearSeason: YearSeason, options?: RequestOptions) => Promise<SeasonResponse>;
   getTitleListManifest: (options?: RequestOptions) => Promise<TitleListManifest>;
   getTitlePage: (version: string, pageIndex: number, options?: RequestOptions) => Promise<TitlePage>;
   getTitleChanges: (date: string, options?: RequestOptions) => Promise<TitlePage>;
@@ -165,6 +169,13 @@ export function createAnimeApi({ coverUrl, ...connection }: ApiConnection & { co
         purpose: 'popularAnime',
         path: '/popular-anime',
         schema: popularAnimeSchema,
+      }),
+    getSeason: ({ year, season }, options) =>
+      sendRequest({
+        ...options,
+        purpose: 'season',
+        path: `/season/${year}/${season}`,
+        schema: seasonResponseSchema,
       }),
     getTitleListManifest: (options) =>
       sendRequest({

@@ -5,6 +5,7 @@ export type RequestPurpose =
   | 'search'
   | 'searchFacets'
   | 'popularAnime'
+  | 'season'
   | 'metadata'
   | 'cover'
   | 'detail'

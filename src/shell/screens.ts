@@ -5,6 +5,7 @@ export { default as HistoryScreen } from '@/features/history/screens/HistoryScre
 export { default as PrivacyScreen } from '@/features/privacy/screens/PrivacyScreen';
 export { default as ScheduleScreen } from '@/features/schedule/screens/ScheduleScreen';
 export { default as SearchScreen } from '@/features/search/screens/SearchScreen';
+export { default as SeasonScreen } from '@/features/season/screens/SeasonScreen';
 export { default as SettingsScreen } from '@/features/settings/screens/SettingsScreen';
 export { default as StatsScreen } from '@/features/stats/screens/StatsScreen';
 export { default as StatsTitlesScreen } from '@/features/stats/screens/StatsTitlesScreen';

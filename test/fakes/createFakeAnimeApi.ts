@@ -30,6 +30,12 @@ export function createFakeAnimeApi(catalogue: readonly AnimeCache[] = []): Anime
     },
     getSearchFacets: () => Promise.resolve({ genres: [], studios: [], years: [] }),
     getPopularAnime: () => Promise.resolve({ thisSeason: [], allTime: [] }),
+    getSeason: ({ year, season }) =>
+      Promise.resolve({
+        results: catalogue
+          .filter((anime) => anime.year === year && anime.season === season)
+          .map((anime) => ({ prequelIds: [], ...anime })),
+      }),
     getTitleListManifest: () =>
       Promise.resolve({
         version: '1',

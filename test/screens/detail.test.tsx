@@ -1,9 +1,11 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import type { AnimeApi } from '@/services/animeApi';
 import { ApiError } from '@/services/animeApi';
 import { writeCachedDetail } from '@/storage/detailCache';
 import { selectEntry } from '@/store/library/librarySelectors';
+import type { AnimeDetail } from '@mitacho/core/catalogue/animeDetail';
 import { DAY_MS } from '@mitacho/core/duration';
 import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
@@ -25,6 +27,7 @@ const DETAIL = buildDetail(ANIME, { episodes: buildEpisodes(1, 12), credits: bui
 interface DetailOptions {
   loadDetail?: AnimeApi['getDetail'];
   cacheAgeMs?: number;
+  cachedDetail?: AnimeDetail;
   isOnline?: boolean;
   entry?: Partial<LibraryEntry>;
 }
@@ -32,6 +35,7 @@ interface DetailOptions {
 async function renderDetail({
   loadDetail = () => Promise.resolve(DETAIL),
   cacheAgeMs,
+  cachedDetail = DETAIL,
   isOnline = true,
   entry,
 }: DetailOptions = {}) {
@@ -42,7 +46,7 @@ async function renderDetail({
   if (cacheAgeMs)
     await writeCachedDetail(storage, {
       receivedAt: new Date(Date.now() - cacheAgeMs).toISOString(),
-      detail: DETAIL,
+      detail: cachedDetail,
     });
   const { store } = await renderApp({
     path: '/anime/1',
@@ -182,4 +186,52 @@ it.each([
 it.each(['abc', '0', '1e3', '99999999999'])('shows "Page not found" for the id %s', async (id) => {
   await renderApp({ path: `/anime/${id}` });
   expect(await screen.findByText('Page not found')).toBeOnTheScreen();
+});
+
+it('names the degraded sections and retries them', async () => {
+  const { getDetail } = await renderDetail({
+    loadDetail: () =>
+      Promise.resolve(buildDetail({ ...ANIME, synopsisJa: null }, { degradedSections: ['synopsis'] })),
+  });
+  expect(await screen.findByText('May be incomplete: Synopsis')).toBeOnTheScreen();
+  getDetail.mockResolvedValue(DETAIL);
+  await pressButton('Try again');
+  expect(await screen.findByText('日本語のあらすじ')).toBeOnTheScreen();
+  expect(screen.queryByText(/May be incomplete/)).toBeNull();
+});
+
+it.each([
+  ['an airing title', { ...DETAIL, anime: { ...ANIME, airingStatus: 'airing' as const } }],
+  ['a partial list that release 1.0 cached', { ...DETAIL, episodes: buildEpisodes(1, 3) }],
+])('refreshes %s after a day', async (_name, cachedDetail) => {
+  const { getDetail } = await renderDetail({ cachedDetail, cacheAgeMs: 1.1 * DAY_MS });
+  expect(getDetail).toHaveBeenCalledTimes(1);
+});
+
+it('refreshes a current copy on each pull', async () => {
+  const { getDetail } = await renderDetail({ cacheAgeMs: 1.1 * DAY_MS });
+  expect(getDetail).not.toHaveBeenCalled();
+  for (const callCount of [1, 2]) {
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(true);
+    await advanceTime(100);
+    expect(getDetail).toHaveBeenCalledTimes(callCount);
+    expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false);
+  }
+});
+
+it('reads episodes and credits in English, and stores the choice', async () => {
+  const detail: AnimeDetail = {
+    ...DETAIL,
+    episodes: [
+      { animeId: 1, number: 1, title: '旅立ち', titleEn: 'Departure', airedAt: null, isFiller: true },
+    ],
+    creditsEn: [{ animeId: 1, kind: 'cast', name: 'Aoki Hana', role: 'Main', character: 'Mira' }],
+  };
+  const { store } = await renderDetail({ loadDetail: () => Promise.resolve(detail) });
+  expect(await screen.findByTestId('detail-episode-1')).toHaveTextContent(/旅立ちFiller/);
+  await pressButton('Read in English');
+  for (const text of ['English synopsis', 'Departure', 'Aoki Hana'])
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  expect(store.getState().settings.detailLanguage).toBe('en');
 });

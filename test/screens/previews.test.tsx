@@ -30,12 +30,12 @@ const findPreview: AnimeApi['getPreview'] = (request) =>
     }),
   });
 
-async function renderSongs(getPreview = jest.fn(findPreview)) {
+async function renderSongs(getPreview = jest.fn(findPreview), detail = DETAIL) {
   const audio = createFakeAudio();
   const networkMonitor = createFakeNetworkMonitor();
   const fakeApi = createFakeAnimeApi([buildAnime(2)]);
   const getDetail = (animeId: number) =>
-    animeId === 1 ? Promise.resolve(DETAIL) : fakeApi.getDetail(animeId);
+    animeId === 1 ? Promise.resolve(detail) : fakeApi.getDetail(animeId);
   await renderApp({
     path: '/anime/1',
     services: { audio, networkMonitor, animeApi: { ...fakeApi, getDetail, getPreview } },
@@ -122,4 +122,16 @@ it('shows "Busy, retrying…" during the backoff, and does not start playing aft
   act(() => networkMonitor.setOnline(true));
   await advanceTime(0);
   expect(audio.getPlayingUrls()).toEqual([]);
+});
+
+it.each([
+  [7, []],
+  [1, [getPreviewUrl(1)]],
+])('closing the list of all songs while song %i plays leaves %j playing', async (order, expectedUrls) => {
+  const { audio } = await renderSongs(undefined, { ...DETAIL, themeSongs: buildSongs(1, 9) });
+  await pressButton('Theme songs: Show all 9');
+  await pressButton(`Play Song ${order}`);
+  expect(audio.getPlayingUrls()).toEqual([getPreviewUrl(order)]);
+  await pressButton('Close');
+  expect(audio.getPlayingUrls()).toEqual(expectedUrls);
 });

@@ -9,6 +9,8 @@ export const settingsSchema = z.object({
   storageMode: z.enum(['local', 'cloud']),
   titleLang: z.enum(TITLE_LANGUAGES),
   appLanguage: z.enum(APP_LANGUAGE_SETTINGS),
+  /** The language of synopses, episode titles and credits. Japanese when absent. */
+  detailLanguage: z.enum(['ja', 'en']).optional(),
   lastSyncAt: timestampSchema.nullable(),
   syncState: z.enum(['idle', 'pending', 'error']),
 });

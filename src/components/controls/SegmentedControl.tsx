@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 interface SegmentedControlProps<Value extends string> {
   label: string;
   options: readonly { value: Value; label: string }[];
-  value: Value;
+  value: Value | undefined;
   onChange: (value: Value) => void;
 }
 

@@ -1,7 +1,15 @@
 export const detail = {
   episodeLength: '{{minutes}} min',
   editEntry: 'Score, dates and more',
-  links: { officialSite: 'Official site', x: 'X', failed: 'The link could not be opened' },
+  source: 'Source: {{source}}',
+  listSeparator: ', ',
+  streaming: { title: 'Where to watch', hint: 'Streaming availability differs by country.' },
+  links: {
+    trailer: 'Trailer',
+    officialSite: 'Official site',
+    x: 'X',
+    failed: 'The link could not be opened',
+  },
   status: {
     loadFailed: 'The details could not be loaded',
     refreshFailed: 'The details could not be updated',
@@ -10,6 +18,11 @@ export const detail = {
     lastUpdated: 'Saved copy, last updated {{date}}',
     notFound: 'This title is not in the catalogue',
     notFoundHint: 'It may have been removed or merged with another title.',
+    degraded: 'A source did not answer',
+    degradedHint: 'May be incomplete: {{sections}}',
+    unannounced: 'Not announced yet: {{sections}}',
+    checkedAt: 'Checked {{date}}',
+    refresh: 'Refresh',
     sectionFailed: 'This section could not be loaded',
   },
   sections: {
@@ -41,6 +54,8 @@ export const detail = {
     watchedOn: 'Watched {{date}}',
     untitled: 'Episode {{number}}',
     next: 'Next',
+    filler: 'Filler',
+    recap: 'Recap',
     hint: 'Tap an episode to mark everything up to it as watched.',
     range: 'Range',
     previousRange: 'Earlier episodes',

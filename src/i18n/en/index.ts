@@ -8,6 +8,7 @@ import { library } from './library';
 import { privacy } from './privacy';
 import { schedule } from './schedule';
 import { search } from './search';
+import { season } from './season';
 import { settings } from './settings';
 import { stats } from './stats';
 import { storage } from './storage';
@@ -25,6 +26,7 @@ export const en = {
   privacy,
   schedule,
   search,
+  season,
   settings,
   stats,
   storage,

@@ -71,6 +71,7 @@ export const privacy = {
       search: 'Search',
       searchFacets: 'Filter choices',
       popularAnime: 'Popular titles',
+      season: 'Season chart',
       metadata: 'Names and genres',
       cover: 'Covers',
       detail: 'Title details',

@@ -4,7 +4,10 @@ import type { Translation } from '../Translation';
 export const detail: Translation<typeof english> = {
   episodeLength: '{{minutes}}分',
   editEntry: '評価・日付などを編集',
-  links: { officialSite: '公式サイト', x: '公式X', failed: 'リンクを開けませんでした' },
+  source: '原作：{{source}}',
+  listSeparator: '・',
+  streaming: { title: '放送・配信', hint: '配信状況は国や地域によって異なります。' },
+  links: { trailer: 'PV', officialSite: '公式サイト', x: '公式X', failed: 'リンクを開けませんでした' },
   status: {
     loadFailed: '作品情報を読み込めませんでした',
     refreshFailed: '作品情報を更新できませんでした',
@@ -13,6 +16,11 @@ export const detail: Translation<typeof english> = {
     lastUpdated: '保存済みの情報です（最終更新：{{date}}）',
     notFound: 'この作品は見つかりませんでした',
     notFoundHint: '削除されたか、ほかの作品に統合された可能性があります。',
+    degraded: '一部の情報を取得できませんでした',
+    degradedHint: '対象：{{sections}}',
+    unannounced: '{{sections}}はまだ発表されていません。',
+    checkedAt: '最終確認：{{date}}',
+    refresh: '更新',
     sectionFailed: 'この項目を読み込めませんでした',
   },
   sections: {
@@ -44,6 +52,8 @@ export const detail: Translation<typeof english> = {
     watchedOn: '{{date}}に視聴',
     untitled: '第{{number}}話',
     next: '次に観る',
+    filler: 'アニメオリジナル',
+    recap: '総集編',
     hint: 'タップすると、その話までを視聴済みにします。',
     range: '範囲',
     previousRange: '前の範囲',

@@ -72,6 +72,7 @@ export const privacy: Translation<typeof english> = {
       search: '検索',
       searchFacets: '絞り込みの選択肢',
       popularAnime: '人気作品',
+      season: 'シーズン一覧',
       metadata: '作品名・ジャンル',
       cover: '作品画像',
       detail: '作品詳細',

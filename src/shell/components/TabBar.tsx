@@ -1,6 +1,6 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppLogo } from '@/components/AppLogo';
 import { AppText } from '@/components/AppText';
@@ -17,15 +17,22 @@ import {
   spacing,
 } from '@/theme';
 
-import { TABS } from '../tabs';
+import { type Tab, TABS } from '../tabs';
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+interface TabBarProps {
+  /** Undefined above a sub-page. */
+  activeRouteName?: string;
+  onSelect: (tab: Tab) => void;
+}
+
+export function TabBar({ activeRouteName, onSelect }: TabBarProps) {
+  const insets = useSafeAreaInsets();
   const { t } = useTranslation();
   const { hasTopNavigation } = useLayout();
 
-  const tabs = TABS.map(({ routeName, labelKey, icon }) => {
-    const route = state.routes.find(({ name }) => name === routeName);
-    const isActive = route === state.routes[state.index];
+  const tabs = TABS.map((tab) => {
+    const { routeName, labelKey, icon } = tab;
+    const isActive = routeName === activeRouteName;
     const activeColor = hasTopNavigation ? 'onAccent' : 'accentText';
     const color = isActive ? activeColor : 'secondaryText';
     return (
@@ -33,12 +40,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         key={routeName}
         role="tab"
         aria-selected={isActive}
-        testID={`tab-${labelKey}`}
+        testID={activeRouteName && `tab-${labelKey}`}
         style={hasTopNavigation ? [styles.topTab, isActive && styles.activeTopTab] : styles.bottomTab}
-        onPress={() => {
-          navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
-          if (!isActive) navigation.navigate(routeName);
-        }}
+        onPress={() => onSelect(tab)}
       >
         <View style={!hasTopNavigation && [styles.iconPill, isActive && styles.activeIconPill]}>
           <Icon name={isActive ? icon : `${icon}-outline`} size={hasTopNavigation ? 17 : 22} color={color} />

@@ -7,8 +7,8 @@ import { WriteFailureBanner } from '@/features/recovery';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { colors } from '@/theme';
 
+import { renderStackScreen } from './SubPageLayout';
 import { BackgroundTasks } from '../components/BackgroundTasks';
-import { renderScreenBoundary } from '../components/InactiveScreenBoundary';
 import { useConnectivity } from '../hooks/useConnectivity';
 import { SheetHost } from '../sheets/SheetHost';
 
@@ -29,7 +29,7 @@ export default function RootLayout() {
         <SheetHost>
           <WriteFailureBanner />
           <Stack
-            screenLayout={renderScreenBoundary}
+            screenLayout={renderStackScreen}
             screenOptions={{
               headerShown: false,
               presentation: PRESENTATION,

@@ -1,4 +1,4 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 
 import { useLayout } from '@/hooks/useLayout';
 
@@ -6,11 +6,25 @@ import { renderScreenBoundary } from '../components/InactiveScreenBoundary';
 import { TabBar } from '../components/TabBar';
 import { TABS } from '../tabs';
 
+function renderTabBar({ state, navigation }: BottomTabBarProps) {
+  const activeRouteName = state.routes[state.index]?.name;
+  return (
+    <TabBar
+      activeRouteName={activeRouteName}
+      onSelect={({ routeName }) => {
+        const route = state.routes.find(({ name }) => name === routeName);
+        navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
+        if (routeName !== activeRouteName) navigation.navigate(routeName);
+      }}
+    />
+  );
+}
+
 export default function TabLayout() {
   const { hasTopNavigation } = useLayout();
   return (
     <Tabs
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={renderTabBar}
       screenLayout={renderScreenBoundary}
       screenOptions={{ headerShown: false, tabBarPosition: hasTopNavigation ? 'top' : 'bottom' }}
     >

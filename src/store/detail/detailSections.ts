@@ -1,7 +1,25 @@
-import type { AnimeDetail, DetailSection } from '@mitacho/core/catalogue/animeDetail';
+import type { AnimeDetail, Credit, DetailSection } from '@mitacho/core/catalogue/animeDetail';
 
-export function listCredits({ credits }: AnimeDetail, kind: 'cast' | 'staff') {
-  return credits.filter((credit) => credit.kind === kind);
+const CREDIT_KINDS = ['cast', 'staff'] as const;
+
+const filterCredits = (credits: Credit[] | undefined, kind: Credit['kind']) =>
+  credits?.filter((credit) => credit.kind === kind) ?? [];
+
+export function listCredits(
+  { credits, creditsEn }: AnimeDetail,
+  kind: Credit['kind'],
+  prefersEnglish: boolean,
+) {
+  const englishCredits = prefersEnglish ? filterCredits(creditsEn, kind) : [];
+  return englishCredits.length > 0 ? englishCredits : filterCredits(credits, kind);
+}
+
+export function hasBothLanguages({ anime, episodes, creditsEn = [] }: AnimeDetail): boolean {
+  return (
+    Boolean(anime.synopsisJa && anime.synopsisEn) ||
+    creditsEn.length > 0 ||
+    episodes.some(({ title, titleEn }) => titleEn && titleEn !== title)
+  );
 }
 
 /** Returns the sections that a later request can fill or improve. */
@@ -21,18 +39,22 @@ export function mergeDetails(fresh: AnimeDetail, cached: AnimeDetail | undefined
   const { synopsisJa, synopsisEn, synopsisSource } = selectSource('synopsis').anime;
   const failedSections = fresh.failedSections.filter((section) => selectSource(section) === fresh);
   // The links come from the same sources as the sections.
-  const linkFallback = incompleteSections.length > 0 ? cached.anime : fresh.anime;
+  const linkFallback = incompleteSections.length > 0 ? cached : fresh;
   return {
     anime: {
       ...fresh.anime,
       synopsisJa,
       synopsisEn,
       synopsisSource,
-      officialSiteUrl: fresh.anime.officialSiteUrl ?? linkFallback.officialSiteUrl,
-      xUrl: fresh.anime.xUrl ?? linkFallback.xUrl,
+      officialSiteUrl: fresh.anime.officialSiteUrl ?? linkFallback.anime.officialSiteUrl,
+      xUrl: fresh.anime.xUrl ?? linkFallback.anime.xUrl,
     },
     episodes: selectSource('episodes').episodes,
-    credits: [...listCredits(selectSource('cast'), 'cast'), ...listCredits(selectSource('staff'), 'staff')],
+    credits: CREDIT_KINDS.flatMap((kind) => filterCredits(selectSource(kind).credits, kind)),
+    // An outage of the catalogue empties these without marking a section that has Japanese credits.
+    creditsEn: fresh.creditsEn?.length ? fresh.creditsEn : (cached.creditsEn ?? fresh.creditsEn),
+    trailerUrl: fresh.trailerUrl ?? linkFallback.trailerUrl,
+    streamingServices: fresh.streamingServices ?? linkFallback.streamingServices,
     relations: selectSource('relations').relations,
     themeSongs: selectSource('themeSongs').themeSongs,
     failedSections,

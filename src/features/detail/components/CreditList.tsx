@@ -10,6 +10,7 @@ import { createNameKey } from '@mitacho/core/search/searchKey';
 
 import { rowStyles } from './RowList';
 import { TruncatedList } from './TruncatedList';
+import { usePrefersEnglish } from '../hooks/usePrefersEnglish';
 
 const getSearchKey = ({ character, role, name }: Credit) => createNameKey(`${character ?? role} ${name}`);
 
@@ -29,7 +30,8 @@ function renderCredit({ character, role, name }: Credit) {
 
 export function CreditList({ detail, kind }: { detail: AnimeDetail; kind: Credit['kind'] }) {
   const { t } = useTranslation();
-  const credits = useMemo(() => listCredits(detail, kind), [detail, kind]);
+  const prefersEnglish = usePrefersEnglish();
+  const credits = useMemo(() => listCredits(detail, kind, prefersEnglish), [detail, kind, prefersEnglish]);
   return (
     <TruncatedList
       title={t(`detail.sections.${kind}.title`)}

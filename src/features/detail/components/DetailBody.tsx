@@ -2,6 +2,8 @@ import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/controls/Button';
 import { Banner } from '@/components/feedback/Banner';
 import { EmptyState, RequestErrorState } from '@/components/feedback/EmptyState';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
@@ -54,6 +56,27 @@ function Placeholder({ query: { requestState, retry } }: { query: AnimeDetailQue
   return <RequestErrorState title={t('detail.status.loadFailed')} code={requestState.code} onRetry={retry} />;
 }
 
+/** The alternative to the pull gesture, which browsers and screen readers lack. */
+function RefreshLine({ query: { receivedAt, requestState, retry } }: { query: AnimeDetailQuery }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  if (!receivedAt || requestState?.type === 'failed') return null;
+  return (
+    <View style={styles.refreshLine}>
+      <AppText variant="caption" color="secondaryText">
+        {t('detail.status.checkedAt', { date: formatDateTime(receivedAt) })}
+      </AppText>
+      <Button
+        variant="text"
+        icon="refresh"
+        label={t('detail.status.refresh')}
+        isBusy={requestState?.type === 'loading'}
+        onPress={retry}
+      />
+    </View>
+  );
+}
+
 function SectionsSkeleton() {
   return (
     <Skeleton style={styles.skeleton}>
@@ -70,6 +93,7 @@ function SectionsSkeleton() {
 export function DetailBody({ target, query }: { target: EditTarget; query: AnimeDetailQuery }) {
   // The sections render in the background, so that the header responds meanwhile.
   const detail = useDeferredValue(query.detail);
+  const isOnline = useAppSelector(selectIsOnline);
   const placeholder = query.detail ? <SectionsSkeleton /> : <Placeholder query={query} />;
   return (
     <View style={styles.body}>
@@ -79,16 +103,25 @@ export function DetailBody({ target, query }: { target: EditTarget; query: Anime
           target={target}
           detail={detail}
           isRefreshing={query.requestState?.type === 'loading'}
+          showsDegradation={isOnline && query.requestState?.type !== 'failed'}
           onRetry={query.retry}
         />
       ) : (
         placeholder
       )}
+      {detail && isOnline && <RefreshLine query={query} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   body: { gap: spacing.xl, marginTop: spacing.sm },
+  refreshLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+  },
   skeleton: { gap: spacing.md },
 });

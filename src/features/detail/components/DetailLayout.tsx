@@ -1,9 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { Animated, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CoverImage } from '@/components/anime/CoverImage';
 import { SCREEN_KEYBOARD_BEHAVIOR } from '@/components/keyboard';
+import { REFRESH_CONTROL_COLORS } from '@/components/refreshControl';
 import { useLayout } from '@/hooks/useLayout';
 import { colors, contentWidths, radii, spacing, TOAST_CLEARANCE } from '@/theme';
 import type { AnimeCache } from '@mitacho/core/catalogue/anime';
@@ -21,10 +22,21 @@ interface DetailLayoutProps {
   facts: ReactNode;
   actions: ReactNode;
   children: ReactNode;
+  isRefreshing: boolean;
+  onRefresh: () => void;
 }
 
 /** One column on phones. From tablet width, the cover and the actions form a sidebar. */
-export function DetailLayout({ anime, title, titleBlock, facts, actions, children }: DetailLayoutProps) {
+export function DetailLayout({
+  anime,
+  title,
+  titleBlock,
+  facts,
+  actions,
+  children,
+  isRefreshing,
+  onRefresh,
+}: DetailLayoutProps) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const { isWide } = useLayout();
   const [scrollOffset] = useState(() => new Animated.Value(0));
@@ -56,6 +68,15 @@ export function DetailLayout({ anime, title, titleBlock, facts, actions, childre
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onScroll={handleScroll}
+        style={styles.scrollView}
+        refreshControl={
+          <RefreshControl
+            {...REFRESH_CONTROL_COLORS}
+            refreshing={isRefreshing}
+            progressViewOffset={paddingTop}
+            onRefresh={onRefresh}
+          />
+        }
       >
         <Backdrop anime={anime} height={paddingTop + BACKDROP_OVERLAP[isWide ? 'wide' : 'phone']} />
         <View
@@ -90,6 +111,7 @@ export function DetailLayout({ anime, title, titleBlock, facts, actions, childre
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
+  scrollView: { flex: 1 },
   page: {
     width: '100%',
     maxWidth: contentWidths.page,

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array/partition';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,26 +6,46 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/feedback/Banner';
 import { SectionHeading } from '@/components/SectionHeading';
+import { hasBothLanguages } from '@/store/detail/detailSections';
 import type { EditTarget } from '@/store/library/entryEditorSlice';
 import { spacing } from '@/theme';
 import type { AnimeDetail, DetailSection } from '@mitacho/core/catalogue/animeDetail';
 
 import { CreditList } from './CreditList';
 import { EpisodeList } from './EpisodeList';
+import { LanguageButton } from './LanguageButton';
 import { RelatedStrip } from './RelatedStrip';
 import { SongList } from './SongList';
+import { StreamingLinks } from './StreamingLinks';
 import { Synopsis } from './Synopsis';
 
 interface DetailSectionsProps {
   target: EditTarget;
   detail: AnimeDetail;
   isRefreshing: boolean;
+  /** False while another banner reports that the whole copy is outdated. */
+  showsDegradation: boolean;
   onRetry: () => void;
 }
 
-export function DetailSections({ target, detail, isRefreshing, onRetry }: DetailSectionsProps) {
+export function DetailSections({
+  target,
+  detail,
+  isRefreshing,
+  showsDegradation,
+  onRetry,
+}: DetailSectionsProps) {
   const { t } = useTranslation();
-  const { anime, episodes, themeSongs, relations, credits, failedSections } = detail;
+  const {
+    anime,
+    episodes,
+    themeSongs,
+    relations,
+    credits,
+    failedSections,
+    degradedSections = [],
+    streamingServices = [],
+  } = detail;
   const renderCredits = (kind: 'cast' | 'staff') =>
     credits.some((credit) => credit.kind === kind) && <CreditList detail={detail} kind={kind} />;
   const sections: [section: DetailSection, content: ReactNode][] = [
@@ -36,6 +57,19 @@ export function DetailSections({ target, detail, isRefreshing, onRetry }: Detail
     ['staff', renderCredits('staff')],
   ];
 
+  const retryAction = { label: t('common.actions.retry'), isBusy: isRefreshing, onPress: onRetry };
+  const formatSectionNames = (names: DetailSection[]) =>
+    names.map((name) => t(`detail.sections.${name}.title`)).join(t('detail.listSeparator'));
+  const isUpcoming = (target.anime ?? anime).airingStatus === 'upcoming';
+  const [unannouncedSections, visibleSections] = partition(
+    sections,
+    ([section, content]) => isUpcoming && !content && !failedSections.includes(section),
+  );
+  // Most new titles will never have a related one.
+  const unannouncedNames = unannouncedSections
+    .map(([section]) => section)
+    .filter((section) => section !== 'relations');
+
   function renderEmptySection(section: DetailSection) {
     if (!failedSections.includes(section))
       return <AppText color="secondaryText">{t(`detail.sections.${section}.empty`)}</AppText>;
@@ -44,17 +78,44 @@ export function DetailSections({ target, detail, isRefreshing, onRetry }: Detail
         tone="warning"
         icon="alert-circle-outline"
         title={t('detail.status.sectionFailed')}
-        action={{ label: t('common.actions.retry'), isBusy: isRefreshing, onPress: onRetry }}
+        action={retryAction}
       />
     );
   }
 
-  return sections.map(([section, content]) => (
-    <View key={section} testID={`detail-${section}`} style={styles.section}>
-      <SectionHeading title={t(`detail.sections.${section}.title`)} />
-      {content || renderEmptySection(section)}
-    </View>
-  ));
+  return (
+    <>
+      {showsDegradation && degradedSections.length > 0 && (
+        <Banner
+          tone="warning"
+          icon="alert-circle-outline"
+          title={t('detail.status.degraded')}
+          message={t('detail.status.degradedHint', { sections: formatSectionNames(degradedSections) })}
+          action={retryAction}
+        />
+      )}
+      {streamingServices.length > 0 && (
+        <View style={styles.section}>
+          <SectionHeading title={t('detail.streaming.title')} />
+          <StreamingLinks services={streamingServices} />
+        </View>
+      )}
+      {visibleSections.map(([section, content], index) => (
+        <View key={section} testID={`detail-${section}`} style={styles.section}>
+          <SectionHeading
+            title={t(`detail.sections.${section}.title`)}
+            trailing={index === 0 && hasBothLanguages(detail) && <LanguageButton />}
+          />
+          {content || renderEmptySection(section)}
+        </View>
+      ))}
+      {unannouncedNames.length > 0 && (
+        <AppText color="secondaryText">
+          {t('detail.status.unannounced', { sections: formatSectionNames(unannouncedNames) })}
+        </AppText>
+      )}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({ section: { gap: spacing.md } });

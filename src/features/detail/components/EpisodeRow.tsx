@@ -12,6 +12,7 @@ import type { Episode } from '@mitacho/core/catalogue/animeDetail';
 import { getUtcDate } from '@mitacho/core/library/completionDate';
 
 import { rowStyles } from './RowList';
+import { usePrefersEnglish } from '../hooks/usePrefersEnglish';
 
 interface EpisodeRowProps {
   episode: Episode;
@@ -22,7 +23,7 @@ interface EpisodeRowProps {
 }
 
 export const EpisodeRow = memo(function EpisodeRow({
-  episode: { number, title, airedAt },
+  episode: { number, title, titleEn, airedAt, isFiller, isRecap },
   isWatched,
   watchedOn,
   isNext,
@@ -30,6 +31,7 @@ export const EpisodeRow = memo(function EpisodeRow({
 }: EpisodeRowProps) {
   const { t } = useTranslation();
   const { formatDate, formatShortDate } = useFormatters();
+  const prefersEnglish = usePrefersEnglish();
   return (
     <Touchable
       role="checkbox"
@@ -43,7 +45,7 @@ export const EpisodeRow = memo(function EpisodeRow({
       </AppText>
       <View style={rowStyles.text}>
         <AppText variant="label" color={isWatched ? 'bodyText' : 'primaryText'}>
-          {title || t('detail.episodes.untitled', { number })}
+          {(prefersEnglish && titleEn) || title || t('detail.episodes.untitled', { number })}
         </AppText>
         <View style={styles.dates}>
           {airedAt && (
@@ -51,6 +53,8 @@ export const EpisodeRow = memo(function EpisodeRow({
               {formatDate(getUtcDate(airedAt))}
             </AppText>
           )}
+          {isFiller && <Tag color="warning" label={t('detail.episodes.filler')} />}
+          {isRecap && <Tag color="info" label={t('detail.episodes.recap')} />}
           {isWatched && watchedOn && (
             <AppText variant="caption" color="success">
               {t('detail.episodes.watchedOn', { date: formatShortDate(getUtcDate(watchedOn)) })}
@@ -70,6 +74,6 @@ export const EpisodeRow = memo(function EpisodeRow({
 
 const styles = StyleSheet.create({
   next: { backgroundColor: colors.accentTint },
-  dates: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  dates: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   number: { minWidth: 24, textAlign: 'center', fontVariant: ['tabular-nums'] },
 });

@@ -2,15 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
-import type { AnimeCache } from '@mitacho/core/catalogue/anime';
+import type { AnimeDetail } from '@mitacho/core/catalogue/animeDetail';
 
 import { ExternalLink } from './ExternalLink';
 
-export function OfficialLinks({ anime: { officialSiteUrl, xUrl } }: { anime: AnimeCache }) {
+export function OfficialLinks({ detail: { anime, trailerUrl } }: { detail: AnimeDetail }) {
   const { t } = useTranslation();
-  if (!officialSiteUrl && !xUrl) return null;
+  const { officialSiteUrl, xUrl } = anime;
+  if (!officialSiteUrl && !xUrl && !trailerUrl) return null;
   return (
     <View style={styles.row}>
+      {trailerUrl && (
+        <ExternalLink buttonIcon="play-circle-outline" label={t('detail.links.trailer')} url={trailerUrl} />
+      )}
       {officialSiteUrl && (
         <ExternalLink
           buttonIcon="globe-outline"

@@ -4,8 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { PosterCard } from '@/components/anime/PosterCard';
 import { PublicListContext } from '@/components/anime/PublicListContext';
+import { AppText } from '@/components/AppText';
 import { Tag } from '@/components/Tag';
 import { LibraryStatusTag } from '@/features/entry';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
 import type { detail } from '@/i18n/en/detail';
@@ -30,12 +32,22 @@ const MESSAGE_KEY_BY_RELATION: Partial<Record<string, keyof typeof detail.relati
 };
 
 function RelatedCard({
-  relation: { relatedId, relation, title, titleJa = null, titleEn = null, imageUrl = '' },
+  relation: {
+    relatedId,
+    relation,
+    title,
+    titleJa = null,
+    titleEn = null,
+    imageUrl = '',
+    year = null,
+    season = null,
+  },
 }: {
   relation: Relation;
 }) {
   const { t } = useTranslation();
   const formatTitle = useTitleFormatter();
+  const { formatSeason } = useFormatters();
   const openDetail = useOpenDetail();
   return (
     <PosterCard
@@ -53,7 +65,13 @@ function RelatedCard({
         </>
       }
       onPress={() => openDetail(relatedId)}
-    />
+    >
+      {year !== null && (
+        <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+          {formatSeason({ year, season })}
+        </AppText>
+      )}
+    </PosterCard>
   );
 }
 

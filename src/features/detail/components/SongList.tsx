@@ -15,7 +15,7 @@ const getSearchKey = ({ song, artist }: ThemeSong) => createNameKey(`${song} ${a
 export function SongList({ songs }: { songs: ThemeSong[] }) {
   const { t } = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
-  const { getPreviewState, getStoreUrl, togglePreview } = useSongPreviews(songs);
+  const { getPreviewState, getStoreUrl, togglePreview, stopPreviews } = useSongPreviews(songs);
   // The music catalogue's terms require the credit wherever a preview can be played.
   const footnote = (
     <AppText variant="caption" color="secondaryText">
@@ -29,6 +29,8 @@ export function SongList({ songs }: { songs: ThemeSong[] }) {
         items={songs}
         getSearchKey={getSearchKey}
         sheetFooter={footnote}
+        // A hidden song has no stop button.
+        onSheetClose={stopPreviews}
         renderItem={(song) => (
           <SongRow
             themeSong={song}

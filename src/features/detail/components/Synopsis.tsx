@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +10,7 @@ import { spacing } from '@/theme';
 import type { AnimeCache } from '@mitacho/core/catalogue/anime';
 
 import { ExternalLink } from './ExternalLink';
+import { usePrefersEnglish } from '../hooks/usePrefersEnglish';
 
 const LICENCE_URL = 'https://creativecommons.org/licenses/by-sa/4.0/';
 const COLLAPSED_LINE_COUNT = 6;
@@ -21,10 +22,9 @@ interface SynopsisTextProps {
   language: 'ja' | 'en';
   label?: string;
   source?: AnimeCache['synopsisSource'];
-  action?: ReactNode;
 }
 
-function SynopsisText({ text, language, label, source, action }: SynopsisTextProps) {
+function SynopsisText({ text, language, label, source }: SynopsisTextProps) {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -51,7 +51,6 @@ function SynopsisText({ text, language, label, source, action }: SynopsisTextPro
             onPress={() => setIsExpanded(!isExpanded)}
           />
         )}
-        {action}
       </View>
       {source && (
         <View style={styles.row}>
@@ -67,7 +66,7 @@ function SynopsisText({ text, language, label, source, action }: SynopsisTextPro
 
 export function Synopsis({ anime: { synopsisJa, synopsisEn, synopsisSource } }: { anime: AnimeCache }) {
   const { t } = useTranslation();
-  const [isEnglishSelected, setIsEnglishSelected] = useState(false);
+  const prefersEnglish = usePrefersEnglish();
   const english = { language: 'en', text: synopsisEn ?? '' } as const;
 
   if (!synopsisJa)
@@ -83,6 +82,8 @@ export function Synopsis({ anime: { synopsisJa, synopsisEn, synopsisSource } }: 
       </View>
     );
 
+  if (prefersEnglish && synopsisEn) return <SynopsisText {...english} />;
+
   const japanese = { language: 'ja', text: synopsisJa, source: synopsisSource } as const;
   if (synopsisSource && synopsisSource.scope !== 'title')
     return (
@@ -92,20 +93,7 @@ export function Synopsis({ anime: { synopsisJa, synopsisEn, synopsisSource } }: 
       </View>
     );
 
-  if (!synopsisEn) return <SynopsisText {...japanese} />;
-  return (
-    <SynopsisText
-      {...(isEnglishSelected ? english : japanese)}
-      action={
-        <Button
-          variant="text"
-          icon="language-outline"
-          label={t(isEnglishSelected ? 'detail.synopsis.showJapanese' : 'detail.synopsis.showEnglish')}
-          onPress={() => setIsEnglishSelected(!isEnglishSelected)}
-        />
-      }
-    />
-  );
+  return <SynopsisText {...japanese} />;
 }
 
 const styles = StyleSheet.create({

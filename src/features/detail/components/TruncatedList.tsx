@@ -19,15 +19,26 @@ interface TruncatedListProps<Item> extends Pick<
 > {
   title: string;
   sheetFooter?: ReactNode;
+  /** Receives the items that only the sheet displayed. */
+  onSheetClose?: (hiddenItems: readonly Item[]) => void;
 }
 
 /** Shows the first rows, and all of them in a virtualized, searchable sheet. */
-export function TruncatedList<Item>({ title, sheetFooter, ...listProps }: TruncatedListProps<Item>) {
+export function TruncatedList<Item>({
+  title,
+  sheetFooter,
+  onSheetClose,
+  ...listProps
+}: TruncatedListProps<Item>) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { items, renderItem } = listProps;
   const isTruncated = items.length > MAX_UNTRUNCATED_ROW_COUNT;
   const label = t('detail.list.showAll', { total: items.length });
+  function closeSheet() {
+    setIsSheetOpen(false);
+    onSheetClose?.(items.slice(VISIBLE_ROW_COUNT));
+  }
   return (
     <>
       <RowList>
@@ -44,7 +55,7 @@ export function TruncatedList<Item>({ title, sheetFooter, ...listProps }: Trunca
         )}
       </RowList>
       {isSheetOpen && (
-        <BottomSheet hasListContent title={title} footer={sheetFooter} onClose={() => setIsSheetOpen(false)}>
+        <BottomSheet hasListContent title={title} footer={sheetFooter} onClose={closeSheet}>
           <SearchableList
             {...listProps}
             keywordLabel={t('detail.list.keyword')}

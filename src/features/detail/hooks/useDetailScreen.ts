@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useScheduleRefresh } from '@/features/schedule';
 import { useAnimeDetail } from '@/hooks/useAnimeDetail';
@@ -24,8 +24,17 @@ export function useDetailScreen(animeId: number) {
   const anime = libraryMetadata ?? indexedAnime ?? query.detail?.anime;
   useOnlineQuery(getAnime, indexedAnime || (!anime && query.requestState) ? animeId : skipToken);
 
+  // Only a request that the gesture started shows its indicator.
+  const [isPullPending, setIsPullPending] = useState(false);
+  if (isPullPending && query.requestState?.type !== 'loading') setIsPullPending(false);
+
   return {
     query,
+    isPullPending,
+    refreshOnPull: () => {
+      query.retry();
+      setIsPullPending(true);
+    },
     target: useMemo<EditTarget>(() => ({ animeId, anime }), [anime, animeId]),
     title: formatTitle(animeId, anime),
     isHeaderLoading: !anime && (!query.requestState || query.requestState.type === 'loading'),

@@ -65,6 +65,9 @@ export function useSongPreviews(songs: ThemeSong[]) {
   return {
     getPreviewState,
     getStoreUrl: (song: ThemeSong) => resultByKey[getSongKey(song)]?.musicStoreUrl,
+    stopPreviews: (stoppedSongs: readonly ThemeSong[]) => {
+      if (selectedSong && stoppedSongs.includes(selectedSong)) setSelection(undefined);
+    },
     togglePreview: (song: ThemeSong) => {
       const { type } = getPreviewState(song);
       if (type === 'loading' || type === 'progress') return setSelection(undefined);

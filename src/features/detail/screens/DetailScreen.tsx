@@ -6,24 +6,26 @@ import { animeIdSchema } from '@mitacho/core/primitives';
 import { DetailBody } from '../components/DetailBody';
 import { DetailLayout } from '../components/DetailLayout';
 import { EntryPanel } from '../components/EntryPanel';
-import { FactPills } from '../components/FactPills';
 import { OfficialLinks } from '../components/OfficialLinks';
 import { TitleBlock } from '../components/TitleBlock';
+import { TitleFacts } from '../components/TitleFacts';
 import { useDetailScreen } from '../hooks/useDetailScreen';
 
 function AnimeDetailView({ animeId }: { animeId: number }) {
-  const { query, target, title, isHeaderLoading } = useDetailScreen(animeId);
+  const { query, target, title, isHeaderLoading, isPullPending, refreshOnPull } = useDetailScreen(animeId);
   const { anime } = target;
   return (
     <DetailLayout
       anime={anime}
       title={title}
+      isRefreshing={isPullPending}
+      onRefresh={refreshOnPull}
       titleBlock={<TitleBlock title={title} titles={anime} isLoading={isHeaderLoading} />}
-      facts={anime && <FactPills anime={anime} />}
+      facts={anime && <TitleFacts anime={anime} />}
       actions={
         <>
           <EntryPanel target={target} />
-          {query.detail && <OfficialLinks anime={query.detail.anime} />}
+          {query.detail && <OfficialLinks detail={query.detail} />}
         </>
       }
     >

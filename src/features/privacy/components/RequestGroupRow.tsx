@@ -16,6 +16,7 @@ const PURPOSE_ICONS: Record<RequestPurpose, IconName> = {
   search: 'search-outline',
   searchFacets: 'options-outline',
   popularAnime: 'flame-outline',
+  season: 'albums-outline',
   metadata: 'pricetags-outline',
   cover: 'image-outline',
   detail: 'document-text-outline',

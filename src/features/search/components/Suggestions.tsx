@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ChipGroup } from '@/components/controls/Chip';
 import { KEYBOARD_DISMISS_MODE } from '@/components/keyboard';
 import { ScreenScrollView } from '@/components/Screen';
+import { SeasonLinks } from '@/features/season';
 import type { OnlineQuery } from '@/hooks/useOnlineQuery';
 import { spacing, TOAST_CLEARANCE } from '@/theme';
 import type { PopularAnime } from '@mitacho/core/catalogue/catalogueApi';
@@ -29,6 +31,9 @@ export function Suggestions({ popularRequest, onSelectKeyword }: SuggestionsProp
       keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       contentContainerStyle={styles.content}
     >
+      <ChipGroup>
+        <SeasonLinks />
+      </ChipGroup>
       <RecentSearches onSelect={onSelectKeyword} />
       {state.type === 'loaded' ? (
         PERIODS.map((period) => <PopularSection key={period} period={period} titles={state.data[period]} />)

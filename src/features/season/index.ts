@@ -1,0 +1,1 @@
+export { SeasonLinks } from './components/SeasonLinks';
