@@ -43,6 +43,7 @@ export async function exerciseBundle(bundle: Pick<Bundle, 'name' | 'code'>): Pro
     await app.tapView('Settings');
     await app.tapView('Import JSON');
     await app.tapView('import-confirm');
+    await app.expectNoView('Import JSON');
     await expectImportedLibrary(app);
 
     await app.tapView('Stats');

@@ -12,10 +12,11 @@ const TIMEOUT_MS = 30_000;
 const POLL_INTERVAL_MS = 20;
 const ERROR_LOG_LEVEL = 3;
 
-/** A `selector` is a view's testID, accessibility label or text. Each method waits for a matching view. */
+/** A `selector` is a view's testID, accessibility label or text. Each method waits until its condition holds. */
 export interface AppDriver {
   tapView: (selector: string) => Promise<void>;
   expectView: (selector: string, expectedText?: RegExp) => Promise<ViewNode>;
+  expectNoView: (selector: string) => Promise<unknown>;
 }
 
 function createTimers() {
@@ -67,23 +68,35 @@ export async function runBundle(
     },
   });
 
-  async function expectView(selector: string, expectedText?: RegExp): Promise<ViewNode> {
+  /** The last match is on the topmost screen or sheet. */
+  function findView(selector: string): ViewNode | undefined {
+    return listNodes().findLast(({ props, children }) =>
+      [props.testID, props.accessibilityLabel, children[0]?.props.text].includes(selector),
+    );
+  }
+
+  async function waitForResult<Result>(
+    getResult: () => Result | false | undefined,
+    failureMessage: string,
+  ): Promise<Result> {
     const deadlineMs = Date.now() + TIMEOUT_MS;
     while (Date.now() < deadlineMs) {
       await delay(POLL_INTERVAL_MS);
       if (errors.length > 0) throw errors[0];
-      // The last match is on the topmost screen or sheet.
-      const match = listNodes().findLast(({ props, children }) =>
-        [props.testID, props.accessibilityLabel, children[0]?.props.text].includes(selector),
-      );
-      if (match && (expectedText?.test(getText(match)) ?? true)) return match;
+      const result = getResult();
+      if (result) return result;
     }
     const texts = listNodes()
       .filter(({ props }) => props.text)
       .map(getText);
-    throw new Error(
-      `No view matches "${selector}" ${expectedText ?? ''}. Rendered text: ${texts.join(' | ')}`,
-    );
+    throw new Error(`${failureMessage}. Rendered text: ${texts.join(' | ')}`);
+  }
+
+  function expectView(selector: string, expectedText = /^/): Promise<ViewNode> {
+    return waitForResult(() => {
+      const view = findView(selector);
+      return view && expectedText.test(getText(view)) && view;
+    }, `No view matches "${selector}" ${expectedText}`);
   }
 
   // Node also emits this event for an unhandled rejection.
@@ -95,7 +108,12 @@ export async function runBundle(
       context,
       { displayErrors: false },
     );
-    await runScenario({ expectView, tapView: async (selector) => tapNode(await expectView(selector)) });
+    await runScenario({
+      expectView,
+      expectNoView: (selector) =>
+        waitForResult(() => !findView(selector), `A view still matches "${selector}"`),
+      tapView: async (selector) => tapNode(await expectView(selector)),
+    });
   } finally {
     timers.clearAll();
     process.off('uncaughtException', reportError);
