@@ -1,6 +1,7 @@
 import { registerApp } from '@/registerApp';
 import { parseAppConfig } from '@/services/appConfig';
 import { registerServiceWorker } from '@/services/installation';
+import { createNotificationService } from '@/services/notifications';
 import { applyConnectionPolicy } from '@/services/requestPolicy';
 import { createServices } from '@/services/services';
 import { DEFAULT_CONNECTION } from '@/sync/firebase/FirebaseConnection';
@@ -13,5 +14,7 @@ const config = parseAppConfig({
 });
 
 applyConnectionPolicy(config.functionsUrl, DEFAULT_CONNECTION);
-registerApp(createServices(config, () => import('@/sync/firebase/createSyncClient')));
+registerApp(
+  createServices(config, () => import('@/sync/firebase/createSyncClient'), createNotificationService()),
+);
 registerServiceWorker();

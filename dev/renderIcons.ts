@@ -35,6 +35,7 @@ const ICONS = [
   { path: 'assets/icon', pixelSize: 1024, extent: 760, content: drawBackground(760, 0) + notebook },
   { path: 'assets/adaptive-icon', pixelSize: 1024, extent: 1080, content: notebook },
   { path: 'assets/monochrome-icon', pixelSize: 1024, extent: 1080, content: drawNotebook('white', 'white') },
+  { path: 'assets/reminder-icon', pixelSize: 96, extent: 580, content: drawNotebook('white', 'white') },
   { path: 'assets/favicon', pixelSize: 96, extent: 660, content: drawBackground(660, 150) + notebook },
   { path: 'public/icon-192', pixelSize: 192, extent: 760, content: drawBackground(760, 0) + notebook },
   { path: 'public/icon-512', pixelSize: 512, extent: 800, content: drawBackground(800, 0) + notebook },

@@ -1,10 +1,13 @@
 import { registerApp } from '@/registerApp';
 import { registerServiceWorker } from '@/services/installation';
+import { createNotificationService } from '@/services/notifications';
 import { applyConnectionPolicy } from '@/services/requestPolicy';
 import { createServices } from '@/services/services';
+import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
+import { createInAppNotifications } from './createInAppNotifications';
 import { getAddresses, getPorts, PROJECT_ID } from '../stack/addresses';
 
 // The emulators run on the machine that serves this bundle, with the same port offset.
@@ -21,6 +24,7 @@ registerApp(
   createServices(
     { functionsUrl: addresses.functionsUrl, firebaseApiKey: 'demo-api-key', firebaseProjectId: PROJECT_ID },
     async () => (await import('./connectEmulators')).connectEmulators(addresses),
+    Platform.OS === 'web' || isRunningInExpoGo() ? createInAppNotifications() : createNotificationService(),
   ),
 );
 // Metro serves no service worker.

@@ -37,7 +37,7 @@ export function createBackend(config: FunctionsConfig, firestore: Firestore) {
     ...context,
     ...createTitleSources(context, createProviderCache(createFirestoreCacheStore(firestore))),
   };
-  const scheduleService = createScheduleService(sources);
+  const scheduleService = createScheduleService({ ...sources, coverBaseUrl: context.config.coverBaseUrl });
 
   return {
     apiApp: createApp([

@@ -6,6 +6,7 @@ import type { SyncService } from '@/sync/SyncClient';
 import { type AnimeApi, createAnimeApi } from './animeApi';
 import type { AppConfig } from './appConfig';
 import { type AudioService, createAudioService } from './audio';
+import { type CalendarService, createCalendarService } from './calendar';
 import { type ClipboardService, deviceClipboard } from './clipboard';
 import { deviceCoverFiles } from './coverFiles';
 import { loadCover, observeCoverRequests } from './coverRequests';
@@ -17,6 +18,7 @@ import { deviceInstallation, type InstallationService } from './installation';
 import { createLinkService, type LinkService } from './links';
 import { createNetworkLog, type NetworkLog } from './networkLog';
 import { deviceNetworkMonitor, type NetworkMonitor } from './networkMonitor';
+import type { NotificationService } from './NotificationService';
 import { CONSTANT_HEADERS } from './requestPolicy';
 import { deviceSecureStorage, type SecureStorage } from './secureStorage';
 import { deviceViewCapture, type ViewCapture } from './viewCapture';
@@ -30,6 +32,10 @@ export interface Services {
   networkLog: NetworkLog;
   networkMonitor: NetworkMonitor;
   files: FileService;
+  /** Null where the platform has no event dialog that works without a permission. */
+  calendar: CalendarService | null;
+  /** Null where the platform cannot schedule local notifications. */
+  notifications: NotificationService | null;
   viewCapture: ViewCapture;
   covers: CoverStore;
   imageCache: ImageCache;
@@ -40,7 +46,11 @@ export interface Services {
   storage: KeyValueStorage;
 }
 
-export function createServices(config: AppConfig, importSyncModule: SyncModuleImporter): Services {
+export function createServices(
+  config: AppConfig,
+  importSyncModule: SyncModuleImporter,
+  notifications: NotificationService | null,
+): Services {
   const networkLog = createNetworkLog();
   const coverUrl = `${config.functionsUrl}/serveCoverImage`;
   const animeApi = createAnimeApi({
@@ -61,6 +71,8 @@ export function createServices(config: AppConfig, importSyncModule: SyncModuleIm
     networkLog,
     networkMonitor: deviceNetworkMonitor,
     files: deviceFiles,
+    calendar: createCalendarService(),
+    notifications,
     viewCapture: deviceViewCapture,
     covers,
     imageCache: createImageCache(covers),

@@ -8,6 +8,8 @@ import { entryEditorReducer } from './library/entryEditorSlice';
 import { libraryViewReducer } from './library/libraryViewSlice';
 import { metadataReducer } from './metadata/metadataSlice';
 import { networkReducer } from './network/networkSlice';
+import { remindersReducer } from './schedule/remindersSlice';
+import { reminderStatusReducer } from './schedule/reminderStatusSlice';
 import { scheduleCacheReducer } from './schedule/scheduleCacheSlice';
 import { scheduleFilterReducer } from './schedule/scheduleFilterSlice';
 import { recentSearchesReducer } from './search/recentSearchesSlice';
@@ -36,6 +38,7 @@ const slicesReducer = combineReducers({
   libraryView: libraryViewReducer,
   recentSearches: recentSearchesReducer,
   scheduleFilter: scheduleFilterReducer,
+  reminders: remindersReducer,
   backup: backupReducer,
   // Caches.
   metadata: metadataReducer,
@@ -45,6 +48,7 @@ const slicesReducer = combineReducers({
   api: baseApi.reducer,
   entryEditor: entryEditorReducer,
   network: networkReducer,
+  reminderStatus: reminderStatusReducer,
   requestProgress: requestProgressReducer,
   storageStatus: storageStatusReducer,
   syncStatus: syncStatusReducer,

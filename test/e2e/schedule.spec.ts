@@ -6,6 +6,7 @@ import { formatTimestamp } from '@mitacho/core/primitives';
 
 import { expect, expectAccessible, saveScreenshots, swipeElement, test } from './support';
 import { seedLibrary } from './support/seedLibrary';
+import { buildAnime } from '../fakes/builders';
 import { buildSlot, parseJapanTime } from '../fakes/scheduleBuilders';
 
 const SATURDAY = 5;
@@ -92,10 +93,10 @@ for (const locale of ['en-US', 'ja-JP']) {
       await openDay(page, SATURDAY);
       await getDayList(page, SATURDAY)
         .getByRole('button', { expanded: false })
-        .filter({ hasText: /^\+\d/ })
+        .filter({ hasText: /\d more|他\d局/ })
         .first()
         .click();
-      await expect(page.getByTestId('schedule-other-airing').first()).toBeVisible();
+      await expect(page.getByTestId('schedule-airing').first()).toBeVisible();
       await saveScreenshots(page, `schedule-${locale}`);
       await expectAccessible(page);
 
@@ -104,11 +105,32 @@ for (const locale of ['en-US', 'ja-JP']) {
       await expectAccessible(page);
       await page.keyboard.press('Escape');
 
-      await page.getByRole('switch').click();
+      await page.getByRole('switch').first().click();
       await expect(getDayList(page, SATURDAY)).toContainText(
         /Nothing airs this day|この日の放送はありません/,
       );
       await saveScreenshots(page, `schedule-empty-${locale}`);
+      await expectAccessible(page);
+    });
+
+    test('a row adds its title without asking for it, and the title gets a reminder switch', async ({
+      page,
+    }) => {
+      await openDay(page, SATURDAY);
+      await page.getByRole('switch', { name: /^(Next week|来週)$/ }).click();
+      const apiUrls: string[] = [];
+      page.on(
+        'request',
+        (request) => request.url().includes('/serveApi/anime') && apiUrls.push(request.url()),
+      );
+      const addButtons = getDayList(page, SATURDAY).getByRole('button', { name: /^Add .+ to W|」に追加$/ });
+      await addButtons.first().click();
+      await addButtons.first().click();
+      await page.getByRole('button', { name: /^(Reminders|放送リマインダー)/ }).click();
+      await page.getByRole('dialog').getByRole('switch').click();
+      await expect(page.getByRole('dialog').getByRole('switch', { checked: true })).toHaveCount(4);
+      expect(apiUrls).toEqual([]);
+      await saveScreenshots(page, `schedule-reminders-${locale}`);
       await expectAccessible(page);
     });
   });
@@ -124,15 +146,19 @@ async function openSaturdayNight(page: Page) {
     ...daytimeSlots,
     buildSlot('2027-01-10 00:15', { animeId: 1, episodeNumber: 12, isFinalEpisode: true }),
     buildSlot('2027-01-10 01:30', { animeId: 2, episodeNumber: 1, isFirstEpisode: true }),
+    buildSlot('2027-01-17 01:30', { animeId: 2, episodeNumber: 2, episodeTitle: '再会' }),
   ];
-  await seedLibrary(page, { preferences: { scheduleCache: { slots, fetchedAt: formatTimestamp(nowMs) } } });
+  await seedLibrary(page, {
+    metadata: [buildAnime(1, { episodesTotal: 24 })],
+    preferences: { scheduleCache: { slots, fetchedAt: formatTimestamp(nowMs) } },
+  });
   await page.clock.setSystemTime(nowMs);
   await page.goto('/schedule');
 }
 
 for (const [timezoneId, expectedLocalTime] of [
   ['America/Los_Angeles', 'Sat 08:30 your time'],
-  ['Asia/Tokyo', ''],
+  ['Asia/Tokyo', 'Tonight · '],
   ['Pacific/Auckland', 'Sun 05:30 your time'],
 ] as const) {
   test.describe(timezoneId, () => {
@@ -143,7 +169,7 @@ for (const [timezoneId, expectedLocalTime] of [
       await expect(getSelectedDay(page)).toHaveAccessibleName('Sat, Jan 9, Today, 16 titles');
       await expect(getRows(page, SATURDAY).filter({ hasText: 'On air' })).toBeInViewport({ ratio: 1 });
       await expect(getRows(page, SATURDAY).filter({ hasText: '25:30' })).toContainText(
-        `TOKYO MX${expectedLocalTime}番組 2`,
+        `TOKYO MX${expectedLocalTime}in 1 h番組 2`,
       );
       await saveScreenshots(page, `schedule-${timezoneId.replace('/', '-')}`);
     });
@@ -166,4 +192,34 @@ test('"Go to now" returns to today, and a slot downloads as a calendar event wit
   const download = await downloadPromise;
   expect(download.suggestedFilename()).toBe('mitacho-schedule.ics');
   expect(await readFile(await download.path(), 'utf8')).toMatch(/DTSTART:20270109T163000Z.*TRIGGER:-PT10M/s);
+});
+
+test('the region is asked for once, beside the list', async ({ page }) => {
+  await openDay(page, SATURDAY);
+  await page.getByRole('button', { name: 'Set region' }).click();
+  await page.getByRole('radio', { name: /^All regions/ }).click();
+  await expect(page.getByText('Where do you watch TV?')).toHaveCount(0);
+  await openDay(page, SATURDAY);
+  await expect(page.getByText('Where do you watch TV?')).toHaveCount(0);
+});
+
+test('a row records its episode, and next week shows episode titles', async ({ page }) => {
+  await openSaturdayNight(page);
+  await page.getByRole('button', { name: 'Add 番組 1 to Watching' }).click();
+  await page.getByRole('button', { name: 'Mark 番組 1 as watched up to episode 12' }).click();
+  await expect(page.getByRole('button', { name: /^Episode 12 of 番組 1 is watched/ })).toBeVisible();
+
+  await page.getByRole('switch', { name: 'Next week' }).click();
+  await expect(getSelectedDay(page)).toHaveText('Sat16');
+  await expect(getRows(page, SATURDAY)).toContainText(['番組 2再会Ep. 2']);
+});
+
+test('a wide screen shows the week as a grid, whose headers open a day', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.goto('/schedule');
+  await expect(page.getByTestId('schedule-grid').getByTestId('schedule-slot').first()).toBeVisible();
+  await expectAccessible(page);
+  await page.getByTestId(`schedule-day-${SATURDAY}`).click();
+  await expect(getRows(page, SATURDAY).first()).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'Whole week' })).not.toBeChecked();
 });

@@ -6,6 +6,7 @@ import { createFakeAudio } from './createFakeAudio';
 import { createFakeClipboard } from './createFakeClipboard';
 import { createFakeFiles } from './createFakeFiles';
 import { createFakeNetworkMonitor } from './createFakeNetworkMonitor';
+import { createFakeNotifications } from './createFakeNotifications';
 import { createFakeSecureStorage } from './createFakeSecureStorage';
 import { createFakeSyncService } from './createFakeSyncService';
 import { createFakeViewCapture } from './createFakeViewCapture';
@@ -21,6 +22,8 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     networkLog: createNetworkLog(),
     networkMonitor: createFakeNetworkMonitor(),
     files: createFakeFiles(),
+    calendar: { openEventDialog: () => Promise.resolve() },
+    notifications: createFakeNotifications(),
     viewCapture: createFakeViewCapture(),
     covers: {
       getOpenedCover: (animeId) => `file:///covers/${animeId}`,

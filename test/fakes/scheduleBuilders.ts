@@ -28,6 +28,7 @@ export function buildBroadcastProgram(
 ): BroadcastProgram {
   const startMs = parseJapanTime(japanTime);
   return {
+    programId: startMs / MINUTE_MS,
     titleId: 1,
     channelId: 19,
     startMs,

@@ -16,7 +16,7 @@ function createDeviceServices() {
     firebaseApiKey: 'key',
     firebaseProjectId: 'project',
   };
-  return createServices(config, () => Promise.reject(new Error('Firebase must not load')));
+  return createServices(config, () => Promise.reject(new Error('Firebase must not load')), null);
 }
 
 test('an API request has constant headers and no cookies', async () => {

@@ -102,8 +102,8 @@ async function checkWeek(context: RecordingsContext, path: string, channels: Bro
   const parser = new XMLParser({ ignoreAttributes: false, attributeNamePrefix: '' });
   const rows = calendarCheckSchema.parse(parser.parse(context.readText(path))).syobocal.ProgItems.ProgItem;
   const items = rows.map(
-    ({ TID, ChID, Count, StTime, EdTime, StOffset }) =>
-      `<ProgItem><TID>${TID}</TID><ChID>${ChID}</ChID><Count>${Count}</Count>
+    ({ TID, ChID, Count, StTime, EdTime, StOffset }, rowIndex) =>
+      `<ProgItem><PID>${rowIndex}</PID><TID>${TID}</TID><ChID>${ChID}</ChID><Count>${Count}</Count>
       <StTime>${convertTime(StTime, StOffset)}</StTime><EdTime>${convertTime(EdTime, StOffset)}</EdTime></ProgItem>`,
   );
   const allPrograms = await replayBody(

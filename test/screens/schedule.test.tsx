@@ -4,6 +4,7 @@ import { AppState, RefreshControl, ScrollView } from 'react-native';
 
 import type { AnimeApi } from '@/services/animeApi';
 import { ApiError } from '@/services/animeApi';
+import { appStateReset } from '@/store/rootReducer';
 import { scheduleReceived } from '@/store/schedule/scheduleCacheSlice';
 import { formatTimestamp } from '@mitacho/core/primitives';
 
@@ -12,6 +13,7 @@ import { buildAnime, buildEntry } from '../fakes/builders';
 import { createFakeAnimeApi } from '../fakes/createFakeAnimeApi';
 import { createFakeFiles } from '../fakes/createFakeFiles';
 import { createFakeNetworkMonitor } from '../fakes/createFakeNetworkMonitor';
+import { createFakeNotifications } from '../fakes/createFakeNotifications';
 import { buildSlot, parseJapanTime } from '../fakes/scheduleBuilders';
 
 const SLOTS = [
@@ -64,7 +66,7 @@ test('opens on today, in time order, and opens only matched titles', async () =>
   const { view } = await renderSchedule();
   expect(screen.getByRole('tab', { name: 'Sat, Jan 9, Today, 3 titles' })).toBeSelected();
   const [unmatchedRow, libraryRow, lateRow] = screen.getAllByTestId('schedule-slot');
-  expect(unmatchedRow).toHaveTextContent(/21:00TOKYO MX.*未登録の番組.*On air/);
+  expect(unmatchedRow).toHaveTextContent(/21:00TOKYO MX.*On air未登録の番組/);
   expect(libraryRow).toHaveTextContent(/23:00TOKYO MX.*番組 1Ep\. 5.*Watching/);
   expect(lateRow).toHaveTextContent(/25:30.*番組 2Ep\. 1New/);
 
@@ -95,7 +97,7 @@ test('"Go to now" scrolls to the row that is current at the time of the tap', as
 test('expands other channels and filters without another request', async () => {
   await renderSchedule();
   await pressControl('button', '1 more airing of 番組 1');
-  expect(screen.getByTestId('schedule-other-airing')).toHaveTextContent(/Sun 22:00.*BS11/);
+  expect(screen.getAllByTestId('schedule-airing')[1]).toHaveTextContent(/Sun 22:00.*BS11/);
 
   await pressControl('switch', 'My library');
   expect(screen.getAllByTestId('schedule-slot')).toHaveLength(1);
@@ -152,9 +154,9 @@ test('a failed first load offers a retry, and a failed pull to refresh keeps the
   expect(screen.getAllByTestId('schedule-slot')).toHaveLength(3);
 });
 
-test("shares one airing or the week's library shows, and reports a failure", async () => {
+test("without an event dialog, shares one airing or the week's library shows, and reports a failure", async () => {
   const files = createFakeFiles();
-  await renderSchedule({ services: { files } });
+  await renderSchedule({ services: { files, calendar: null } });
   await pressControl('button', 'Add to calendar: 番組 2, TOKYO MX');
   await pressControl('button', 'Add this week to calendar');
   await pressControl('button', 'Add to calendar');
@@ -164,8 +166,8 @@ test("shares one airing or the week's library shows, and reports a failure", asy
   ]);
 
   jest.spyOn(files, 'shareFile').mockRejectedValue(new Error('ENOSPC'));
-  await pressControl('button', 'Add to calendar: 番組 2, TOKYO MX');
-  expect(screen.getByText('The calendar file could not be shared')).toBeOnTheScreen();
+  await pressControl('button', 'Add to calendar');
+  expect(screen.getByText('Could not add to the calendar')).toBeOnTheScreen();
 });
 
 test('a Watching row shows the next episode and the unwatched count', async () => {
@@ -176,4 +178,87 @@ test('a Watching row shows the next episode and the unwatched count', async () =
   await resumeAt('2027-01-09 23:30');
   expect(screen.getByTestId('library-row-1')).toHaveTextContent(/3 behind/);
   expect(screen.queryByTestId('airing-status')).toBeNull();
+});
+
+test("a phone opens the system's event dialog instead of the share sheet", async () => {
+  const files = createFakeFiles();
+  const openEventDialog = jest.fn(() => Promise.resolve());
+  await renderSchedule({ services: { files, calendar: { openEventDialog } } });
+  await pressControl('button', 'Add to calendar: 番組 2, TOKYO MX');
+  await pressControl('button', 'Add this week to calendar');
+  await pressControl('button', 'Add to calendar: 番組 1, TOKYO MX');
+  expect(openEventDialog.mock.calls).toMatchObject([
+    [{ summary: '番組 2 Ep. 1' }],
+    [{ summary: '番組 1 Ep. 5' }],
+  ]);
+  expect(files.sharedFiles).toEqual([]);
+});
+
+test('"Try again" says when the server will next ask a failing calendar', async () => {
+  const staleResponse = {
+    ...createResponse(),
+    fetchedAt: formatTimestamp(parseJapanTime('2027-01-07 12:00')),
+  };
+  getSchedule
+    .mockResolvedValueOnce(staleResponse)
+    .mockResolvedValueOnce({ ...staleResponse, retryAt: formatTimestamp(Date.now() + 300_000) });
+  await renderSchedule();
+  await pressControl('button', 'Try again');
+  expect(screen.getByText(/not responding\. Try again after Jan/)).toBeOnTheScreen();
+  await pressControl('button', 'Try again');
+  expect(screen.queryByText(/^Week of/)).toBeNull();
+});
+
+test('offline, a row of a cache without metadata opens under its name', async () => {
+  await renderSchedule({
+    services: { networkMonitor: createFakeNetworkMonitor(false) },
+    prepareStore: (dispatch) => dispatch(scheduleReceived(createResponse())),
+  });
+  await pressControl('button', /25:30/);
+  expect(screen.getByRole('heading', { name: '番組 2' })).toBeOnTheScreen();
+  expect(screen.queryByText('Title #2')).toBeNull();
+});
+
+test('reminders ask for permission when turned on, follow the library and the schedule, and open their title', async () => {
+  const notifications = createFakeNotifications('denied');
+  const { store, view } = await renderSchedule({ services: { notifications } });
+  async function expectTriggers(...japanTimes: string[]) {
+    await advanceTime(1_000);
+    expect(notifications.pendingNotifications.map(({ triggerMs }) => triggerMs)).toEqual(
+      japanTimes.map(parseJapanTime),
+    );
+  }
+
+  await pressControl('button', 'Add 番組 2 to Want');
+  await pressControl('button', 'Reminders: Off');
+  expect(notifications.accessRequestCount).toBe(0);
+  await pressControl('switch', 'Remind me before episodes');
+  expect(screen.getByText('Notifications are not allowed')).toBeOnTheScreen();
+  await expectTriggers();
+
+  notifications.access = 'granted';
+  await pressControl('switch', 'Remind me before episodes');
+  await expectTriggers('2027-01-09 22:50', '2027-01-10 01:20');
+  expect(notifications.pendingNotifications[0]?.body).toMatch(/^Ep\. 5 · in 10 min · .+ · TOKYO MX$/);
+  await pressControl('radio', '30 min before');
+  await pressControl('switch', '番組 2');
+  await expectTriggers('2027-01-09 22:30');
+
+  act(
+    () =>
+      void store.dispatch(
+        scheduleReceived({
+          ...createResponse(),
+          slots: [buildSlot('2027-01-09 23:45', { episodeNumber: 5 })],
+        }),
+      ),
+  );
+  await expectTriggers('2027-01-09 23:15');
+  expect(getSchedule).toHaveBeenCalledTimes(1);
+
+  act(() => notifications.tapListener?.(1));
+  await advanceTime(100);
+  expect(view.getPathname()).toBe('/anime/1');
+  act(() => void store.dispatch(appStateReset()));
+  await expectTriggers();
 });

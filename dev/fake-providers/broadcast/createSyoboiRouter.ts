@@ -5,7 +5,8 @@ import { z } from 'zod';
 import { listCalendarTitles } from './CalendarTitle';
 import { CHANNELS } from './channels';
 import { createTitleItem } from './createTitleItem';
-import { listProgramItems } from './listProgramItems';
+import { ENTRY_LEAD_MS, listProgramItems } from './listProgramItems';
+import { formatJapanTime } from '../formatJapanTime';
 import type { SampleData } from '../samples/loadSampleData';
 
 const MAX_PROGRAM_ROW_COUNT = 5_000;
@@ -22,6 +23,11 @@ const rangeSchema = z
   .string()
   .transform((text) => text.split('-'))
   .pipe(z.tuple([rangeBoundSchema, rangeBoundSchema]));
+const sinceSchema = z
+  .string()
+  .endsWith('-')
+  .transform((text) => text.slice(0, -1))
+  .pipe(rangeBoundSchema);
 const titleIdsSchema = z
   .string()
   .transform((text) => text.split(',').map(Number))
@@ -45,25 +51,45 @@ function formatResponse(table: string, items: Item[] | undefined): string {
   return `<?xml version="1.0" encoding="UTF-8"?>${formatElement(`${table}LookupResponse`, content)}`;
 }
 
+/** Returns undefined when `sinceText` is present and invalid. */
+function filterByLastUpdate<Row extends { LastUpdate: string }>(rows: Row[], sinceText: unknown) {
+  if (sinceText === undefined) return rows;
+  const { data: sinceMs } = sinceSchema.safeParse(sinceText);
+  return sinceMs === undefined
+    ? undefined
+    : rows.filter(({ LastUpdate }) => LastUpdate >= formatJapanTime(sinceMs));
+}
+
 export function createSyoboiRouter(sampleData: SampleData): Router {
   const titles = listCalendarTitles(sampleData);
 
-  function lookUpPrograms(rangeText: unknown) {
-    const { data: range } = rangeSchema.safeParse(rangeText);
-    return (
-      range && titles.flatMap((title) => listProgramItems(title, ...range)).slice(0, MAX_PROGRAM_ROW_COUNT)
-    );
+  function lookUpPrograms({ Range, LastUpdate }: Record<string, unknown>) {
+    const { data: sinceMs } = sinceSchema.safeParse(LastUpdate);
+    const range =
+      Range === undefined && sinceMs !== undefined
+        ? ([sinceMs + ENTRY_LEAD_MS, Date.now() + ENTRY_LEAD_MS] as const)
+        : rangeSchema.safeParse(Range).data;
+    if (!range) return undefined;
+    const items = titles.flatMap((title) => listProgramItems(title, range[0], range[1]));
+    return filterByLastUpdate(items, LastUpdate)?.slice(0, MAX_PROGRAM_ROW_COUNT);
   }
 
-  function lookUpTitles(titleIdsText: unknown) {
+  function lookUpTitles({ TID: titleIdsText, LastUpdate }: Record<string, unknown>) {
+    // The wildcard returns ids only.
+    if (titleIdsText === '*')
+      return filterByLastUpdate(titles.map(createTitleItem), LastUpdate)?.map(({ TID }) => ({ TID }));
     const { data: titleIds } = titleIdsSchema.safeParse(titleIdsText);
-    return titleIds && titles.filter(({ calendarId }) => titleIds.includes(calendarId)).map(createTitleItem);
+    if (!titleIds) return undefined;
+    return filterByLastUpdate(
+      titles.filter(({ calendarId }) => titleIds.includes(calendarId)).map(createTitleItem),
+      LastUpdate,
+    );
   }
 
   return Router().get('/db.php', ({ query }, response) => {
     response.type('xml');
-    if (query.Command === 'ProgLookup') response.send(formatResponse('Prog', lookUpPrograms(query.Range)));
-    else if (query.Command === 'TitleLookup') response.send(formatResponse('Title', lookUpTitles(query.TID)));
+    if (query.Command === 'ProgLookup') response.send(formatResponse('Prog', lookUpPrograms(query)));
+    else if (query.Command === 'TitleLookup') response.send(formatResponse('Title', lookUpTitles(query)));
     else if (query.Command === 'ChLookup') response.send(formatResponse('Ch', Object.values(CHANNELS)));
     else response.status(400).type('text').send('Unknown Command');
   });

@@ -1,10 +1,13 @@
+import { WEEK_MS } from '@mitacho/core/schedule/broadcastTime';
+
 import type { CalendarTitle } from './CalendarTitle';
-import { formatJapanDate } from '../formatJapanTime';
+import { formatJapanDate, formatJapanTime } from '../formatJapanTime';
 import { listEpisodes } from '../samples/listEpisodes';
 import type { SampleWork } from '../samples/loadSampleData';
 
 const AIRING_ANIME_CATEGORY = 1;
 const ENDED_ANIME_CATEGORY = 10;
+const ARCHIVE_UPDATE_MS = Date.UTC(2020, 0);
 const SONG_HEADINGS = { OP: 'オープニングテーマ', ED: 'エンディングテーマ' };
 
 /** Returns the calendar's wiki markup. */
@@ -35,12 +38,19 @@ function formatSubtitles(work: SampleWork): string {
     .join('\r\n');
 }
 
+/** The record of an airing title is edited with each week's episode. */
+function getLastUpdateMs(show: CalendarTitle['show']): number {
+  if (!show) return ARCHIVE_UPDATE_MS;
+  return show.premiereMs + Math.floor((Date.now() - show.premiereMs) / WEEK_MS) * WEEK_MS;
+}
+
 export function createTitleItem({ calendarId, show, work }: CalendarTitle) {
   const [firstYear, firstMonth] =
     (work?.airedFrom ?? (show && formatJapanDate(show.premiereMs)))?.split('-').map(Number) ?? [];
   const [lastYear, lastMonth] = work?.airedTo?.split('-').map(Number) ?? [];
   return {
     TID: calendarId,
+    LastUpdate: formatJapanTime(getLastUpdateMs(show)),
     Title: work?.titleJa ?? show?.title,
     TitleYomi: work?.reading,
     Comment: work && formatComment(work),

@@ -10,16 +10,20 @@ import type { SampleShow } from '../samples/loadSampleShows';
 
 const FLAGS = { firstEpisode: 2, finalEpisode: 4, rerun: 8 };
 const SLOT_DURATION_MS = 30 * MINUTE_MS;
+/** A row's `LastUpdate` is this long before its start. */
+export const ENTRY_LEAD_MS = 4 * WEEK_MS;
 
 /** Includes the rows that a client has to discard: repeats, and deleted rows of a moved slot. */
 function listAirings({ network, premiereMs, isRerun }: SampleShow, episodeNumber: number) {
-  return NETWORKS[network].flatMap(([channel, delayMinutes]) => {
-    const startMs = premiereMs + (episodeNumber - 1) * WEEK_MS + delayMinutes * MINUTE_MS;
-    const airing = { channel, episodeNumber, startMs, isRerun, isDeleted: false };
-    if (channel === 'atX') return [airing, { ...airing, startMs: startMs + 1.5 * DAY_MS, isRerun: true }];
-    if (channel === 'cbc') return [airing, { ...airing, startMs: startMs - HOUR_MS, isDeleted: true }];
-    return [airing];
-  });
+  return NETWORKS[network]
+    .flatMap(([channel, delayMinutes]) => {
+      const startMs = premiereMs + (episodeNumber - 1) * WEEK_MS + delayMinutes * MINUTE_MS;
+      const airing = { channel, episodeNumber, startMs, isRerun, isDeleted: false };
+      if (channel === 'atX') return [airing, { ...airing, startMs: startMs + 1.5 * DAY_MS, isRerun: true }];
+      if (channel === 'cbc') return [airing, { ...airing, startMs: startMs - HOUR_MS, isDeleted: true }];
+      return [airing];
+    })
+    .map((airing, rowIndex) => ({ ...airing, rowIndex }));
 }
 
 /** Returns the rows of `title` that overlap the range, as the real service does. */
@@ -37,7 +41,9 @@ export function listProgramItems(
   return range(firstNumber, lastNumber + 1)
     .flatMap((episodeNumber) => listAirings(show, episodeNumber))
     .filter(({ startMs }) => startMs < rangeEndMs && startMs + SLOT_DURATION_MS > rangeStartMs)
-    .map(({ channel, episodeNumber, startMs, isRerun, isDeleted }) => ({
+    .map(({ channel, episodeNumber, startMs, isRerun, isDeleted, rowIndex }) => ({
+      LastUpdate: formatJapanTime(startMs - ENTRY_LEAD_MS),
+      PID: (calendarId * 10_000 + episodeNumber) * 10 + rowIndex,
       TID: calendarId,
       StTime: formatJapanTime(startMs),
       StOffset: 0,

@@ -10,6 +10,8 @@ export interface TimeRange {
 
 /** One airing on one channel. */
 export interface BroadcastProgram extends TimeRange {
+  /** Shared by the parts of a slot whose episodes are not consecutive. */
+  programId: number;
   titleId: number;
   channelId: number;
   /** Null for a special. Can continue from an earlier season. */
@@ -19,6 +21,13 @@ export interface BroadcastProgram extends TimeRange {
   isFirstEpisode: boolean;
   isFinalEpisode: boolean;
   isRerun: boolean;
+}
+
+export interface ProgramChanges {
+  /** Includes the deleted and cancelled slots. */
+  programIds: number[];
+  /** The current airings of those slots. */
+  programs: BroadcastProgram[];
 }
 
 export interface BroadcastChannel {
@@ -60,6 +69,9 @@ export interface BroadcastTitle {
 export interface BroadcastProvider {
   /** Returns the airings that start in `range` and are not cancelled, in order of `startMs`. */
   getPrograms: (range: TimeRange, options?: ProviderRequestOptions) => Promise<BroadcastProgram[]>;
+  /** Returns the slots of any date edited since `sinceMs`, or null when they exceed one response. */
+  getProgramChanges: (sinceMs: number, options?: ProviderRequestOptions) => Promise<ProgramChanges | null>;
+  getChangedTitleIds: (sinceMs: number, options?: ProviderRequestOptions) => Promise<number[]>;
   /** An unknown id is absent from the result. */
   getTitles: (titleIds: number[], options?: ProviderRequestOptions) => Promise<BroadcastTitle[]>;
   getChannels: (options?: ProviderRequestOptions) => Promise<BroadcastChannel[]>;

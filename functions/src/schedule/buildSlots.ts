@@ -1,11 +1,13 @@
-import { groupBy, keyBy } from 'es-toolkit';
+import { groupBy, keyBy, uniqBy } from 'es-toolkit';
 
 import { DAY_MS, MINUTE_MS } from '@mitacho/core/duration';
+import { getEpisodeKey } from '@mitacho/core/schedule/airings';
 import { getBroadcastTime } from '@mitacho/core/schedule/broadcastTime';
+import { getSlotChannel } from '@mitacho/core/schedule/channelVisibility';
 import type { ScheduleSlot } from '@mitacho/core/schedule/schedule';
 
-import { createEpisodeMatcher, type SeasonTitle } from './createEpisodeMatcher';
-import type { BroadcastChannel, BroadcastProgram, BroadcastTitle } from '../providers/BroadcastProvider';
+import { type CalendarTitle, createEpisodeMatcher, type SeasonTitle } from './createEpisodeMatcher';
+import type { BroadcastChannel, BroadcastProgram } from '../providers/BroadcastProvider';
 
 /** Counted from the first day of the finale's month. */
 const ENDED_TITLE_RETENTION_MS = 62 * DAY_MS;
@@ -13,7 +15,7 @@ const ENDED_TITLE_RETENTION_MS = 62 * DAY_MS;
 export interface CalendarData {
   /** In time order. */
   programs: BroadcastProgram[];
-  titles: BroadcastTitle[];
+  titles: CalendarTitle[];
   channels: BroadcastChannel[];
 }
 
@@ -29,7 +31,7 @@ export function filterFirstRunPrograms({
 }
 
 /** The calendar marks a title as ended after its finale on the first channel, while others still air it. */
-export function isAiringAnime({ category, lastMonth }: BroadcastTitle, weekStart: string): boolean {
+export function isAiringAnime({ category, lastMonth }: CalendarTitle, weekStart: string): boolean {
   if (category !== 'ended-anime') return category === 'airing-anime';
   return lastMonth !== null && Date.parse(weekStart) - Date.parse(lastMonth) < ENDED_TITLE_RETENTION_MS;
 }
@@ -46,6 +48,7 @@ export function buildSlots(
       title.titleId,
       {
         title: title.title,
+        episodesByNumber: keyBy(title.episodes, ({ number }) => number),
         matchEpisode: createEpisodeMatcher(
           title,
           programsByTitleId[title.titleId] ?? [],
@@ -60,6 +63,8 @@ export function buildSlots(
     const channel = channelsById[program.channelId];
     if (!matcher || !channel || channel.group === 'radio') return [];
     const durationMinutes = Math.ceil((program.endMs - program.startMs) / MINUTE_MS);
+    const { episodeNumber, episodeCount, programId } = program;
+    const episodeTitle = episodeNumber !== null && matcher.episodesByNumber[episodeNumber]?.title;
     return [
       {
         ...matcher.matchEpisode(program),
@@ -68,11 +73,23 @@ export function buildSlots(
         channel: channel.name,
         channelGroup: channel.group,
         ...(durationMinutes > 0 && { durationMinutes }),
-        ...(program.episodeNumber !== null && { episodeNumber: program.episodeNumber }),
-        ...(program.episodeCount > 1 && { episodeCount: program.episodeCount }),
+        ...(episodeNumber === null ? { programId } : { episodeNumber }),
+        ...(episodeCount > 1 ? { episodeCount } : episodeTitle && { episodeTitle }),
         ...(program.isFirstEpisode && { isFirstEpisode: true }),
         ...(program.isFinalEpisode && { isFinalEpisode: true }),
       },
     ];
+  });
+}
+
+/** Whether a late airing is a new episode depends on the viewer's channels, which only the phone knows. */
+export function addEarlierChannels(slots: ScheduleSlot[]): ScheduleSlot[] {
+  const slotsByEpisode = groupBy(slots, getEpisodeKey);
+  return slots.map((slot) => {
+    const earlierSlots = (slotsByEpisode[getEpisodeKey(slot)] ?? []).filter(
+      ({ weekStart }) => weekStart < slot.weekStart,
+    );
+    if (earlierSlots.length === 0) return slot;
+    return { ...slot, earlierChannels: uniqBy(earlierSlots.map(getSlotChannel), ({ name }) => name) };
   });
 }

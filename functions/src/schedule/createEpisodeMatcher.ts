@@ -11,6 +11,11 @@ export type SeasonTitle = Pick<
   'animeId' | 'season' | 'year' | 'episodesTotal' | 'mediaType' | 'airedFrom' | 'airedTo'
 >;
 
+export type CalendarTitle = Pick<
+  BroadcastTitle,
+  'titleId' | 'title' | 'category' | 'firstMonth' | 'lastMonth' | 'episodes'
+>;
+
 export interface EpisodeMatch {
   animeId: number | null;
   titleEpisodeNumber?: number;
@@ -30,7 +35,7 @@ function getEarliestPremiereMs({ airedFrom, year, season }: SeasonTitle): number
 }
 
 /** Returns the broadcaster's number of the first episode of `title`, or null when it is unknown. */
-function getFirstEpisodeNumber(title: BroadcastTitle, programs: BroadcastProgram[]): number | null {
+function getFirstEpisodeNumber(title: CalendarTitle, programs: BroadcastProgram[]): number | null {
   const isNumberingStartKnown =
     title.episodes.length > 0 || programs.some((program) => program.isFirstEpisode);
   const numbers = [
@@ -47,7 +52,7 @@ function getFirstEpisodeNumber(title: BroadcastTitle, programs: BroadcastProgram
  * @param programs Every known first-run airing of `title`.
  */
 export function createEpisodeMatcher(
-  title: BroadcastTitle,
+  title: CalendarTitle,
   programs: BroadcastProgram[],
   candidates: SeasonTitle[],
 ): (program: BroadcastProgram) => EpisodeMatch {

@@ -6,6 +6,7 @@ import { entry } from './entry';
 import { history } from './history';
 import { library } from './library';
 import { privacy } from './privacy';
+import { reminders } from './reminders';
 import { schedule } from './schedule';
 import { search } from './search';
 import { season } from './season';
@@ -24,6 +25,7 @@ export const en = {
   history,
   library,
   privacy,
+  reminders,
   schedule,
   search,
   season,

@@ -1,7 +1,7 @@
 import { usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { useScheduleRefresh } from '@/features/schedule';
+import { useReminderScheduling, useScheduleRefresh } from '@/features/schedule';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectEntries } from '@/store/library/librarySelectors';
 
@@ -19,6 +19,7 @@ function RunningTasks() {
   useTitleKeyRefresh();
   // Any title enables the request, so that it reveals nothing about statuses.
   useScheduleRefresh(useAppSelector((state) => isLibraryOpen && selectEntries(state).length > 0));
+  useReminderScheduling();
   useSyncEngine();
   useScreenPreload();
   useKeyedHistoryEntry();

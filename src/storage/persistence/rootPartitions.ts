@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { backupStateSchema } from '@/store/backup/backupSlice';
 import { libraryViewStateSchema } from '@/store/library/libraryViewSlice';
 import { titleListStateSchema } from '@/store/metadata/metadataSlice';
+import { remindersStateSchema } from '@/store/schedule/remindersSlice';
 import { scheduleCacheStateSchema } from '@/store/schedule/scheduleCacheSlice';
 import { scheduleFilterStateSchema } from '@/store/schedule/scheduleFilterSlice';
 import { recentSearchesStateSchema } from '@/store/search/recentSearchesSlice';
@@ -58,6 +59,7 @@ export const PARTITIONS: RootPartition[] = [
   { key: 'libraryView', kind: 'preference', schema: libraryViewStateSchema },
   { key: 'recentSearches', kind: 'preference', schema: recentSearchesStateSchema },
   { key: 'scheduleFilter', kind: 'preference', schema: scheduleFilterStateSchema },
+  { key: 'reminders', kind: 'preference', schema: remindersStateSchema },
   { key: 'backup', kind: 'preference', schema: backupStateSchema },
   {
     key: 'recentChanges',

@@ -12,8 +12,9 @@ const { loadSchedule } = baseApi.injectEndpoints({
     loadSchedule: build.query({
       keepUnusedDataFor: Infinity,
       queryFn: createQueryFn(async ({ animeApi, dispatch, options }) => {
-        dispatch(scheduleReceived(await animeApi.getSchedule(options)));
-        return null;
+        const { retryAt, ...schedule } = await animeApi.getSchedule(options);
+        dispatch(scheduleReceived(schedule));
+        return { retryAt };
       }),
     }),
   }),

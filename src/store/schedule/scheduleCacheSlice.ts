@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import { timestampSchema } from '@mitacho/core/primitives';
 import { type ScheduleResponse, scheduleResponseSchema } from '@mitacho/core/schedule/schedule';
 
-export const scheduleCacheStateSchema = scheduleResponseSchema.required().extend({
+export const scheduleCacheStateSchema = scheduleResponseSchema.omit({ retryAt: true }).required().extend({
   /** Null until a schedule has been received. */
   fetchedAt: timestampSchema.nullable(),
 });
@@ -20,7 +20,7 @@ const scheduleCacheSlice = createSlice({
   name: 'scheduleCache',
   initialState,
   reducers: {
-    scheduleReceived: (_state, { payload }: PayloadAction<ScheduleResponse>) => ({
+    scheduleReceived: (_state, { payload }: PayloadAction<Omit<ScheduleResponse, 'retryAt'>>) => ({
       ...initialState,
       ...payload,
     }),

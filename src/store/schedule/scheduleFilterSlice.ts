@@ -7,6 +7,7 @@ import type { ChannelGroup, Region } from '@mitacho/core/schedule/schedule';
 export const scheduleFilterStateSchema = z.object({
   channelFilter: channelFilterSchema,
   isLibraryOnly: z.boolean(),
+  hasAnsweredRegionPrompt: z.boolean().optional(),
 });
 
 const initialState: z.infer<typeof scheduleFilterStateSchema> = {
@@ -18,8 +19,9 @@ const scheduleFilterSlice = createSlice({
   name: 'scheduleFilter',
   initialState,
   reducers: {
-    regionSelected({ channelFilter }, { payload }: PayloadAction<Region | null>) {
-      channelFilter.region = payload;
+    regionSelected(state, { payload }: PayloadAction<Region | null>) {
+      state.channelFilter.region = payload;
+      state.hasAnsweredRegionPrompt = true;
     },
     channelToggled({ channelFilter: { exceptions } }, { payload }: PayloadAction<Channel>) {
       const index = exceptions.findIndex(
@@ -38,6 +40,7 @@ const scheduleFilterSlice = createSlice({
     },
     channelFilterReset(state) {
       state.channelFilter = initialState.channelFilter;
+      state.hasAnsweredRegionPrompt = true;
     },
     libraryOnlyToggled(state) {
       state.isLibraryOnly = !state.isLibraryOnly;

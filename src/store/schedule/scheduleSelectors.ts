@@ -1,12 +1,16 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
+import type { AnimeTitles } from '@mitacho/core/catalogue/anime';
 import { createAirings } from '@mitacho/core/schedule/airings';
 import {
   type AiringProgress,
   createTitleTimelines,
   getAiringProgress,
 } from '@mitacho/core/schedule/titleTimeline';
+import type { ViewerSchedule } from '@mitacho/core/schedule/unwatchedAirings';
 
+import { selectEntriesByAnimeId } from '../library/librarySelectors';
+import { selectMetadataByAnimeId } from '../metadata/metadataSelectors';
 import type { RootState } from '../storeTypes';
 
 type ValueByAnimeId = ReadonlyMap<number, number>;
@@ -20,6 +24,18 @@ export const selectAirings = createSelector([(state: RootState) => state.schedul
 export const selectScheduledAnimeById = createSelector(
   [(state: RootState) => state.scheduleCache.anime],
   (scheduledAnime) => new Map(scheduledAnime.map((anime) => [anime.animeId, anime])),
+);
+
+export function selectScheduledTitles(state: RootState, animeId: number): AnimeTitles | undefined {
+  const title = selectTitleTimelines(state).get(animeId)?.airings[0]?.title;
+  if (title === undefined) return undefined;
+  const anime = selectScheduledAnimeById(state).get(animeId);
+  return { titleJa: title, titleRomaji: anime?.titleRomaji ?? title, titleEn: anime?.titleEn ?? null };
+}
+
+export const selectViewerSchedule = createSelector(
+  [selectAirings, selectChannelFilter, selectEntriesByAnimeId, selectMetadataByAnimeId],
+  (airings, filter, entries, metadata): ViewerSchedule => ({ airings, filter, entries, metadata }),
 );
 
 export const selectTitleTimelines = createSelector(

@@ -85,6 +85,12 @@ async function exerciseDetail(page: Page): Promise<string[]> {
 async function exerciseSchedule(page: Page) {
   await page.getByTestId('tab-schedule').tap();
   await selectTab(page, 'schedule-day-5');
+  await page.getByRole('switch', { name: 'Next week' }).tap();
+  await page
+    .getByTestId('schedule-list-5')
+    .getByRole('button', { name: /more airings? of/ })
+    .first()
+    .tap();
   await page
     .getByTestId('schedule-list-5')
     .getByRole('button', { name: /^Add to calendar:/ })
@@ -93,7 +99,7 @@ async function exerciseSchedule(page: Page) {
   await tapButton(page, /^Region and channels/);
   await tapOption(page, 'Kinki');
   await tapButton(page, 'Done');
-  await page.getByRole('switch').tap();
+  await page.getByRole('switch', { name: 'My library' }).tap();
 }
 
 async function exerciseSettings(page: Page) {

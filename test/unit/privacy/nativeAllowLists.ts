@@ -7,13 +7,17 @@ import { XMLParser } from 'fast-xml-parser';
 
 import { TOOL_ENVIRONMENT } from '../../../dev/toolEnvironment';
 
-/** Android grants each of these at installation, and none gives access to personal data. */
+/** None gives access to personal data. Only reminders ask for one: POST_NOTIFICATIONS and SCHEDULE_EXACT_ALARM. */
 export const ALLOWED_ANDROID_PERMISSIONS = [
   'ACCESS_NETWORK_STATE',
   'ACCESS_WIFI_STATE',
   'INTERNET',
   'MODIFY_AUDIO_SETTINGS',
+  'POST_NOTIFICATIONS',
+  'RECEIVE_BOOT_COMPLETED',
+  'SCHEDULE_EXACT_ALARM',
   'VIBRATE',
+  'WAKE_LOCK',
 ].map((name) => `android.permission.${name}`);
 
 /** Before adding a module, check its manifest, its native dependencies and what it sends. */
@@ -26,6 +30,7 @@ const ALLOWED_NATIVE_MODULES = [
   'expo',
   'expo-asset',
   'expo-audio',
+  'expo-calendar',
   'expo-clipboard',
   'expo-constants',
   'expo-document-picker',
@@ -48,6 +53,8 @@ const ALLOWED_NATIVE_MODULES = [
   'expo-symbols',
   'expo-system-ui',
   'react-native-gesture-handler',
+  'react-native-get-random-values',
+  'react-native-notify-kit',
   'react-native-pager-view',
   'react-native-reanimated',
   'react-native-safe-area-context',

@@ -109,3 +109,13 @@ test("Android's storage limit is 200 MB", () => {
     value: '200',
   });
 });
+
+test.each(['android/build.gradle', 'RNNotifee.podspec', 'RNNotifeeCore.podspec'])(
+  "the notification library's %s links no push or messaging SDK",
+  (path) => {
+    const text = readFileSync(join(repositoryRoot, 'node_modules/react-native-notify-kit', path), 'utf8');
+    const dependencyLines = text.match(/^\s*(?:api|implementation|runtimeOnly|s\.dependency)\b.*/gm) ?? [];
+    expect(dependencyLines).not.toHaveLength(0);
+    expect(dependencyLines.join('\n')).not.toMatch(/firebase|messaging|push|play-services|installreferrer/i);
+  },
+);

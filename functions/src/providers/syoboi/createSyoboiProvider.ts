@@ -1,11 +1,11 @@
-import { chunk, compact, sortBy, uniq } from 'es-toolkit';
+import { chunk, sortBy, uniq } from 'es-toolkit';
 import type { z } from 'zod';
 
 import { HOUR_MS } from '@mitacho/core/duration';
 import { JAPAN_UTC_OFFSET_MS } from '@mitacho/core/schedule/broadcastTime';
 
 import { type LookupTable, parseLookupResponse } from './parseLookupResponse';
-import { channelItemSchema, programItemSchema, titleItemSchema } from './syoboiSchemas';
+import { channelItemSchema, programItemSchema, titleIdItemSchema, titleItemSchema } from './syoboiSchemas';
 import type { BroadcastProgram, BroadcastProvider, BroadcastTitle, TimeRange } from '../BroadcastProvider';
 import type { ProviderClient, ProviderRequest, ProviderRequestOptions } from '../createProviderClient';
 import { ProviderError } from '../ProviderError';
@@ -49,9 +49,9 @@ export function createSyoboiProvider(client: Pick<ProviderClient, 'requestText'>
     });
     if (rowCount < MAX_PROGRAM_ROW_COUNT) {
       // `Range` also selects the rows that only overlap it.
-      const programs = compact(items).filter(
-        (program) => program.startMs >= startMs && program.startMs < endMs,
-      );
+      const programs = items
+        .flatMap((item) => item.programs)
+        .filter((program) => program.startMs >= startMs && program.startMs < endMs);
       return sortBy(programs, ['startMs']);
     }
     // The response was cut at the row limit, and there is no paging.
@@ -65,6 +65,22 @@ export function createSyoboiProvider(client: Pick<ProviderClient, 'requestText'>
 
   return {
     getPrograms,
+    async getProgramChanges(sinceMs, options) {
+      // With `Range`, a slot that was moved out of the range would not be reported.
+      const { items, rowCount } = await lookUpItems('Prog', programItemSchema, {
+        ...options,
+        query: { LastUpdate: `${formatRangeBound(sinceMs)}-` },
+      });
+      if (rowCount >= MAX_PROGRAM_ROW_COUNT) return null;
+      return {
+        programIds: items.map((item) => item.programId),
+        programs: items.flatMap((item) => item.programs),
+      };
+    },
+    async getChangedTitleIds(sinceMs, options) {
+      const query = { TID: '*', LastUpdate: `${formatRangeBound(sinceMs)}-` };
+      return (await lookUpItems('Title', titleIdItemSchema, { ...options, query })).items;
+    },
     async getTitles(titleIds, options) {
       const titles: BroadcastTitle[] = [];
       for (const batch of chunk(uniq(titleIds), MAX_TITLE_IDS_PER_LOOKUP)) {

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { sortBy, uniqBy } from 'es-toolkit';
 
 import { httpUrlSchema } from '@mitacho/core/primitives';
 
@@ -12,7 +12,7 @@ interface Section {
 
 const LINE_BREAK_PATTERN = /\r?\n/;
 const LINK_PATTERN = /\[\[([^[\]]+?)(?: ([a-z]+:\/\/[^\s\]]+))?\]\]/gi;
-const SONG_HEADING_PATTERN = /^(オープニング|エンディング)(?:テーマ|主題歌)?\s*(\d*)\s*「(.+)」/;
+const SONG_HEADING_PATTERN = /^(オープニング|エンディング|主題歌)(?:テーマ|主題歌)?\s*(\d*)\s*「(.+)」/;
 
 function splitSections(comment: string): Section[] {
   const sections: Section[] = [];
@@ -54,9 +54,12 @@ function findArtist(lines: string[]): string {
 
 function parseSongs(sections: Section[]): BroadcastSong[] {
   const lastOrders = { OP: 0, ED: 0 };
-  return sections.flatMap(({ heading, lines }) => {
+  // A 主題歌 comes last, so that it does not take the number of an ending.
+  const orderedSections = sortBy(sections, [({ heading }) => Number(heading.startsWith('主題歌'))]);
+  return orderedSections.flatMap(({ heading, lines }) => {
     const [, kindText, orderText, song] = SONG_HEADING_PATTERN.exec(heading) ?? [];
     if (!song) return [];
+    // 主題歌 names no position. It is mostly a film's song, which plays over the closing credits.
     const kind = kindText === 'オープニング' ? 'OP' : 'ED';
     lastOrders[kind] = Math.max(lastOrders[kind] + 1, Number(orderText));
     return [{ kind, order: lastOrders[kind], song, artist: findArtist(lines) }];

@@ -10,7 +10,10 @@ const FLAG_RERUN = 8;
 
 // "7/18は放送休止" and "次週休止" announce a later break on a slot that does air, so they must not match.
 const CANCELLATION_PATTERN = /^!?(?:[^\d次来]*(?:のため|により)、?)?(?:放送|配信)?(?:休止|延期|中止)$/;
-const EPISODE_RANGE_PATTERN = /^#(\d+)[～〜~]#?(\d+)/;
+// "次回は放送日時未定" and "#6以降は放送日時未定" describe later slots.
+const UNCONFIRMED_TIME_PATTERN = /^(?!.*(?:次回|次週|来週|以降).*未定).*(?:放送|配信)日時未定/;
+const EPISODE_LIST_PATTERN = /^#\d+(?:[～〜~]#?\d+|[、,]\s*#\d+)+/;
+const EPISODE_RANGE_PATTERN = /#(\d+)(?:[～〜~]#?(\d+))?/g;
 const PLACEHOLDER_TITLE_PATTERN = /^\*.*\*$/;
 
 const CATEGORY_BY_ID: Record<number, BroadcastTitle['category']> = { 1: 'airing-anime', 10: 'ended-anime' };
@@ -55,18 +58,26 @@ function formatMonth(year: number | null, month: number | null): string | null {
   return year && month ? `${year}-${String(month).padStart(2, '0')}` : null;
 }
 
-/** A slot of several episodes has an empty `Count` and a `SubTitle` such as "#1～#2". */
-function parseEpisodeRange(count: number | null, subtitle: string) {
-  const [, first, last] = EPISODE_RANGE_PATTERN.exec(subtitle) ?? [];
-  const episodeCount = Number(last) - Number(first) + 1;
-  return count === null && episodeCount > 1
-    ? { episodeNumber: Number(first), episodeCount }
-    : { episodeNumber: count, episodeCount: 1 };
+/** Returns the runs of consecutive episodes. With an empty `Count`, `SubTitle` can be "#1～#2" or "#1、#3". */
+function parseEpisodeRanges(count: number | null, subtitle: string) {
+  const listText = (count === null && EPISODE_LIST_PATTERN.exec(subtitle)?.[0]) || '';
+  const ranges: { episodeNumber: number; episodeCount: number }[] = [];
+  for (const [, first, last = first] of listText.matchAll(EPISODE_RANGE_PATTERN)) {
+    const episodeNumber = Number(first);
+    const episodeCount = Number(last) - episodeNumber + 1;
+    const previous = ranges.at(-1);
+    if (episodeCount < 1) continue;
+    if (previous && previous.episodeNumber + previous.episodeCount === episodeNumber)
+      previous.episodeCount += episodeCount;
+    else ranges.push({ episodeNumber, episodeCount });
+  }
+  return ranges.length > 0 ? ranges : [{ episodeNumber: count, episodeCount: 1 }];
 }
 
-/** Gives null for a deleted or postponed airing. */
+/** `programs` is empty for a slot that is deleted, postponed or has no confirmed time. */
 export const programItemSchema = z
   .object({
+    PID: integerTextSchema,
     TID: integerTextSchema,
     ChID: integerTextSchema,
     StTime: japanTimeSchema,
@@ -77,20 +88,29 @@ export const programItemSchema = z
     Flag: integerTextSchema.catch(0),
     Deleted: textSchema,
   })
-  .transform((item): BroadcastProgram | null =>
-    item.Deleted === '1' || CANCELLATION_PATTERN.test(item.ProgComment)
-      ? null
-      : {
-          titleId: item.TID,
-          channelId: item.ChID,
-          startMs: item.StTime,
-          endMs: item.EdTime,
-          ...parseEpisodeRange(item.Count, item.SubTitle),
-          isFirstEpisode: (item.Flag & FLAG_FIRST_EPISODE) !== 0,
-          isFinalEpisode: (item.Flag & FLAG_FINAL_EPISODE) !== 0,
-          isRerun: (item.Flag & FLAG_RERUN) !== 0,
-        },
-  );
+  .transform((item) => {
+    const isCancelled =
+      item.Deleted === '1' ||
+      CANCELLATION_PATTERN.test(item.ProgComment) ||
+      UNCONFIRMED_TIME_PATTERN.test(item.ProgComment);
+    const ranges = isCancelled ? [] : parseEpisodeRanges(item.Count, item.SubTitle);
+    return {
+      programId: item.PID,
+      programs: ranges.map((range): BroadcastProgram => ({
+        programId: item.PID,
+        titleId: item.TID,
+        channelId: item.ChID,
+        startMs: item.StTime,
+        endMs: item.EdTime,
+        ...range,
+        isFirstEpisode: (item.Flag & FLAG_FIRST_EPISODE) !== 0 && range === ranges[0],
+        isFinalEpisode: (item.Flag & FLAG_FINAL_EPISODE) !== 0 && range === ranges.at(-1),
+        isRerun: (item.Flag & FLAG_RERUN) !== 0,
+      })),
+    };
+  });
+
+export const titleIdItemSchema = z.object({ TID: integerTextSchema }).transform((item) => item.TID);
 
 export const titleItemSchema = z
   .object({

@@ -1,4 +1,4 @@
-import type { Airing } from './airings';
+import { type Airing, getEpisodeKey } from './airings';
 import { getBroadcastTime, WEEKDAYS } from './broadcastTime';
 import type { ChannelFilter } from './channelFilter';
 import { getSlotChannel, isChannelVisible } from './channelVisibility';
@@ -25,9 +25,24 @@ export function getDisplayedWeekStart(
   return fetchedWeekStart > currentWeekStart ? fetchedWeekStart : currentWeekStart;
 }
 
-/** Unnumbered airings are known to be the same programme only when they start together. */
-function getEpisodeKey({ animeId, title, episodeNumber, episodeCount, startMs }: Airing): string {
-  return [title, animeId, episodeNumber ?? startMs, episodeCount].join('\n');
+/** Returns a row for each episode on the channels of `filter`. `airings` must be in time order. */
+export function groupByEpisode(airings: Airing[], filter: ChannelFilter): EpisodeRow[] {
+  const rowsByKey = new Map<string, EpisodeRow>();
+  for (const airing of airings) {
+    if (!isChannelVisible(getSlotChannel(airing), filter)) continue;
+    const key = getEpisodeKey(airing);
+    const existingRow = rowsByKey.get(key);
+    if (existingRow) existingRow.otherAirings.push(airing);
+    else rowsByKey.set(key, { key, airing, otherAirings: [] });
+  }
+  return [...rowsByKey.values()];
+}
+
+/** Like `groupByEpisode`, without the episodes that a channel of `filter` aired before the cached weeks. */
+export function listNewEpisodes(airings: Airing[], filter: ChannelFilter): EpisodeRow[] {
+  return groupByEpisode(airings, filter).filter(
+    ({ airing }) => !airing.earlierChannels?.some((channel) => isChannelVisible(channel, filter)),
+  );
 }
 
 /** Returns the rows of each weekday of `weekStart`. `airings` must be in time order. */
@@ -36,21 +51,12 @@ export function buildScheduleWeek(
   weekStart: string,
   filter: ChannelFilter,
 ): EpisodeRow[][] {
-  const rowsByWeekday = WEEKDAYS.map((): EpisodeRow[] => []);
-  const rowsByKey = new Map<string, EpisodeRow>();
-  for (const airing of airings) {
-    if (airing.weekStart < weekStart || !isChannelVisible(getSlotChannel(airing), filter)) continue;
-    const key = getEpisodeKey(airing);
-    const existingRow = rowsByKey.get(key);
-    if (existingRow) {
-      existingRow.otherAirings.push(airing);
-    } else if (airing.weekStart === weekStart) {
-      const row = { key, airing, otherAirings: [] };
-      rowsByKey.set(key, row);
-      rowsByWeekday[airing.weekday]?.push(row);
-    }
-  }
-  return rowsByWeekday;
+  const rows = listNewEpisodes(airings, filter).filter(({ airing }) => airing.weekStart === weekStart);
+  return WEEKDAYS.map((weekday) => rows.filter(({ airing }) => airing.weekday === weekday));
+}
+
+export function isFollowedEntry(entry: LibraryEntry | undefined): entry is LibraryEntry {
+  return entry !== undefined && !entry.deleted && entry.inactiveReason !== 'dropped';
 }
 
 /** Returns the `rows` whose title is in the library and not dropped. */
@@ -58,8 +64,5 @@ export function filterLibraryRows(
   rows: EpisodeRow[],
   entries: Partial<Record<number, LibraryEntry>>,
 ): EpisodeRow[] {
-  return rows.filter(({ airing: { animeId } }) => {
-    const entry = animeId === null ? undefined : entries[animeId];
-    return entry && !entry.deleted && entry.inactiveReason !== 'dropped';
-  });
+  return rows.filter(({ airing: { animeId } }) => animeId !== null && isFollowedEntry(entries[animeId]));
 }

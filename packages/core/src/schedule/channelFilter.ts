@@ -1,8 +1,6 @@
 import { z } from 'zod';
 
-import { CHANNEL_GROUPS, REGIONS } from './schedule';
-
-const channelSchema = z.object({ name: z.string(), group: z.enum(CHANNEL_GROUPS) });
+import { CHANNEL_GROUPS, channelSchema, REGIONS } from './schedule';
 
 export const channelFilterSchema = z.object({
   /** Null shows the terrestrial channels of every region. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { animeCacheSchema } from '../catalogue/anime';
 import { animeIdSchema, calendarDateSchema, timestampSchema } from '../primitives';
 
 /** The areas of terrestrial television, from north to south. */
@@ -21,6 +22,8 @@ export const REGIONS = [
 export const NATIONWIDE_CHANNEL_GROUPS = ['national', 'bs', 'cs', 'streaming', 'other'] as const;
 export const CHANNEL_GROUPS = [...REGIONS, ...NATIONWIDE_CHANNEL_GROUPS] as const;
 
+export const channelSchema = z.object({ name: z.string(), group: z.enum(CHANNEL_GROUPS) });
+
 export const scheduleSlotSchema = z.object({
   animeId: animeIdSchema.nullable(),
   title: z.string(),
@@ -40,6 +43,11 @@ export const scheduleSlotSchema = z.object({
   episodeCount: z.int().min(2).optional(),
   isFirstEpisode: z.boolean().optional(),
   isFinalEpisode: z.boolean().optional(),
+  episodeTitle: z.string().optional(),
+  /** The calendar's id of a slot without `episodeNumber`. It stays the same when the slot moves. */
+  programId: z.int().optional(),
+  /** The channels that aired this episode before `weekStart`. */
+  earlierChannels: z.array(channelSchema).optional(),
 });
 
 /** The number of episodes of a title that had aired on any channel before the first week of a response. */
@@ -54,6 +62,8 @@ export const scheduledAnimeSchema = z.object({
   titleRomaji: z.string(),
   titleEn: z.string().nullable(),
   hasCover: z.boolean(),
+  /** Lets a row add or open its title without a request. */
+  metadata: animeCacheSchema.optional(),
 });
 
 export const scheduleResponseSchema = z.object({
@@ -61,6 +71,8 @@ export const scheduleResponseSchema = z.object({
   fetchedAt: timestampSchema,
   anime: z.array(scheduledAnimeSchema).optional(),
   airedEpisodeCounts: z.array(airedEpisodeCountSchema).optional(),
+  /** Present while the calendar is failing: the server makes no new attempt before this time. */
+  retryAt: timestampSchema.optional(),
 });
 
 export type Region = (typeof REGIONS)[number];

@@ -13,7 +13,7 @@ export function AddToCalendarButton({ airing, title, onAdd }: AddToCalendarButto
   const { t } = useTranslation();
   return (
     <IconButton
-      icon="alarm-outline"
+      icon="calendar-outline"
       iconSize={20}
       color="secondaryText"
       label={t('schedule.calendar.addAiring', { title, channel: airing.channel })}

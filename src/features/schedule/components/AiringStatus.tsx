@@ -15,11 +15,11 @@ import {
 
 import { CatchUpButton } from './CatchUpButton';
 import { useScheduleFormatters } from '../hooks/useScheduleFormatters';
-import { isJapanTimeZone } from '../utils/createScheduleFormatters';
+import { joinParts } from '../utils/createScheduleFormatters';
 
 interface AiringStatusProps {
   animeId: number;
-  /** Adds the channel, the local time and the catch-up button. */
+  /** Adds the channel, the countdown and the catch-up button. */
   isDetailed?: boolean;
 }
 
@@ -45,24 +45,23 @@ function TimelineCatchUp({ animeId, timeline }: { animeId: number; timeline: Tit
 
 function TimelineStatus({ isDetailed, timeline }: { isDetailed?: boolean; timeline: TitleTimeline }) {
   const { t } = useTranslation();
-  const { formatAiringTime, formatEpisode, formatLocalTime } = useScheduleFormatters();
+  const { formatCountdown, formatEpisode, formatLocalTime, formatZonedTime } = useScheduleFormatters();
   const nowMs = useCurrentTime();
   const { nextAiring } = getAiringProgress(timeline, nowMs);
   if (!nextAiring) return null;
 
   function describeAiring(airing: Airing): string {
-    const isOnAir = getAiringPhase(airing, nowMs) === 'on-air';
-    const time = formatAiringTime(airing, nowMs);
-    const zonedTime = isJapanTimeZone(nowMs) ? time : t('schedule.withJapanTimeZone', { time });
-    const description = [
+    const channel = isDetailed && airing.channel;
+    if (getAiringPhase(airing, nowMs) === 'on-air')
+      return joinParts([formatEpisode(airing), t('schedule.badge.onAir'), channel]);
+    const description = joinParts([
       formatEpisode(airing),
-      isOnAir ? t('schedule.badge.onAir') : zonedTime,
-      isDetailed && airing.channel,
-      isDetailed && !isOnAir && formatLocalTime(airing),
-    ]
-      .filter(Boolean)
-      .join(' · ');
-    return isOnAir ? description : t('schedule.nextAiring', { description });
+      formatZonedTime(airing, nowMs),
+      channel,
+      formatLocalTime(airing),
+      isDetailed && formatCountdown(airing, nowMs),
+    ]);
+    return t('schedule.nextAiring', { description });
   }
 
   return (

@@ -1,47 +1,28 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CoverImage } from '@/components/anime/CoverImage';
-import { PublicListContext } from '@/components/anime/PublicListContext';
 import { AppText } from '@/components/AppText';
-import { Tag } from '@/components/Tag';
-import { LibraryStatusTag } from '@/features/entry';
-import { useAppSelector } from '@/hooks/useStore';
-import { selectScheduledAnimeById } from '@/store/schedule/scheduleSelectors';
 import { spacing } from '@/theme';
 import type { Airing, AiringPhase } from '@mitacho/core/schedule/airings';
 import { formatBroadcastTime } from '@mitacho/core/schedule/broadcastTime';
 
+import { AiringCover, AiringTags, OnAirTag } from './AiringParts';
 import { useScheduleFormatters } from '../hooks/useScheduleFormatters';
 
 interface AiringSummaryProps {
   airing: Airing;
   title: string;
   phase: AiringPhase;
+  countdown: string | null;
 }
 
 /** The cover and the text of a row. */
-export function AiringSummary({ airing, title, phase }: AiringSummaryProps) {
-  const { t } = useTranslation();
-  const { formatEpisode, formatLocalTime } = useScheduleFormatters();
-  const { animeId } = airing;
-  const isLibraryOnly = useAppSelector((state) => state.scheduleFilter.isLibraryOnly);
-  const anime = useAppSelector((state) =>
-    animeId === null ? undefined : selectScheduledAnimeById(state).get(animeId),
-  );
-  const episodeLabel = formatEpisode(airing);
-  const localTime = formatLocalTime(airing);
-
+export function AiringSummary({ airing, title, phase, countdown }: AiringSummaryProps) {
+  const localTime = useScheduleFormatters().formatLocalTime(airing);
   return (
     <>
-      <PublicListContext value={!isLibraryOnly}>
-        <View style={styles.coverFrame}>
-          <CoverImage anime={anime?.hasCover ? anime : undefined} style={styles.cover} />
-          {animeId !== null && <LibraryStatusTag isOnCover animeId={animeId} />}
-        </View>
-      </PublicListContext>
+      <AiringCover airing={airing} />
       <View style={styles.text}>
-        <View>
+        <View style={styles.times}>
           <View style={styles.timeLine}>
             <AppText
               variant="heading"
@@ -59,27 +40,31 @@ export function AiringSummary({ airing, title, phase }: AiringSummaryProps) {
               {localTime}
             </AppText>
           )}
+          {countdown && (
+            <AppText variant="captionBold" color="accentText">
+              {countdown}
+            </AppText>
+          )}
+          {phase === 'on-air' && <OnAirTag />}
         </View>
         <AppText variant="label" numberOfLines={2}>
           {title}
         </AppText>
-        <View style={styles.tags}>
-          {phase === 'on-air' && <Tag color="danger" icon="radio" label={t('schedule.badge.onAir')} />}
-          {episodeLabel && <Tag label={episodeLabel} />}
-          {airing.isFirstEpisode && <Tag color="success" label={t('schedule.badge.firstEpisode')} />}
-          {airing.isFinalEpisode && <Tag color="accentBright" label={t('schedule.badge.finalEpisode')} />}
-        </View>
+        {airing.episodeTitle ? (
+          <AppText variant="caption" color="bodyText" numberOfLines={1}>
+            {airing.episodeTitle}
+          </AppText>
+        ) : null}
+        <AiringTags airing={airing} />
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  coverFrame: { alignSelf: 'center' },
-  cover: { width: 60 },
   text: { flex: 1, gap: spacing.xs },
-  timeLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  times: { alignItems: 'flex-start' },
+  timeLine: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   time: { fontVariant: ['tabular-nums'] },
   channel: { flexShrink: 1 },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: 2 },
 });

@@ -16,36 +16,68 @@ import {
 } from '@mitacho/core/schedule/broadcastTime';
 
 import { useScheduleFormatters } from '../hooks/useScheduleFormatters';
-import { isJapanTimeZone } from '../utils/createScheduleFormatters';
+import { isJapanTimeZone, joinParts } from '../utils/createScheduleFormatters';
 
-export function DayHeader({ day, isToday, nowMs }: { day: BroadcastDay; isToday: boolean; nowMs: number }) {
+interface DayHeaderProps {
+  day: BroadcastDay;
+  rowCount: number;
+  isToday: boolean;
+  nowMs: number;
+}
+
+export function DayHeader({ day, rowCount, isToday, nowMs }: DayHeaderProps) {
   const { t } = useTranslation();
   const date = useScheduleFormatters().formatDay(day);
-  const timeZoneNote = !isJapanTimeZone(nowMs) && (
+  const isAbroad = !isJapanTimeZone(nowMs);
+  const note = (
     <AppText variant="caption" color="secondaryText">
-      {t('schedule.japanTime')}
+      {joinParts([
+        t('common.titleCount', { count: rowCount }),
+        isAbroad && !isToday && t('schedule.japanTime'),
+      ])}
     </AppText>
   );
   return (
     <View style={styles.item}>
-      <SectionHeading title={isToday ? `${t('schedule.today')} · ${date}` : date} trailing={timeZoneNote} />
+      <SectionHeading
+        title={joinParts([isToday && t(isAbroad ? 'schedule.todayInJapan' : 'schedule.today'), date])}
+        trailing={note}
+      />
     </View>
   );
 }
 
-export function DayDivider({ type, nowMs }: { type: 'now' | 'lateNight'; nowMs: number }) {
+const DIVIDER_ICON_NAMES = {
+  now: 'time',
+  daytime: 'sunny',
+  evening: 'partly-sunny',
+  lateNight: 'moon',
+} as const;
+
+export function DayDivider({ type, nowMs }: { type: keyof typeof DIVIDER_ICON_NAMES; nowMs: number }) {
   const { t } = useTranslation();
-  const isNow = type === 'now';
-  const color = isNow ? 'accentText' : 'secondaryText';
-  const time = formatBroadcastTime(getBroadcastTime(nowMs).startMinutes);
-  const zonedTime = isJapanTimeZone(nowMs) ? time : t('schedule.withJapanTimeZone', { time });
+  const { formatLocalTime, formatWeekday } = useScheduleFormatters();
+  const color = type === 'now' ? 'accentText' : 'secondaryText';
+
+  /** Abroad, both clocks have their weekday, because Japan can be a day ahead. */
+  function describeNow(): string {
+    const { weekday, startMinutes } = getBroadcastTime(nowMs);
+    const time = formatBroadcastTime(startMinutes);
+    const localTime = formatLocalTime({ startMs: nowMs });
+    if (!localTime) return `${t('schedule.now')} ${time}`;
+    return joinParts([
+      t('schedule.nowInJapan', { time: t('schedule.dayTime', { day: formatWeekday(weekday), time }) }),
+      localTime,
+    ]);
+  }
+
   return (
     <View testID={`schedule-divider-${type}`} style={[styles.item, styles.divider]}>
-      <Icon name={isNow ? 'time' : 'moon'} size={14} color={color} />
-      <AppText variant="captionBold" color={color}>
-        {isNow ? `${t('schedule.now')} ${zonedTime}` : t('schedule.lateNight')}
+      <Icon name={DIVIDER_ICON_NAMES[type]} size={14} color={color} />
+      <AppText variant="captionBold" color={color} style={styles.dividerLabel}>
+        {type === 'now' ? describeNow() : t(`schedule.${type}`)}
       </AppText>
-      <View style={[styles.line, isNow && styles.nowLine]} />
+      <View style={[styles.line, type === 'now' && styles.nowLine]} />
     </View>
   );
 }
@@ -81,6 +113,7 @@ export function DayFooter({ fetchedAt, isRefreshing, onRefresh }: DayFooterProps
 const styles = StyleSheet.create({
   item: { padding: spacing.md / 2 },
   divider: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  dividerLabel: { flexShrink: 1 },
   line: { flex: 1, height: 1, marginLeft: spacing.xs, backgroundColor: colors.border },
   nowLine: { backgroundColor: colors.accent },
   footer: {

@@ -14,8 +14,10 @@ import type { EpisodeRow } from '@mitacho/core/schedule/buildScheduleWeek';
 import { DayDivider, DayFooter, DayHeader } from './DayLabels';
 import { EmptyDay } from './EmptyDay';
 import { ScheduleRow } from './ScheduleRow';
+import { useScheduleFormatters } from '../hooks/useScheduleFormatters';
 import type { ScheduleActions } from '../hooks/useScheduleScreen';
 import { buildDayItems, type DayItem } from '../utils/buildDayItems';
+import { joinParts } from '../utils/createScheduleFormatters';
 
 interface DayPageProps extends BroadcastDay {
   rows: EpisodeRow[];
@@ -38,6 +40,7 @@ export const DayPage = memo(function DayPage({
 }: DayPageProps) {
   const listRef = useRef<FlashListRef<DayItem>>(null);
   const { listColumnCount } = useLayout();
+  const { formatCountdown, formatTonight } = useScheduleFormatters();
   const listRenderProps = useListRenderProps();
   const filter = useAppSelector((state) => state.scheduleFilter);
   const [hasLoaded, setHasLoaded] = useState(false);
@@ -53,6 +56,11 @@ export const DayPage = memo(function DayPage({
   useEffect(() => {
     if (hasLoaded) scrollToNow();
   }, [hasLoaded, isToday, scrollToNowCount, filter, scrollToNow]);
+
+  function describeCountdown({ airing }: EpisodeRow): string | null {
+    const countdown = formatCountdown(airing, nowMs);
+    return countdown && joinParts([formatTonight(airing, nowMs), countdown]);
+  }
 
   const handleRefresh = () => void runOperation(actions.reloadSchedule);
 
@@ -70,12 +78,17 @@ export const DayPage = memo(function DayPage({
       }}
       renderItem={({ item }) =>
         item.type === 'row' ? (
-          <ScheduleRow row={item.row} phase={item.phase} actions={actions} />
+          <ScheduleRow
+            row={item.row}
+            phase={item.phase}
+            countdown={describeCountdown(item.row)}
+            actions={actions}
+          />
         ) : (
           <DayDivider type={item.type} nowMs={nowMs} />
         )
       }
-      ListHeaderComponent={<DayHeader day={day} isToday={isToday} nowMs={nowMs} />}
+      ListHeaderComponent={<DayHeader day={day} rowCount={rows.length} isToday={isToday} nowMs={nowMs} />}
       ListEmptyComponent={<EmptyDay onOpenChannelFilter={actions.openChannelFilter} />}
       ListFooterComponent={
         <DayFooter fetchedAt={fetchedAt} isRefreshing={isRefreshing} onRefresh={handleRefresh} />

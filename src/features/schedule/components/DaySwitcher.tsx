@@ -7,10 +7,11 @@ import { cardStyles } from '@/components/Card';
 import { Touchable } from '@/components/controls/Touchable';
 import { useLayout } from '@/hooks/useLayout';
 import { colors, COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+import { getBroadcastDate } from '@mitacho/core/schedule/broadcastTime';
 
 import { useScheduleFormatters } from '../hooks/useScheduleFormatters';
 
-const PILL_MARGIN = 3;
+export const PILL_MARGIN = 3;
 
 interface DaySwitcherProps {
   weekStart: string;
@@ -67,7 +68,7 @@ const DayPill = memo(function DayPill({
     isToday && t('schedule.today'),
     t('common.titleCount', { count: rowCount }),
   ];
-  const unselectedColor = isToday ? 'accentBright' : 'bodyText';
+  const unselectedColor = isToday ? 'accentBright' : rowCount > 0 ? 'bodyText' : 'secondaryText';
   const textProps = {
     color: isSelected ? 'onAccent' : unselectedColor,
     numberOfLines: 1,
@@ -87,6 +88,7 @@ const DayPill = memo(function DayPill({
           cardStyles.surface,
           styles.pill,
           isWide && styles.widePill,
+          rowCount === 0 && styles.emptyPill,
           isToday && cardStyles.selected,
           isSelected && styles.selectedPill,
         ]}
@@ -94,11 +96,9 @@ const DayPill = memo(function DayPill({
         <AppText variant={isWide ? 'label' : 'captionBold'} {...textProps}>
           {formatWeekday(weekday)}
         </AppText>
-        <View style={[styles.count, isSelected && styles.selectedCount]}>
-          <AppText variant="badge" {...textProps}>
-            {rowCount}
-          </AppText>
-        </View>
+        <AppText variant={isWide ? 'label' : 'subheading'} {...textProps}>
+          {new Date(getBroadcastDate({ weekStart, weekday })).getUTCDate()}
+        </AppText>
       </View>
     </Touchable>
   );
@@ -111,7 +111,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    rowGap: 3,
     columnGap: spacing.sm,
     marginHorizontal: PILL_MARGIN,
     paddingVertical: 7,
@@ -119,13 +118,5 @@ const styles = StyleSheet.create({
   },
   widePill: { flexDirection: 'row', borderRadius: radii.pill },
   selectedPill: { backgroundColor: colors.accentFill, borderColor: colors.accentFill },
-  count: {
-    minWidth: 24,
-    alignItems: 'center',
-    paddingHorizontal: spacing.xs,
-    paddingVertical: 1,
-    borderRadius: radii.pill,
-    backgroundColor: colors.border,
-  },
-  selectedCount: { backgroundColor: colors.imageScrim },
+  emptyPill: { backgroundColor: colors.background },
 });

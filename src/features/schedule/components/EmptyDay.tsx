@@ -7,7 +7,13 @@ import { libraryOnlyToggled } from '@/store/schedule/scheduleFilterSlice';
 import { selectChannelFilter, selectIsLibraryOnly } from '@/store/schedule/scheduleSelectors';
 import { isChannelFilterActive } from '@mitacho/core/schedule/channelVisibility';
 
-export function EmptyDay({ onOpenChannelFilter }: { onOpenChannelFilter: () => void }) {
+export function EmptyDay({
+  isWeek,
+  onOpenChannelFilter,
+}: {
+  isWeek?: boolean;
+  onOpenChannelFilter: () => void;
+}) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isLibraryOnly = useAppSelector(selectIsLibraryOnly);
@@ -16,7 +22,7 @@ export function EmptyDay({ onOpenChannelFilter }: { onOpenChannelFilter: () => v
   return (
     <EmptyState
       icon="tv-outline"
-      title={t('schedule.empty.title')}
+      title={t(isWeek ? 'schedule.empty.weekTitle' : 'schedule.empty.title')}
       message={t(`schedule.empty.${isLibraryOnly ? 'libraryOnly' : channelMessageKey}`)}
     >
       {isLibraryOnly && (

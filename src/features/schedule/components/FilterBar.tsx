@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipGroup } from '@/components/controls/Chip';
@@ -8,9 +8,11 @@ import { libraryOnlyToggled } from '@/store/schedule/scheduleFilterSlice';
 import { selectChannelFilter, selectIsLibraryOnly } from '@/store/schedule/scheduleSelectors';
 import { isChannelFilterActive } from '@mitacho/core/schedule/channelVisibility';
 
-export const FilterBar = memo(function FilterBar({
+export function FilterBar({
   onOpenChannelFilter,
+  children,
 }: {
+  children: ReactNode;
   onOpenChannelFilter: () => void;
 }) {
   const { t } = useTranslation();
@@ -38,6 +40,7 @@ export const FilterBar = memo(function FilterBar({
         isSelected={isLibraryOnly}
         onPress={() => dispatch(libraryOnlyToggled())}
       />
+      {children}
     </ChipGroup>
   );
-});
+}

@@ -4,56 +4,46 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { cardStyles } from '@/components/Card';
 import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
-import { colors, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 import type { AiringPhase } from '@mitacho/core/schedule/airings';
 import type { EpisodeRow } from '@mitacho/core/schedule/buildScheduleWeek';
 
 import { AddToCalendarButton } from './AddToCalendarButton';
+import { AiringCard, AiringLink } from './AiringParts';
 import { AiringSummary } from './AiringSummary';
-import { OtherAirings } from './OtherAirings';
+import { EpisodeAirings } from './EpisodeAirings';
+import { EpisodeButton } from './EpisodeButton';
 import { useAiringTitleFormatter } from '../hooks/useAiringTitleFormatter';
 import type { ScheduleActions } from '../hooks/useScheduleScreen';
 
 interface ScheduleRowProps {
   row: EpisodeRow;
   phase: AiringPhase;
+  countdown: string | null;
   actions: ScheduleActions;
 }
 
-export const ScheduleRow = memo(function ScheduleRow({ row, phase, actions }: ScheduleRowProps) {
+export const ScheduleRow = memo(function ScheduleRow({ row, phase, countdown, actions }: ScheduleRowProps) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [row.key]);
   const { airing, otherAirings } = row;
   const { animeId } = airing;
   const title = useAiringTitleFormatter()(airing);
-  const summary = <AiringSummary airing={airing} title={title} phase={phase} />;
   const hasOtherAirings = otherAirings.length > 0;
 
   return (
-    <View
-      testID="schedule-slot"
-      style={[
-        cardStyles.surface,
-        styles.card,
-        phase === 'on-air' && cardStyles.selected,
-        phase === 'ended' && styles.ended,
-      ]}
-    >
+    <AiringCard phase={phase} style={styles.card}>
       <View style={styles.row}>
-        {animeId === null ? (
-          <View accessible style={styles.summary}>
-            {summary}
-          </View>
-        ) : (
-          <Touchable onPress={() => actions.openDetail(animeId)} style={styles.summary}>
-            {summary}
-          </Touchable>
-        )}
+        <AiringLink airing={airing} style={styles.summary}>
+          <AiringSummary airing={airing} title={title} phase={phase} countdown={countdown} />
+        </AiringLink>
         <View style={styles.actions}>
-          {phase === 'upcoming' && (
+          {animeId !== null && (
+            <EpisodeButton animeId={animeId} airing={airing} title={title} phase={phase} />
+          )}
+          {!hasOtherAirings && phase === 'upcoming' && (
             <AddToCalendarButton airing={airing} title={title} onAdd={actions.addToCalendar} />
           )}
           {hasOtherAirings && (
@@ -63,24 +53,26 @@ export const ScheduleRow = memo(function ScheduleRow({ row, phase, actions }: Sc
               onPress={() => setIsExpanded(!isExpanded)}
               style={styles.expandButton}
             >
-              <AppText variant="captionBold" color="accentText">
-                +{otherAirings.length}
+              <View style={styles.expandIcons}>
+                <Icon name="tv-outline" size={15} color="accentText" />
+                <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={12} color="accentText" />
+              </View>
+              <AppText variant="badge" color="accentText" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+                {t('schedule.otherAiringCount', { airingCount: otherAirings.length })}
               </AppText>
-              <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={14} color="accentText" />
             </Touchable>
           )}
         </View>
       </View>
       {isExpanded && hasOtherAirings && (
-        <OtherAirings row={row} title={title} onAddToCalendar={actions.addToCalendar} />
+        <EpisodeAirings row={row} title={title} onAddToCalendar={actions.addToCalendar} />
       )}
-    </View>
+    </AiringCard>
   );
 });
 
 const styles = StyleSheet.create({
   card: { margin: spacing.md / 2 },
-  ended: { backgroundColor: colors.group, borderColor: colors.groupBorder },
   row: { flexDirection: 'row' },
   summary: {
     flex: 1,
@@ -91,14 +83,19 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     borderRadius: radii.card,
   },
-  actions: { justifyContent: 'center', paddingRight: spacing.xs },
-  expandButton: {
-    minWidth: MIN_TOUCH_SIZE,
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
+  actions: {
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
+    paddingVertical: spacing.sm,
+    paddingRight: spacing.sm,
+  },
+  expandButton: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: radii.card,
   },
+  expandIcons: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

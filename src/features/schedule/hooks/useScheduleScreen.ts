@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useOpenDetail } from '@/hooks/useOpenDetail';
+import { useLayout } from '@/hooks/useLayout';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectEntriesByAnimeId } from '@/store/library/librarySelectors';
 import { refreshSchedule } from '@/store/schedule/refreshSchedule';
@@ -13,7 +13,7 @@ import {
   selectScheduleFetchedAt,
 } from '@/store/schedule/scheduleSelectors';
 import type { Airing } from '@mitacho/core/schedule/airings';
-import { getBroadcastDate, getBroadcastTime } from '@mitacho/core/schedule/broadcastTime';
+import { addWeeks, getBroadcastDate, getBroadcastTime } from '@mitacho/core/schedule/broadcastTime';
 import {
   buildScheduleWeek,
   filterLibraryRows,
@@ -25,7 +25,6 @@ import { useScheduleRefresh } from './useScheduleRefresh';
 
 /** Keeps its identity across a day switch, so that the memoized pages do not render again. */
 export interface ScheduleActions {
-  openDetail: (animeId: number) => void;
   addToCalendar: (airing: Airing) => void;
   openChannelFilter: () => void;
   reloadSchedule: () => Promise<void>;
@@ -33,7 +32,6 @@ export interface ScheduleActions {
 
 export function useScheduleScreen() {
   const dispatch = useAppDispatch();
-  const openDetail = useOpenDetail();
   const calendarExport = useCalendarExport();
   const nowMs = useCurrentTime();
   useScheduleRefresh(useIsFocused());
@@ -48,7 +46,12 @@ export function useScheduleScreen() {
 
   const today = getBroadcastTime(nowMs);
   const todayDate = getBroadcastDate(today);
-  const weekStart = getDisplayedWeekStart(airings, fetchedAt, today.weekStart);
+  const nextWeekStart = addWeeks(today.weekStart, 1);
+  const defaultWeekStart = getDisplayedWeekStart(airings, fetchedAt, today.weekStart);
+  const hasNextWeek = defaultWeekStart === today.weekStart && airings.at(-1)?.weekStart === nextWeekStart;
+  const [selectedWeekStart, setSelectedWeekStart] = useState<string | null>(null);
+  const isNextWeek = hasNextWeek && selectedWeekStart === nextWeekStart;
+  const weekStart = isNextWeek ? nextWeekStart : defaultWeekStart;
   const allRows = useMemo(
     () => buildScheduleWeek(airings, weekStart, channelFilter),
     [airings, weekStart, channelFilter],
@@ -60,18 +63,19 @@ export function useScheduleScreen() {
 
   // A selection holds only for the broadcast day on which it was made.
   const [selection, setSelection] = useState<{ weekday: number; todayDate: string } | null>(null);
+  const canShowGrid = useLayout().listColumnCount > 1;
+  const [isGridPreferred, setIsGridPreferred] = useState(true);
   const [scrollToNowCount, setScrollToNowCount] = useState(0);
   const [activeSheet, setActiveSheet] = useState<'channels' | 'calendar' | null>(null);
 
-  const { shareAirings } = calendarExport;
+  const { addAiring } = calendarExport;
   const actions = useMemo(
     (): ScheduleActions => ({
-      openDetail,
-      addToCalendar: (airing) => void shareAirings([airing]),
+      addToCalendar: addAiring,
       openChannelFilter: () => setActiveSheet('channels'),
       reloadSchedule: () => dispatch(refreshSchedule({ isForced: true })),
     }),
-    [dispatch, openDetail, shareAirings],
+    [addAiring, dispatch],
   );
 
   return {
@@ -79,6 +83,12 @@ export function useScheduleScreen() {
     fetchedAt,
     weekStart,
     rowsByWeekday,
+    hasNextWeek,
+    isNextWeek,
+    toggleWeek: () => setSelectedWeekStart(isNextWeek ? null : nextWeekStart),
+    canShowGrid,
+    isGrid: canShowGrid && isGridPreferred,
+    setIsGridPreferred,
     /** Null when the displayed week is not the current one. */
     todayWeekday: weekStart === today.weekStart ? today.weekday : null,
     selectedWeekday: selection?.todayDate === todayDate ? selection.weekday : today.weekday,
@@ -86,6 +96,7 @@ export function useScheduleScreen() {
     scrollToNowCount,
     scrollToNow: () => {
       setSelection(null);
+      setSelectedWeekStart(null);
       setScrollToNowCount((count) => count + 1);
     },
     activeSheet,

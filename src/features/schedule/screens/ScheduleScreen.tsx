@@ -1,20 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Chip } from '@/components/controls/Chip';
 import { IconButton } from '@/components/controls/IconButton';
-import { Banner } from '@/components/feedback/Banner';
 import { Pager } from '@/components/pager/Pager';
 import { usePagerHandle } from '@/components/pager/usePagerHandle';
 import { Screen } from '@/components/Screen';
+import { RemindersButton } from '@/features/reminders';
 import { spacing } from '@/theme';
 
+import { CalendarFailureBanner } from '../components/CalendarFailureBanner';
 import { ChannelFilterSheet } from '../components/ChannelFilterSheet';
 import { DayPage } from '../components/DayPage';
 import { DaySwitcher } from '../components/DaySwitcher';
 import { FilterBar } from '../components/FilterBar';
 import { FirstLoadState } from '../components/FirstLoadState';
 import { FreshnessBanner } from '../components/FreshnessBanner';
+import { RegionPrompt } from '../components/RegionPrompt';
 import { WeekCalendarDialog } from '../components/WeekCalendarDialog';
+import { WeekGrid } from '../components/WeekGrid';
 import { useScheduleScreen } from '../hooks/useScheduleScreen';
 
 export default function ScheduleScreen() {
@@ -27,7 +31,8 @@ export default function ScheduleScreen() {
     weekStart,
     rowsByWeekday,
     todayWeekday,
-    calendarExport,
+    isNextWeek,
+    isGrid,
     actions,
     setActiveSheet,
   } = schedule;
@@ -41,20 +46,27 @@ export default function ScheduleScreen() {
     );
   }
 
-  const headerActions = todayWeekday !== null && (
+  function openDay(weekday: number) {
+    schedule.selectWeekday(weekday);
+    schedule.setIsGridPreferred(false);
+  }
+
+  const calendarLabel = t(isNextWeek ? 'schedule.calendar.addNextWeek' : 'schedule.calendar.addWeek');
+  const headerActions = (todayWeekday !== null || isNextWeek) && (
     <>
       <IconButton
         variant="outlined"
-        icon="time-outline"
+        icon="locate-outline"
         label={t('schedule.goToNow')}
         onPress={schedule.scrollToNow}
       />
       <IconButton
         variant="outlined"
-        icon="alarm-outline"
-        label={t('schedule.calendar.addWeek')}
+        icon="calendar-outline"
+        label={calendarLabel}
         onPress={() => setActiveSheet('calendar')}
       />
+      <RemindersButton />
     </>
   );
 
@@ -65,54 +77,72 @@ export default function ScheduleScreen() {
         rowCounts={rowsByWeekday.map((rows) => rows.length)}
         todayWeekday={todayWeekday}
         selectedWeekday={schedule.selectedWeekday}
-        onSelect={showPage}
+        onSelect={isGrid ? openDay : showPage}
       />
       <View style={styles.controls}>
-        <FilterBar onOpenChannelFilter={actions.openChannelFilter} />
+        <FilterBar onOpenChannelFilter={actions.openChannelFilter}>
+          {schedule.hasNextWeek && (
+            <Chip
+              role="switch"
+              label={t('schedule.nextWeek')}
+              isSelected={isNextWeek}
+              onPress={schedule.toggleWeek}
+            />
+          )}
+          {schedule.canShowGrid && (
+            <Chip
+              role="switch"
+              icon="grid-outline"
+              label={t('schedule.weekGrid')}
+              isSelected={isGrid}
+              onPress={() => schedule.setIsGridPreferred(!isGrid)}
+            />
+          )}
+        </FilterBar>
+        <RegionPrompt />
         <FreshnessBanner
           weekStart={weekStart}
           fetchedAt={fetchedAt}
           nowMs={nowMs}
           onRetry={actions.reloadSchedule}
         />
-        {calendarExport.hasFailed && (
-          <Banner
-            tone="danger"
-            icon="alert-circle-outline"
-            title={t('schedule.calendar.failed')}
-            onDismiss={calendarExport.resetOperation}
-          />
-        )}
+        <CalendarFailureBanner calendarExport={schedule.calendarExport} />
       </View>
-      <Pager
-        ref={pagerRef}
-        testID="schedule-pager"
-        pageCount={rowsByWeekday.length}
-        activeIndex={schedule.selectedWeekday}
-        onPageSelected={schedule.selectWeekday}
-        renderPage={(weekday) => (
-          <DayPage
-            key={weekStart}
-            weekStart={weekStart}
-            weekday={weekday}
-            rows={rowsByWeekday[weekday] ?? []}
-            nowMs={nowMs}
-            fetchedAt={fetchedAt}
-            isToday={weekday === todayWeekday}
-            scrollToNowCount={weekday === todayWeekday ? schedule.scrollToNowCount : 0}
-            actions={actions}
-          />
-        )}
-      />
+      {isGrid ? (
+        <WeekGrid
+          key={weekStart}
+          rowsByWeekday={rowsByWeekday}
+          todayWeekday={todayWeekday}
+          nowMs={nowMs}
+          fetchedAt={fetchedAt}
+          scrollToNowCount={schedule.scrollToNowCount}
+          actions={actions}
+        />
+      ) : (
+        <Pager
+          ref={pagerRef}
+          testID="schedule-pager"
+          pageCount={rowsByWeekday.length}
+          activeIndex={schedule.selectedWeekday}
+          onPageSelected={schedule.selectWeekday}
+          renderPage={(weekday) => (
+            <DayPage
+              key={weekStart}
+              weekStart={weekStart}
+              weekday={weekday}
+              rows={rowsByWeekday[weekday] ?? []}
+              nowMs={nowMs}
+              fetchedAt={fetchedAt}
+              isToday={weekday === todayWeekday}
+              scrollToNowCount={weekday === todayWeekday ? schedule.scrollToNowCount : 0}
+              actions={actions}
+            />
+          )}
+        />
+      )}
       {schedule.activeSheet === 'channels' && <ChannelFilterSheet onClose={closeSheet} />}
       {schedule.activeSheet === 'calendar' && (
-        <WeekCalendarDialog
-          rows={rowsByWeekday.flat()}
-          nowMs={nowMs}
-          isSharing={calendarExport.isPending}
-          onShare={calendarExport.shareAirings}
-          onClose={closeSheet}
-        />
+        <WeekCalendarDialog title={calendarLabel} weekStart={weekStart} nowMs={nowMs} onClose={closeSheet} />
       )}
     </Screen>
   );

@@ -1,20 +1,12 @@
 import ICAL from 'ical.js';
 
+import type { CalendarEvent } from '@/services/calendar';
 import type { OutputFile } from '@/services/files';
-
-export interface CalendarEvent {
-  /** The same in every export, so that importing a file twice adds no duplicate. */
-  uid: string;
-  summary: string;
-  location: string;
-  startMs: number;
-  endMs: number;
-  alarmLeadMinutes: number;
-}
+import { MINUTE_MS } from '@mitacho/core/duration';
 
 function createComponent(
   name: string,
-  properties: Record<string, string | ICAL.Time | ICAL.Duration>,
+  properties: Record<string, string | number | ICAL.Time | ICAL.Duration>,
   children: ICAL.Component[] = [],
 ): ICAL.Component {
   const component = new ICAL.Component(name);
@@ -40,6 +32,8 @@ export function createCalendarFile(events: CalendarEvent[], nowMs: number): Outp
       'vevent',
       {
         uid,
+        // A calendar replaces an imported event only with a higher sequence number.
+        sequence: Math.floor(nowMs / MINUTE_MS),
         dtstamp: createUtcTime(nowMs),
         dtstart: createUtcTime(startMs),
         dtend: createUtcTime(endMs),

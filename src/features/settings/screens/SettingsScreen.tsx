@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { DataSection, ImportSourcesSheet } from '@/features/backup';
+import { RemindersSection } from '@/features/reminders';
 import { StorageSection } from '@/features/sync';
 import type { SettingsSheetName } from '@/hooks/useMoveInActions';
 
@@ -26,6 +27,7 @@ export default function SettingsScreen() {
         <StorageSection isJoinRequested={sheet === 'join'} />
         <EvictionBanner />
         <DataSection />
+        <RemindersSection />
         <LanguageSection />
         <AboutSection />
       </ScreenScrollView>

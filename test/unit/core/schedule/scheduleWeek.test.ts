@@ -1,6 +1,7 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { buildDayItems } from '@/features/schedule/utils/buildDayItems';
+import { buildGridItems } from '@/features/schedule/utils/buildGridItems';
 import {
   channelFilterReset,
   channelToggled,
@@ -112,4 +113,49 @@ test('listChannelGroups lists the channels that a region receives', () => {
     { group: 'kinki', channelNames: ['MBS'] },
     { group: 'bs', channelNames: ['BS11', 'BS日テレ'] },
   ]);
+});
+
+test('a simulcast is named after its key station', () => {
+  const channels = [
+    ['Abemaアニメ', 'streaming'],
+    ['広島テレビ', 'chugoku'],
+    ['tvk', 'kanto'],
+    ['読売テレビ', 'kinki'],
+    ['日本テレビ', 'kanto'],
+  ] as const;
+  const [row] = buildWeek(
+    channels.map(([channel, channelGroup]) => buildSlot('2027-01-08 23:00', { channel, channelGroup })),
+  ).flat();
+  expect([row!.airing, ...row!.otherAirings].map(({ channel }) => channel)).toEqual([
+    '日本テレビ',
+    'tvk',
+    '読売テレビ',
+    '広島テレビ',
+    'Abemaアニメ',
+  ]);
+});
+
+test("a late airing of last week's episode is a row only for a viewer who could not see it earlier", () => {
+  const slot = buildSlot('2027-01-04 22:00', {
+    episodeNumber: 1,
+    channel: 'BS11',
+    channelGroup: 'bs',
+    earlierChannels: [{ name: 'TOKYO MX', group: 'kanto' }],
+  });
+  expect(buildWeek([slot]).flat()).toHaveLength(0);
+  expect(buildWeek([slot], [regionSelected('kyushu')]).flat()).toHaveLength(1);
+});
+
+test("next week does not repeat this week's episode", () => {
+  const filter = { region: null, hiddenGroups: [], exceptions: [] };
+  expect(buildScheduleWeek(createAirings(EPISODE_SLOTS), '2027-01-11', filter).flat()).toEqual([]);
+});
+
+test('the week grid aligns the parts of the day, and keeps each column in time order', () => {
+  const items = buildGridItems(buildWeek([...SATURDAY_SLOTS, buildSlot('2027-01-04 22:00', { animeId: 9 })]));
+  expect(
+    items.map((item) =>
+      item.type === 'cells' ? item.rowsByWeekday.map((row) => row?.airing.startMinutes).join() : item.type,
+    ),
+  ).toEqual(['daytime', ',,,,,420,', 'evening', '1320,,,,,1380,', 'lateNight', ',,,,,1440,', ',,,,,1530,']);
 });

@@ -23,6 +23,7 @@ test('writes an event in UTC with an alarm', () => {
     'PRODID:-//Mitacho//Schedule//EN',
     'BEGIN:VEVENT',
     'UID:event-1',
+    `SEQUENCE:${Date.parse('2027-01-08T00:00Z') / 60_000}`,
     'DTSTAMP:20270108T000000Z',
     'DTSTART:20270109T163000Z',
     'DTEND:20270109T170000Z',

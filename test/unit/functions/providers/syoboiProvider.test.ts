@@ -8,6 +8,7 @@ type Row = Record<string, string | number>;
 
 const WEEK = { startMs: parseJapanTime('2027-01-04 05:00'), endMs: parseJapanTime('2027-01-11 05:00') };
 const PROGRAM_ROW = {
+  PID: 70,
   TID: 7,
   ChID: 19,
   StTime: '2027-01-10 01:30:00',
@@ -49,6 +50,29 @@ describe('getPrograms', () => {
       { titleId: 7, channelId: 19, startMs: Date.parse('2027-01-09T16:30Z'), episodeNumber: 3 },
     ]);
     expect(queries).toEqual([{ Command: 'ProgLookup', Range: '20270104_050000-20270111_050000' }]);
+  });
+
+  test.each([
+    ['放送日時未定', 0],
+    ['!特番のため休止、放送日時未定', 0],
+    ['!次回は放送日時未定', 1],
+  ])('the comment %s gives %i airings', async (comment, expectedCount) => {
+    expect(await createProvider(formatPrograms([{ ProgComment: comment }])).getPrograms(WEEK)).toHaveLength(
+      expectedCount,
+    );
+  });
+
+  test.each([
+    ['#1、#3', ['1+1', '3+1']],
+    ['#1、#2', ['1+2']],
+    ['#1～#2、#3、#7～#8', ['1+3', '7+2']],
+  ])('reads the episode list %s', async (subtitle, expectedRanges) => {
+    const programs = await createProvider(formatPrograms([{ Count: '', SubTitle: subtitle }])).getPrograms(
+      WEEK,
+    );
+    expect(programs.map(({ episodeNumber, episodeCount }) => `${episodeNumber}+${episodeCount}`)).toEqual(
+      expectedRanges,
+    );
   });
 
   test('sorts by time and drops deleted, postponed, overlapping and malformed rows', async () => {
@@ -115,6 +139,30 @@ describe('getPrograms', () => {
       '20270104_050000-20270107_170000',
       '20270107_170000-20270111_050000',
     ]);
+  });
+});
+
+describe('changes', () => {
+  test('reports a deleted slot by its id, and asks without a range', async () => {
+    const { getProgramChanges, queries } = createProvider(
+      formatPrograms([{ PID: 1, Deleted: 1 }, { PID: 2 }]),
+    );
+    expect(await getProgramChanges(WEEK.startMs)).toMatchObject({
+      programIds: [1, 2],
+      programs: [{ programId: 2 }],
+    });
+    expect(queries).toEqual([{ Command: 'ProgLookup', LastUpdate: '20270104_050000-' }]);
+  });
+
+  test('returns null for a response that reaches the row limit', async () => {
+    const body = formatPrograms(range(5_000).map((programId) => ({ PID: programId })));
+    expect(await createProvider(body).getProgramChanges(WEEK.startMs)).toBeNull();
+  });
+
+  test('lists the ids of edited titles', async () => {
+    const { getChangedTitleIds, queries } = createProvider(formatResponse('Title', [{ TID: 7 }]));
+    expect(await getChangedTitleIds(WEEK.startMs)).toEqual([7]);
+    expect(queries).toEqual([{ Command: 'TitleLookup', TID: '*', LastUpdate: '20270104_050000-' }]);
   });
 });
 
@@ -200,6 +248,7 @@ describe('getTitles', () => {
         { kind: 'OP', order: 1, song: '朝「と」夜', artist: '歌手A' },
         { kind: 'OP', order: 2, song: '二番', artist: 'ユニットB' },
         { kind: 'ED', order: 7, song: '終', artist: '' },
+        { kind: 'ED', order: 8, song: '種別なし', artist: '歌手C' },
       ],
       cast: [
         { character: '灯', name: '声優A' },

@@ -9,19 +9,19 @@ import type { EpisodeRow } from '@mitacho/core/schedule/buildScheduleWeek';
 import { AddToCalendarButton } from './AddToCalendarButton';
 import { useScheduleFormatters } from '../hooks/useScheduleFormatters';
 
-interface OtherAiringsProps {
+interface EpisodeAiringsProps {
   row: EpisodeRow;
   title: string;
   onAddToCalendar: (airing: Airing) => void;
 }
 
-export function OtherAirings({ row, title, onAddToCalendar }: OtherAiringsProps) {
+export function EpisodeAirings({ row, title, onAddToCalendar }: EpisodeAiringsProps) {
   const { formatAiringTime, formatLocalTime } = useScheduleFormatters();
   const nowMs = useCurrentTime();
-  return row.otherAirings.map((airing, index) => {
+  return [row.airing, ...row.otherAirings].map((airing, index) => {
     const localTime = formatLocalTime(airing);
     return (
-      <View key={index} testID="schedule-other-airing" style={styles.airing}>
+      <View key={index} testID="schedule-airing" style={styles.airing}>
         <View accessible style={styles.text}>
           <View>
             <AppText variant="label" color={airing.endMs > nowMs ? 'accentBright' : 'secondaryText'}>

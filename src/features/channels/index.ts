@@ -1,0 +1,1 @@
+export { TitleChannels } from './components/TitleChannels';

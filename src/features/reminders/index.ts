@@ -1,0 +1,2 @@
+export { RemindersButton, RemindersSection } from './components/ReminderLaunchers';
+export { TitleReminderSwitch } from './components/TitleReminderSwitch';

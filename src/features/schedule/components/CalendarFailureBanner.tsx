@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/feedback/Banner';
+
+import type { useCalendarExport } from '../hooks/useCalendarExport';
+
+export function CalendarFailureBanner({
+  calendarExport,
+}: {
+  calendarExport: ReturnType<typeof useCalendarExport>;
+}) {
+  const { t } = useTranslation();
+  if (!calendarExport.hasFailed) return null;
+  return (
+    <Banner
+      tone="danger"
+      icon="alert-circle-outline"
+      title={t('schedule.calendar.failed')}
+      message={calendarExport.hasEventDialog ? t('schedule.calendar.failedHint') : undefined}
+      onDismiss={calendarExport.resetOperation}
+    />
+  );
+}

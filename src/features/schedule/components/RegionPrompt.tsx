@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/feedback/Banner';
+import { OptionSheet } from '@/components/sheet/OptionSheet';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { regionSelected } from '@/store/schedule/scheduleFilterSlice';
+import { isChannelFilterActive } from '@mitacho/core/schedule/channelVisibility';
+import { REGIONS } from '@mitacho/core/schedule/schedule';
+
+/** Asks once. Dismissing it keeps every region. */
+export function RegionPrompt() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isAnswered = useAppSelector(
+    ({ scheduleFilter }) =>
+      scheduleFilter.hasAnsweredRegionPrompt || isChannelFilterActive(scheduleFilter.channelFilter),
+  );
+  if (isAnswered) return null;
+  return (
+    <>
+      <Banner
+        icon="location-outline"
+        title={t('schedule.regionPrompt.title')}
+        action={{ label: t('schedule.regionPrompt.choose'), onPress: () => setIsSheetOpen(true) }}
+        onDismiss={() => dispatch(regionSelected(null))}
+      />
+      {isSheetOpen && (
+        <OptionSheet
+          title={t('schedule.regionPrompt.title')}
+          options={[
+            {
+              value: 'all' as const,
+              label: t('schedule.filter.allRegions'),
+              description: t('schedule.regionPrompt.abroad'),
+            },
+            ...REGIONS.map((value) => ({ value, label: t(`schedule.channelGroup.${value}`) })),
+          ]}
+          value={undefined}
+          onSelect={(value) => dispatch(regionSelected(value === 'all' ? null : value))}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

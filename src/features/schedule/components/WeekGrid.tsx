@@ -1,0 +1,95 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+
+import { useAsyncOperation } from '@/hooks/useAsyncOperation';
+import { useListRenderProps } from '@/hooks/useListRenderProps';
+import { spacing } from '@/theme';
+import { getAiringPhase } from '@mitacho/core/schedule/airings';
+import type { EpisodeRow } from '@mitacho/core/schedule/buildScheduleWeek';
+
+import { DayDivider, DayFooter } from './DayLabels';
+import { PILL_MARGIN } from './DaySwitcher';
+import { EmptyDay } from './EmptyDay';
+import { GridCell } from './GridCell';
+import type { ScheduleActions } from '../hooks/useScheduleScreen';
+import { buildGridItems, type GridItem } from '../utils/buildGridItems';
+
+interface WeekGridProps {
+  rowsByWeekday: EpisodeRow[][];
+  todayWeekday: number | null;
+  nowMs: number;
+  fetchedAt: string;
+  /** Each change scrolls to today's first episode that has not ended. */
+  scrollToNowCount: number;
+  actions: ScheduleActions;
+}
+
+/** Seven columns under the day switcher, which serves as their header. */
+export function WeekGrid({
+  rowsByWeekday,
+  todayWeekday,
+  nowMs,
+  fetchedAt,
+  scrollToNowCount,
+  actions,
+}: WeekGridProps) {
+  const listRef = useRef<FlashListRef<GridItem>>(null);
+  const listRenderProps = useListRenderProps();
+  const { isPending: isRefreshing, runOperation } = useAsyncOperation();
+  const items = useMemo(() => buildGridItems(rowsByWeekday), [rowsByWeekday]);
+
+  const scrollToNow = useLatestCallback(() => {
+    if (todayWeekday === null) return;
+    const index = items.findIndex(
+      (item) => item.type === 'cells' && (item.rowsByWeekday[todayWeekday]?.airing.endMs ?? 0) > nowMs,
+    );
+    if (index !== -1) void listRef.current?.scrollToIndex({ index, animated: false });
+  });
+  useEffect(() => {
+    if (scrollToNowCount > 0) scrollToNow();
+  }, [scrollToNowCount, scrollToNow]);
+
+  return (
+    <FlashList
+      {...listRenderProps}
+      ref={listRef}
+      testID="schedule-grid"
+      data={items}
+      extraData={nowMs}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      renderItem={({ item }) =>
+        item.type === 'cells' ? (
+          <View style={styles.line}>
+            {item.rowsByWeekday.map((row, weekday) => (
+              <View key={weekday} style={styles.cell}>
+                {row && <GridCell airing={row.airing} phase={getAiringPhase(row.airing, nowMs)} />}
+              </View>
+            ))}
+          </View>
+        ) : (
+          <DayDivider type={item.type} nowMs={nowMs} />
+        )
+      }
+      ListHeaderComponent={<DayDivider type="now" nowMs={nowMs} />}
+      ListEmptyComponent={<EmptyDay isWeek onOpenChannelFilter={actions.openChannelFilter} />}
+      ListFooterComponent={
+        <DayFooter
+          fetchedAt={fetchedAt}
+          isRefreshing={isRefreshing}
+          onRefresh={() => void runOperation(actions.reloadSchedule)}
+        />
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg - PILL_MARGIN, paddingBottom: spacing.lg },
+  line: { flexDirection: 'row' },
+  cell: { flex: 1, padding: PILL_MARGIN },
+});

@@ -1,0 +1,4 @@
+/** A browser has no event dialog. */
+export function createCalendarService(): null {
+  return null;
+}
