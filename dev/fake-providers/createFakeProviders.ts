@@ -7,6 +7,7 @@ import type { JikanRecord } from './catalogue/JikanRecord';
 import { createAnnictRouter } from './community/createAnnictRouter';
 import { createControlRouter } from './control/createControlRouter';
 import { createCoverRouter } from './covers/createCoverRouter';
+import { createIdTableRouter } from './createIdTableRouter';
 import { createMediaWikiRouter } from './encyclopedia/createMediaWikiRouter';
 import { createAudioRouter } from './music/createAudioRouter';
 import { createItunesRouter } from './music/createItunesRouter';
@@ -36,6 +37,7 @@ export function createFakeProviders({
     .use('/broadcast', createSyoboiRouter(sampleData))
     .use('/encyclopedia', createMediaWikiRouter(works))
     .use('/music', createItunesRouter(works))
+    .use('/id-table', createIdTableRouter(works))
     .use('/covers', createCoverRouter(recordsById))
     .use('/audio', createAudioRouter());
 }

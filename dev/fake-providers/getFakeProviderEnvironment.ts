@@ -18,6 +18,7 @@ export function getFakeProviderEnvironment(fakeProvidersUrl: string): Environmen
   return {
     ...Object.fromEntries(providerVariables),
     CONTACT_URL: 'https://mitacho.example/contact',
+    ID_TABLE_URL: `${fakeProvidersUrl}/id-table/arm.json`,
     COVER_HOSTS: fakeProvidersUrl,
     PROVIDER_TOKENS: JSON.stringify({ community: FAKE_COMMUNITY_TOKEN }),
   };

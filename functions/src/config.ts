@@ -35,6 +35,8 @@ export interface ProviderConfig {
 export interface FunctionsConfig {
   providers: { catalogue: ProviderConfig } & Partial<Record<ProviderName, ProviderConfig>>;
   cataloguePageSize: number;
+  /** A table in the format of arm's `arm.json`, which updates the bundled one daily. */
+  idTableUrl?: string;
   /** The origins (scheme, host and port) that `serveCoverImage` may fetch from. */
   coverOrigins: string[];
   /** The public address of `serveCoverImage`, without a trailing slash. */
@@ -134,6 +136,7 @@ export function loadConfig(environment: Environment): FunctionsConfig {
     readProvider(name),
   );
   const cataloguePageSize = readVariable('CATALOGUE_PAGE_SIZE', positiveIntegerSchema.default(100));
+  const idTableUrl = readVariable('ID_TABLE_URL', urlSchema.optional());
   const coverOrigins = readVariable('COVER_HOSTS', coverOriginsSchema);
   const coverBaseUrl = readVariable('COVER_BASE_URL', baseUrlSchema);
   if (tokens && optionalProviders.community && !tokens.community)
@@ -141,7 +144,13 @@ export function loadConfig(environment: Environment): FunctionsConfig {
 
   if (problems.length > 0 || !catalogue || !cataloguePageSize || !coverOrigins || !coverBaseUrl)
     throw new OperatorError(`Invalid functions configuration: ${problems.join('; ')}`);
-  return { providers: { catalogue, ...optionalProviders }, cataloguePageSize, coverOrigins, coverBaseUrl };
+  return {
+    providers: { catalogue, ...optionalProviders },
+    cataloguePageSize,
+    idTableUrl,
+    coverOrigins,
+    coverBaseUrl,
+  };
 }
 
 /** Validates every variable except the secret, which the build and the sync functions cannot read. */

@@ -7,6 +7,7 @@ import { createProviderCache } from './cache/createProviderCache';
 import { createCatalogueIndex } from './catalogue/CatalogueIndex';
 import { createCatalogueLoader } from './catalogue/createCatalogueLoader';
 import { createCatalogueRouter } from './catalogue/createCatalogueRouter';
+import { createCrawlCheckpoint } from './catalogue/createCrawlCheckpoint';
 import { createFirestoreCatalogueStore } from './catalogue/createFirestoreCatalogueStore';
 import { createTitleListRouter } from './catalogue/createTitleListRouter';
 import { refreshCatalogue, type RefreshOptions } from './catalogue/refreshCatalogue';
@@ -56,6 +57,8 @@ export function createBackend(config: FunctionsConfig, firestore: Firestore) {
       refreshCatalogue(context.catalogueProvider, catalogueStore, {
         ...options,
         nameSources: sources.nameSources,
+        refreshIdTable: sources.refreshIdTable,
+        checkpoint: createCrawlCheckpoint(createFirestoreCacheStore(firestore), config),
       }),
   };
 }

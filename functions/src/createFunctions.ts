@@ -6,11 +6,16 @@ import { onRequest } from 'firebase-functions/v2/https';
 import { setGlobalOptions } from 'firebase-functions/v2/options';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 
+import { HOUR_MS, MINUTE_MS } from '@mitacho/core/duration';
+
 import { type Environment, FUNCTIONS_REGION, loadConfig, validateSettings } from './config';
 import { createBackend } from './createBackend';
-import { logInfo, runLoggedJob } from './logger';
+import { runLoggedJob } from './logger';
 import { createScheduleJob } from './schedule/createScheduleJob';
 import { createSyncFunctions } from './sync/createSyncFunctions';
+
+/** Leaves the rest of the job's 30 minutes for the name sources and for storing the index. */
+const CRAWL_DURATION_MS = 18 * MINUTE_MS;
 
 interface FunctionsOptions {
   /** Read when an instance starts, not at import: the CLI imports the code without the variables. */
@@ -41,17 +46,20 @@ export function createFunctions({ environment, secretNames = [] }: FunctionsOpti
     ),
     refreshCatalogue: onSchedule(
       {
-        schedule: '17 4 * * *',
+        // The second and third runs only continue a crawl that the first did not finish.
+        schedule: '17 4-6 * * *',
         timeZone: 'Asia/Tokyo',
         memory: '1GiB',
         maxInstances: 1,
         timeoutSeconds: 1_800,
       },
       () =>
-        runLoggedJob('Catalogue refresh failed', async () => {
-          await getBackend().refreshCatalogue();
-          logInfo('Catalogue refreshed');
-        }),
+        runLoggedJob('Catalogue refresh failed', () =>
+          getBackend().refreshCatalogue({
+            deadlineMs: Date.now() + CRAWL_DURATION_MS,
+            minVersionAgeMs: 3 * HOUR_MS,
+          }),
+        ),
     ),
     refreshPrequels: onSchedule(
       {

@@ -4,13 +4,12 @@ import { isEqual, range, sumBy } from 'es-toolkit';
 
 import { createTitlePage, parseTitleRow, readTitleRows } from '@mitacho/core/catalogue/titlePage';
 
+import { readRecordedCatalogue } from './readRecordedCatalogue';
 import type { RecordingsContext } from './RecordingsCheck';
 import { createCatalogueIndex } from '../../functions/src/catalogue/CatalogueIndex';
 import { convertToAnimeCache } from '../../functions/src/catalogue/convertToAnimeCache';
 import { createTitleList } from '../../functions/src/catalogue/titleList';
-import { getAnilistId } from '../../functions/src/idMapping/getAnilistId';
-import { jikanAnimeSchema } from '../../functions/src/providers/jikan/jikanAnimeSchema';
-import { mapJikanAnime } from '../../functions/src/providers/jikan/mapJikanAnime';
+import { getBundledIdTable } from '../../functions/src/idMapping/bundledIdTable';
 
 const OPTIONS = { coverBaseUrl: 'https://covers.invalid', fetchedAt: '2027-01-01T00:00:00.000Z' };
 
@@ -22,12 +21,11 @@ export default function checkTitleList({
   reportFigure,
   reportShare,
 }: RecordingsContext): void {
-  const lines = readText('search/catalogue.jsonl.gz').trim().split('\n');
   const index = createCatalogueIndex(
-    lines.map((line) => {
-      const title = mapJikanAnime(jikanAnimeSchema.parse((JSON.parse(line) as { data: unknown }).data));
-      return { ...title, anilistId: getAnilistId(title.animeId) };
-    }),
+    readRecordedCatalogue({ readText }).map((title) => ({
+      ...title,
+      anilistId: getBundledIdTable().getRow(title.animeId)?.anilistId,
+    })),
   );
   const { manifest, getPage } = createTitleList(index);
   const pages = range(manifest.pageCount).map(getPage);

@@ -5,7 +5,7 @@ import { foldWidthAndCase } from '@mitacho/core/search/normalizeText';
 
 import type { CatalogueIndex } from './CatalogueIndex';
 import type { CatalogueTitle, TitleNames } from './CatalogueProvider';
-import { getBundledIdTable } from '../idMapping/bundledIdTable';
+import { getBundledIdTable, type IdTable } from '../idMapping/bundledIdTable';
 import { logWarning } from '../logger';
 import type { NamedCommunityWork } from '../providers/CommunityProvider';
 import type { ProviderRequestOptions } from '../providers/createProviderClient';
@@ -40,7 +40,7 @@ async function loadSource<Value>(
   );
 }
 
-function createWorkFinder(works: NamedCommunityWork[]) {
+function createWorkFinder(works: NamedCommunityWork[], idTable: IdTable) {
   const worksByCommunityId = new Map(works.map((work) => [work.communityId, work]));
   const worksByAnimeId = new Map(works.map((work) => [work.animeId, work]));
   const unlinkedWorks = works.filter(({ animeId, title }) => animeId === null && title);
@@ -50,7 +50,7 @@ function createWorkFinder(works: NamedCommunityWork[]) {
   return ({ animeId, titleJa }: CatalogueTitle) => {
     const sameTitleWorks = worksByTitle.get(foldWidthAndCase(titleJa ?? ''));
     return (
-      worksByCommunityId.get(getBundledIdTable().getRow(animeId)?.communityId ?? 0) ??
+      worksByCommunityId.get(idTable.getRow(animeId)?.communityId ?? 0) ??
       worksByAnimeId.get(animeId) ??
       (sameTitleWorks?.length === 1 ? sameTitleWorks[0] : undefined)
     );
@@ -65,15 +65,16 @@ export async function addJapaneseNames(
   titles: readonly CatalogueTitle[],
   previousIndex: CatalogueIndex | undefined,
   sources: NameSources,
+  idTable = getBundledIdTable(),
 ): Promise<CatalogueTitle[]> {
   const [works = [], fetchedStudioNames = []] = await Promise.all([
     loadSource('community', sources.listCommunityWorks),
     loadSource('studio', sources.fetchStudioNames),
   ]);
-  const findWork = createWorkFinder(works);
+  const findWork = createWorkFinder(works, idTable);
   const getPreviousData = ({ animeId }: CatalogueTitle) => previousIndex?.getTitle(animeId)?.searchData;
   const getCalendarId = (title: CatalogueTitle) =>
-    getBundledIdTable().getRow(title.animeId)?.calendarId ?? findWork(title)?.calendarId ?? 0;
+    idTable.getRow(title.animeId)?.calendarId ?? findWork(title)?.calendarId ?? 0;
 
   const dayIndex = Math.floor(Date.now() / DAY_MS);
   const dueTitles = titles.filter(

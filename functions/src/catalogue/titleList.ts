@@ -14,7 +14,7 @@ import { JAPAN_UTC_OFFSET_MS } from '@mitacho/core/schedule/broadcastTime';
 
 import type { CatalogueIndex } from './CatalogueIndex';
 import type { CatalogueTitle } from './CatalogueProvider';
-import { getAnilistId } from '../idMapping/getAnilistId';
+import { getBundledIdTable } from '../idMapping/bundledIdTable';
 
 export const CHANGE_RETENTION_DAYS = 35;
 /** A phone parses a change file in one step. After a larger change, it reads the pages instead. */
@@ -26,7 +26,9 @@ function formatJapanDate(epochMs: number): string {
 
 function convertToRow(title: CatalogueTitle) {
   // An index that release 1.0 stored has neither `changedOn` nor `anilistId`.
-  const fields = title.changedOn ? title : { anilistId: getAnilistId(title.animeId), ...title };
+  const fields = title.changedOn
+    ? title
+    : { anilistId: getBundledIdTable().getRow(title.animeId)?.anilistId, ...title };
   return createTitleRow(fields, title.coverSources !== null);
 }
 

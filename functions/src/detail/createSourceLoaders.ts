@@ -126,7 +126,7 @@ export function createSourceLoaders(context: DetailContext, animeId: number) {
         const [title] = await broadcastProvider.getTitles([calendarId]);
         return title ? createCalendarRecord(title) : null;
       });
-      return record && { ...record, isShared: idMapping.isCalendarIdShared(calendarId, animeId) };
+      return record && { ...record, isShared: await idMapping.isCalendarIdShared(calendarId, animeId) };
     },
 
     loadSynopsis: memoize(async (articleTitle: string | null | undefined) => {

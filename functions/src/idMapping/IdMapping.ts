@@ -2,7 +2,7 @@ import type { AnimeCache } from '@mitacho/core/catalogue/anime';
 
 export interface CatalogueTitleReference {
   animeId: number;
-  /** These load on demand, so a title in the bundled id table does not wait for the catalogue. */
+  /** These load on demand, so a title in the id table does not wait for the catalogue. */
   getMetadata: () => Promise<Pick<AnimeCache, 'titleJa' | 'season' | 'year'>>;
   getLinkedCalendarId: () => Promise<number | null>;
 }
@@ -14,8 +14,8 @@ export interface CalendarTitleReference {
 
 /**
  * Maps catalogue ids to and from those of the community service and the broadcast calendar. The sources
- * are, in order: the bundled id table, the community service's season list, the catalogue's external
- * links and an equal normalized title.
+ * are, in order: the id table (bundled, plus ID_TABLE_URL), the community service's season list,
+ * the catalogue's external links and an equal normalized title.
  */
 export interface IdMapping {
   /** Rejects when no id was found and a source failed. `signal` ends the wait for a source. */
@@ -23,7 +23,7 @@ export interface IdMapping {
   /** Rejects when no id was found and a source failed. */
   findCalendarId(title: CatalogueTitleReference): Promise<number | null>;
   /** Whether the calendar's record also covers catalogue titles other than `animeId`. */
-  isCalendarIdShared(calendarId: number, animeId: number): boolean;
+  isCalendarIdShared(calendarId: number, animeId: number): Promise<boolean>;
   /**
    * Returns the candidate animeIds by calendar id; a calendar title can span several catalogue titles.
    * An unmapped calendar id is absent. Never rejects: a failed source is skipped.

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { YearSeason } from '@mitacho/core/catalogue/season';
 import { DAY_MS, HOUR_MS } from '@mitacho/core/duration';
 
+import type { IdTable } from './bundledIdTable';
 import type { ProviderCache } from '../cache/ProviderCache';
 import type { GetCatalogueIndex } from '../catalogue/CatalogueIndex';
 import type { CommunityProvider, CommunityWork } from '../providers/CommunityProvider';
@@ -12,6 +13,7 @@ export interface IdMappingSources {
   cache: ProviderCache;
   communityProvider: CommunityProvider | undefined;
   getCatalogueIndex: GetCatalogueIndex;
+  getIdTable: () => Promise<IdTable>;
 }
 
 const idSchema = z.int();

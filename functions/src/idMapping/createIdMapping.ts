@@ -1,6 +1,4 @@
-import { normalizeText } from '@mitacho/core/search/normalizeText';
-
-import { getBundledIdTable } from './bundledIdTable';
+import { createMatchKey } from './createMatchKey';
 import { findAnimeIds } from './findAnimeIds';
 import type { CatalogueTitleReference, IdMapping } from './IdMapping';
 import { findScheduledCalendarId, type IdMappingSources, loadSeasonWorks } from './IdMappingSources';
@@ -25,32 +23,30 @@ export function createIdMapping(sources: IdMappingSources, getNowMs: () => numbe
     const { titleJa, season, year } = await getMetadata();
     const works = season && year ? await loadSeasonWorks(sources, { season, year }, signal) : [];
     const workWithId = works.find((work) => work.animeId === animeId);
-    const normalizedTitle = normalizeText(titleJa ?? '');
+    const normalizedTitle = createMatchKey(titleJa ?? '');
     if (workWithId || !normalizedTitle) return workWithId;
     const matches = works.filter(
-      (work) => work.animeId === null && normalizeText(work.title) === normalizedTitle,
+      (work) => work.animeId === null && createMatchKey(work.title) === normalizedTitle,
     );
     return matches.length === 1 ? matches[0] : undefined;
   }
 
   return {
     findCommunityId: async (title, signal) =>
-      getBundledIdTable().getRow(title.animeId)?.communityId ??
+      (await sources.getIdTable()).getRow(title.animeId)?.communityId ??
       (await findSeasonWork(title, signal))?.communityId ??
       null,
 
     findCalendarId: async (title) =>
-      getBundledIdTable().getRow(title.animeId)?.calendarId ??
+      (await sources.getIdTable()).getRow(title.animeId)?.calendarId ??
       findFirstId([
         async () => (await findSeasonWork(title, AbortSignal.timeout(SEASON_LIST_TIMEOUT_MS)))?.calendarId,
         title.getLinkedCalendarId,
         () => findScheduledCalendarId(sources, title.animeId),
       ]),
 
-    isCalendarIdShared: (calendarId, animeId) =>
-      getBundledIdTable()
-        .getAnimeIds(calendarId)
-        .some((otherId) => otherId !== animeId),
+    isCalendarIdShared: async (calendarId, animeId) =>
+      (await sources.getIdTable()).getAnimeIds(calendarId).some((otherId) => otherId !== animeId),
 
     findAnimeIds: (titles) => findAnimeIds(sources, titles, getNowMs()),
   };

@@ -6,12 +6,12 @@ import {
   getSeasonIndex,
   type YearSeason,
 } from '@mitacho/core/catalogue/season';
-import { normalizeText } from '@mitacho/core/search/normalizeText';
 
 import type { CatalogueTitle } from '../catalogue/CatalogueProvider';
 import { getCatalogueRecordLookup } from '../detail/catalogueRecord';
 import { logWarning } from '../logger';
-import { createIdTable, getBundledIdTable, type IdTable } from './bundledIdTable';
+import { createIdTable, type IdTable } from './bundledIdTable';
+import { createMatchKey } from './createMatchKey';
 import type { CalendarTitleReference } from './IdMapping';
 import { type IdMappingSources, loadSeasonWorks } from './IdMappingSources';
 
@@ -42,16 +42,16 @@ async function readLinkedIds({ cache }: IdMappingSources, titles: CatalogueTitle
   return createIdTable(await Promise.all(rows));
 }
 
-function matchByTitle(calendarTitles: CalendarTitleReference[], catalogueTitles: CatalogueTitle[]) {
+export function matchByTitle(calendarTitles: CalendarTitleReference[], catalogueTitles: CatalogueTitle[]) {
   const names = catalogueTitles.flatMap(({ animeId, titleJa, titleRomaji, titleEn }) =>
-    compact([titleJa, titleRomaji, titleEn].map((name) => name && normalizeText(name))).map((name) => ({
+    compact([titleJa, titleRomaji, titleEn].map((name) => name && createMatchKey(name))).map((name) => ({
       name,
       animeId,
     })),
   );
   const namesByText = new Map(Object.entries(groupBy(names, ({ name }) => name)));
   return calendarTitles.flatMap(({ calendarId, title }) =>
-    (namesByText.get(normalizeText(title)) ?? []).map(({ animeId }) => ({
+    (namesByText.get(createMatchKey(title)) ?? []).map(({ animeId }) => ({
       animeId,
       calendarId,
       communityId: null,
@@ -72,8 +72,8 @@ export async function findAnimeIds(
     Promise.all(seasons.map((season) => loadSeasonWorks(sources, season).catch(skipFailedSource))),
   ]);
 
-  // The tables are combined, since a new part of a series can reuse a calendar id that the bundled table has.
-  const tables = [getBundledIdTable(), createIdTable(seasonWorks.flat())];
+  // The tables are combined, since a new part of a series can reuse a calendar id that the id table has.
+  const tables = [await sources.getIdTable(), createIdTable(seasonWorks.flat())];
   const getAnimeIds = (calendarId: number) => uniq(tables.flatMap((table) => table.getAnimeIds(calendarId)));
   const listUnmappedAiringTitles = () =>
     airingTitles.filter(({ animeId }) => !tables.some((table) => table.getRow(animeId)?.calendarId));

@@ -1,61 +1,37 @@
-import { type FunctionsConfig, PROVIDER_NAMES, type ProviderConfig, type ProviderName } from '../config';
-import { createAnnictProvider } from './annict/createAnnictProvider';
-import { createProviderClient } from './createProviderClient';
-import { createItunesProvider } from './itunes/createItunesProvider';
-import { createJikanClient, createJikanProvider } from './jikan/createJikanProvider';
-import { createMediaWikiProvider } from './mediawiki/createMediaWikiProvider';
-import { createSyoboiProvider } from './syoboi/createSyoboiProvider';
+import { groupBy } from 'es-toolkit';
+
+import type { FunctionsConfig } from '../config';
+import { createProbes, type Probe } from './createProbes';
 
 export interface ProbeResult {
-  name: ProviderName;
+  source: Probe[0];
+  method: string;
   outcome: 'ok' | 'failed' | 'skipped';
   detail: string;
 }
 
-/** Resolves with a summary of a valid reply. */
-type Probe = (provider: ProviderConfig, config: FunctionsConfig) => Promise<string>;
-
-function describeItems(items: unknown[], itemName: string): string {
-  if (items.length === 0) throw new Error(`The reply has no ${itemName}`);
-  return `${itemName}: ${items.length}`;
+async function runProbe([source, countItems]: Probe): Promise<Pick<ProbeResult, 'outcome' | 'detail'>> {
+  const itemCount = await countItems().catch((error: Error) => error);
+  if (itemCount === undefined) {
+    const variableName = source === 'idTable' ? 'ID_TABLE_URL' : `${source.toUpperCase()}_BASE_URL`;
+    return { outcome: 'skipped', detail: `${variableName} is not set` };
+  }
+  if (typeof itemCount !== 'number') return { outcome: 'failed', detail: itemCount.message };
+  return { outcome: itemCount > 0 ? 'ok' : 'failed', detail: `itemCount=${itemCount}` };
 }
 
-const PROBES: Record<ProviderName, Probe> = {
-  async catalogue(provider, { cataloguePageSize, coverOrigins }) {
-    const page = await createJikanProvider(createJikanClient(provider), cataloguePageSize).getTitlePage(1);
-    if (page.invalidRecordCount > 0)
-      throw new Error(`The reply has invalidRecordCount=${page.invalidRecordCount}`);
-    const unlistedOrigin = page.titles
-      .flatMap(({ coverSources }) => (coverSources ? new URL(coverSources.small).origin : []))
-      .find((origin) => !coverOrigins.includes(origin));
-    if (unlistedOrigin) throw new Error(`COVER_HOSTS lacks ${unlistedOrigin}`);
-    return `${describeItems(page.titles, 'titles')}, pages: ${page.pageCount}`;
-  },
-  community: async (provider) =>
-    describeItems(
-      await createAnnictProvider(provider).listSeasonWorks({ year: 2023, season: 'fall' }),
-      'works',
-    ),
-  broadcast: async (provider) =>
-    describeItems(await createSyoboiProvider(createProviderClient(provider)).getChannels(), 'channels'),
-  async encyclopedia(provider) {
-    const excerpt = await createMediaWikiProvider(provider).getSynopsis('葬送のフリーレン');
-    return describeItems([...(excerpt?.text ?? '')], 'synopsis characters');
-  },
-  music: async (provider) =>
-    describeItems(await createItunesProvider(provider).searchTracks('勇者 YOASOBI'), 'tracks'),
-};
+async function runInSequence(probes: [method: string, probe: Probe][]): Promise<ProbeResult[]> {
+  const results: ProbeResult[] = [];
+  for (const [method, probe] of probes)
+    results.push({ source: probe[0], method, ...(await runProbe(probe)) });
+  return results;
+}
 
-/** Sends one request to each configured provider, through the adapter that the functions use. */
-export function probeProviders(config: FunctionsConfig): Promise<ProbeResult[]> {
-  return Promise.all(
-    PROVIDER_NAMES.map(async (name): Promise<ProbeResult> => {
-      const provider = config.providers[name];
-      if (!provider) return { name, outcome: 'skipped', detail: `${name.toUpperCase()}_BASE_URL is not set` };
-      return PROBES[name](provider, config).then(
-        (detail) => ({ name, outcome: 'ok', detail }),
-        (error: Error) => ({ name, outcome: 'failed', detail: error.message }),
-      );
-    }),
+/** Sends each kind of query through the adapter that the functions use, one at a time for each source. */
+export async function probeProviders(config: FunctionsConfig): Promise<ProbeResult[]> {
+  const probes = Object.values(createProbes(config)).flatMap((probesByMethod) =>
+    Object.entries(probesByMethod),
   );
+  const probesBySource = groupBy(probes, ([, [source]]) => source);
+  return (await Promise.all(Object.values(probesBySource).map(runInSequence))).flat();
 }

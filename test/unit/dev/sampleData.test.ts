@@ -34,9 +34,13 @@ describe('sample titles', () => {
       .slice(0, 25)
       .filter(
         (work) =>
-          ![work.synopsisJa, work.reading, work.cast.length, work.staff.length, work.songs.length].every(
-            Boolean,
-          ),
+          ![
+            work.synopsisJa ?? work.seriesArticle,
+            work.reading,
+            work.cast.length,
+            work.staff.length,
+            work.songs.length,
+          ].every(Boolean),
       );
     expect(incompleteWorks.map(({ titleJa }) => titleJa)).toEqual([]);
   });

@@ -26,6 +26,7 @@ async function startMappingBackend(seasonWorks: object[] = [], external: object[
         year: 2026,
         airingStatus: 'airing',
       }),
+      buildCatalogueTitle({ animeId: 900_008, titleJa: 'STAЯ -スター-', airingStatus: 'airing' }),
       buildCatalogueTitle({ animeId: 900_009, titleJa: '終わった星' }),
     ],
   });
@@ -56,8 +57,8 @@ it('maps a calendar id to each of its titles from the bundled table while the ot
   backend.setFailingResources(['SeasonWorks']);
   backend.sources.getCatalogueIndex.mockRejectedValue(new Error('No index'));
   expect((await backend.findAnimeIds(6812))?.sort()).toEqual([56505, 57605]);
-  expect(backend.sources.idMapping.isCalendarIdShared(6812, 56505)).toBe(true);
-  expect(backend.sources.idMapping.isCalendarIdShared(CALENDAR_ID, ANIME_ID)).toBe(false);
+  expect(await backend.sources.idMapping.isCalendarIdShared(6812, 56505)).toBe(true);
+  expect(await backend.sources.idMapping.isCalendarIdShared(CALENDAR_ID, ANIME_ID)).toBe(false);
 });
 
 it("maps a newer title from the community service's season list", async () => {
@@ -89,6 +90,12 @@ it('matches a calendar title only to an airing title with an equal normalized ti
   expect(await backend.findAnimeIds(NEW_CALENDAR_ID, '新しい星(第２期)')).toEqual([NEW_ANIME_ID]);
   expect(await backend.findAnimeIds(NEW_CALENDAR_ID, '新しい星')).toBeUndefined();
   expect(await backend.findAnimeIds(NEW_CALENDAR_ID, '終わった星')).toBeUndefined();
+});
+
+it('matches a title whose logo spelling has a stylized letter', async () => {
+  const backend = await startMappingBackend();
+  expect(await backend.findAnimeIds(NEW_CALENDAR_ID, 'STAR -スター-')).toEqual([900_008]);
+  expect(await backend.findAnimeIds(NEW_CALENDAR_ID, 'STAY -スター-')).toBeUndefined();
 });
 
 it('uses the ids matched by title for a detail', async () => {
