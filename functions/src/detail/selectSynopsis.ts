@@ -15,7 +15,7 @@ const MIN_COMMON_NAME_LENGTH = 4;
 const MEDIUM_HEADING_PATTERN = /^(?:ova|oad|劇場版|映画|(?:テレビ|tv|web|劇場)?アニメ版?)$/;
 
 interface SynopsisSubject {
-  titles: AnimeTitles;
+  titles: AnimeTitles & Pick<AnimeCache, 'airedFrom'>;
   /** Undefined when the catalogue's record failed to load. */
   relations: Relation[] | undefined;
   index: Pick<CatalogueIndex, 'getTitle'> | null | undefined;
@@ -25,6 +25,9 @@ type JapaneseSynopsis = Pick<AnimeCache, 'synopsisJa' | 'synopsisSource'>;
 
 /** Keeps punctuation, which can be all that distinguishes a sequel (けいおん! and けいおん!!). */
 const getExactName = (name: string) => foldWidthAndCase(name).replace(/\s/g, '').replaceAll('〜', '~');
+
+/** Ignores what an adaptation adds to the name of its source work. */
+const getWorkName = (name: string) => normalizeText(name.replace(/[[［].*?[\]］]|the animation$/gi, ''));
 
 /** Removes a suffix such as " (アニメ)". */
 const removeQualifier = (articleTitle: string) => articleTitle.replace(/ \([^()]+\)$/, '');
@@ -46,9 +49,11 @@ function isSeriesArticle(articleTitle: string, { titles, relations = [], index }
   const relatedTitles = relations
     .filter(({ relation }) => !CROSSOVER_RELATION_PATTERN.test(relation))
     .flatMap(({ relatedId }) => index?.getTitle(relatedId) ?? []);
-  return [titles, ...relatedTitles]
-    .flatMap(listNames)
-    .some((name) => hasCommonSubstring(articleName, normalizeText(name)));
+  const articlePrefix = articleName.slice(0, MIN_COMMON_NAME_LENGTH);
+  return (
+    listNames(titles).some((name) => hasCommonSubstring(articleName, normalizeText(name))) ||
+    relatedTitles.flatMap(listNames).some((name) => normalizeText(name).startsWith(articlePrefix))
+  );
 }
 
 /** An article's main plot starts with the first work that has the article's name. */
@@ -56,16 +61,15 @@ function isArticleSubject(articleTitle: string, { titles, relations, index }: Sy
   if (!relations) return false;
   const articleName = removeQualifier(articleTitle);
   const origins = relations.filter(({ relation }) => ORIGIN_RELATION_PATTERN.test(relation));
-  const getKey = origins.length > 0 ? getExactName : normalizeText;
-  const hasArticleName = (work: AnimeTitles) =>
-    listNames(work).some((name) => getKey(name) === getKey(articleName));
-  return (
-    hasArticleName(titles) &&
-    origins.every(({ relatedId }) => {
-      const origin = index?.getTitle(relatedId);
-      return origin && !hasArticleName(origin);
-    })
-  );
+  const getKey = origins.length > 0 ? getExactName : getWorkName;
+  const articleKey = getKey(articleName);
+  // The catalogue gives some sequels the bare name of their series.
+  const hasEarlierNamesake = origins.some(({ relatedId }) => {
+    const origin = index?.getTitle(relatedId);
+    if (origin?.airedFrom && titles.airedFrom && origin.airedFrom > titles.airedFrom) return false;
+    return !origin || listNames(origin).some((name) => getKey(name).includes(articleKey));
+  });
+  return !hasEarlierNamesake && listNames(titles).some((name) => getKey(name) === articleKey);
 }
 
 /** Finds the one section that is named after the title, or after what the title adds to the article's name. */

@@ -57,6 +57,11 @@ export function createProbes(config: FunctionsConfig): Record<string, Record<str
     return work === null ? 0 : work?.staff.filter(({ role }) => role === '監督').length;
   }
 
+  /** A valid reply can list no change. */
+  async function countChangeReplies(method: 'getProgramChanges' | 'getChangedTitleIds') {
+    return broadcastProvider?.[method](nowMs - DAY_MS, JOB_OPTIONS).then(() => 1);
+  }
+
   async function countPlotCharacters() {
     const excerpt = await adapters.encyclopediaProvider?.getSynopsis(title);
     return excerpt === null ? 0 : excerpt?.text.length;
@@ -91,6 +96,8 @@ export function createProbes(config: FunctionsConfig): Record<string, Record<str
           (await broadcastProvider?.getPrograms({ startMs: nowMs, endMs: nowMs + DAY_MS }, JOB_OPTIONS))
             ?.length,
       ],
+      getProgramChanges: ['broadcast', () => countChangeReplies('getProgramChanges')],
+      getChangedTitleIds: ['broadcast', () => countChangeReplies('getChangedTitleIds')],
       getTitles: ['broadcast', async () => (await broadcastProvider?.getTitles([calendarId]))?.length],
     },
     nameSources: {

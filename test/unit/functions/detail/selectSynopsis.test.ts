@@ -17,17 +17,19 @@ const VERSION_1_EXCERPT = {
 };
 const EXCERPT = { ...VERSION_1_EXCERPT, sectionPlots: extractSectionPlots(EXTRACT) };
 
-function buildSubject(titleJa: string, relation: string, relatedTitle: string) {
+function buildSubject(titleJa: string, relation: string, relatedTitle: string, airedFrom = '2010-01-01') {
   return {
-    titles: buildCatalogueTitle({ animeId: 1, titleJa }),
+    titles: buildCatalogueTitle({ animeId: 1, titleJa, airedFrom: '2015-01-01' }),
     relations: [{ animeId: 1, relatedId: 2, relation, title: '' }],
-    index: createCatalogueIndex([buildCatalogueTitle({ animeId: 2, titleJa: relatedTitle })]),
+    index: createCatalogueIndex([buildCatalogueTitle({ animeId: 2, titleJa: relatedTitle, airedFrom })]),
   };
 }
 
 it.each([
   ['星の旅', 'Sequel', '星の旅 第2期', 'title', '本編。'],
-  ['星の旅', 'Prequel', '星の旅 ZERO', 'title', '本編。'],
+  ['星の旅', 'Prequel', '月の道', 'title', '本編。'],
+  ['星の旅 THE ANIMATION', 'Sequel', '星の旅 第2期', 'title', '本編。'],
+  ['星の旅', 'Prequel', '星の旅 第4シリーズ', 'series', '本編。'],
   ['星の旅 砂漠編', 'Prequel', '星の旅', 'title', '砂漠。'],
   ['星の旅 -月の章-', 'Parent Story', '星の旅', 'title', '月。'],
   ['星の旅 第2期', 'Prequel', '星の旅', 'series', '本編。'],
@@ -53,6 +55,11 @@ it("prefers a sequel's own article to the series' article", () => {
 it("does not claim a plot as the title's own while its relations are unknown", () => {
   const subject = { ...buildSubject('星の旅', 'Sequel', ''), relations: undefined };
   expect(selectSynopsis([EXCERPT], subject).synopsisSource?.scope).toBe('series');
+});
+
+it('keeps the plot of a first season whose prequel was made later', () => {
+  const subject = buildSubject('星の旅', 'Prequel', '星の旅 ZERO', '2020-01-01');
+  expect(selectSynopsis([EXCERPT], subject).synopsisSource?.scope).toBe('title');
 });
 
 it('ignores the article of an unrelated work', () => {
