@@ -1,3 +1,4 @@
+import { MAX_SEARCH_RESULT_COUNT } from '@mitacho/core/catalogue/catalogueApi';
 import { foldWidthAndCase, normalizeText } from '@mitacho/core/search/normalizeText';
 import { EXACT_SCORE } from '@mitacho/core/search/rules/MatchRule';
 import { getMainNames, listPunctuation } from '@mitacho/core/search/searchKey';
@@ -33,7 +34,10 @@ function createExactTitleScorer(keyword: string): (title: CatalogueTitle) => num
   return (title) => (isReading(title) ? BONUSES.verbatim : Math.max(...getMainNames(title).map(scoreName)));
 }
 
-/** Orders the `titles` at the indexes of `scores` by match quality and popularity. */
+/**
+ * Returns the `titles` at the indexes of `scores`. The first `MAX_SEARCH_RESULT_COUNT` are the best by match
+ * quality and popularity, in order. The others, up to 25,000 for one letter, need not be sorted.
+ */
 export function rankMatches(
   titles: readonly CatalogueTitle[],
   scores: Map<number, number>,
@@ -41,14 +45,19 @@ export function rankMatches(
 ): CatalogueTitle[] {
   const scoreExactTitle = createExactTitleScorer(keyword);
   const matches: { title: CatalogueTitle; relevance: number }[] = [];
+  const otherTitles: CatalogueTitle[] = [];
+  let minimumRelevance = Infinity;
   scores.forEach((score, index) => {
     const title = titles[index];
     if (!title) return;
     const popularity = POPULARITY_WEIGHT * Math.log10(title.memberCount + 1);
-    matches.push({
-      title,
-      relevance: score + popularity + (score >= EXACT_SCORE ? scoreExactTitle(title) : 0),
-    });
+    const relevance = score + popularity + (score >= EXACT_SCORE ? scoreExactTitle(title) : 0);
+    if (matches.length < MAX_SEARCH_RESULT_COUNT) minimumRelevance = Math.min(minimumRelevance, relevance);
+    if (relevance >= minimumRelevance) matches.push({ title, relevance });
+    else otherTitles.push(title);
   });
-  return matches.sort((left, right) => right.relevance - left.relevance).map(({ title }) => title);
+  return matches
+    .sort((left, right) => right.relevance - left.relevance)
+    .map(({ title }) => title)
+    .concat(otherTitles);
 }

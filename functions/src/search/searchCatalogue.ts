@@ -36,8 +36,11 @@ function createFilterPredicate({ season, year, genreIds, studioId, mediaType }: 
 function restrictCorpus({ keys, countSubstrings }: SearchCorpus, isIncluded: boolean[]): SearchCorpus {
   return {
     keys,
-    countSubstrings: (substrings, minimumCount) =>
-      countSubstrings(substrings, minimumCount).map((count, index) => (isIncluded[index] ? count : 0)),
+    countSubstrings(substrings, minimumCount) {
+      const counts = countSubstrings(substrings, minimumCount);
+      for (let index = 0; index < counts.length; index += 1) if (!isIncluded[index]) counts[index] = 0;
+      return counts;
+    },
   };
 }
 
