@@ -132,6 +132,18 @@ for (const locale of ['en-US', 'ja-JP']) {
       expect(apiUrls).toEqual([]);
       await saveScreenshots(page, `schedule-reminders-${locale}`);
       await expectAccessible(page);
+
+      await page.keyboard.press('Escape');
+      await getRows(page, SATURDAY)
+        .filter({ hasText: /Watching|視聴中/ })
+        .first()
+        .getByRole('button')
+        .first()
+        .click();
+      await expect(page.getByRole('switch', { name: /^(Remind me|この作品を通知)$/ })).toBeChecked();
+      await page.getByTestId('title-channels').scrollIntoViewIfNeeded();
+      await expect(page.getByTestId('title-channels')).toContainText(/\d\d:\d\d/);
+      await saveScreenshots(page, `schedule-channels-${locale}`);
     });
   });
 }

@@ -67,7 +67,7 @@ test('opens on today, in time order, and opens only matched titles', async () =>
   expect(screen.getByRole('tab', { name: 'Sat, Jan 9, Today, 3 titles' })).toBeSelected();
   const [unmatchedRow, libraryRow, lateRow] = screen.getAllByTestId('schedule-slot');
   expect(unmatchedRow).toHaveTextContent(/21:00TOKYO MX.*On air未登録の番組/);
-  expect(libraryRow).toHaveTextContent(/23:00TOKYO MX.*番組 1Ep\. 5.*Watching/);
+  expect(libraryRow).toHaveTextContent(/Watching23:00TOKYO MX.*in 1 h 50 min番組 1Ep\. 5/);
   expect(lateRow).toHaveTextContent(/25:30.*番組 2Ep\. 1New/);
 
   fireEvent.press(screen.getByText('未登録の番組'));

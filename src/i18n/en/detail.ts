@@ -3,7 +3,7 @@ export const detail = {
   editEntry: 'Score, dates and more',
   source: 'Source: {{source}}',
   listSeparator: ', ',
-  streaming: { title: 'Where to watch', hint: 'Streaming availability differs by country.' },
+  streaming: { hint: 'Streaming availability differs by country.' },
   links: {
     trailer: 'Trailer',
     officialSite: 'Official site',

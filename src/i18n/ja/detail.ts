@@ -6,7 +6,7 @@ export const detail: Translation<typeof english> = {
   editEntry: '評価・日付などを編集',
   source: '原作：{{source}}',
   listSeparator: '・',
-  streaming: { title: '放送・配信', hint: '配信状況は国や地域によって異なります。' },
+  streaming: { hint: '配信状況は国や地域によって異なります。' },
   links: { trailer: 'PV', officialSite: '公式サイト', x: '公式X', failed: 'リンクを開けませんでした' },
   status: {
     loadFailed: '作品情報を読み込めませんでした',

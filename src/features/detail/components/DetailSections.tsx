@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/feedback/Banner';
 import { SectionHeading } from '@/components/SectionHeading';
+import { TitleChannels } from '@/features/channels';
 import { hasBothLanguages } from '@/store/detail/detailSections';
 import type { EditTarget } from '@/store/library/entryEditorSlice';
 import { spacing } from '@/theme';
@@ -94,12 +95,9 @@ export function DetailSections({
           action={retryAction}
         />
       )}
-      {streamingServices.length > 0 && (
-        <View style={styles.section}>
-          <SectionHeading title={t('detail.streaming.title')} />
-          <StreamingLinks services={streamingServices} />
-        </View>
-      )}
+      <TitleChannels animeId={target.animeId}>
+        {streamingServices.length > 0 && <StreamingLinks services={streamingServices} />}
+      </TitleChannels>
       {visibleSections.map(([section, content], index) => (
         <View key={section} testID={`detail-${section}`} style={styles.section}>
           <SectionHeading

@@ -10,6 +10,7 @@ import {
   StatusSelector,
   useEntryEditor,
 } from '@/features/entry';
+import { TitleReminderSwitch } from '@/features/reminders';
 import { AiringStatus } from '@/features/schedule';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { EditTarget } from '@/store/library/entryEditorSlice';
@@ -55,6 +56,7 @@ export function EntryPanel({ target }: { target: EditTarget }) {
           onPress={openEntrySheet}
         />
       </EntryLinks>
+      <TitleReminderSwitch animeId={target.animeId} />
     </View>
   );
 }

@@ -3,11 +3,12 @@ import { memo, useEffect, useRef, useState } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
+import { REFRESH_CONTROL_COLORS } from '@/components/refreshControl';
 import { useAsyncOperation } from '@/hooks/useAsyncOperation';
 import { useLayout } from '@/hooks/useLayout';
 import { useListRenderProps } from '@/hooks/useListRenderProps';
 import { useAppSelector } from '@/hooks/useStore';
-import { colors, spacing } from '@/theme';
+import { spacing } from '@/theme';
 import type { BroadcastDay } from '@mitacho/core/schedule/broadcastTime';
 import type { EpisodeRow } from '@mitacho/core/schedule/buildScheduleWeek';
 
@@ -94,13 +95,7 @@ export const DayPage = memo(function DayPage({
         <DayFooter fetchedAt={fetchedAt} isRefreshing={isRefreshing} onRefresh={handleRefresh} />
       }
       refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={handleRefresh}
-          tintColor={colors.accentText}
-          colors={[colors.accentText]}
-          progressBackgroundColor={colors.surface}
-        />
+        <RefreshControl refreshing={isRefreshing} onRefresh={handleRefresh} {...REFRESH_CONTROL_COLORS} />
       }
       maintainVisibleContentPosition={{ disabled: true }}
       onLoad={() => setHasLoaded(true)}

@@ -7,6 +7,7 @@ import { Pager } from '@/components/pager/Pager';
 import { usePagerHandle } from '@/components/pager/usePagerHandle';
 import { Screen } from '@/components/Screen';
 import { RemindersButton } from '@/features/reminders';
+import { SeasonLinks } from '@/features/season';
 import { spacing } from '@/theme';
 
 import { CalendarFailureBanner } from '../components/CalendarFailureBanner';
@@ -98,6 +99,7 @@ export default function ScheduleScreen() {
               onPress={() => schedule.setIsGridPreferred(!isGrid)}
             />
           )}
+          <SeasonLinks />
         </FilterBar>
         <RegionPrompt />
         <FreshnessBanner
