@@ -35,6 +35,8 @@ export interface NetworkLogRecord extends OutgoingRequest {
 export interface NetworkLog {
   recordRequest: (request: OutgoingRequest) => void;
   getRecords: () => readonly NetworkLogRecord[];
+  /** Includes the requests whose records were evicted. */
+  getRequestCount: () => number;
   clearRecords: () => void;
   subscribe: (listener: () => void) => () => void;
 }
@@ -42,7 +44,7 @@ export interface NetworkLog {
 export function createNetworkLog(): NetworkLog {
   const listeners = new Set<() => void>();
   let records: readonly NetworkLogRecord[] = [];
-  let lastId = 0;
+  let requestCount = 0;
 
   function setRecords(nextRecords: NetworkLogRecord[]) {
     records = nextRecords;
@@ -51,15 +53,19 @@ export function createNetworkLog(): NetworkLog {
 
   return {
     recordRequest(request) {
-      lastId += 1;
+      requestCount += 1;
       const oldestRecord = records.filter(({ purpose }) => purpose === request.purpose)[
         MAX_RECORD_COUNT_PER_PURPOSE - 1
       ];
       const keptRecords = records.filter((record) => record !== oldestRecord);
-      setRecords([{ ...request, id: lastId, sentAtMs: Date.now() }, ...keptRecords]);
+      setRecords([{ ...request, id: requestCount, sentAtMs: Date.now() }, ...keptRecords]);
     },
     getRecords: () => records,
-    clearRecords: () => setRecords([]),
+    getRequestCount: () => requestCount,
+    clearRecords() {
+      requestCount = 0;
+      setRecords([]);
+    },
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

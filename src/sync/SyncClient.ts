@@ -41,6 +41,13 @@ export interface RemoteDocument {
   entry: LibraryEntry | null;
 }
 
+/** A document as the server holds it, without decryption. */
+export interface StoredDocument {
+  plainFields: Record<string, unknown>;
+  /** Base64. Absent in schema version 1. */
+  ciphertext?: string;
+}
+
 export interface EntryWrite {
   entry: LibraryEntry;
   /** The stored document's revision plus 1. A new document takes any revision from 1. */
@@ -102,6 +109,8 @@ export interface SyncClient {
   signOut: () => Promise<void>;
   /** Requires `unlockLibrary`. At most one library is open at a time. */
   openLibrary: (uid: string) => CloudLibrary;
+  /** Reads through the open library, and rejects with `unreachable` when none is open. */
+  readStoredDocument: (entryId: string) => Promise<StoredDocument | null>;
 }
 
 export interface SyncService {

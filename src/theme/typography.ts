@@ -31,3 +31,5 @@ export const japaneseFont = Platform.select<TextStyle>({
  * property, and its Android text layout has no such option.
  */
 export const phraseLineBreaks = Platform.select({ web: { wordBreak: 'auto-phrase' } as TextStyle });
+
+export const MONOSPACE_FONT_FAMILY = Platform.select({ ios: 'Menlo', default: 'monospace' });

@@ -1,16 +1,18 @@
 import type { Page } from '@playwright/test';
+import { range } from 'es-toolkit';
 
 import { TITLE_PAGE_COUNT } from '@mitacho/core/catalogue/titlePage';
 import { DAY_MS } from '@mitacho/core/duration';
 import { scheduleResponseSchema } from '@mitacho/core/schedule/schedule';
 
-import { expect, selectTab, stack, test } from './support';
-import { seedLibrary } from './support/seedLibrary';
+import { expect, getButton, saveScreenshots, selectTab, stack, test } from './support';
+import { readNetworkActivity } from './support/readNetworkActivity';
+import { readStoredKeys, seedLibrary } from './support/seedLibrary';
 import { buildCatalogueTitle } from '../fakes/backendBuilders';
 import { buildEntry } from '../fakes/builders';
 import { startTitleListServer, type TitleListServer } from '../fakes/startTitleListServer';
 
-/** The last gap exceeds the retention of the change files. A unit test covers each day in between. */
+/** The last gap exceeds the retention of the change files. screens/libraryPrivacy.test.tsx covers each day. */
 const VISIT_DAYS = [1, 40];
 /** Longer than the delays after which the app starts its background requests. */
 const IDLE_DURATION_MS = 1_000;
@@ -132,4 +134,68 @@ test('a stored cover is displayed without the server, and counts as stored data'
   await expectCover();
   await page.goto('/settings/privacy');
   await expect(page.getByTestId('stored-covers')).toContainText(/1 title.*\d kB/);
+});
+
+test('an interrupted list download resumes after a relaunch, although every title has been found', async ({
+  page,
+  consoleErrors,
+}) => {
+  consoleErrors.allowFailedRequests();
+  const interruptedPageIndex = 3;
+  const loadedPageIndexes: number[] = [];
+  let isInterrupted = true;
+  await page.route(/catalogue\/\d+\/\d+$/, (route) => {
+    const pageIndex = Number(route.request().url().split('/').pop());
+    if (isInterrupted && pageIndex === interruptedPageIndex) return route.abort();
+    loadedPageIndexes.push(pageIndex);
+    return route.continue();
+  });
+  await seedLibrary(page, { entries: [buildEntry(1, { status: 'watching' })] });
+  await page.goto('/');
+  await expect(page.getByTestId('library-row-1')).toContainText('カウボーイビバップ');
+  await expect.poll(() => loadedPageIndexes).toEqual(range(interruptedPageIndex));
+  await expect
+    .poll(async () => (await readStoredKeys(page)).filter((key) => key.startsWith('titleList:complete')))
+    .toHaveLength(interruptedPageIndex);
+  await page.goto('about:blank');
+
+  isInterrupted = false;
+  await page.goto('/');
+  await expect.poll(() => loadedPageIndexes, { timeout: 60_000 }).toEqual(range(TITLE_PAGE_COUNT));
+});
+
+test('adding a displayed title sends nothing, and the log has only the covers that were sent', async ({
+  page,
+  context,
+}) => {
+  // Without routing, the HTTP cache is on. Only the DevTools protocol tells its hits from requests.
+  const session = await context.newCDPSession(page);
+  await session.send('Network.enable');
+  const cachedRequestIds = new Set<string>();
+  const sentUrls: string[] = [];
+  session.on('Network.requestServedFromCache', ({ requestId }) => cachedRequestIds.add(requestId));
+  session.on('Network.responseReceived', ({ requestId, response: { url, fromDiskCache } }) => {
+    if (url.startsWith(stack.coverUrl) && !fromDiskCache && !cachedRequestIds.has(requestId))
+      sentUrls.push(url);
+  });
+  const countTitleRequests = () => sentUrls.filter((url) => url.includes('/52991?')).length;
+
+  await page.goto('/search?studioId=11');
+  await page.getByTestId('search-input').fill('フリーレン');
+  await expect.poll(countTitleRequests).toBe(1);
+  const row = page.getByTestId('search-result-52991');
+  const { height } = (await row.boundingBox()) ?? {};
+  await page.getByTestId('quick-add-52991').tap();
+  await page.getByRole('radio', { name: 'Watching' }).tap();
+  await expect(row).toContainText('Watching');
+  expect(await row.boundingBox()).toMatchObject({ height });
+  await saveScreenshots(page, 'search-status');
+  await page.getByTestId('tab-library').tap();
+  await expect(page.getByTestId('library-row-52991').locator('img[src^="blob:"]')).toBeAttached();
+  expect(countTitleRequests()).toBe(1);
+
+  await getButton(page, 'Settings').tap();
+  await getButton(page, 'Privacy').tap();
+  const loggedUrls = (await readNetworkActivity(page)).filter((url) => url.startsWith(stack.coverUrl));
+  expect(loggedUrls.sort()).toEqual(sentUrls.sort());
 });

@@ -1,7 +1,8 @@
-import type { BrowserContext, Page } from '@playwright/test';
+import type { BrowserContext } from '@playwright/test';
 
 import { expect, stack, test } from './support';
 import { exerciseAllScreens } from './support/exerciseAllScreens';
+import { readNetworkActivity } from './support/readNetworkActivity';
 import {
   findRequestViolations,
   isAppFileRequest,
@@ -16,16 +17,6 @@ async function recordOfflineRequests(context: BrowserContext) {
     (route) => route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
   );
   return recordRequests(context);
-}
-
-async function readNetworkActivity(page: Page): Promise<string[]> {
-  const section = page.getByTestId('network-activity');
-  const controls = section
-    .getByRole('button', { name: 'Show earlier requests' })
-    .or(section.locator('[aria-expanded="false"]'));
-  await expect(controls.first()).toBeVisible();
-  while ((await controls.count()) > 0) await controls.last().click();
-  return section.getByTestId('network-request-data').allTextContents();
 }
 
 /** Which covers load depends on the timing of the lists, so their ids are masked. */
@@ -52,7 +43,7 @@ function listDistinctHeaders(requests: RecordedRequest[]): string[] {
 test('every request in local mode is on the allow-list, is listed in the app, and is the same for two installs', async ({
   page,
   context,
-  browser,
+  openIsolatedPage,
 }) => {
   test.slow();
   const getRequests = await recordOfflineRequests(context);
@@ -98,11 +89,10 @@ test('every request in local mode is on the allow-list, is listed in the app, an
   });
 
   await test.step('a second install in another region and time zone', async () => {
-    const secondContext = await browser.newContext({ locale: 'en-GB', timezoneId: 'Europe/London' });
-    const getSecondRequests = await recordOfflineRequests(secondContext);
-    await exerciseAllScreens(await secondContext.newPage());
+    const secondPage = await openIsolatedPage({ locale: 'en-GB', timezoneId: 'Europe/London' });
+    const getSecondRequests = await recordOfflineRequests(secondPage.context());
+    await exerciseAllScreens(secondPage);
     const secondRequests = await getSecondRequests();
-    await secondContext.close();
     expect(listDistinctRequests(secondRequests)).toEqual(listDistinctRequests(requests));
     expect(listDistinctHeaders(secondRequests)).toEqual(listDistinctHeaders(requests));
   });
@@ -111,7 +101,7 @@ test('every request in local mode is on the allow-list, is listed in the app, an
 test('the allow-list reports each injected violation', async ({ page, context, consoleErrors }) => {
   consoleErrors.allowFailedRequests();
   await page.goto('/settings/privacy');
-  await expect(page.getByText('Nothing has been sent')).toBeVisible();
+  await expect(page.getByText('Nothing has been sent since launch')).toBeVisible();
   const getRequests = recordRequests(context);
   const sendRequest = (url: string, init: object = {}) =>
     page.evaluate(

@@ -61,6 +61,54 @@ for (const [locale, messages] of [
       await expect(page.getByText(privacy.erase.confirmMessage)).toBeHidden();
       expect(await readStoredKeys(page)).toContain('library');
     });
+
+    test('an entry is shown as the server holds it, and Erase shows both choices on a small phone', async ({
+      page,
+    }) => {
+      const entry = buildEntry(1, {
+        status: 'watching',
+        watchedEpisodes: 7,
+        note: 'private',
+        tags: ['private'],
+      });
+      await seedLibrary(page, { entries: [entry], metadata: [buildAnime(1)] });
+      const sheet = page.getByTestId('cloud-entry');
+      const readableFields = page.getByTestId('cloud-entry-readable');
+      await page.goto('/settings/privacy');
+      await getButton(page, privacy.cloudEntry.title).tap();
+      await expect(readableFields).toContainText('watchedEpisodes7');
+      await expect(sheet).toContainText(privacy.cloudEntry.preview);
+      await expect(sheet).not.toContainText('private');
+
+      await page.goto('/settings');
+      await page.getByTestId('storage-mode-cloud').tap();
+      await getButton(page, messages.sync.setup.start).tap();
+      await expect(page.getByTestId('sync-code')).toBeVisible();
+      await page.keyboard.press('Escape');
+      await expect(page.getByTestId('sync-status')).toHaveText(messages.sync.status.synced);
+      await getButton(page, messages.settings.about.privacy).tap();
+      await page.getByText(privacy.sent.signIn.name).evaluate((label) => label.scrollIntoView());
+      await saveScreenshots(page, `privacy-sync-${locale}`);
+      await getButton(page, privacy.cloudEntry.title).tap();
+      await expect(readableFields).toContainText(
+        /revision1schemaVersion2serverUpdatedAt\d.*watchedEpisodes7/,
+      );
+      await expect(sheet).not.toContainText('private');
+      const ciphertext = await page.getByTestId('cloud-entry-ciphertext').innerText();
+      expect(ciphertext).toMatch(/^[\w+/=]{396}$/);
+      await expectAccessible(page);
+      await saveScreenshots(page, `privacy-entry-${locale}`);
+      await page.keyboard.press('Escape');
+      const uploads = page.getByTestId('network-group-syncWrite');
+      await uploads.getByRole('button').tap();
+      await expect(uploads).toContainText(ciphertext);
+
+      await page.setViewportSize({ width: 320, height: 568 });
+      await getButton(page, privacy.erase.label).tap();
+      for (const name of [privacy.erase.keepCloud, privacy.erase.deleteCloud])
+        await expect(page.getByRole('radio', { name })).toBeInViewport({ ratio: 1 });
+      await saveScreenshots(page, `privacy-erase-cloud-${locale}`);
+    });
   });
 }
 
@@ -83,7 +131,7 @@ test('"Clear cached data" keeps the library, and "Erase everything" leaves a fre
   await getButton(page, /^Erase$/).tap();
   await expect(page.getByText('Everything was erased')).toBeVisible();
   await expect(page.getByTestId('stored-total-size')).toHaveText('0 B');
-  await expect(page.getByText('Nothing has been sent')).toBeVisible();
+  await expect(page.getByText('Nothing has been sent since launch')).toBeVisible();
   await saveScreenshots(page, 'privacy-erased');
 
   await getButton(page, /^Back$/).tap();

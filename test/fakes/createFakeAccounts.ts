@@ -85,7 +85,7 @@ export function createFakeAccountClient(
   sendRequest: <Result>(name: keyof SyncClient, handleRequest: () => Result) => Promise<Result>,
 ) {
   let signIn: FakeSignIn | null = null;
-  const accountClient: Omit<SyncClient, 'openLibrary'> = {
+  const accountClient: Omit<SyncClient, 'openLibrary' | 'readStoredDocument'> = {
     getUid: () => Promise.resolve(signIn?.uid ?? null),
     generateSyncCode: server.generateSyncCode,
     async createAccount() {

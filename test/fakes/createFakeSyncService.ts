@@ -1,4 +1,5 @@
 import type { CloudLibrary, SyncClient } from '@/sync/SyncClient';
+import { splitEntry } from '@mitacho/core/sync/entryFields';
 
 import { createFakeAccountClient } from './createFakeAccounts';
 import { createFakeSyncServer } from './createFakeSyncServer';
@@ -75,7 +76,13 @@ export function createFakeSyncService(server = createFakeSyncServer()) {
     };
   }
 
-  const client: SyncClient = { ...accountClient, openLibrary };
+  const readStoredDocument = (entryId: string) =>
+    sendRequest('readStoredDocument', () => {
+      const entry = server.readEntry(getSignIn(), entryId)?.entry;
+      return entry ? { plainFields: splitEntry(entry).plainFields } : null;
+    });
+
+  const client: SyncClient = { ...accountClient, openLibrary, readStoredDocument };
 
   function loadClient() {
     usage.loadCount += 1;

@@ -1,10 +1,13 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import axios, { type InternalAxiosRequestConfig } from 'axios';
+import { File } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { Provider } from 'react-redux';
 
 import { CoverImage } from '@/components/anime/CoverImage';
 import { ServicesContext } from '@/hooks/useServices';
+import { loadCover } from '@/services/coverRequests';
+import { createNetworkLog } from '@/services/networkLog';
 import { createServices } from '@/services/services';
 import { createAppStore } from '@/store/createAppStore';
 
@@ -55,6 +58,18 @@ test("a cover comes from the app's own function with constant headers, and is re
   for (const cacheType of ['disk', 'none', 'memory'])
     fireEvent(screen.UNSAFE_getByType(Image), 'load', { cacheType });
   expect(services.networkLog.getRecords()).toMatchObject([{ purpose: 'cover', url: uri }]);
+});
+
+test('a cover that the image cache holds in either size is stored without a request', async () => {
+  const networkLog = createNetworkLog();
+  const bytes = new Uint8Array([1, 2]);
+  jest
+    .spyOn(Image, 'getCachePathAsync')
+    .mockImplementation((url) => Promise.resolve(url.endsWith('large') ? '/cache/1' : null));
+  jest.spyOn(File.prototype, 'bytes').mockResolvedValue(bytes);
+  const url = 'https://functions.example/serveCoverImage/1';
+  expect(await loadCover(networkLog, `${url}?size=small`, `${url}?size=large`)).toBe(bytes);
+  expect(networkLog.getRequestCount()).toBe(0);
 });
 
 test('clearing the image cache fails when the disk cache stays', async () => {

@@ -19,7 +19,9 @@ import {
 } from '../encryption/syncKeys';
 import { type SyncClient, SyncError } from '../SyncClient';
 
-type FirebaseAccount = Omit<SyncClient, 'openLibrary'> & { getLibraryKey: (uid: string) => LibraryKey };
+type FirebaseAccount = Omit<SyncClient, 'openLibrary' | 'readStoredDocument'> & {
+  getLibraryKey: (uid: string) => LibraryKey;
+};
 
 /** The account operations of `SyncClient`. It holds the library key of the signed-in account. */
 export function createFirebaseAccount(

@@ -8,7 +8,7 @@ import type { SyncFunctionName } from '@mitacho/core/sync/syncProtocol';
 import { createFirebaseAccount } from './createFirebaseAccount';
 import { createFirebaseSession, type FirebaseSessionOptions } from './createFirebaseSession';
 import { createFirestoreLibrary } from './createFirestoreLibrary';
-import type { SyncClient } from '../SyncClient';
+import { type SyncClient, SyncError } from '../SyncClient';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
 
@@ -38,15 +38,18 @@ export function createFirebaseSyncClient(
   }
 
   const { getLibraryKey, ...account } = createFirebaseAccount(session, callFunction);
+  let library: ReturnType<typeof createFirestoreLibrary> | undefined;
   return {
     ...account,
+    readStoredDocument: (entryId) =>
+      library?.readStoredDocument(entryId) ?? Promise.reject(new SyncError('unreachable')),
     openLibrary(uid) {
       const key = getLibraryKey(uid);
       // Closing a library terminates its instance, so each library starts a new one.
       const firestore = initializeFirestore(app, { ignoreUndefinedProperties: true });
       connection.configureFirestore?.(firestore);
       const serviceUrl = `${connection.firestoreUrl}/google.firestore.v1.Firestore`;
-      return createFirestoreLibrary(firestore, key, {
+      library = createFirestoreLibrary(firestore, key, {
         recordRead: () =>
           networkLog.recordRequest({
             purpose: 'syncRead',
@@ -61,6 +64,7 @@ export function createFirebaseSyncClient(
             body,
           }),
       });
+      return library;
     },
   };
 }

@@ -20,6 +20,7 @@ import { ENTRIES_COLLECTION, LIBRARIES_COLLECTION } from '@mitacho/core/sync/syn
 
 import { withSyncErrors } from './convertToSyncError';
 import {
+  convertToStoredDocument,
   createCursorFilter,
   decodeEntryDocument,
   encodeEntryDocument,
@@ -32,6 +33,7 @@ import {
   type CloudLibrary,
   type EntryWrite,
   type RemoteDocument,
+  type SyncClient,
   type SyncCursor,
   SyncError,
 } from '../SyncClient';
@@ -50,9 +52,10 @@ export function createFirestoreLibrary(
   firestore: Firestore,
   key: LibraryKey,
   { recordRead, recordWrite }: RequestRecorder,
-): CloudLibrary {
+): CloudLibrary & Pick<SyncClient, 'readStoredDocument'> {
   const entries = collection(firestore, LIBRARIES_COLLECTION, key.uid, ENTRIES_COLLECTION);
   let unsubscribe: (() => void) | undefined;
+  let isClosed = false;
 
   /** Without a connection getDocs resolves to an empty result, whereas this rejects. */
   async function readFromServer(...constraints: QueryConstraint[]) {
@@ -104,6 +107,11 @@ export function createFirestoreLibrary(
       recordRead();
       return decodeEntryDocument(key, await getDocFromServer(doc(entries, entryId)));
     }),
+    readStoredDocument: withSyncErrors(async (entryId: string) => {
+      if (isClosed) throw new SyncError('unreachable');
+      recordRead();
+      return convertToStoredDocument(await getDocFromServer(doc(entries, entryId)));
+    }),
     writeEntry: withSyncErrors(async (write: EntryWrite) => {
       for (const { reference, data } of prepareWrites([write])) await setDoc(reference, data);
     }),
@@ -117,6 +125,7 @@ export function createFirestoreLibrary(
       unsubscribe = subscribeToEntries({ entries, key, readFromServer, startCursor, onChanges, onError });
     },
     close() {
+      isClosed = true;
       unsubscribe?.();
       // The cache is in memory, so termination also discards the writes that the SDK has queued.
       void terminate(firestore);

@@ -6,7 +6,7 @@ import { convertToCursor, DOCUMENT_SCHEMA_VERSION } from '@mitacho/core/sync/syn
 
 import { decryptEntry, encryptEntry } from '../encryption/entryEncryption';
 import type { LibraryKey } from '../encryption/syncKeys';
-import type { EntryWrite, RemoteDocument, SyncCursor } from '../SyncClient';
+import type { EntryWrite, RemoteDocument, StoredDocument, SyncCursor } from '../SyncClient';
 
 const MICROSECONDS_PER_SECOND = 1_000_000;
 
@@ -47,6 +47,17 @@ export function decodeEntryDocument(key: LibraryKey, snapshot: DocumentSnapshot)
     ...header,
     revision,
     entry: isComplete ? decryptEntry(key, { plainFields, encryptedFields }) : null,
+  };
+}
+
+export function convertToStoredDocument(snapshot: DocumentSnapshot): StoredDocument | null {
+  if (!snapshot.exists()) return null;
+  const { encryptedFields, ...plainFields }: Record<string, unknown> = snapshot.data();
+  if (plainFields.serverUpdatedAt instanceof Timestamp)
+    plainFields.serverUpdatedAt = plainFields.serverUpdatedAt.toDate().toISOString();
+  return {
+    plainFields,
+    ciphertext: encryptedFields instanceof Bytes ? encryptedFields.toBase64() : undefined,
   };
 }
 

@@ -1,4 +1,10 @@
-import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
+import {
+  test as baseTest,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
 
 import { stack } from './stack';
 import { separateTapTimestamps } from './touch';
@@ -23,7 +29,7 @@ interface Fixtures {
   /** Injects provider faults, and removes them after the test. */
   providers: ProviderControl;
   /** Opens a page with its own storage and the options of `page`, as a second phone. */
-  openIsolatedPage: () => Promise<Page>;
+  openIsolatedPage: (options?: BrowserContextOptions) => Promise<Page>;
 }
 
 async function prepareContext(context: BrowserContext, consoleErrors: ConsoleErrors): Promise<void> {
@@ -66,8 +72,8 @@ export const test = baseTest.extend<Fixtures>({
 
   openIsolatedPage: async ({ browser, consoleErrors }, provide) => {
     const contexts: BrowserContext[] = [];
-    await provide(async () => {
-      const context = await browser.newContext();
+    await provide(async (options) => {
+      const context = await browser.newContext(options);
       contexts.push(context);
       await prepareContext(context, consoleErrors);
       return context.newPage();

@@ -2,11 +2,12 @@ import { groupRequests } from '@/features/privacy/utils/groupRequests';
 import { createNetworkLog, MAX_RECORD_COUNT_PER_PURPOSE } from '@/services/networkLog';
 
 test('many covers push out older covers, but not a search', () => {
-  const { recordRequest, getRecords } = createNetworkLog();
+  const { recordRequest, getRecords, getRequestCount } = createNetworkLog();
   recordRequest({ purpose: 'search', method: 'POST', url: 'https://api.example/search', body: '{}' });
   for (let animeId = 1; animeId <= 500; animeId += 1) {
     recordRequest({ purpose: 'cover', method: 'GET', url: `https://api.example/${animeId}` });
   }
+  expect(getRequestCount()).toBe(501);
   const urls = getRecords().map(({ url }) => url);
   expect(urls).toHaveLength(MAX_RECORD_COUNT_PER_PURPOSE + 1);
   expect([urls[0], ...urls.slice(-2)]).toEqual(

@@ -1,18 +1,9 @@
-import type { CoverFiles } from '@/services/coverFiles';
 import { createCoverStore } from '@/services/covers';
 
+import { createMemoryCoverFiles } from '../../fakes/createMemoryCoverFiles';
+
 function createDevice() {
-  const bytesByName = new Map<string, Uint8Array>();
-  const files: CoverFiles = {
-    listNames: () => Promise.resolve([...bytesByName.keys()]),
-    openFile: (name) =>
-      bytesByName.has(name)
-        ? Promise.resolve(bytesByName.get(name)?.length ? name : null)
-        : Promise.reject(new Error('Missing')),
-    writeFile: (name, bytes) => Promise.resolve(void bytesByName.set(name, bytes)),
-    deleteFiles: (names) => Promise.resolve(names.forEach((name) => bytesByName.delete(name))),
-    measureByteCount: () => Promise.resolve(Buffer.concat([...bytesByName.values()]).length),
-  };
+  const files = createMemoryCoverFiles();
   const downloadCover = jest.fn(() => Promise.resolve(new Uint8Array(10)));
   return { downloadCover, openStore: () => createCoverStore(files, downloadCover) };
 }

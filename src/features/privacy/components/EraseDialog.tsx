@@ -25,19 +25,23 @@ export function EraseDialog({ onErased, onCancel }: { onErased: () => void; onCa
         <Banner tone="danger" icon="alert-circle-outline" title={t('backup.export.failedTitle')} />
       )}
       {failure && <Banner tone="danger" icon="alert-circle-outline" {...failure} />}
-      <Button
-        variant="danger"
-        label={t('privacy.erase.confirm')}
-        isBusy={isErasing}
-        disabled={isExporting}
-        onPress={() => void confirmErasure()}
-      />
-      <Button
-        variant="secondary"
-        label={t('common.actions.cancel')}
-        disabled={isErasing}
-        onPress={onCancel}
-      />
+      <View style={styles.actions}>
+        <Button
+          style={styles.action}
+          variant="secondary"
+          label={t('common.actions.cancel')}
+          disabled={isErasing}
+          onPress={onCancel}
+        />
+        <Button
+          style={styles.action}
+          variant="danger"
+          label={t('privacy.erase.confirm')}
+          isBusy={isErasing}
+          disabled={isExporting}
+          onPress={() => void confirmErasure()}
+        />
+      </View>
     </>
   );
 
@@ -50,16 +54,6 @@ export function EraseDialog({ onErased, onCancel }: { onErased: () => void; onCa
     >
       <AppText color="bodyText">{t('privacy.erase.confirmMessage')}</AppText>
       <UnsentChangesWarning consequence={t('privacy.erase.unsentHint')} />
-      {canExport && (
-        <Button
-          variant="secondary"
-          icon="share-outline"
-          label={t('privacy.erase.exportFirst')}
-          isBusy={isExporting}
-          disabled={isErasing}
-          onPress={() => void exportLibrary('json')}
-        />
-      )}
       {hasCloudCopy && (
         <View role="radiogroup" aria-label={t('privacy.erase.cloudQuestion')} style={styles.cloudChoice}>
           <AppText variant="label">{t('privacy.erase.cloudQuestion')}</AppText>
@@ -75,9 +69,23 @@ export function EraseDialog({ onErased, onCancel }: { onErased: () => void; onCa
           ))}
         </View>
       )}
+      {canExport && (
+        <Button
+          variant="secondary"
+          icon="share-outline"
+          label={t('privacy.erase.exportFirst')}
+          isBusy={isExporting}
+          disabled={isErasing}
+          onPress={() => void exportLibrary('json')}
+        />
+      )}
       {hasCloudCopy && !deleteCloudCopy && <SyncCodeCard buttonVariant="secondary" />}
     </BottomSheet>
   );
 }
 
-const styles = StyleSheet.create({ cloudChoice: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  cloudChoice: { gap: spacing.xs },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  action: { flex: 1, paddingHorizontal: spacing.sm },
+});

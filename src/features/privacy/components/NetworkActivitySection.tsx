@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
 import { SettingsRow } from '@/components/controls/SettingsGroup';
 import { useServices } from '@/hooks/useServices';
+import { MAX_RECORD_COUNT_PER_PURPOSE } from '@/services/networkLog';
 
 import { Divider, PrivacySection } from './PrivacySection';
 import { RequestGroupRow } from './RequestGroupRow';
@@ -17,6 +18,7 @@ export function NetworkActivitySection() {
   const { t } = useTranslation();
   const { networkLog } = useServices();
   const records = useSyncExternalStore(networkLog.subscribe, networkLog.getRecords);
+  const requestCount = useSyncExternalStore(networkLog.subscribe, networkLog.getRequestCount);
   const [visibleGroupCount, setVisibleGroupCount] = useState(INITIAL_GROUP_COUNT);
   const groups = groupRequests(records);
 
@@ -26,12 +28,12 @@ export function NetworkActivitySection() {
       title={t('privacy.activity.title')}
       trailing={
         <AppText variant="label" color="accentText">
-          {t('privacy.activity.requestCount', { count: records.length })}
+          {t('privacy.activity.requestCount', { count: requestCount })}
         </AppText>
       }
       footer={
         <AppText variant="caption" color="secondaryText">
-          {t('privacy.activity.description')}
+          {t('privacy.activity.description', { limit: MAX_RECORD_COUNT_PER_PURPOSE })}
         </AppText>
       }
     >

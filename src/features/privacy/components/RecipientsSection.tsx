@@ -1,4 +1,4 @@
-import { Fragment } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
@@ -7,8 +7,10 @@ import { SettingsRow } from '@/components/controls/SettingsGroup';
 import { Icon, type IconName } from '@/components/Icon';
 import { Tag } from '@/components/Tag';
 import { useAppSelector } from '@/hooks/useStore';
+import { selectHasCloudCopy } from '@/store/sync/syncSelectors';
 import { colors, spacing } from '@/theme';
 
+import { CloudEntrySheet } from './CloudEntrySheet';
 import { Divider, PrivacySection } from './PrivacySection';
 
 const RECIPIENT_ICONS = {
@@ -16,14 +18,20 @@ const RECIPIENT_ICONS = {
   music: 'musical-notes-outline',
   links: 'open-outline',
   syncOff: 'cloud-offline-outline',
+  syncPaused: 'cloud-outline',
   syncOn: 'cloud-done-outline',
+  signIn: 'key-outline',
 } as const satisfies Record<string, IconName>;
 
 export function RecipientsSection() {
   const { t } = useTranslation();
   const storageMode = useAppSelector((state) => state.settings.storageMode);
   const isSyncOn = storageMode === 'cloud';
-  const recipients = ['server', 'music', 'links', isSyncOn ? 'syncOn' : 'syncOff'] as const;
+  const hasCloudCopy = useAppSelector(selectHasCloudCopy);
+  const [isEntryShown, setIsEntryShown] = useState(false);
+  const recipients: (keyof typeof RECIPIENT_ICONS)[] = ['server', 'music', 'links'];
+  if (isSyncOn || hasCloudCopy) recipients.push('signIn', isSyncOn ? 'syncOn' : 'syncPaused');
+  else recipients.push('syncOff');
 
   return (
     <PrivacySection
@@ -49,6 +57,13 @@ export function RecipientsSection() {
           <Divider />
         </Fragment>
       ))}
+      <SettingsRow
+        icon="eye-outline"
+        label={t('privacy.cloudEntry.title')}
+        description={t(isSyncOn ? 'privacy.cloudEntry.hint' : 'privacy.cloudEntry.previewHint')}
+        onPress={() => setIsEntryShown(true)}
+      />
+      {isEntryShown && <CloudEntrySheet onClose={() => setIsEntryShown(false)} />}
       <View style={styles.note}>
         <Icon name="information-circle-outline" size={18} />
         <View style={styles.noteText}>

@@ -1,14 +1,14 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/controls/Touchable';
 import { Icon, type IconName } from '@/components/Icon';
 import { Tag } from '@/components/Tag';
 import type { RequestPurpose } from '@/services/networkLog';
-import { colors, radii, spacing } from '@/theme';
+import { colors, MONOSPACE_FONT_FAMILY, radii, spacing } from '@/theme';
 
 import type { RequestGroup } from '../utils/groupRequests';
 
@@ -102,5 +102,5 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1 },
   requests: { gap: spacing.sm, paddingHorizontal: 14, paddingBottom: 14 },
   request: { gap: spacing.xs, padding: 10, borderRadius: radii.input, backgroundColor: colors.background },
-  code: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
+  code: { fontFamily: MONOSPACE_FONT_FAMILY },
 });

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button, type ButtonProps } from '@/components/controls/Button';
 import { Banner } from '@/components/feedback/Banner';
-import { colors, radii, spacing } from '@/theme';
+import { colors, MONOSPACE_FONT_FAMILY, radii, spacing } from '@/theme';
 
 import { ErrorText } from './ErrorText';
 import { useSyncCode } from '../hooks/useSyncCode';
@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.inset,
   },
-  code: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }), textAlign: 'center' },
+  code: { fontFamily: MONOSPACE_FONT_FAMILY, textAlign: 'center' },
 });
