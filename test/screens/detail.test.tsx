@@ -235,3 +235,19 @@ it('reads episodes and credits in English, and stores the choice', async () => {
     expect(screen.getByText(text)).toBeOnTheScreen();
   expect(store.getState().settings.detailLanguage).toBe('en');
 });
+
+it("labels a plot that release 1.0 cached as the series' story, beside the English synopsis", async () => {
+  const synopsisSource = { title: 'テスト作品', url: 'https://encyclopedia.test/wiki/1' };
+  await renderDetail({
+    cacheAgeMs: 1,
+    isOnline: false,
+    cachedDetail: buildDetail({ ...ANIME, synopsisSource }),
+  });
+  for (const text of [
+    'Story of the series (Japanese)',
+    '日本語のあらすじ',
+    'This title (English)',
+    'English synopsis',
+  ])
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+});

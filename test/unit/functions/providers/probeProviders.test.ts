@@ -34,7 +34,7 @@ function observeMethods<Target extends object>(target: Target, onCall: (method: 
     if (typeof value !== 'function') continue;
     Reflect.set(target, name, (...parameters: unknown[]): unknown => {
       onCall(name);
-      return Reflect.apply(value as () => unknown, target, parameters);
+      return (value as (...parameters: unknown[]) => unknown).apply(target, parameters);
     });
   }
   return target;
