@@ -2,8 +2,8 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
 import { useOnlineQuery } from '@/hooks/useOnlineQuery';
-import type { ChartSortKey } from '@mitacho/core/catalogue/seasonChart';
 import { getSeasonAtIndex, getSeasonIndex, type YearSeason } from '@mitacho/core/catalogue/season';
+import type { ChartSortKey } from '@mitacho/core/catalogue/seasonChart';
 
 import { getSeason } from '../seasonApi';
 
