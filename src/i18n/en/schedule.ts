@@ -18,8 +18,6 @@ export const schedule = {
   now: 'Now',
   nowInJapan: 'Now {{time}} JST',
   goToNow: 'Go to now',
-  daytime: 'Daytime',
-  evening: 'Evening',
   lateNight: 'Late night',
   episode: 'Ep. {{number}}',
   episodeRange: 'Ep. {{number}}–{{lastNumber}}',

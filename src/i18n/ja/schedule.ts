@@ -21,8 +21,6 @@ export const schedule: Translation<typeof english> = {
   now: '現在',
   nowInJapan: '現在 日本は{{time}}',
   goToNow: '現在の時刻へ移動',
-  daytime: '朝・昼',
-  evening: '夜',
   lateNight: '深夜',
   episode: '第{{number}}話',
   episodeRange: '第{{number}}〜{{lastNumber}}話',

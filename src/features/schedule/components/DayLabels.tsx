@@ -47,14 +47,7 @@ export function DayHeader({ day, rowCount, isToday, nowMs }: DayHeaderProps) {
   );
 }
 
-const DIVIDER_ICON_NAMES = {
-  now: 'time',
-  daytime: 'sunny',
-  evening: 'partly-sunny',
-  lateNight: 'moon',
-} as const;
-
-export function DayDivider({ type, nowMs }: { type: keyof typeof DIVIDER_ICON_NAMES; nowMs: number }) {
+export function DayDivider({ type, nowMs }: { type: 'now' | 'lateNight'; nowMs: number }) {
   const { t } = useTranslation();
   const { formatLocalTime, formatWeekday } = useScheduleFormatters();
   const color = type === 'now' ? 'accentText' : 'secondaryText';
@@ -73,9 +66,9 @@ export function DayDivider({ type, nowMs }: { type: keyof typeof DIVIDER_ICON_NA
 
   return (
     <View testID={`schedule-divider-${type}`} style={[styles.item, styles.divider]}>
-      <Icon name={DIVIDER_ICON_NAMES[type]} size={14} color={color} />
+      <Icon name={type === 'now' ? 'time' : 'moon'} size={14} color={color} />
       <AppText variant="captionBold" color={color} style={styles.dividerLabel}>
-        {type === 'now' ? describeNow() : t(`schedule.${type}`)}
+        {type === 'now' ? describeNow() : t('schedule.lateNight')}
       </AppText>
       <View style={[styles.line, type === 'now' && styles.nowLine]} />
     </View>

@@ -5,7 +5,7 @@ import useLatestCallback from 'use-latest-callback';
 
 import { useAsyncOperation } from '@/hooks/useAsyncOperation';
 import { useListRenderProps } from '@/hooks/useListRenderProps';
-import { spacing } from '@/theme';
+import { colors, spacing } from '@/theme';
 import { getAiringPhase } from '@mitacho/core/schedule/airings';
 import type { EpisodeRow } from '@mitacho/core/schedule/buildScheduleWeek';
 
@@ -14,7 +14,7 @@ import { PILL_MARGIN } from './DaySwitcher';
 import { EmptyDay } from './EmptyDay';
 import { GridCell } from './GridCell';
 import type { ScheduleActions } from '../hooks/useScheduleScreen';
-import { buildGridItems, type GridItem } from '../utils/buildGridItems';
+import { buildGridLines, type GridLine } from '../utils/buildGridLines';
 
 interface WeekGridProps {
   rowsByWeekday: EpisodeRow[][];
@@ -35,16 +35,14 @@ export function WeekGrid({
   scrollToNowCount,
   actions,
 }: WeekGridProps) {
-  const listRef = useRef<FlashListRef<GridItem>>(null);
+  const listRef = useRef<FlashListRef<GridLine>>(null);
   const listRenderProps = useListRenderProps();
   const { isPending: isRefreshing, runOperation } = useAsyncOperation();
-  const items = useMemo(() => buildGridItems(rowsByWeekday), [rowsByWeekday]);
+  const lines = useMemo(() => buildGridLines(rowsByWeekday), [rowsByWeekday]);
 
   const scrollToNow = useLatestCallback(() => {
     if (todayWeekday === null) return;
-    const index = items.findIndex(
-      (item) => item.type === 'cells' && (item.rowsByWeekday[todayWeekday]?.airing.endMs ?? 0) > nowMs,
-    );
+    const index = lines.findIndex((line) => (line[todayWeekday]?.airing.endMs ?? 0) > nowMs);
     if (index !== -1) void listRef.current?.scrollToIndex({ index, animated: false });
   });
   useEffect(() => {
@@ -56,23 +54,17 @@ export function WeekGrid({
       {...listRenderProps}
       ref={listRef}
       testID="schedule-grid"
-      data={items}
+      data={lines}
       extraData={nowMs}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      renderItem={({ item }) =>
-        item.type === 'cells' ? (
-          <View style={styles.line}>
-            {item.rowsByWeekday.map((row, weekday) => (
-              <View key={weekday} style={styles.cell}>
-                {row && <GridCell airing={row.airing} phase={getAiringPhase(row.airing, nowMs)} />}
-              </View>
-            ))}
-          </View>
-        ) : (
-          <DayDivider type={item.type} nowMs={nowMs} />
-        )
-      }
+      renderItem={({ item: line }) => (
+        <View style={styles.line}>
+          {line.map((row, weekday) => (
+            <View key={weekday} style={[styles.cell, weekday === todayWeekday && styles.todayCell]}>
+              {row && <GridCell airing={row.airing} phase={getAiringPhase(row.airing, nowMs)} />}
+            </View>
+          ))}
+        </View>
+      )}
       ListHeaderComponent={<DayDivider type="now" nowMs={nowMs} />}
       ListEmptyComponent={<EmptyDay isWeek onOpenChannelFilter={actions.openChannelFilter} />}
       ListFooterComponent={
@@ -92,4 +84,5 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg - PILL_MARGIN, paddingBottom: spacing.lg },
   line: { flexDirection: 'row' },
   cell: { flex: 1, padding: PILL_MARGIN },
+  todayCell: { backgroundColor: colors.accentTint },
 });

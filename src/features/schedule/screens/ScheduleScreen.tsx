@@ -71,15 +71,19 @@ export default function ScheduleScreen() {
     </>
   );
 
+  const daySwitcher = (
+    <DaySwitcher
+      weekStart={weekStart}
+      rowCounts={rowsByWeekday.map((rows) => rows.length)}
+      todayWeekday={todayWeekday}
+      selectedWeekday={schedule.selectedWeekday}
+      onSelect={isGrid ? openDay : showPage}
+    />
+  );
+
   return (
     <Screen title={t('common.tabs.schedule')} headerActions={headerActions}>
-      <DaySwitcher
-        weekStart={weekStart}
-        rowCounts={rowsByWeekday.map((rows) => rows.length)}
-        todayWeekday={todayWeekday}
-        selectedWeekday={schedule.selectedWeekday}
-        onSelect={isGrid ? openDay : showPage}
-      />
+      {!schedule.canShowGrid && daySwitcher}
       <View style={styles.controls}>
         <FilterBar onOpenChannelFilter={actions.openChannelFilter}>
           {schedule.hasNextWeek && (
@@ -110,6 +114,8 @@ export default function ScheduleScreen() {
         />
         <CalendarFailureBanner calendarExport={schedule.calendarExport} />
       </View>
+      {/* On a wide screen the days are the headers of the grid's columns. */}
+      {schedule.canShowGrid && daySwitcher}
       {isGrid ? (
         <WeekGrid
           key={weekStart}

@@ -13,7 +13,7 @@ import {
 
 const WEEKDAY_KEYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
 
-export const EVENING_START_MINUTES = 18 * 60;
+const EVENING_START_MINUTES = 18 * 60;
 
 export function joinParts(parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

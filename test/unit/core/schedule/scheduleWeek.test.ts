@@ -1,7 +1,7 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { buildDayItems } from '@/features/schedule/utils/buildDayItems';
-import { buildGridItems } from '@/features/schedule/utils/buildGridItems';
+import { buildGridLines } from '@/features/schedule/utils/buildGridLines';
 import {
   channelFilterReset,
   channelToggled,
@@ -151,11 +151,12 @@ test("next week does not repeat this week's episode", () => {
   expect(buildScheduleWeek(createAirings(EPISODE_SLOTS), '2027-01-11', filter).flat()).toEqual([]);
 });
 
-test('the week grid aligns the parts of the day, and keeps each column in time order', () => {
-  const items = buildGridItems(buildWeek([...SATURDAY_SLOTS, buildSlot('2027-01-04 22:00', { animeId: 9 })]));
-  expect(
-    items.map((item) =>
-      item.type === 'cells' ? item.rowsByWeekday.map((row) => row?.airing.startMinutes).join() : item.type,
-    ),
-  ).toEqual(['daytime', ',,,,,420,', 'evening', '1320,,,,,1380,', 'lateNight', ',,,,,1440,', ',,,,,1530,']);
+test('the week grid keeps each column in time order', () => {
+  const lines = buildGridLines(buildWeek([...SATURDAY_SLOTS, buildSlot('2027-01-04 22:00', { animeId: 9 })]));
+  expect(lines.map((line) => line.map((row) => row?.airing.startMinutes ?? '-').join(' '))).toEqual([
+    '1320 - - - - 420 -',
+    '- - - - - 1380 -',
+    '- - - - - 1440 -',
+    '- - - - - 1530 -',
+  ]);
 });
