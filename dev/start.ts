@@ -13,6 +13,7 @@ import { runInScope } from './stack/runInScope';
 import { serveWebExport } from './stack/serveWebExport';
 import { startBackend, type BackendOptions } from './stack/startBackend';
 import { startExpo } from './stack/startExpo';
+import { startPreload } from './stack/startPreload';
 import { readLocalEnvironment } from '../functions/scriptSupport';
 import { OperatorError } from '../functions/src/OperatorError';
 
@@ -48,13 +49,14 @@ runInScope(async (scope) => {
     console.log(`\nThe backend is ready: ${apiUrl}`);
   } else {
     await checkPrerequisites(ports);
-    await Promise.all([
+    const [backend] = await Promise.all([
       startBackend(scope, backendOptions),
       flags.export ? serveWebExport(scope, portOffset) : startExpo(scope, portOffset, lanHost),
     ]);
     console.log(`\nMitacho is ready: http://localhost:${ports.app}`);
     if (!flags.export) {
       watchFunctions(scope, portOffset);
+      startPreload(scope, backend);
       if (lanHost) console.log(`On a phone, open exp://${lanHost}:${ports.app} in Expo Go.`);
     }
   }

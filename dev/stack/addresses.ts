@@ -12,6 +12,7 @@ export function getPorts(portOffset: number) {
   return {
     app: 8081 + portOffset,
     fakeProviders: 5050 + portOffset,
+    gateway: 5051 + portOffset,
     functions: emulators.functions.port + portOffset,
     firestore: emulators.firestore.port + portOffset,
     firestoreWebSocket: emulators.firestore.websocketPort + portOffset,

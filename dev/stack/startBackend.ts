@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit';
+import { compact, omit } from 'es-toolkit';
 
 import { getAddresses, getEmulatorEnvironment, LOOPBACK_HOST, type StackAddresses } from './addresses';
 import { buildCatalogueIndex } from './buildCatalogueIndex';
@@ -9,6 +9,8 @@ import { startEmulators } from './startEmulators';
 import { warmUpFunctions } from './warmUpFunctions';
 import { writeEmulatorConfig } from './writeEmulatorConfig';
 import { loadConfig, type Environment, type FunctionsConfig } from '../../functions/src/config';
+import { createGatewayApp } from '../../functions/src/gateway/createGatewayApp';
+import { createLocalGateway, type ProviderGateway } from '../../functions/src/gateway/ProviderGateway';
 import { createFakeProviders, type FakeProviderOptions } from '../fake-providers/createFakeProviders';
 import { getFakeProviderEnvironment } from '../fake-providers/getFakeProviderEnvironment';
 import { buildDevFunctions } from '../functions/buildDevFunctions';
@@ -25,6 +27,8 @@ export interface BackendOptions extends FakeProviderOptions {
 export interface RunningBackend extends StackAddresses {
   /** The configuration of the emulated functions, for a caller that creates its own instance. */
   config: FunctionsConfig;
+  /** With real providers, the emulated functions share this gateway's quotas. */
+  gateway: ProviderGateway;
 }
 
 /** Starts the fake providers and the emulators, and resolves when a search succeeds. */
@@ -37,18 +41,24 @@ export async function startBackend(scope: Scope, options: BackendOptions): Promi
   const functionsEnvironment = {
     ...(live?.environment ?? getFakeProviderEnvironment(fakeProvidersUrl)),
     COVER_BASE_URL: coverUrl,
+    WEB_ORIGINS: compact(['localhost', LOOPBACK_HOST, lanHost])
+      .map((host) => `http://${host}:${addresses.ports.app}`)
+      .join(','),
+    ...(live && { GATEWAY_URL: `http://${LOOPBACK_HOST}:${addresses.ports.gateway}` }),
   };
   const config = loadConfig(functionsEnvironment);
+  const gateway = createLocalGateway(config);
 
   await checkPrerequisites(omit(addresses.ports, ['app']));
   Object.assign(process.env, TOOL_ENVIRONMENT, getEmulatorEnvironment(addresses));
 
   console.log('Starting the Firebase emulators…');
-  if (!live) await serveHttp(scope, createFakeProviders(options), addresses.ports.fakeProviders, bindHost);
+  if (live) await serveHttp(scope, createGatewayApp(gateway), addresses.ports.gateway, LOOPBACK_HOST);
+  else await serveHttp(scope, createFakeProviders(options), addresses.ports.fakeProviders, bindHost);
   await buildDevFunctions(portOffset);
   await writeEmulatorConfig({ portOffset, bindHost, functionsEnvironment });
   await startEmulators(scope, portOffset, live?.dataDirectory);
   await buildCatalogueIndex(config);
   await warmUpFunctions(addresses);
-  return { ...addresses, config };
+  return { ...addresses, config, gateway };
 }

@@ -1,5 +1,3 @@
-import type { Firestore } from 'firebase-admin/firestore';
-
 import type { GetCatalogueIndex } from './catalogue/CatalogueIndex';
 import type { CatalogueProvider } from './catalogue/CatalogueProvider';
 import type { FunctionsConfig } from './config';
@@ -8,8 +6,6 @@ import type { ProviderClient } from './providers/createProviderClient';
 /** The dependencies that the modules of one process share. */
 export interface BackendContext {
   config: FunctionsConfig;
-  firestore: Firestore;
-  /** Holds the one request queue for all catalogue requests. */
   catalogueClient: ProviderClient;
   catalogueProvider: CatalogueProvider;
   getCatalogueIndex: GetCatalogueIndex;

@@ -5,6 +5,7 @@ import { httpUrlSchema } from '@mitacho/core/primitives';
 
 import { version } from '../package.json';
 import { OperatorError } from './OperatorError';
+import type { ProviderTransport } from './providers/ProviderTransport';
 
 export const FUNCTIONS_REGION = 'asia-northeast1';
 export const PROVIDER_NAMES = ['catalogue', 'community', 'broadcast', 'encyclopedia', 'music'] as const;
@@ -14,7 +15,7 @@ export const TOKENS_SECRET_NAME = 'PROVIDER_TOKENS';
 export type ProviderName = (typeof PROVIDER_NAMES)[number];
 export type Environment = Record<string, string | undefined>;
 
-/** The limits of one function instance. */
+/** The limits of the whole deployment. */
 export interface RateLimit {
   requestsPerSecond: number;
   requestsPerMinute: number;
@@ -30,6 +31,8 @@ export interface ProviderConfig {
   token: string | undefined;
   userAgent: string;
   rateLimit: RateLimit;
+  /** Set by `connectProviders`. Without it, a client calls the provider itself and owns the whole quota. */
+  transport?: ProviderTransport;
 }
 
 export interface FunctionsConfig {
@@ -41,6 +44,8 @@ export interface FunctionsConfig {
   coverOrigins: string[];
   /** The public address of `serveCoverImage`, without a trailing slash. */
   coverBaseUrl: string;
+  /** The origins of the web app. A request from any other web page is refused. */
+  webOrigins: string[];
 }
 
 // The published limits of the public service of each protocol.
@@ -76,7 +81,7 @@ const tokensSchema = z
   })
   .pipe(z.strictObject({ catalogue: tokenSchema, community: tokenSchema }));
 
-const coverOriginsSchema = z
+const originListSchema = z
   .string()
   .transform((text) =>
     text
@@ -137,7 +142,8 @@ export function loadConfig(environment: Environment): FunctionsConfig {
   );
   const cataloguePageSize = readVariable('CATALOGUE_PAGE_SIZE', positiveIntegerSchema.default(100));
   const idTableUrl = readVariable('ID_TABLE_URL', urlSchema.optional());
-  const coverOrigins = readVariable('COVER_HOSTS', coverOriginsSchema);
+  const coverOrigins = readVariable('COVER_HOSTS', originListSchema);
+  const webOrigins = readVariable('WEB_ORIGINS', originListSchema.optional()) ?? [];
   const coverBaseUrl = readVariable('COVER_BASE_URL', baseUrlSchema);
   if (tokens && optionalProviders.community && !tokens.community)
     problems.push(`${TOKENS_SECRET_NAME} has no "community" token, which COMMUNITY_BASE_URL requires`);
@@ -150,6 +156,7 @@ export function loadConfig(environment: Environment): FunctionsConfig {
     idTableUrl,
     coverOrigins,
     coverBaseUrl,
+    webOrigins,
   };
 }
 

@@ -1,7 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { createApp } from './api/createApp';
-import type { BackendContext } from './BackendContext';
 import { createFirestoreCacheStore } from './cache/createFirestoreCacheStore';
 import { createProviderCache } from './cache/createProviderCache';
 import { createCatalogueIndex } from './catalogue/CatalogueIndex';
@@ -13,50 +12,60 @@ import { createTitleListRouter } from './catalogue/createTitleListRouter';
 import { refreshCatalogue, type RefreshOptions } from './catalogue/refreshCatalogue';
 import type { FunctionsConfig } from './config';
 import { createCoverRouter } from './covers/createCoverRouter';
-import { createTitleSources } from './createTitleSources';
+import { createSources } from './createSources';
 import { createDetailRouter } from './detail/createDetailRouter';
+import { connectProviders, createLocalGateway } from './gateway/ProviderGateway';
+import { createHealthRouter } from './health/createHealthRouter';
+import { preloadDetails } from './preload/preloadDetails';
 import { createPreviewRouter } from './preview/createPreviewRouter';
-import { createJikanClient, createJikanProvider } from './providers/jikan/createJikanProvider';
+import { JOB_OPTIONS, PRELOAD_OPTIONS, type ProviderRequestOptions } from './providers/ProviderTransport';
 import { createScheduleRouter } from './schedule/createScheduleRouter';
 import { createScheduleService } from './schedule/createScheduleService';
 import { createSearchRouter } from './search/createSearchRouter';
 import { createSeasonRouter } from './season/createSeasonRouter';
 import { refreshPrequels } from './season/refreshPrequels';
 
-/** Connects the providers, stores and routers of one process. It performs no I/O. */
-export function createBackend(config: FunctionsConfig, firestore: Firestore) {
+/**
+ * Connects the providers, stores and routers of one process. It performs no I/O.
+ *
+ * @param gateway The default suits a process that is the only one to call the providers.
+ */
+export function createBackend(
+  config: FunctionsConfig,
+  firestore: Firestore,
+  gateway = createLocalGateway(config),
+) {
   const catalogueStore = createFirestoreCatalogueStore(firestore);
-  const catalogueClient = createJikanClient(config.providers.catalogue);
-  const context: BackendContext = {
-    config,
-    firestore,
-    catalogueClient,
-    catalogueProvider: createJikanProvider(catalogueClient, config.cataloguePageSize),
-    getCatalogueIndex: createCatalogueLoader(catalogueStore, 'titles', createCatalogueIndex),
-  };
-  const sources = {
-    ...context,
-    ...createTitleSources(context, createProviderCache(createFirestoreCacheStore(firestore))),
-  };
-  const scheduleService = createScheduleService({ ...sources, coverBaseUrl: context.config.coverBaseUrl });
+  const cache = createProviderCache(createFirestoreCacheStore(firestore));
+  const getCatalogueIndex = createCatalogueLoader(catalogueStore, 'titles', createCatalogueIndex);
+  const connectSources = (overrides?: ProviderRequestOptions) =>
+    createSources({ config: connectProviders(config, gateway, overrides), getCatalogueIndex }, cache);
+  const sources = connectSources();
+  const jobSources = connectSources(JOB_OPTIONS);
+  const scheduleService = createScheduleService({ ...sources, coverBaseUrl: config.coverBaseUrl });
 
   return {
-    apiApp: createApp([
-      createCatalogueRouter(context),
-      createTitleListRouter(context),
-      createSearchRouter(context),
-      createSeasonRouter(sources),
-      createDetailRouter(sources),
-      createPreviewRouter(sources),
-      createScheduleRouter(scheduleService),
-    ]),
-    coverApp: createApp([createCoverRouter(config, catalogueStore)]),
+    apiApp: createApp(
+      [
+        createCatalogueRouter(sources),
+        createTitleListRouter(sources),
+        createSearchRouter(sources),
+        createSeasonRouter(sources),
+        createDetailRouter(sources),
+        createPreviewRouter(sources),
+        createScheduleRouter(scheduleService),
+        createHealthRouter({ ...sources, gateway }),
+      ],
+      config.webOrigins,
+    ),
+    coverApp: createApp([createCoverRouter(config, catalogueStore)], config.webOrigins),
+    preloadDetails: (signal: AbortSignal) => preloadDetails(connectSources(PRELOAD_OPTIONS), signal),
     refreshSchedule: scheduleService.refreshSchedule,
-    refreshPrequels: (maxSeasonCount?: number) => refreshPrequels(sources, maxSeasonCount),
+    refreshPrequels: (maxSeasonCount?: number) => refreshPrequels(jobSources, maxSeasonCount),
     refreshCatalogue: (options?: RefreshOptions) =>
-      refreshCatalogue(context.catalogueProvider, catalogueStore, {
+      refreshCatalogue(jobSources.catalogueProvider, catalogueStore, {
         ...options,
-        nameSources: sources.nameSources,
+        nameSources: jobSources.nameSources,
         refreshIdTable: sources.refreshIdTable,
         checkpoint: createCrawlCheckpoint(createFirestoreCacheStore(firestore), config),
       }),

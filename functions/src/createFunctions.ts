@@ -8,12 +8,22 @@ import { onSchedule } from 'firebase-functions/v2/scheduler';
 
 import { HOUR_MS, MINUTE_MS } from '@mitacho/core/duration';
 
-import { type Environment, FUNCTIONS_REGION, loadConfig, validateSettings } from './config';
+import {
+  type Environment,
+  FUNCTIONS_REGION,
+  type FunctionsConfig,
+  loadConfig,
+  validateSettings,
+} from './config';
 import { createBackend } from './createBackend';
+import { createGatewayApp } from './gateway/createGatewayApp';
+import { createLocalGateway, type ProviderGateway } from './gateway/ProviderGateway';
 import { runLoggedJob } from './logger';
 import { createScheduleJob } from './schedule/createScheduleJob';
 import { createSyncFunctions } from './sync/createSyncFunctions';
 
+/** Leaves time to finish the current title within the job's timeout. */
+const PRELOAD_DURATION_MS = 25 * MINUTE_MS;
 /** Leaves the rest of the job's 30 minutes for the name sources and for storing the index. */
 const CRAWL_DURATION_MS = 18 * MINUTE_MS;
 
@@ -22,18 +32,28 @@ interface FunctionsOptions {
   environment: Environment;
   /** The Secret Manager secrets that the platform adds to `process.env`. */
   secretNames?: string[];
+  /** Returns the connection to the one process that calls the providers. */
+  connectGateway: (config: FunctionsConfig) => ProviderGateway;
 }
 
-export function createFunctions({ environment, secretNames = [] }: FunctionsOptions) {
+export function createFunctions({ environment, secretNames = [], connectGateway }: FunctionsOptions) {
   initializeApp();
   setGlobalOptions({ region: FUNCTIONS_REGION, secrets: secretNames });
-  const getBackend = once(() => createBackend(loadConfig(environment), getFirestore()));
+  const getConfig = once(() => loadConfig(environment));
+  const getBackend = once(() => createBackend(getConfig(), getFirestore(), connectGateway(getConfig())));
+  const getGatewayApp = once(() => createGatewayApp(createLocalGateway(getConfig())));
   onInit(() => validateSettings(environment));
 
   return {
-    // Each instance has its own provider queues, so `maxInstances` multiplies the request rates.
+    // Its one instance holds every provider's queue. Only principals with roles/run.invoker reach it.
+    callProvider: onRequest(
+      { invoker: 'private', memory: '512MiB', concurrency: 1_000, maxInstances: 1, timeoutSeconds: 300 },
+      (request, response) => {
+        getGatewayApp()(request, response);
+      },
+    ),
     serveApi: onRequest(
-      { memory: '1GiB', concurrency: 250, maxInstances: 1, timeoutSeconds: 30 },
+      { memory: '1GiB', concurrency: 250, maxInstances: 10, timeoutSeconds: 30 },
       (request, response) => {
         getBackend().apiApp(request, response);
       },
@@ -70,6 +90,13 @@ export function createFunctions({ environment, secretNames = [] }: FunctionsOpti
         timeoutSeconds: 1_800,
       },
       () => runLoggedJob('Prequel refresh failed', () => getBackend().refreshPrequels()),
+    ),
+    preloadDetails: onSchedule(
+      { schedule: '47 * * * *', memory: '1GiB', maxInstances: 1, timeoutSeconds: 1_800 },
+      () =>
+        runLoggedJob('Detail preload failed', () =>
+          getBackend().preloadDetails(AbortSignal.timeout(PRELOAD_DURATION_MS)),
+        ),
     ),
     refreshSchedule: createScheduleJob(() => getBackend().refreshSchedule()),
     ...createSyncFunctions(),

@@ -7,6 +7,7 @@ import { listIncompleteSections } from '@/store/detail/detailSections';
 import { canGainEpisodes } from '@mitacho/core/catalogue/animeDetail';
 import { DAY_MS, isExpired } from '@mitacho/core/duration';
 
+import { useBusyRetry } from './useBusyRetry';
 import { useOnlineQuery } from './useOnlineQuery';
 import { useServices } from './useServices';
 
@@ -36,6 +37,8 @@ export function useAnimeDetail(animeId: number, { isCacheOnly = false } = {}) {
 
   const isSkipped = isCacheOnly || !cacheRead?.needsRequest;
   const { state, retry } = useOnlineQuery(getDetail, isSkipped ? skipToken : animeId);
+  const isBusy = useBusyRetry({ state, retry });
+  const requestState: typeof state = isBusy ? { type: 'loading', isRateLimited: true } : state;
   // The latest copy stays on screen while a retry is pending, has failed or is offline.
   if (state.type === 'loaded' && state.data !== cacheRead?.copy)
     setCacheRead({ copy: state.data, needsRequest: true });
@@ -44,7 +47,7 @@ export function useAnimeDetail(animeId: number, { isCacheOnly = false } = {}) {
     detail: cacheRead?.copy?.detail,
     receivedAt: cacheRead?.copy?.receivedAt,
     /** Undefined while the cache is being read, and when its copy is current. */
-    requestState: cacheRead?.needsRequest ? state : undefined,
+    requestState: cacheRead?.needsRequest ? requestState : undefined,
     /** Requests a new copy, even when the cached one is current. */
     retry: () =>
       cacheRead?.needsRequest === false ? setCacheRead({ ...cacheRead, needsRequest: true }) : retry(),

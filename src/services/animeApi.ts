@@ -68,6 +68,8 @@ interface ApiRequest<Result> extends RequestOptions {
   purpose: RequestPurpose;
   path: string;
   body?: object;
+  /** Set for a request that nobody waits for, whose retries would add to the load. */
+  skipsRetries?: boolean;
   contentType?: string;
   schema: z.ZodType<Result>;
 }
@@ -91,7 +93,7 @@ async function sendApiRequest<Result>(
   // React Native sends cookies unless withCredentials is false.
   const client = axios.create({ timeout: REQUEST_TIMEOUT_MS, withCredentials: false, headers });
   axiosRetry(client, {
-    retries: RATE_LIMIT_RETRY_COUNT,
+    retries: request.skipsRetries ? 0 : RATE_LIMIT_RETRY_COUNT,
     retryCondition: (error) => error.response?.status === HTTP_TOO_MANY_REQUESTS,
     retryDelay: (retryCount) => FIRST_RETRY_DELAY_MS * 2 ** (retryCount - 1),
     shouldResetTimeout: true,
@@ -202,12 +204,13 @@ export function createAnimeApi({ coverUrl, ...connection }: ApiConnection & { co
       sendRequest({ ...options, purpose: 'detail', path: `/anime/${animeId}`, schema: animeCacheSchema }),
     getDetail: (animeId, options) =>
       sendRequest({ ...options, purpose: 'detail', path: `/detail/${animeId}`, schema: animeDetailSchema }),
-    getPreview: ({ animeId, kind, order, song }, options) =>
+    getPreview: ({ animeId, kind, order, song, isPrefetch }, options) =>
       sendRequest({
         ...options,
         purpose: 'previewLookup',
         path: '/preview',
-        body: { animeId, kind, order, song },
+        body: { animeId, kind, order, song, isPrefetch },
+        skipsRetries: isPrefetch,
         schema: themeSongSchema,
       }),
     getSchedule: (options) =>

@@ -251,3 +251,22 @@ it("labels a plot that release 1.0 cached as the series' story, beside the Engli
   ])
     expect(await screen.findByText(text)).toBeOnTheScreen();
 });
+
+it('shows what it has while a quota is exhausted, and completes without a tap', async () => {
+  const busyDetail: AnimeDetail = { ...DETAIL, credits: [], failedSections: ['cast'], retryAfterSeconds: 20 };
+  const responses = [busyDetail, busyDetail];
+  const { getDetail } = await renderDetail({
+    loadDetail: () => Promise.resolve(responses.shift() ?? DETAIL),
+  });
+  for (const requestCount of [1, 2]) {
+    expect(getDetail).toHaveBeenCalledTimes(requestCount);
+    expect(screen.getByTestId('detail-synopsis')).toHaveTextContent(/日本語のあらすじ/);
+    expect(within(screen.getByTestId('detail-cast')).getByText('Busy, retrying…')).toBeOnTheScreen();
+    await advanceTime(20_000);
+    await advanceTime(100);
+  }
+  expect(screen.queryByText('Busy, retrying…')).toBeNull();
+  expect(screen.getByText(DETAIL.credits[0]!.name)).toBeOnTheScreen();
+  await advanceTime(60_000);
+  expect(getDetail).toHaveBeenCalledTimes(3);
+});

@@ -25,6 +25,16 @@ function addImages(record: JikanRecord, request: Request): JikanRecord {
   return { ...record, images: getCoverImages(getRequestOrigin(request), record.mal_id) };
 }
 
+/** Implements Tenrai's `ids` parameter, which names further titles. */
+function createBatchFields(recordsById: Map<number, JikanRecord>, request: Request) {
+  if (typeof request.query.ids !== 'string') return undefined;
+  const ids = request.query.ids.split(',').map(Number);
+  return {
+    included: ids.flatMap((id) => recordsById.get(id) ?? []).map((record) => addImages(record, request)),
+    missing_ids: ids.filter((id) => !recordsById.has(id)),
+  };
+}
+
 export function createJikanRouter(recordsById: Map<number, JikanRecord>, works: SampleWork[]): Router {
   const sortedRecords = sortBy([...recordsById.values()], ['mal_id']);
   const worksById = new Map(works.map((work) => [work.animeId, work]));
@@ -50,7 +60,7 @@ export function createJikanRouter(recordsById: Map<number, JikanRecord>, works: 
     const body =
       record &&
       (resource === 'full'
-        ? { data: addImages(record, request) }
+        ? { data: addImages(record, request), ...createBatchFields(recordsById, request) }
         : createResourceBody(resource, worksById.get(record.mal_id), query.page));
     if (!body) return sendError(response, 404, 'ResourceNotFoundException', 'Resource does not exist');
     response.json(body);

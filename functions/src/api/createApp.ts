@@ -1,12 +1,11 @@
 import compression from 'compression';
-import cors from 'cors';
 import express, { type Express, type RequestHandler, type Router } from 'express';
 
 import { handleError } from './handleError';
 import { HttpError } from './HttpError';
+import { restrictOrigins } from './restrictOrigins';
 
 export const MAX_BODY_BYTES = 16_384;
-const PREFLIGHT_MAX_AGE_SECONDS = 86_400;
 
 const setDefaultHeaders: RequestHandler = (_request, response, next) => {
   response.set({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
@@ -26,18 +25,13 @@ const rejectUnknownRoute: RequestHandler = () => {
 };
 
 /** Wraps `routers` in the middleware that every HTTP function shares. */
-export function createApp(routers: Router[]): Express {
+export function createApp(routers: Router[], webOrigins: string[] = []): Express {
   const app = express();
   app.disable('x-powered-by');
   // A client would send a validator back, which a server could use as an identifier.
   app.disable('etag');
   app.use(
-    cors({
-      methods: ['GET', 'POST'],
-      allowedHeaders: ['Content-Type'],
-      exposedHeaders: ['Retry-After'],
-      maxAge: PREFLIGHT_MAX_AGE_SECONDS,
-    }),
+    restrictOrigins(webOrigins),
     compression(),
     setDefaultHeaders,
     limitParsedBodySize,

@@ -5,11 +5,15 @@ import { range } from 'es-toolkit';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
+import { DAY_MS } from '@mitacho/core/duration';
+
 import type { CacheStore } from './ProviderCache';
 
 export const PROVIDER_CACHE_COLLECTION = 'providerCache';
 /** A document holds at most 1,048,576 bytes, including its name and field names. */
 const MAX_CHUNK_BYTES = 1_000_000;
+/** Exceeds every maximum age, because an expired entry is still served during a provider's outage. */
+const RETENTION_MS = 60 * DAY_MS;
 
 const chunkSchema = z.object({
   fetchedAtMs: z.number(),
@@ -53,11 +57,13 @@ export function createFirestoreCacheStore(firestore: Firestore): CacheStore {
       const bytes = await promisify(gzip)(JSON.stringify(value));
       const chunkCount = Math.ceil(bytes.length / MAX_CHUNK_BYTES);
       const previousChunkCount = getChunkCount(await getChunkReference(key, 0).get());
+      // The TTL policies in firestore.indexes.json delete a document after this time.
+      const expiresAt = new Date(fetchedAtMs + RETENTION_MS);
       // A batch is atomic and, unlike a transaction, takes no lock that two instances could contend for.
       const batch = firestore.batch();
       for (const index of range(chunkCount)) {
         const body = bytes.subarray(index * MAX_CHUNK_BYTES, (index + 1) * MAX_CHUNK_BYTES);
-        batch.set(getChunkReference(key, index), { fetchedAtMs, chunkCount, body });
+        batch.set(getChunkReference(key, index), { fetchedAtMs, expiresAt, chunkCount, body });
       }
       for (const index of range(chunkCount, previousChunkCount)) batch.delete(getChunkReference(key, index));
       await batch.commit();

@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 
 import { logWarning } from '../logger';
+import { createCoalescer } from './createCoalescer';
 import type { CacheEntry, CacheLookup, CacheRequest, CacheStore, ProviderCache } from './ProviderCache';
 import { waitUnlessAborted } from './waitUnlessAborted';
 
@@ -13,7 +14,7 @@ export function createProviderCache(store: CacheStore, getNowMs: () => number = 
     maxSize: MAX_MEMORY_JSON_LENGTH,
     sizeCalculation: (entry) => JSON.stringify(entry).length,
   });
-  const pendingRefreshes = new Map<string, Promise<CacheEntry<unknown>>>();
+  const coalesceRefresh = createCoalescer<CacheEntry<unknown>>();
 
   function getMemoryEntry<Value>({ key }: CacheLookup<Value>) {
     return (memory.get(key) as CacheEntry<Value> | undefined) ?? null;
@@ -56,11 +57,7 @@ export function createProviderCache(store: CacheStore, getNowMs: () => number = 
   }
 
   function joinRefresh<Value>(request: CacheRequest<Value>): Promise<CacheEntry<Value>> {
-    const refresh =
-      pendingRefreshes.get(request.key) ??
-      refreshEntry(request).finally(() => pendingRefreshes.delete(request.key));
-    pendingRefreshes.set(request.key, refresh);
-    return refresh as Promise<CacheEntry<Value>>;
+    return coalesceRefresh(request.key, () => refreshEntry(request)) as Promise<CacheEntry<Value>>;
   }
 
   return {

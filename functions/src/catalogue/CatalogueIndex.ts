@@ -11,9 +11,10 @@ export interface CatalogueIndex {
 /**
  * Resolves with the same object until a newer version has loaded.
  *
+ * @param checkIntervalMs Replaces the usual time between checks for a newer version.
  * @throws HttpError with code `unavailable` until the first version has been built.
  */
-export type GetCatalogueIndex = () => Promise<CatalogueIndex>;
+export type GetCatalogueIndex = (checkIntervalMs?: number) => Promise<CatalogueIndex>;
 
 export function createCatalogueIndex(
   titles: readonly CatalogueTitle[],

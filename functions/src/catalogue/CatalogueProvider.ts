@@ -72,4 +72,6 @@ export interface CatalogueProvider {
   getTitlePage: (pageNumber: number, options?: ProviderRequestOptions) => Promise<CatalogueTitlePage>;
   /** @throws ProviderError of kind `not-found` when the catalogue lacks `animeId`. */
   getFullTitle: (animeId: number, options?: ProviderRequestOptions) => Promise<FullCatalogueTitle>;
+  /** Sends one request for up to 25 `animeIds`. Tenrai returns all that exist, and Jikan only the first. */
+  getFullTitles: (animeIds: number[], options?: ProviderRequestOptions) => Promise<FullCatalogueTitle[]>;
 }

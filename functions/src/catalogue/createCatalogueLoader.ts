@@ -2,19 +2,22 @@ import { MINUTE_MS } from '@mitacho/core/duration';
 
 import type { CatalogueDatasets, CatalogueStore, DatasetName } from './CatalogueStore';
 import { HttpError } from '../api/HttpError';
+import { waitUnlessAborted } from '../cache/waitUnlessAborted';
 import { logWarning } from '../logger';
 
 export const VERSION_CHECK_INTERVAL_MS = 10 * MINUTE_MS;
+const VERSION_CHECK_TIMEOUT_MS = 5_000;
 
 /**
- * Returns a function that resolves with `buildValue` of the newest dataset `name`. Only the first
- * load is awaited: later version checks run in the background, and a failed one keeps the loaded value.
+ * Returns a function that resolves with `buildValue` of the newest dataset `name`. The call that starts
+ * a version check awaits it, because an instance gets almost no CPU time between requests. The other calls, and
+ * a failed check, use the loaded value.
  */
 export function createCatalogueLoader<Name extends DatasetName, Value>(
   store: CatalogueStore,
   name: Name,
   buildValue: (rows: CatalogueDatasets[Name], builtAtMs: number) => Value,
-): () => Promise<Value> {
+): (checkIntervalMs?: number) => Promise<Value> {
   let loaded: { version: string; value: Value } | undefined;
   let pendingLoad: Promise<Value> | undefined;
   let checkedAtMs = 0;
@@ -36,10 +39,13 @@ export function createCatalogueLoader<Name extends DatasetName, Value>(
     return (pendingLoad ??= loadNewestVersion().finally(() => (pendingLoad = undefined)));
   }
 
-  return async () => {
+  return async (checkIntervalMs) => {
     if (!loaded) return startLoad();
-    if (Date.now() - checkedAtMs >= VERSION_CHECK_INTERVAL_MS)
-      startLoad().catch((error: unknown) => logWarning('Catalogue version check failed', error));
+    const isCheckDue = Date.now() - checkedAtMs >= (checkIntervalMs ?? VERSION_CHECK_INTERVAL_MS);
+    if (isCheckDue || (checkIntervalMs !== undefined && pendingLoad))
+      await waitUnlessAborted(startLoad(), AbortSignal.timeout(VERSION_CHECK_TIMEOUT_MS)).catch(
+        (error: unknown) => logWarning('Catalogue version check failed', error),
+      );
     return loaded.value;
   };
 }

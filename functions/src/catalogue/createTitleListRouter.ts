@@ -4,7 +4,7 @@ import { memoize } from 'es-toolkit';
 import { type Response, Router } from 'express';
 import { z } from 'zod';
 
-import type { TitlePage } from '@mitacho/core/catalogue/titlePage';
+import type { TitleListManifest, TitlePage } from '@mitacho/core/catalogue/titlePage';
 import { calendarDateSchema } from '@mitacho/core/primitives';
 
 import { memoizeByIndex } from './CatalogueIndex';
@@ -13,6 +13,7 @@ import { HttpError } from '../api/HttpError';
 import { parseRequest } from '../api/parseRequest';
 import type { BackendContext } from '../BackendContext';
 
+const MIN_VERSION_CHECK_INTERVAL_MS = 1_000;
 const MANIFEST_CACHE_CONTROL = 'public, max-age=600';
 const IMMUTABLE_CACHE_CONTROL = `public, max-age=${CHANGE_RETENTION_DAYS * 86_400}, immutable`;
 
@@ -45,7 +46,14 @@ function sendCompressedJson(response: Response, gzipBytes: Buffer): void {
 export function createTitleListRouter({
   getCatalogueIndex,
 }: Pick<BackendContext, 'getCatalogueIndex'>): Router {
-  const loadList = async () => getCompressedList(await getCatalogueIndex());
+  /** The request's manifest can come from an instance that has loaded a newer version than this one. */
+  async function loadList(isOutdated?: (manifest: TitleListManifest) => boolean) {
+    const list = getCompressedList(await getCatalogueIndex());
+    return isOutdated?.(list.manifest)
+      ? getCompressedList(await getCatalogueIndex(MIN_VERSION_CHECK_INTERVAL_MS))
+      : list;
+  }
+
   return Router()
     .get('/catalogue/manifest', async (_request, response) => {
       const { manifest } = await loadList();
@@ -53,7 +61,7 @@ export function createTitleListRouter({
     })
     .get('/catalogue/:version/:pageIndex', async (request, response) => {
       const { version, pageIndex } = parseRequest(pageParametersSchema, request.params);
-      const { manifest, getPage } = await loadList();
+      const { manifest, getPage } = await loadList((loaded) => version > Number(loaded.version));
       if (pageIndex >= manifest.pageCount)
         throw new HttpError('not-found', `pageIndex: Expected less than pageCount=${manifest.pageCount}`);
       if (version > Number(manifest.version)) throw new HttpError('unavailable', 'version: Not loaded yet');
@@ -63,7 +71,7 @@ export function createTitleListRouter({
     })
     .get('/catalogue-changes/:date', async (request, response) => {
       const { date } = parseRequest(changesParametersSchema, request.params);
-      const { manifest, getChanges } = await loadList();
+      const { manifest, getChanges } = await loadList((loaded) => date > loaded.date);
       if (date > manifest.date) throw new HttpError('unavailable', 'date: Not published yet');
       if (date <= manifest.changesSince)
         throw new HttpError('not-found', `date: Expected a date after changesSince=${manifest.changesSince}`);

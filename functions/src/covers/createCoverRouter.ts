@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { COVER_SIZES } from '@mitacho/core/catalogue/anime';
 
-import { fetchCoverImage } from './fetchCoverImage';
+import { createCoverCache } from './createCoverCache';
 import { HttpError } from '../api/HttpError';
 import { parseAnimeIdParameter, parseRequest } from '../api/parseRequest';
 import type { CatalogueStore } from '../catalogue/CatalogueStore';
@@ -16,6 +16,7 @@ const coverQuerySchema = z.object({ size: z.enum(COVER_SIZES).default('small') }
 
 export function createCoverRouter(config: FunctionsConfig, catalogueStore: CatalogueStore): Router {
   const getSourcesById = createCatalogueLoader(catalogueStore, 'covers', (rows) => new Map(rows));
+  const loadCoverImage = createCoverCache(config);
 
   return Router().get('/:animeId', async (request, response) => {
     // Lets the web app tell a sent request from a cache hit, for its request log.
@@ -23,7 +24,7 @@ export function createCoverRouter(config: FunctionsConfig, catalogueStore: Catal
     const animeId = parseAnimeIdParameter(request.params);
     const { size } = parseRequest(coverQuerySchema, request.query);
     const sourceUrl = (await getSourcesById()).get(animeId)?.[size];
-    const image = sourceUrl && (await fetchCoverImage(sourceUrl, config));
+    const image = sourceUrl && (await loadCoverImage(sourceUrl));
     if (!image) throw new HttpError('not-found', 'animeId has no cover');
     response.set('Cache-Control', `public, max-age=${COVER_MAX_AGE_SECONDS}, immutable`);
     response.type(image.contentType).send(image.bytes);

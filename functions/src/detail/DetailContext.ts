@@ -12,6 +12,8 @@ import type { EncyclopediaProvider } from '../providers/EncyclopediaProvider';
 export interface DetailContext {
   config: Pick<FunctionsConfig, 'coverBaseUrl'>;
   cache: ProviderCache;
+  /** Bounds the wait for one title's sources. The default suits a viewer's request. */
+  sourceTimeoutMs?: number;
   idMapping: IdMapping;
   getCatalogueIndex: GetCatalogueIndex;
   catalogueProvider: Pick<CatalogueProvider, 'getFullTitle'>;

@@ -18,16 +18,20 @@ import type { CatalogueTitleReference } from '../idMapping/IdMapping';
 import {
   catalogueEpisodeListSchema,
   creditListSchema,
+  type CreditRecord,
   japaneseDetailSchema,
 } from '../providers/detailRecords';
 import { synopsisExcerptSchema } from '../providers/EncyclopediaProvider';
 import { isProviderError } from '../providers/ProviderError';
+import type { ProviderRequestOptions } from '../providers/ProviderTransport';
 
 const MAX_AGE_MS = 7 * DAY_MS;
 /** Well under the day for which the app keeps such a list, because the two ages add up. */
 const GROWING_LIST_MAX_AGE_MS = 6 * HOUR_MS;
 /** Leaves time to send the response within 8 seconds. */
 const SOURCE_TIMEOUT_MS = 7_500;
+
+const createUnknownIdError = () => new HttpError('not-found', 'animeId: No title has this id');
 
 /**
  * Returns a loader for each source of one title. Each source has its own cache entry, so a failed one is
@@ -43,7 +47,7 @@ export function createSourceLoaders(context: DetailContext, animeId: number) {
     broadcastProvider,
     encyclopediaProvider,
   } = context;
-  const signal = AbortSignal.timeout(SOURCE_TIMEOUT_MS);
+  const signal = AbortSignal.timeout(context.sourceTimeoutMs ?? SOURCE_TIMEOUT_MS);
   setMaxListeners(0, signal);
 
   async function loadCached<Value>(
@@ -60,20 +64,19 @@ export function createSourceLoaders(context: DetailContext, animeId: number) {
       const options = { coverBaseUrl: context.config.coverBaseUrl, fetchedAt: formatTimestamp(Date.now()) };
       return createCatalogueRecord(fullTitle, convertToAnimeCache(fullTitle.title, options));
     } catch (error) {
-      throw isProviderError(error, 'not-found')
-        ? new HttpError('not-found', 'animeId: No title has this id')
-        : error;
+      throw isProviderError(error, 'not-found') ? createUnknownIdError() : error;
     }
   }
 
   const loadIndex = once(() => waitUnlessAborted(context.getCatalogueIndex(), signal));
   const loadCatalogueRecord = once(() => loadCached(getCatalogueRecordLookup(animeId), fetchCatalogueRecord));
 
-  /** Resolves as soon as the index or the catalogue confirms that the title exists. */
+  /** The index decides whether the title exists, so an unknown id uses no quota. Without one, the catalogue does. */
   const loadMetadata = once(async () => {
-    const recordMetadata = loadCatalogueRecord().then(({ anime }) => anime);
-    const indexMetadata = loadIndex().then(async (index) => index.getTitle(animeId) ?? recordMetadata);
-    return Promise.any([indexMetadata, recordMetadata]).catch(() => recordMetadata);
+    const index = await loadIndex().catch(() => undefined);
+    const metadata = index ? index.getTitle(animeId) : (await loadCatalogueRecord()).anime;
+    if (!metadata) throw createUnknownIdError();
+    return metadata;
   });
 
   async function loadEpisodeSource<Value>(lookup: CacheLookup<Value>, loadValue: () => Promise<Value>) {
@@ -98,14 +101,9 @@ export function createSourceLoaders(context: DetailContext, animeId: number) {
         catalogueDetailProvider.getEpisodes(animeId),
       ),
 
-    loadCatalogueCast: () =>
-      loadCached({ key: `catalogue-cast-${animeId}`, schema: creditListSchema }, () =>
-        catalogueDetailProvider.getCast(animeId),
-      ),
-
-    loadCatalogueStaff: () =>
-      loadCached({ key: `catalogue-staff-${animeId}`, schema: creditListSchema }, () =>
-        catalogueDetailProvider.getStaff(animeId),
+    loadCatalogueCredits: (kind: CreditRecord['kind'], options?: ProviderRequestOptions) =>
+      loadCached({ key: `catalogue-${kind}-${animeId}`, schema: creditListSchema }, () =>
+        catalogueDetailProvider[kind === 'cast' ? 'getCast' : 'getStaff'](animeId, options),
       ),
 
     loadCommunityRecord: async () => {

@@ -9,23 +9,37 @@ import { listRelations } from './listRelations';
 import { mergeEpisodes } from './mergeEpisodes';
 import { convertToThemeSong, mergeSongs } from './mergeSongs';
 import { selectSynopsis } from './selectSynopsis';
-import { settleSource, type SourceResult } from './SourceResult';
+import { getRetryAfterSeconds, settleSource, type SourceResult } from './SourceResult';
+import { waitUnlessAborted } from '../cache/waitUnlessAborted';
 import { convertToAnimeCache } from '../catalogue/convertToAnimeCache';
 import type { CreditRecord, TitleLinks } from '../providers/detailRecords';
+import { PREFETCH_OPTIONS } from '../providers/ProviderTransport';
+
+/** Leaves time to ask the catalogue when a Japanese source does not respond. */
+const JAPANESE_CREDITS_TIMEOUT_MS = 4_000;
 
 type SectionStates = Record<DetailSection, { hasContent: boolean; sources: SourceResult<unknown>[] }>;
 
 async function loadSources(context: DetailContext, animeId: number) {
   const loaders = createSourceLoaders(context, animeId);
-  // An unknown id costs one request of the catalogue's quota, not four.
   await loaders.loadMetadata();
 
   const record = settleSource(loaders.loadCatalogueRecord());
   const community = settleSource(loaders.loadCommunityRecord());
   const calendar = settleSource(loaders.loadCalendarRecord());
   const episodes = settleSource(loaders.loadCatalogueEpisodes());
-  const cast = settleSource(loaders.loadCatalogueCast());
-  const staff = settleSource(loaders.loadCatalogueStaff());
+  /** Beside Japanese credits, the catalogue's add only romanised names, which get only spare quota. */
+  async function loadCatalogueCredits(kind: CreditRecord['kind']) {
+    const hasCredits = async () =>
+      Boolean((await community).value?.[kind].length || (await calendar).value?.[kind].length);
+    const hasJapaneseCredits = await waitUnlessAborted(
+      hasCredits(),
+      AbortSignal.timeout(JAPANESE_CREDITS_TIMEOUT_MS),
+    ).catch(() => false);
+    return loaders.loadCatalogueCredits(kind, hasJapaneseCredits ? PREFETCH_OPTIONS : undefined);
+  }
+  const cast = settleSource(loadCatalogueCredits('cast'));
+  const staff = settleSource(loadCatalogueCredits('staff'));
   const index = settleSource(loaders.loadIndex());
   // Each record can name the article, so a slow one delays no other. Equal names share one request.
   const excerpts = [community, record, calendar].map(async (source: Promise<SourceResult<TitleLinks>>) =>
@@ -64,7 +78,7 @@ function classifySections(states: SectionStates): Pick<AnimeDetail, 'failedSecti
   };
 }
 
-/** Combines every source, Japanese first. Rejects only when the catalogue failed and no section has content. */
+/** Combines every source, Japanese first. Rejects when the catalogue failed and no section has or awaits content. */
 export async function getAnimeDetail(context: DetailContext, animeId: number): Promise<AnimeDetail> {
   const { record, community, calendar, catalogueEpisodes, catalogueCast, catalogueStaff, index, excerpts } =
     await loadSources(context, animeId);
@@ -109,7 +123,9 @@ export async function getAnimeDetail(context: DetailContext, animeId: number): P
     relations: { hasContent: relations.length > 0, sources: [record] },
     themeSongs: { hasContent: songs.length > 0, sources: [calendar, record] },
   };
-  if (record.isFailed && !Object.values(sectionStates).some(({ hasContent }) => hasContent))
+  const states = Object.values(sectionStates);
+  const retryAfterSeconds = getRetryAfterSeconds(states.flatMap(({ sources }) => sources));
+  if (record.isFailed && !retryAfterSeconds && !states.some(({ hasContent }) => hasContent))
     throw record.error;
 
   return {
@@ -130,5 +146,6 @@ export async function getAnimeDetail(context: DetailContext, animeId: number): P
     streamingServices: record.value?.streamingServices,
     themeSongs: songs.map((song) => convertToThemeSong(animeId, song)),
     ...classifySections(sectionStates),
+    retryAfterSeconds,
   };
 }

@@ -4,6 +4,7 @@ import { compareArtists, listCreditedNames } from './compareArtists';
 import { compareTitles, removeVersionNote, TRACK_VERSIONS } from './compareTitles';
 import type { SongNames } from '../providers/detailRecords';
 import type { MusicProvider, MusicTrack } from '../providers/MusicProvider';
+import type { ProviderRequestOptions } from '../providers/ProviderTransport';
 
 /** Each further name is another word that the store's credit might spell differently. */
 const MAX_TERM_NAME_COUNT = 2;
@@ -29,13 +30,17 @@ function createSearchTerm(title = '', artist = ''): string {
 }
 
 /** Searches for "song artist" with the Japanese names, then with the romanised ones if they differ. */
-export async function findTrack(musicProvider: MusicProvider, song: SongNames): Promise<MusicTrack | null> {
+export async function findTrack(
+  musicProvider: MusicProvider,
+  song: SongNames,
+  options?: ProviderRequestOptions,
+): Promise<MusicTrack | null> {
   const { titles, artists } = song;
   for (const term of uniq([
     createSearchTerm(titles[0], artists[0]),
     createSearchTerm(titles.at(-1), artists.at(-1)),
   ])) {
-    const track = selectTrack(song, await musicProvider.searchTracks(term));
+    const track = selectTrack(song, await musicProvider.searchTracks(term, options));
     if (track) return track;
   }
   return null;

@@ -1,27 +1,21 @@
-import { z } from 'zod';
-
 import type { PreviewRequest, ThemeSong } from '@mitacho/core/catalogue/animeDetail';
-import { DAY_MS } from '@mitacho/core/duration';
-import { formatTimestamp, httpUrlSchema } from '@mitacho/core/primitives';
+import { formatTimestamp } from '@mitacho/core/primitives';
 
-import { findTrack } from './findTrack';
+import { loadPreviewMatch } from './loadPreviewMatch';
 import { HttpError } from '../api/HttpError';
-import { createHashedKey } from '../cache/createHashedKey';
 import { createSourceLoaders } from '../detail/createSourceLoaders';
 import type { DetailContext } from '../detail/DetailContext';
 import { convertToThemeSong, mergeSongs } from '../detail/mergeSongs';
 import { settleSource } from '../detail/SourceResult';
 import type { MusicProvider } from '../providers/MusicProvider';
+import { PREFETCH_OPTIONS } from '../providers/ProviderTransport';
 
 export interface PreviewContext extends DetailContext {
   musicProvider: MusicProvider | undefined;
 }
 
-const MATCH_MAX_AGE_MS = 7 * DAY_MS;
-/** The song of an airing title often reaches the store after its first episode. */
-const MISS_MAX_AGE_MS = DAY_MS;
-
-const matchSchema = z.object({ previewUrl: httpUrlSchema, musicStoreUrl: httpUrlSchema }).nullable();
+/** The app's four attempts then span more than the minute for which the quota is counted. */
+const TAPPED_SONG_OPTIONS = { maxQueueWaitMs: 14_000 };
 
 /**
  * Finds the song among the title's own, so that no text of a request reaches the music catalogue or
@@ -29,6 +23,7 @@ const matchSchema = z.object({ previewUrl: httpUrlSchema, musicStoreUrl: httpUrl
  */
 async function findRequestedSong(context: DetailContext, request: PreviewRequest) {
   const loaders = createSourceLoaders(context, request.animeId);
+  await loaders.loadMetadata();
   const [record, calendar] = await Promise.all([
     settleSource(loaders.loadCatalogueRecord()),
     settleSource(loaders.loadCalendarRecord()),
@@ -57,15 +52,11 @@ export async function getPreview(context: PreviewContext, request: PreviewReques
   if (!musicProvider) throw new HttpError('provider-not-configured', 'The music provider is not configured');
 
   const { song, failedSource } = await findRequestedSong(context, request);
-  const { value: match, fetchedAtMs } = await cache.getOrLoad({
-    key: createHashedKey('preview', [song.titles, song.artists]),
-    schema: matchSchema,
-    maxAgeMs: (value) => (value ? MATCH_MAX_AGE_MS : MISS_MAX_AGE_MS),
-    loadValue: async () => {
-      const track = await findTrack(musicProvider, song);
-      return track && { previewUrl: track.previewUrl, musicStoreUrl: track.storeUrl };
-    },
-  });
+  const { value: match, fetchedAtMs } = await loadPreviewMatch(
+    { cache, musicProvider },
+    song,
+    request.isPrefetch ? PREFETCH_OPTIONS : TAPPED_SONG_OPTIONS,
+  );
   // The failed source may have the spelling that the store uses, so the miss is not cached.
   if (!match && failedSource) throw failedSource.error;
   return {

@@ -1,3 +1,5 @@
+import type { ProviderRequestOptions } from './ProviderTransport';
+
 export interface MusicTrack {
   trackId: number;
   title: string;
@@ -8,5 +10,5 @@ export interface MusicTrack {
 
 export interface MusicProvider {
   /** Returns only the tracks that have a preview and a store page. */
-  searchTracks(term: string): Promise<MusicTrack[]>;
+  searchTracks(term: string, options?: ProviderRequestOptions): Promise<MusicTrack[]>;
 }

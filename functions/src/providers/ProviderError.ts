@@ -1,14 +1,17 @@
 import type { ProviderName } from '../config';
 
-export type ProviderErrorKind =
-  | 'not-found'
-  | 'rate-limited'
-  | 'http-error'
-  | 'timeout'
-  | 'unreachable'
-  | 'cancelled'
-  | 'response-too-large'
-  | 'invalid-response';
+export const PROVIDER_ERROR_KINDS = [
+  'not-found',
+  'rate-limited',
+  'http-error',
+  'timeout',
+  'unreachable',
+  'cancelled',
+  'response-too-large',
+  'invalid-response',
+] as const;
+
+export type ProviderErrorKind = (typeof PROVIDER_ERROR_KINDS)[number];
 
 interface ProviderErrorDetails {
   status?: number;

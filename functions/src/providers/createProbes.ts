@@ -74,6 +74,7 @@ export function createProbes(config: FunctionsConfig): Record<string, Record<str
         'catalogue',
         async () => (await catalogueProvider.getFullTitle(animeId)).relations.length,
       ],
+      getFullTitles: ['catalogue', async () => (await catalogueProvider.getFullTitles([animeId, 1])).length],
     },
     catalogueDetailProvider: {
       getEpisodes: ['catalogue', async () => (await catalogueDetailProvider.getEpisodes(animeId)).length],

@@ -17,7 +17,7 @@ async function loadDetail({ animeApi, storage, dispatch, options }: QueryContext
   dispatch(storeLibraryMetadata([copy.detail.anime]));
   // A full disk costs only the offline copy.
   writeCachedDetail(storage, copy).catch(() => undefined);
-  return copy;
+  return { ...copy, retryAfterSeconds: freshDetail.retryAfterSeconds };
 }
 
 export const { getDetail, getPreview } = baseApi.injectEndpoints({

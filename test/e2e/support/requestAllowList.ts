@@ -18,7 +18,7 @@ export interface RecordedRequest {
 const ALLOWED_ENDPOINTS: [requestLine: RegExp, fieldNames: string[]][] = [
   [/^POST \/serveApi\/search$/, ['keyword', 'season', 'year', 'genreIds', 'studioId']],
   [/^GET \/serveApi\/(anime\/\d+|catalogue\/(manifest|\d+\/\d+)|catalogue-changes\/\d{4}-\d\d-\d\d)$/, []],
-  [/^POST \/serveApi\/preview$/, ['animeId', 'kind', 'order', 'song']],
+  [/^POST \/serveApi\/preview$/, ['animeId', 'kind', 'order', 'song', 'isPrefetch']],
   [/^GET \/serveApi\/(search-facets|popular-anime|season\/\d{4}\/[a-z]+|schedule|detail\/\d+)$/, []],
   [/^GET \/serveCoverImage\/\d+\?size=(small|large)$/, []],
 ];

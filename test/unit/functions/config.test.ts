@@ -26,6 +26,7 @@ describe('loadConfig', () => {
       },
       cataloguePageSize: 100,
       coverOrigins: ['https://images.invalid', 'http://127.0.0.1:4010'],
+      webOrigins: [],
       coverBaseUrl: 'https://functions.invalid/serveCoverImage',
     });
   });

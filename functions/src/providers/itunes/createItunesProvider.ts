@@ -31,9 +31,8 @@ export function createItunesProvider(config: ProviderConfig): MusicProvider {
   const client = createProviderClient(config, { rateLimitStatuses: [403, 429] });
 
   return {
-    async searchTracks(term) {
-      // The quota is counted per minute, so a longer wait in the queue would rarely succeed.
-      const request = { path: '/search', query: { term, ...SEARCH_QUERY }, maxQueueWaitMs: 2_000 };
+    async searchTracks(term, options) {
+      const request = { ...options, path: '/search', query: { term, ...SEARCH_QUERY } };
       const { results } = await client.requestJson(request, responseSchema);
       return results.filter((track) => track !== null);
     },

@@ -60,16 +60,19 @@ export function createJikanDetailProvider(client: ProviderClient): CatalogueDeta
       return uniqBy(episodes, ({ number }) => number);
     },
 
-    async getCast(animeId) {
+    async getCast(animeId, options) {
       const { data } = await client.requestJson(
-        { path: `/anime/${animeId}/characters` },
+        { ...options, path: `/anime/${animeId}/characters` },
         charactersResponseSchema,
       );
       return mapJikanCast(data);
     },
 
-    async getStaff(animeId) {
-      const { data } = await client.requestJson({ path: `/anime/${animeId}/staff` }, staffResponseSchema);
+    async getStaff(animeId, options) {
+      const { data } = await client.requestJson(
+        { ...options, path: `/anime/${animeId}/staff` },
+        staffResponseSchema,
+      );
       return mapJikanStaff(data);
     },
   };

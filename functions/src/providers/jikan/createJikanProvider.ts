@@ -8,6 +8,9 @@ import { createProviderClient, type ProviderClient } from '../createProviderClie
 
 // Both schemas require `data`, because Jikan can replay an error body with status 200.
 const fullAnimeResponseSchema = z.object({ data: jikanFullAnimeSchema });
+const batchResponseSchema = fullAnimeResponseSchema.extend({
+  included: z.array(jikanFullAnimeSchema.nullable().catch(null)).default([]),
+});
 const animePageSchema = z.object({
   // One malformed record must not block the refresh of the whole catalogue.
   data: z.array(jikanAnimeSchema.nullable().catch(null)),
@@ -17,8 +20,7 @@ const animePageSchema = z.object({
 export function createJikanClient(config: ProviderConfig): ProviderClient {
   return createProviderClient(config, {
     headers: config.token ? { 'X-Server-Key': config.token } : undefined,
-    // 403 is a temporary block of the IP address.
-    rateLimitStatuses: [403, 429],
+    blockStatuses: [403],
   });
 }
 
@@ -45,6 +47,15 @@ export function createJikanProvider(client: ProviderClient, pageSize: number): C
         fullAnimeResponseSchema,
       );
       return mapJikanFullAnime(data);
+    },
+
+    async getFullTitles([firstId, ...otherIds], options) {
+      if (firstId === undefined) return [];
+      const { data, included } = await client.requestJson(
+        { ...options, path: `/anime/${firstId}/full`, query: { ids: otherIds.join(',') || undefined } },
+        batchResponseSchema,
+      );
+      return [data, ...included].filter((record) => record !== null).map(mapJikanFullAnime);
     },
   };
 }

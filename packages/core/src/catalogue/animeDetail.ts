@@ -72,14 +72,21 @@ export const animeDetailSchema = z.object({
   failedSections: z.array(z.enum(DETAIL_SECTIONS)),
   /** The sections that have content although a source failed, so a later request can improve them. */
   degradedSections: z.array(z.enum(DETAIL_SECTIONS)).optional(),
+  /** Present when a section waits for a provider's quota: a request after this time can complete it. */
+  retryAfterSeconds: z.number().positive().optional(),
 });
 
-export const previewRequestSchema = themeSongSchema.pick({
-  animeId: true,
-  kind: true,
-  order: true,
-  song: true,
-});
+export const previewRequestSchema = themeSongSchema
+  .pick({
+    animeId: true,
+    kind: true,
+    order: true,
+    song: true,
+  })
+  .extend({
+    /** True when the viewer has not tapped the song, so that the look-up uses only spare quota. */
+    isPrefetch: z.boolean().optional(),
+  });
 
 export type Episode = z.infer<typeof episodeSchema>;
 export type Credit = z.infer<typeof creditSchema>;

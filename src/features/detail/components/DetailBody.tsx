@@ -103,6 +103,7 @@ export function DetailBody({ target, query }: { target: EditTarget; query: Anime
           target={target}
           detail={detail}
           isRefreshing={query.requestState?.type === 'loading'}
+          isRateLimited={query.requestState?.type === 'loading' && query.requestState.isRateLimited}
           showsDegradation={isOnline && query.requestState?.type !== 'failed'}
           onRetry={query.retry}
         />

@@ -24,6 +24,8 @@ interface DetailSectionsProps {
   target: EditTarget;
   detail: AnimeDetail;
   isRefreshing: boolean;
+  /** True while the request repeats without a tap. */
+  isRateLimited?: boolean;
   /** False while another banner reports that the whole copy is outdated. */
   showsDegradation: boolean;
   onRetry: () => void;
@@ -33,6 +35,7 @@ export function DetailSections({
   target,
   detail,
   isRefreshing,
+  isRateLimited,
   showsDegradation,
   onRetry,
 }: DetailSectionsProps) {
@@ -74,6 +77,7 @@ export function DetailSections({
   function renderEmptySection(section: DetailSection) {
     if (!failedSections.includes(section))
       return <AppText color="secondaryText">{t(`detail.sections.${section}.empty`)}</AppText>;
+    if (isRateLimited) return <AppText color="secondaryText">{t('common.retrying')}</AppText>;
     return (
       <Banner
         tone="warning"
@@ -86,7 +90,7 @@ export function DetailSections({
 
   return (
     <>
-      {showsDegradation && degradedSections.length > 0 && (
+      {showsDegradation && !isRateLimited && degradedSections.length > 0 && (
         <Banner
           tone="warning"
           icon="alert-circle-outline"

@@ -16,7 +16,10 @@ export function usePreviewLookup(songs: ThemeSong[], selectedSong: ThemeSong | u
   const pendingSong = [selectedSong, ...songs.slice(0, PREFETCHED_SONG_COUNT)].find(
     (song) => song && !resultByKey[getSongKey(song)],
   );
-  const request = useOnlineQuery(getPreview, pendingSong ?? skipToken);
+  const request = useOnlineQuery(
+    getPreview,
+    pendingSong ? { ...pendingSong, isPrefetch: pendingSong !== selectedSong } : skipToken,
+  );
   if (pendingSong && request.state.type === 'loaded')
     setResultByKey({ ...resultByKey, [getSongKey(pendingSong)]: request.state.data });
   return { resultByKey, request };

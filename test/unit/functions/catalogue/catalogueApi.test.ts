@@ -53,7 +53,9 @@ async function sendRequest(path: string, body?: object | string) {
 
 beforeAll(async () => {
   const context = { config: buildFunctionsConfig(), getCatalogueIndex };
-  server = await startHttpServer(createApp([createCatalogueRouter(context), createSearchRouter(context)]));
+  server = await startHttpServer(
+    createApp([createCatalogueRouter(context), createSearchRouter(context)], ['https://app.invalid']),
+  );
 });
 afterAll(() => server.close());
 
@@ -125,7 +127,7 @@ it.each([
 
 it('allows every origin, without credentials, cookies or validators', async () => {
   const { headers } = await sendRequest('/search-facets');
-  expect(headers.get('Access-Control-Allow-Origin')).toBe('*');
+  expect(headers.get('Access-Control-Allow-Origin')).toBe('https://app.invalid');
   expect(
     ['Access-Control-Allow-Credentials', 'Set-Cookie', 'ETag'].filter((name) => headers.has(name)),
   ).toEqual([]);

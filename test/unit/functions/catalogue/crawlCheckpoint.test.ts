@@ -33,7 +33,7 @@ function createCrawlFixture() {
   /** Resolves with the first requested page number. */
   async function runJob(environment?: Environment) {
     getTitlePage.mockClear();
-    await refreshCatalogue({ getTitlePage, getFullTitle: jest.fn() }, store, {
+    await refreshCatalogue({ getTitlePage, getFullTitle: jest.fn(), getFullTitles: jest.fn() }, store, {
       checkpoint: createCrawlCheckpoint(cacheStore, buildFunctionsConfig(environment)),
       deadlineMs: Date.now() + 18 * MINUTE_MS,
       minVersionAgeMs: 3 * HOUR_MS,

@@ -31,6 +31,7 @@ async function runRefresh(store: CatalogueStore, responses: (CatalogueTitlePage 
   const requests: { pageNumber: number; timeMs: number }[] = [];
   const provider: CatalogueProvider = {
     getFullTitle: jest.fn(),
+    getFullTitles: jest.fn(),
     getTitlePage(pageNumber) {
       const response = responses[Math.min(requests.length, responses.length - 1)]!;
       requests.push({ pageNumber, timeMs: Date.now() });

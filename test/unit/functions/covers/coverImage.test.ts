@@ -20,7 +20,7 @@ function setImageResponse(status: number, headers: Record<string, string>, body?
   );
 }
 
-beforeAll(async () => {
+beforeEach(async () => {
   imageServer = await startHttpServer(serveImage);
   unlistedServer = await startHttpServer(serveUnlistedImage);
   const buildSources = (url: string) => ({ small: `${url}/small`, large: `${url}/large` });
@@ -38,7 +38,7 @@ beforeAll(async () => {
   );
 });
 beforeEach(() => serveImage.mockReset());
-afterAll(() => Promise.all([imageServer, unlistedServer, coverServer].map((server) => server.close())));
+afterEach(() => Promise.all([imageServer, unlistedServer, coverServer].map((server) => server.close())));
 
 it.each([
   ['/1', '/small'],
@@ -96,4 +96,19 @@ it.each([
 ])('refuses %s of %i bytes', async (contentType, byteCount) => {
   setImageResponse(200, { 'Content-Type': contentType }, 'x'.repeat(byteCount));
   expect((await fetch(`${coverServer.url}/1`)).status).toBe(502);
+});
+
+it('fetches a cover once for 30 concurrent requests and a later one', async () => {
+  setImageResponse(200, { 'Content-Type': 'image/webp' });
+  const getStatus = async () => (await fetch(`${coverServer.url}/1`)).status;
+  const statuses = [...(await Promise.all(Array.from({ length: 30 }, getStatus))), await getStatus()];
+  expect(statuses).toEqual(Array(31).fill(200));
+  expect(serveImage).toHaveBeenCalledTimes(1);
+});
+
+it('does not cache a failure', async () => {
+  setImageResponse(200, { 'Content-Type': 'image/webp' });
+  serveImage.mockImplementationOnce((_request, response) => void response.writeHead(500).end());
+  expect((await fetch(`${coverServer.url}/1`)).status).toBe(502);
+  expect((await fetch(`${coverServer.url}/1`)).status).toBe(200);
 });

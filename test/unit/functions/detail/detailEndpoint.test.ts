@@ -1,10 +1,11 @@
 import { range } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 
-import type { DetailSection } from '@mitacho/core/catalogue/animeDetail';
+import { DETAIL_SECTIONS, type DetailSection } from '@mitacho/core/catalogue/animeDetail';
 import { DAY_MS } from '@mitacho/core/duration';
 
 import { type Resource, startDetailBackend } from './startDetailBackend';
+import { PREFETCH_OPTIONS } from '../../../../functions/src/providers/ProviderTransport';
 import { ANIME_ID, buildEpisodePage, PROVIDER_BODIES, SEQUEL_ID } from '../providers/providerBodies';
 
 jest.mock('firebase-functions/logger');
@@ -123,18 +124,36 @@ it('refreshes after 7 days, and serves the expired copy when every source fails'
   expect(backend.takeRequestedResources()).toEqual(ALL_SOURCES);
 });
 
+it('answers an outage with status 502, not with an empty detail', async () => {
+  const backend = await startDetailBackend();
+  backend.setFailingResources(ALL_SOURCES);
+  expect((await backend.sendRequest(`/detail/${ANIME_ID}`)).status).toBe(502);
+});
+
+it('marks every section as failed, with a time to retry, when all quotas are exhausted', async () => {
+  const backend = await startDetailBackend();
+  backend.setFailingResources(ALL_SOURCES, 429);
+  const { failedSections, retryAfterSeconds } = await backend.getDetail();
+  expect(failedSections).toEqual(DETAIL_SECTIONS);
+  expect(retryAfterSeconds).toBeGreaterThan(0);
+});
+
+it.each([403, 500])('asks for no automatic retry after status %i of the catalogue', async (status) => {
+  const backend = await startDetailBackend();
+  backend.setFailingResources(['full'], status);
+  const { failedSections, retryAfterSeconds } = await backend.getDetail();
+  expect([failedSections, retryAfterSeconds]).toEqual([['relations'], undefined]);
+});
+
 it.each([
-  [500, 502, null],
-  [429, 429, '30'],
-])(
-  'answers an outage with status %i as %i, not as an empty detail',
-  async (providerStatus, status, retryAfter) => {
-    const backend = await startDetailBackend();
-    backend.setFailingResources(ALL_SOURCES, providerStatus);
-    const response = await backend.sendRequest(`/detail/${ANIME_ID}`);
-    expect([response.status, response.headers.get('Retry-After')]).toEqual([status, retryAfter]);
-  },
-);
+  [{}, PREFETCH_OPTIONS],
+  [CATALOGUE_ONLY, undefined],
+])("with the variables %j, requests the catalogue's cast with %j", async (environment, expectedOptions) => {
+  const backend = await startDetailBackend({ environment });
+  const getCast = jest.spyOn(backend.sources.catalogueDetailProvider, 'getCast');
+  await backend.getDetail();
+  expect(getCast.mock.calls).toEqual([[ANIME_ID, expectedOptions]]);
+});
 
 it('serves a title before the index has been built', async () => {
   const backend = await startDetailBackend();
@@ -143,11 +162,10 @@ it('serves a title before the index has been built', async () => {
   expect([anime.titleRomaji, relations[0]?.title]).toEqual(['Hoshi no Tabi', 'Hoshi no Tabi 2']);
 });
 
-it('answers 404 for an unknown id after one provider call, and stores nothing', async () => {
+it('answers 404 for an unknown id without a provider call, and stores nothing', async () => {
   const backend = await startDetailBackend();
-  backend.setFailingResources(['full'], 404);
   expect((await backend.sendRequest('/detail/99999999')).status).toBe(404);
-  expect([backend.takeRequestedResources(), backend.store.documents.size]).toEqual([['full'], 0]);
+  expect([backend.takeRequestedResources(), backend.store.documents.size]).toEqual([[], 0]);
 });
 
 it.each(['0', '1.5', 'abc', '9999999999', '1%2Ffull'])(

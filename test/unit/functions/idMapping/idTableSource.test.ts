@@ -51,7 +51,7 @@ it('gives a new title its three ids after the daily job, also on an instance tha
   const store = createMemoryCatalogueStore();
   const writeVersion = jest.spyOn(store, 'writeVersion');
   const getTitlePage = () => Promise.resolve({ titles: [title], pageCount: 1, invalidRecordCount: 0 });
-  await refreshCatalogue({ getTitlePage, getFullTitle: jest.fn() }, store, {
+  await refreshCatalogue({ getTitlePage, getFullTitle: jest.fn(), getFullTitles: jest.fn() }, store, {
     refreshIdTable: job.refreshIdTable,
   });
   clock.nowMs += HOUR_MS;

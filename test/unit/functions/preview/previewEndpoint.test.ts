@@ -108,3 +108,18 @@ it('answers 400 for an invalid body and 503 without a music provider', async () 
     { error: { code: 'provider-not-configured' } },
   ]);
 });
+
+it('refuses a prefetch once the spare quota is used, and still looks up a tapped song', async () => {
+  const backend = await startDetailBackend({ environment: { MUSIC_REQUESTS_PER_MINUTE: '2' } });
+  const ending = { ...OPENING, kind: 'ED', song: 'Good Night' };
+  const statuses: number[] = [];
+  for (const request of [{ ...OPENING, isPrefetch: true }, { ...ending, isPrefetch: true }, ending])
+    statuses.push((await backend.sendRequest('/preview', request)).status);
+  expect(statuses).toEqual([200, 429, 200]);
+});
+
+it('answers 404 for an unknown id without a provider call', async () => {
+  const backend = await startDetailBackend();
+  const { status } = await backend.sendRequest('/preview', { ...OPENING, animeId: 99_999_999 });
+  expect([status, backend.requests]).toEqual([404, []]);
+});

@@ -75,6 +75,8 @@ it('reaches every module of the functions that sends a request', async () => {
 
   const sendingModules = readdirSync(SOURCE_DIRECTORY, { recursive: true, encoding: 'utf8' })
     .filter((path) => path.endsWith('.ts') && !TRANSPORT_MODULES.includes(path))
+    // It forwards the adapters' requests, and has no query of its own.
+    .filter((path) => path !== join('gateway', 'createRemoteGateway.ts'))
     .filter((path) =>
       /\b(?:requestJson|requestText|sendHttpRequest|fetch)\(|from 'axios'/.test(
         readFileSync(join(SOURCE_DIRECTORY, path), 'utf8'),

@@ -4,11 +4,12 @@ import { gzipSync } from 'node:zlib';
 import { z } from 'zod';
 
 import type { Environment } from '../../../../functions/src/config';
-import {
-  createProviderClient,
-  type ProviderClientOptions,
-} from '../../../../functions/src/providers/createProviderClient';
+import { createProviderClient } from '../../../../functions/src/providers/createProviderClient';
 import { createRateLimiter } from '../../../../functions/src/providers/createRateLimiter';
+import {
+  type ProtocolOptions,
+  REQUEST_PRIORITIES,
+} from '../../../../functions/src/providers/ProviderTransport';
 import { buildFunctionsConfig } from '../../../fakes/backendBuilders';
 import { type HttpServer, startHttpServer } from '../../../fakes/startHttpServer';
 
@@ -16,11 +17,7 @@ describe('createProviderClient', () => {
   let server: HttpServer;
   let requests: IncomingMessage[];
 
-  async function createClient(
-    listener: RequestListener,
-    options?: ProviderClientOptions,
-    variables?: Environment,
-  ) {
+  async function createClient(listener: RequestListener, options?: ProtocolOptions, variables?: Environment) {
     requests = [];
     server = await startHttpServer((request, response) => {
       requests.push(request);
@@ -104,6 +101,23 @@ describe('createProviderClient', () => {
     await expect(client.requestText({ path: '/' }).finally(() => clock.mockRestore())).resolves.toBe('ok');
   });
 
+  it('pauses for an hour after a block, and twice as long after each further one, up to a day', async () => {
+    const client = await createClient((_request, response) => response.writeHead(403).end(), {
+      blockStatuses: [403],
+    });
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+    for (const hours of [1, 2, 4, 8, 16, 24]) {
+      await expect(client.requestText({ path: '/' })).rejects.toMatchObject({
+        retryAfterSeconds: hours * 3_600,
+      });
+      clock.mockReturnValue(Date.now() + hours * 3_600_000 - 1_000);
+      await expect(client.requestText({ path: '/' })).rejects.toMatchObject({ retryAfterSeconds: 1 });
+      clock.mockReturnValue(Date.now() + 1_000);
+    }
+    clock.mockRestore();
+    expect(requests).toHaveLength(6);
+  });
+
   it('refuses a request that waits too long for the quota', async () => {
     const client = await createClient(
       (_request, response) => response.end('ok'),
@@ -136,7 +150,15 @@ describe('createRateLimiter', () => {
 
   it('keeps both the limit per second and the limit per minute', async () => {
     const variables = { CATALOGUE_REQUESTS_PER_SECOND: '2', CATALOGUE_REQUESTS_PER_MINUTE: '3' };
-    expect(await getStartTimes(variables, [0, 0, 0, 0], 10)).toEqual([0, 0, 1_000, 60_000]);
+    expect(await getStartTimes(variables, [0, 0, 0, 0], 10)).toEqual([0, 0, 1_010, 60_010]);
+  });
+
+  it('keeps half of the quota from background requests', async () => {
+    const { preload } = REQUEST_PRIORITIES;
+    const variables = { CATALOGUE_REQUESTS_PER_MINUTE: '4' };
+    expect(await getStartTimes(variables, [preload, preload, preload, 0, 0], 10)).toEqual([
+      0, 0, 60_010, 0, 0,
+    ]);
   });
 
   it('measures the gap from the response, and starts the greater priority first', async () => {
