@@ -4,6 +4,7 @@ import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import { importEntries } from '@/store/backup/importEntries';
 import { readCompleted } from '@/store/sync/syncProgressSlice';
 import { joinChoicesMade } from '@/store/sync/syncStatusSlice';
+import { removeMissingTitles } from '@/sync/engine/readWholeLibrary';
 import { deleteCloudData, joinWithCode, replaceSyncCode } from '@/sync/engine/syncAccount';
 import { DAY_MS } from '@mitacho/core/duration';
 import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
@@ -181,7 +182,7 @@ it('applies Replace with an old backup to the other phone', async () => {
   for (const phone of [phoneA, phoneB]) await waitUntilSynced(phone, { 1: 'want', 3: 'want' });
 });
 
-it('drops a purged title from a phone that was away for 40 days, and keeps its unsent edits', async () => {
+it('offers to remove a purged title from a phone that was away for 40 days, and keeps its unsent edits', async () => {
   const { phoneA, phoneB } = await startLinkedPhones([buildEntry(1), buildEntry(2)]);
   phoneB.setOnline(false);
   phoneB.setStatus(3, 'watching');
@@ -198,6 +199,10 @@ it('drops a purged title from a phone that was away for 40 days, and keeps its u
   });
   await purgeTombstones(server.firestore, Date.now());
   phoneB.setOnline(true);
+  await waitUntil(() =>
+    expect(phoneB.getStatus()).toEqual({ type: 'missing', animeIds: [1], mayBeRemoved: true }),
+  );
+  phoneB.dispatch(removeMissingTitles([1]));
 
   for (const phone of [phoneB, phoneA]) await waitUntilSynced(phone, { 2: 'want', 3: 'watching' });
   expect(await readCloudEntries(phoneA.getUid())).toEqual(phoneB.getEntries());

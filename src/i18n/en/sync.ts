@@ -27,6 +27,11 @@ export const sync = {
       'The cloud no longer has {{count, number}} of your titles. It is safe on this phone. Upload it to resume sync.',
     missingHint_other:
       'The cloud no longer has {{count, number}} of your titles. They are safe on this phone. Upload them to resume sync.',
+    mayBeRemovedHint_one:
+      'The cloud no longer has {{count, number}} of your titles. You may have removed it on another phone more than 30 days ago. Upload or remove it to resume sync.',
+    mayBeRemovedHint_other:
+      'The cloud no longer has {{count, number}} of your titles. You may have removed them on another phone more than 30 days ago. Upload or remove them to resume sync.',
+    removeMissing: 'Remove from this phone too',
     upload: 'Upload from this phone',
     incomplete: 'Some titles are not synced',
     moreTitles: 'and {{titleCount, number}} more',

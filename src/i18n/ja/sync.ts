@@ -27,6 +27,9 @@ export const sync: Translation<typeof english> = {
     missing: 'クラウドに見つからない作品があります',
     missingHint_other:
       '{{count, number}}作品がクラウドにありません。この端末には残っています。アップロードすると同期を再開します。',
+    mayBeRemovedHint_other:
+      '{{count, number}}作品がクラウドにありません。30日以上前に、ほかの端末で削除した可能性があります。アップロードするか削除すると、同期を再開します。',
+    removeMissing: 'この端末からも削除',
     upload: 'この端末からアップロード',
     incomplete: '同期できていない作品があります',
     moreTitles: 'ほか{{titleCount, number}}作品',

@@ -16,8 +16,8 @@ export type SyncConnection =
   | { type: 'connected' }
   /** `cloudEntries` differ from their versions on the joining phone. */
   | { type: 'conflict'; cloudEntries: LibraryEntry[] }
-  /** The cloud lacks these titles, with no evidence that the viewer removed them. */
-  | { type: 'missing'; animeIds: number[] }
+  /** The cloud lacks these titles, with no tombstone. With `mayBeRemoved`, it has purged at least as many. */
+  | { type: 'missing'; animeIds: number[]; mayBeRemoved: boolean }
   | { type: 'failed'; errorCode: SyncErrorCode; failureCount: number };
 
 /** The side that is kept where a joining phone and the cloud differ, by `animeId`. */

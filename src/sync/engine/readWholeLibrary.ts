@@ -33,8 +33,8 @@ export async function needsWholeRead({ store, library }: SyncSession): Promise<b
   return syncedEntry !== undefined && (await library.readEntry(syncedEntry.id)) === null;
 }
 
-/** Whether the server has purged enough tombstones that this phone never received. */
-function hasEvidenceOfRemoval(state: RootState, status: AccountStatus, missingCount: number): boolean {
+/** The server counts purged tombstones without their titles, so this cannot prove that a title was removed. */
+function hasEnoughPurgedTombstones(state: RootState, status: AccountStatus, missingCount: number): boolean {
   const { cursor, purgedCount = 0 } = state.library.syncProgress;
   return status.purgedCursor > cursor && missingCount <= status.purgedCount - purgedCount;
 }
@@ -60,9 +60,13 @@ export async function readWholeLibrary({
   // The rest is one synchronous turn, which storage commits atomically.
   const state = store.getState();
   const missingEntries = findMissingEntries(state);
-  if (missingEntries.length > 0 && !(status && hasEvidenceOfRemoval(state, status, missingEntries.length))) {
+  if (missingEntries.length > 0) {
     store.dispatch(
-      connectionChanged({ type: 'missing', animeIds: missingEntries.map(({ animeId }) => animeId) }),
+      connectionChanged({
+        type: 'missing',
+        animeIds: missingEntries.map(({ animeId }) => animeId),
+        mayBeRemoved: status !== null && hasEnoughPurgedTombstones(state, status, missingEntries.length),
+      }),
     );
     return false;
   }
@@ -73,14 +77,12 @@ export async function readWholeLibrary({
     return false;
   }
 
-  if (missingEntries.length > 0) void store.dispatch(createRestorePoint('bulkRemoval'));
   if (isJoining && documents.length > 0) {
     void store.dispatch(createRestorePoint('join'));
     // Undoing an earlier import would remove its titles from the joined library too.
     store.dispatch(importSnapshotReplaced({}));
   }
   if (isJoining) store.dispatch(joinSharedTitles(documents));
-  store.dispatch(purgeEntries(missingEntries));
   const pendingAnimeIds = Object.keys(selectPendingVersions(state)).map(Number);
   if (!isJoining)
     store.dispatch(missingTitlesQueued(pendingAnimeIds.filter((animeId) => !remoteAnimeIds.has(animeId))));
@@ -93,6 +95,17 @@ export async function readWholeLibrary({
 export function uploadMissingTitles(animeIds: number[]): AppThunk {
   return (dispatch, getState) => {
     dispatch(missingTitlesQueued(animeIds.filter((animeId) => animeId in getState().library.entries)));
+    dispatch(syncRetryRequested());
+  };
+}
+
+/** The viewer confirms that another phone removed the missing titles. One that was edited since is kept. */
+export function removeMissingTitles(animeIds: number[]): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const uneditedIds = animeIds.filter((animeId) => !isPending(state, animeId));
+    void dispatch(createRestorePoint('bulkRemoval'));
+    dispatch(purgeEntries(uneditedIds.flatMap((animeId) => state.library.entries[animeId] ?? [])));
     dispatch(syncRetryRequested());
   };
 }

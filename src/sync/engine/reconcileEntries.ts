@@ -18,7 +18,7 @@ import { fillVersion2Fields } from '@mitacho/core/library/joinEntries';
 import { type LibraryEntry, MAX_SYNCED_ENTRY_COUNT } from '@mitacho/core/library/libraryEntry';
 import { mergeEntries } from '@mitacho/core/library/mergeEntries';
 import { mergeVersion1Entry } from '@mitacho/core/library/mergeVersion1Entry';
-import { supersedeCloudVersion } from '@mitacho/core/library/restoreVersion';
+import { supersedeCloudVersion, supersedeRestoredGroups } from '@mitacho/core/library/restoreVersion';
 import { TOMBSTONE_RETENTION_MS } from '@mitacho/core/sync/syncProtocol';
 
 import type { RemoteDocument } from '../SyncClient';
@@ -52,9 +52,11 @@ function selectLocalVersion(state: RootState, remoteEntry: LibraryEntry): Librar
   const pendingVersion = state.library.syncProgress.pendingVersions[remoteEntry.animeId];
   // The two sides purge a tombstone at different times. Once expired, it removes nothing that was added since.
   if (!localEntry || (!pendingVersion && isExpiredTombstone(localEntry))) return null;
-  if (pendingVersion?.cloudEntry === null && isExpiredTombstone(remoteEntry))
+  if (!pendingVersion) return localEntry;
+  if (pendingVersion.cloudEntry === null && isExpiredTombstone(remoteEntry))
     return supersedeCloudVersion(localEntry, remoteEntry);
-  return pendingVersion?.isVersion1 ? fillVersion2Fields(localEntry, remoteEntry) : localEntry;
+  const entry = pendingVersion.isVersion1 ? fillVersion2Fields(localEntry, remoteEntry) : localEntry;
+  return supersedeRestoredGroups(entry, pendingVersion.cloudEntry, remoteEntry);
 }
 
 function mergeDocument(state: RootState, remoteEntry: LibraryEntry, schemaVersion: number) {

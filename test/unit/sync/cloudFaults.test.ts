@@ -30,7 +30,7 @@ describe('a lost cloud library', () => {
       for (let launchIndex = 0; launchIndex < 2; launchIndex += 1) {
         await phoneB.restartApp();
         await advanceTime();
-        expect(phoneB.getStatus()).toEqual({ type: 'missing', animeIds });
+        expect(phoneB.getStatus()).toEqual({ type: 'missing', animeIds, mayBeRemoved: false });
         expect(phoneB.getEntries()).toHaveLength(20);
       }
 
@@ -51,7 +51,22 @@ describe('a lost cloud library', () => {
     server.accounts.get(phoneA.getUid())?.documents.clear();
     phoneB.setOnline(true);
     await advanceTime();
-    expect(phoneB.getStatus()).toEqual({ type: 'missing', animeIds: [1, 2, 3] });
+    expect(phoneB.getStatus()).toEqual({ type: 'missing', animeIds: [1, 2, 3], mayBeRemoved: false });
+  });
+
+  it('loses no title when as many tombstones of other titles were purged', async () => {
+    const { server, phoneA, phoneB } = await startLinkedPhones(buildEntries([1]));
+    phoneB.setOnline(false);
+    phoneA.setStatus(2, 'want');
+    phoneA.editEntry(2, { type: 'remove' });
+    await advanceTime();
+    jest.setSystemTime(Date.now() + 40 * DAY_MS);
+    expect(server.purgeTombstones()).toHaveLength(1);
+    server.accounts.get(phoneA.getUid())?.documents.clear();
+    phoneB.setOnline(true);
+    await advanceTime();
+    expect(phoneB.getStatus()).toEqual({ type: 'missing', animeIds: [1], mayBeRemoved: true });
+    expect(phoneB.getLibrary()).toEqual({ 1: 'want' });
   });
 });
 

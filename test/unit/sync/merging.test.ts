@@ -224,3 +224,58 @@ it.each([true, false])(
     expect([phoneA.getLibrary(), fastPhone.getLibrary()]).toEqual([{}, {}]);
   },
 );
+
+it.each(['removal', 'note'])(
+  'keeps a title with a note written after its removal, when the %s was made offline',
+  async (offlineEdit) => {
+    const { phoneA, phoneB } = await startLinkedPhones([WATCHING_ENTRY]);
+    const offlinePhone = offlineEdit === 'removal' ? phoneA : phoneB;
+    offlinePhone.setOnline(false);
+    phoneA.editEntry(1, { type: 'remove' });
+    await advanceTime();
+    phoneB.editEntry(1, { type: 'note', note: 'later' });
+    await reconnectPhone(offlinePhone);
+    for (const phone of [phoneA, phoneB])
+      expect(phone.getEntries()).toMatchObject([{ watchedEpisodes: 3, note: 'later' }]);
+  },
+);
+
+describe('an offline completion survives a later change that was sent and then reverted', () => {
+  const replaceLibrary = (entries: LibraryEntry[]) => importEntries({ format: 'json', entries }, 'replace');
+
+  it.each<[string, LibraryEntry[], (phone: FakePhone) => unknown]>([
+    ['by undoing a move', [WATCHING_ENTRY], (phone) => phone.dispatch(undoLastEdit())],
+    ['by undoing an addition', [], (phone) => phone.dispatch(undoLastEdit())],
+    [
+      'by a Replace with the title',
+      [WATCHING_ENTRY],
+      (phone) => phone.dispatch(replaceLibrary([WATCHING_ENTRY])),
+    ],
+    ['by a Replace without the title', [WATCHING_ENTRY], (phone) => phone.dispatch(replaceLibrary([]))],
+  ])('%s', async (_name, entries, revertChange) => {
+    const { phoneA, phoneB } = await startLinkedPhones(entries);
+    phoneB.setOnline(false);
+    phoneB.setStatus(1, 'completed');
+    await advanceTime();
+    phoneA.setStatus(1, 'want');
+    await advanceTime();
+    revertChange(phoneA);
+    await reconnectPhone(phoneB);
+    expect([phoneA.getLibrary(), phoneB.getLibrary()]).toEqual([{ 1: 'completed' }, { 1: 'completed' }]);
+  });
+});
+
+it('undoes on both phones a Replace that removed an old title, after it was sent and both restarted', async () => {
+  const content = { userScore: 8, note: 'kept', tags: ['tag'] };
+  const oldEntry = buildEntry(1, { ...content, updatedAt: '2025-01-01T00:00:00.000Z' });
+  const { phoneA, phoneB } = await startLinkedPhones([oldEntry]);
+  phoneA.dispatch(importEntries({ format: 'json', entries: [buildEntry(2)] }, 'replace'));
+  await advanceTime();
+  for (const phone of [phoneA, phoneB]) await phone.restartApp();
+  await advanceTime();
+  expect(phoneB.getLibrary()).toEqual({ 2: 'want' });
+  phoneA.dispatch(undoImport());
+  await advanceTime();
+  for (const phone of [phoneA, phoneB])
+    expect(phone.getEntries()).toMatchObject([{ animeId: 1, ...content }]);
+});

@@ -1,13 +1,15 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import {
+  addMillisecond,
   assembleEntry,
   getUngroupedFields,
   type GroupVersion,
+  hasGroupContent,
   isSameVersion,
   readGroup,
 } from './fieldGroups';
-import type { FieldGroup, LibraryEntry } from './libraryEntry';
+import { FIELD_GROUPS, type FieldGroup, type LibraryEntry } from './libraryEntry';
 import { includesNoteVersion, joinNoteTexts, joinNoteVersions } from './noteVersions';
 import { spreadObjects } from '../ownProperties';
 
@@ -53,6 +55,16 @@ function mergeUngroupedFields(left: LibraryEntry, right: LibraryEntry): Partial<
   return order >= 0 ? spreadObjects(rightFields, leftFields) : spreadObjects(leftFields, rightFields);
 }
 
+/** A score, note or tag that outlives a removal keeps its title, since nothing shows what a tombstone holds. */
+function restoreEditedTitle(tombstone: LibraryEntry, entry: LibraryEntry): LibraryEntry {
+  if (entry.deleted || !FIELD_GROUPS.some((group) => hasGroupContent(tombstone, group))) return tombstone;
+  return assembleEntry(entry, (group) =>
+    group === 'viewing'
+      ? { ...readGroup(entry, group), editTime: addMillisecond(tombstone.updatedAt) }
+      : readGroup(tombstone, group),
+  );
+}
+
 /**
  * Merges two versions of one title, for sync, joining, import and browser tabs: in each field group the
  * newer edit wins, and concurrent notes keep both texts. The order of the arguments does not affect the
@@ -64,10 +76,12 @@ export function mergeEntries(
 ): LibraryEntry {
   if (!currentEntry) return incomingEntry;
   if (isEqual(currentEntry, incomingEntry)) return currentEntry;
-  const mergedEntry = assembleEntry(
+  let mergedEntry = assembleEntry(
     currentEntry,
     (group) => mergeGroup(currentEntry, incomingEntry, group),
     mergeUngroupedFields(currentEntry, incomingEntry),
   );
+  if (mergedEntry.deleted)
+    mergedEntry = restoreEditedTitle(mergedEntry, currentEntry.deleted ? incomingEntry : currentEntry);
   return isSameVersion(currentEntry, mergedEntry) ? currentEntry : mergedEntry;
 }

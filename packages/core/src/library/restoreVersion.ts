@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 
-import { addMillisecond, assembleEntry, createTombstone, readGroup } from './fieldGroups';
+import { addMillisecond, assembleEntry, createTombstone, getEditTime, readGroup } from './fieldGroups';
 import type { LibraryEntry } from './libraryEntry';
 import { joinNoteVersions } from './noteVersions';
 
@@ -34,5 +34,28 @@ export function supersedeCloudVersion(
       editTime: isNewer ? version.editTime : addMillisecond(cloudVersion.editTime),
       noteVersion: group === 'note' ? joinNoteVersions([version, cloudVersion]) : undefined,
     };
+  });
+}
+
+/**
+ * Makes the edits of `localEntry` since `baseEntry` supersede the older content that another phone restored in
+ * `remoteEntry`. Such content took the time of the edit that it reverted, and a reverted edit replaces nothing.
+ */
+export function supersedeRestoredGroups(
+  localEntry: LibraryEntry,
+  baseEntry: LibraryEntry | null,
+  remoteEntry: LibraryEntry,
+): LibraryEntry {
+  if (!remoteEntry.originalEditTimes) return localEntry;
+  const supersedingEntry = supersedeCloudVersion(localEntry, remoteEntry) ?? localEntry;
+  return assembleEntry(localEntry, (group) => {
+    const version = readGroup(localEntry, group);
+    const remoteVersion = readGroup(remoteEntry, group);
+    const isUnconfirmed = !baseEntry || version.editTime > getEditTime(baseEntry, group);
+    // The merge keeps both texts.
+    const hasTwoNotes = version.content.note !== undefined && remoteVersion.content.note !== undefined;
+    return isUnconfirmed && !hasTwoNotes && version.originalEditTime > remoteVersion.originalEditTime
+      ? readGroup(supersedingEntry, group)
+      : version;
   });
 }

@@ -8,7 +8,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectSyncStatus } from '@/store/sync/syncSelectors';
 import { syncRetryRequested } from '@/store/sync/syncStatusSlice';
-import { uploadMissingTitles } from '@/sync/engine/readWholeLibrary';
+import { removeMissingTitles, uploadMissingTitles } from '@/sync/engine/readWholeLibrary';
 import { reconnectAccount } from '@/sync/engine/syncAccount';
 import { colors, spacing } from '@/theme';
 
@@ -85,6 +85,14 @@ export function SyncStatusRow({ onCodeRevoked }: SyncStatusRowProps) {
           icon="cloud-upload-outline"
           label={t('sync.status.upload')}
           onPress={() => dispatch(uploadMissingTitles(status.animeIds))}
+        />
+      )}
+      {status.type === 'missing' && status.mayBeRemoved && (
+        <Button
+          variant="secondary"
+          icon="trash-outline"
+          label={t('sync.status.removeMissing')}
+          onPress={() => dispatch(removeMissingTitles(status.animeIds))}
         />
       )}
     </View>

@@ -64,7 +64,9 @@ export function describeSyncStatus(
         color: 'warning',
         label: t('sync.status.missing'),
         details: [
-          t('sync.status.missingHint', { count: status.animeIds.length }),
+          t(status.mayBeRemoved ? 'sync.status.mayBeRemovedHint' : 'sync.status.missingHint', {
+            count: status.animeIds.length,
+          }),
           nameTitles(status.animeIds),
         ],
       };

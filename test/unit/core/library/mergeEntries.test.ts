@@ -81,11 +81,14 @@ describe('a removal', () => {
     expect(mergeEntries(addedEntry, fullEntry)).toEqual({ ...addedEntry, fallbackTitle: 'Name' });
   });
 
-  it('keeps a later note of another phone for when the title is added again', () => {
+  it('does not hide the title from a later note of another phone', () => {
     const mergedEntry = mergeEntries(tombstone, writeNote(fullEntry, 'later', 3, 'b'));
-    expect(mergedEntry.deleted).toBe(true);
-    const addedEntry = editEntry(mergedEntry, { type: 'status', status: 'want' }, 4);
-    expect([addedEntry.note, addedEntry.userScore]).toEqual(['later', undefined]);
+    expect(mergedEntry).toMatchObject({ deleted: false, watchedEpisodes: 3, note: 'later' });
+    expect(mergeEntries(mergedEntry, tombstone)).toBe(mergedEntry);
+  });
+
+  it('stands when another phone later clears a value', () => {
+    expect(mergeEntries(tombstone, writeNote(fullEntry, '', 3, 'b')).deleted).toBe(true);
   });
 });
 

@@ -42,6 +42,16 @@ export function createEditModel() {
   const edits: ModelEdit[] = [];
   const listEdits = (animeId: number, group: FieldGroup) =>
     edits.filter((edit) => edit.animeId === animeId && edit.group === group);
+  /** Whether another phone entered a score, note or tag after `removal`, which keeps the title. */
+  const hasConcurrentValue = (removal: ModelEdit) =>
+    edits.some(
+      ({ animeId, group, content, author, timeMs }) =>
+        animeId === removal.animeId &&
+        group !== 'viewing' &&
+        author !== removal.author &&
+        timeMs > removal.timeMs &&
+        Object.keys(content).length > 0,
+    );
 
   return {
     addEdit(edit: Omit<ModelEdit, 'viewers' | 'timeMs'>) {
@@ -100,8 +110,11 @@ export function createEditModel() {
         const lastIndex = candidates.findLastIndex(({ state }) => state !== 'optional');
         const lastEdit = candidates[lastIndex];
         if (lastEdit?.state !== 'required') return [];
-        const actual = getContent(entry, group);
-        const hasSurvived = candidates.slice(lastIndex).some((edit) => holdsEdit(actual, edit));
+        // A value inside a tombstone has not survived, since no screen shows it.
+        const actual = getContent(entry?.deleted ? undefined : entry, group);
+        const hasSurvived =
+          candidates.slice(lastIndex).some((edit) => holdsEdit(actual, edit)) ||
+          (lastEdit.content.deleted === true && hasConcurrentValue(lastEdit));
         return [{ animeId, group, expected: lastEdit.content, actual, hasSurvived }];
       });
     },

@@ -7,6 +7,7 @@ import { selectIsOnline } from '@/store/network/networkSlice';
 import type { AppThunk } from '@/store/storeTypes';
 import { selectIsCloudMode } from '@/store/sync/syncSelectors';
 import { joinChoicesMade } from '@/store/sync/syncStatusSlice';
+import { removeMissingTitles } from '@/sync/engine/readWholeLibrary';
 import { joinWithCode, pauseSync, resumeSync } from '@/sync/engine/syncAccount';
 import { SyncError } from '@/sync/SyncClient';
 import { DAY_MS, MINUTE_MS } from '@mitacho/core/duration';
@@ -199,6 +200,8 @@ export async function runSimulation(seed: number) {
           ),
         ),
       );
+    else if (status.type === 'missing' && status.mayBeRemoved)
+      phone.dispatch(removeMissingTitles(status.animeIds));
     else if (status.type !== 'synced') phone.dispatch(resumeSync());
   }
 
