@@ -134,7 +134,7 @@ for (const locale of ['en-US', 'ja-JP']) {
 
       await page.keyboard.press('Escape');
       await getRows(page, SATURDAY)
-        .filter({ hasText: /Watching|視聴中/ })
+        .filter({ hasText: /Watching|観てる/ })
         .first()
         .getByRole('button')
         .first()

@@ -28,7 +28,7 @@ export const GridCell = memo(function GridCell({ airing, phase }: { airing: Airi
             <AppText variant="subheading" color={phase === 'ended' ? 'secondaryText' : 'accentBright'}>
               {time}
             </AppText>
-            <AppText variant="caption" color="bodyText" numberOfLines={1} style={styles.channel}>
+            <AppText variant="caption" color="bodyText" numberOfLines={2} style={styles.channel}>
               {airing.channel}
             </AppText>
             {phase === 'on-air' && <OnAirTag />}
