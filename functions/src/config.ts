@@ -49,7 +49,7 @@ export interface FunctionsConfig {
 }
 
 // The published limits of the public service of each protocol.
-const DEFAULT_RATE_LIMITS: Record<ProviderName, RateLimit> = {
+export const DEFAULT_RATE_LIMITS: Record<ProviderName, RateLimit> = {
   catalogue: { requestsPerSecond: 4, requestsPerMinute: 120, concurrency: 4, gapAfterResponseMs: 0 },
   community: { requestsPerSecond: 20, requestsPerMinute: 600, concurrency: 10, gapAfterResponseMs: 0 },
   broadcast: { requestsPerSecond: 1, requestsPerMinute: 60, concurrency: 1, gapAfterResponseMs: 1_000 },

@@ -1,10 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import type { OnlineQuery } from './useOnlineQuery';
+import { getBusyDelayMs } from '@mitacho/core/catalogue/busyRetry';
 
-/** With the delays below, the attempts span about five minutes. */
-const MAX_ATTEMPT_COUNT = 20;
-const MAX_BACKOFF_SECONDS = 15;
+import type { OnlineQuery } from './useOnlineQuery';
 
 /**
  * Repeats a query for as long as its result has `retryAfterSeconds`. Returns whether a repeat is scheduled or
@@ -15,18 +13,15 @@ export function useBusyRetry({ state, retry }: OnlineQuery<{ retryAfterSeconds?:
   const retryAfterSeconds = state.type === 'loaded' ? state.data.retryAfterSeconds : undefined;
   if (attemptCount > 0 && state.type !== 'loading' && !retryAfterSeconds) setAttemptCount(0);
 
-  const delaySeconds =
-    retryAfterSeconds && attemptCount < MAX_ATTEMPT_COUNT
-      ? Math.max(retryAfterSeconds, Math.min(2 ** attemptCount, MAX_BACKOFF_SECONDS))
-      : undefined;
+  const delayMs = getBusyDelayMs(retryAfterSeconds, attemptCount);
   useEffect(() => {
-    if (delaySeconds === undefined) return;
+    if (delayMs === undefined) return;
     const timer = setTimeout(() => {
       retry();
       setAttemptCount(attemptCount + 1);
-    }, delaySeconds * 1_000);
+    }, delayMs);
     return () => clearTimeout(timer);
-  }, [attemptCount, delaySeconds, retry]);
+  }, [attemptCount, delayMs, retry]);
 
-  return delaySeconds !== undefined || (state.type === 'loading' && attemptCount > 0);
+  return delayMs !== undefined || (state.type === 'loading' && attemptCount > 0);
 }

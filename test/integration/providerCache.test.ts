@@ -1,9 +1,10 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
 import { deleteApp, initializeApp } from 'firebase-admin/app';
-import { getFirestore } from 'firebase-admin/firestore';
+import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
+import indexes from '../../firestore.indexes.json';
 import {
   createFirestoreCacheStore,
   PROVIDER_CACHE_COLLECTION,
@@ -39,6 +40,17 @@ it('stores a value above the document limit, and removes its chunks when it shri
   await store.writeEntry(key, { value: 'small', fetchedAtMs: 2 });
   expect(await store.readEntry(key)).toEqual({ value: 'small', fetchedAtMs: 2 });
   expect(await collection.doc(key).collection('chunks').listDocuments()).toEqual([]);
+});
+
+it('sets the field of the TTL policy to 60 days after the fetch', async () => {
+  const key = randomUUID();
+  await store.writeEntry(key, { value: null, fetchedAtMs: Date.parse('2027-01-01') });
+  const policy = indexes.fieldOverrides.find(
+    ({ collectionGroup, ttl }) => ttl && collectionGroup === collection.id,
+  );
+  expect((await collection.doc(key).get()).get(policy!.fieldPath)).toEqual(
+    Timestamp.fromDate(new Date('2027-03-02')),
+  );
 });
 
 it("serves another instance's expired entry when the provider fails", async () => {

@@ -165,11 +165,12 @@ it.each<[string, express.RequestHandler]>([
   ['return the request as their data', ({ url, body }, response) => response.json({ data: [url, body] })],
   ['report an exhausted quota', (_request, response) => response.sendStatus(429)],
   ['reset the connection', (request) => request.socket.destroy()],
-])('logs and stores no request data when the providers %s', async (_name, handleRequest) => {
+])('logs and stores no request data when the providers %s', async (name, handleRequest) => {
   interceptProviderRequest.mockImplementation(handleRequest);
   const statuses = await sendMarkerRequests();
   expect(statuses['/search']).toBe(200);
-  expect([429, 502]).toContain(statuses[`/detail/${ANIME_ID}`]);
+  // An exhausted quota gives a detail with `retryAfterSeconds`.
+  expect(statuses[`/detail/${ANIME_ID}`]).toBe(name.includes('quota') ? 200 : 502);
   expect(readLogs()).toContain('Provider request failed');
   await expectNoRequestData();
 });

@@ -52,7 +52,7 @@ async function renderSongs(getPreview = jest.fn(findPreview), detail = DETAIL) {
 }
 
 it('looks up the first songs without playing, and the others on demand', async () => {
-  const { audio, getRequestedOrders } = await renderSongs();
+  const { audio, getPreview, getRequestedOrders } = await renderSongs();
   expect(getRequestedOrders()).toEqual([1, 2, 3, 4]);
   expect(audio.getPlayingUrls()).toEqual([]);
   expect(screen.getByTestId('detail-song-OP3')).toHaveTextContent(/No preview/);
@@ -62,6 +62,13 @@ it('looks up the first songs without playing, and the others on demand', async (
   await pressButton('Play Song 6');
   expect(getRequestedOrders()).toEqual([1, 2, 3, 4, 6]);
   expect(audio.getPlayingUrls()).toEqual([getPreviewUrl(6)]);
+  expect(getPreview.mock.calls.map(([{ isPrefetch }]) => isPrefetch)).toEqual([
+    true,
+    true,
+    true,
+    true,
+    false,
+  ]);
 });
 
 it('plays one song at a time until it is stopped or ends', async () => {

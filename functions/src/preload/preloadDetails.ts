@@ -1,6 +1,6 @@
 import { once, partition } from 'es-toolkit';
 
-import { MINUTE_MS } from '@mitacho/core/duration';
+import { DAY_MS, MINUTE_MS } from '@mitacho/core/duration';
 
 import { runPreloadPass } from './runPreloadPass';
 import type { CatalogueIndex } from '../catalogue/CatalogueIndex';
@@ -14,6 +14,8 @@ import { loadPreviewMatch } from '../preview/loadPreviewMatch';
 const POPULAR_TITLE_COUNT = 5_000;
 /** A long series has over a hundred songs, which would take the spare music quota for ten minutes. */
 const MAX_SONG_COUNT = 8;
+/** Renewing every match takes a day of instance time. A viewer's request renews one sooner, or falls back to it. */
+const FINISHED_MATCH_MAX_AGE_MS = 30 * DAY_MS;
 const SOURCE_TIMEOUT_MS = 3 * MINUTE_MS;
 
 export interface PreloadContext extends PreviewContext {
@@ -53,10 +55,11 @@ async function preloadPreviews(context: PreviewContext, animeId: number): Promis
   const { cache, musicProvider } = context;
   if (!musicProvider) return true;
   const loaders = createSourceLoaders(context, animeId);
-  const keepsMiss = (await loaders.loadMetadata()).airingStatus === 'finished';
+  const { airingStatus } = await loaders.loadMetadata();
+  const maxAgeMs = airingStatus === 'finished' ? FINISHED_MATCH_MAX_AGE_MS : undefined;
   const songs = mergeSongs(await loaders.loadCatalogueRecord(), await loaders.loadCalendarRecord());
   for (const song of songs.slice(0, MAX_SONG_COUNT))
-    await loadPreviewMatch({ cache, musicProvider }, song, { keepsMiss });
+    await loadPreviewMatch({ cache, musicProvider }, song, { maxAgeMs });
   return true;
 }
 

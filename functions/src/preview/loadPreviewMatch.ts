@@ -17,20 +17,20 @@ const MISS_MAX_AGE_MS = DAY_MS;
 const matchSchema = z.object({ previewUrl: httpUrlSchema, musicStoreUrl: httpUrlSchema }).nullable();
 
 interface MatchOptions extends ProviderRequestOptions {
-  /** Keeps a miss for as long as a match. */
-  keepsMiss?: boolean;
+  /** Replaces the maximum age of both a match and a miss. */
+  maxAgeMs?: number;
 }
 
 /** Resolves with the cache entry of `song`, whose value is null when no track matches. */
 export function loadPreviewMatch(
   { cache, musicProvider }: { cache: ProviderCache; musicProvider: MusicProvider },
   song: SongNames,
-  { keepsMiss, ...requestOptions }: MatchOptions,
+  { maxAgeMs, ...requestOptions }: MatchOptions,
 ) {
   return cache.getOrLoad({
     key: createHashedKey('preview', [song.titles, song.artists]),
     schema: matchSchema,
-    maxAgeMs: (value) => (value || keepsMiss ? MATCH_MAX_AGE_MS : MISS_MAX_AGE_MS),
+    maxAgeMs: maxAgeMs ?? ((value) => (value ? MATCH_MAX_AGE_MS : MISS_MAX_AGE_MS)),
     loadValue: async () => {
       const track = await findTrack(musicProvider, song, requestOptions);
       return track && { previewUrl: track.previewUrl, musicStoreUrl: track.storeUrl };

@@ -32,7 +32,7 @@ export const privacy = {
     server: {
       name: 'Mitacho’s server',
       condition: 'Runs on Google Firebase; used with or without sync',
-      data: 'Search terms and filters, and the number and theme songs of a title that you open or look up. A cover is requested by its title’s number; those of your library are then kept on this device.\n\nNames, genres and the schedule come from files that are the same for everyone. These requests carry no list of your titles, no status, progress or score, and no id of yours.',
+      data: 'Search terms and filters, and the number and theme songs of a title that you open or look up. The server can tell when you tap a song that was not looked up yet. A cover is requested by its title’s number; those of your library are then kept on this device.\n\nNames, genres and the schedule come from files that are the same for everyone. These requests carry no list of your titles, no status, progress or score, and no id of yours.',
     },
     music: {
       name: 'Apple (iTunes previews)',

@@ -112,6 +112,17 @@ describe('createCatalogueLoader', () => {
     expect(readDataset).toHaveBeenCalledTimes(1);
   });
 
+  it('loads a newer version within the call that asks for an earlier check', async () => {
+    const store = createMemoryCatalogueStore(buildDatasets([1]));
+    const getTitleCount = createCatalogueLoader(store, 'titles', (titles) => titles.length);
+    await getTitleCount();
+    await jest.advanceTimersByTimeAsync(1_000);
+    await store.writeVersion(buildDatasets([1, 2]));
+    expect(await Promise.all([getTitleCount(), getTitleCount(1_000), getTitleCount(1_000)])).toEqual([
+      1, 2, 2,
+    ]);
+  });
+
   it('keeps its version when a check fails, and switches after a later one', async () => {
     const store = createMemoryCatalogueStore(buildDatasets([1]));
     const getIds = createIdLoader(store);
