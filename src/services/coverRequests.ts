@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { Image } from 'expo-image';
 import { Platform } from 'react-native';
 
 import { readCachedImage } from './cachedImages';
@@ -50,4 +51,11 @@ export async function loadCover(networkLog: NetworkLog, url: string, alternative
     if (bytes?.length) return bytes;
   }
   return downloadCover(networkLog, url);
+}
+
+/** Resolves with false when the cover is not in the image cache afterwards. */
+export async function prefetchCover(networkLog: NetworkLog, url: string): Promise<boolean> {
+  if (Platform.OS !== 'web' && (await Image.getCachePathAsync(url))) return true;
+  recordNativeCoverRequest(networkLog, url);
+  return Image.prefetch(url, { cachePolicy: 'disk', headers: CONSTANT_HEADERS });
 }

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import axios from 'axios';
-import { Image, type ImageProps } from 'expo-image';
+import { Image, type ImageSource } from 'expo-image';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
@@ -9,7 +9,9 @@ import { loadCover } from '@/services/coverRequests';
 import { createCoverStore } from '@/services/covers';
 import { createNetworkLog } from '@/services/networkLog';
 import { CONSTANT_HEADERS } from '@/services/requestPolicy';
+import { libraryOnlyToggled } from '@/store/schedule/scheduleFilterSlice';
 import { flushStorage } from '@/store/storage/storageThunks';
+import type { AppDispatch } from '@/store/storeTypes';
 import { DAY_MS, MINUTE_MS } from '@mitacho/core/duration';
 import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
@@ -26,25 +28,32 @@ const DAY_COUNT = 40;
 const VISIT_INTERVAL_MS = DAY_MS + MINUTE_MS;
 /** Longer than the delays after which the app starts its background requests. */
 const IDLE_DURATION_MS = 2_000;
+/** The test launches the app 82 times. */
+const TEST_TIMEOUT_MS = 400_000;
 const AIRING_IDS = [300, 301, 420];
 
 const requestLines: string[] = [];
 
-/** Counts every remote image as a request, so only the app's own storage can prevent one. */
-function RecordingImage({ source }: Pick<ImageProps, 'source'>) {
-  const line = `image ${JSON.stringify(source)}`;
-  useEffect(() => {
-    if (line.includes(HOST)) requestLines.push(line);
-  }, [line]);
+/** Emptied at each launch, so only the app's own storage can prevent a request on a later day. */
+const cachedImageUrls = new Set<string>();
+
+function requestImage(url: string) {
+  if (url.startsWith(HOST) && !cachedImageUrls.has(url)) requestLines.push(`image ${url}`);
+  cachedImageUrls.add(url);
+}
+
+function RecordingImage({ uri = '' }: ImageSource) {
+  useEffect(() => requestImage(uri), [uri]);
   return null;
 }
 
-function installApp(entries: LibraryEntry[]) {
+function installApp(entries: LibraryEntry[], prepareStore?: (dispatch: AppDispatch) => void) {
   const storage = createMemoryStorage();
   const coverFiles = createMemoryCoverFiles();
 
   /** Launches the app from its storage, and resolves with every request of the visit in order. */
   return async function visitScreens(dayIndex: number) {
+    cachedImageUrls.clear();
     const networkLog = createNetworkLog();
     const animeApi = createAnimeApi({
       apiUrl: `${HOST}/serveApi`,
@@ -58,7 +67,7 @@ function installApp(entries: LibraryEntry[]) {
     jest.useFakeTimers({ now: START_MS + dayIndex * VISIT_INTERVAL_MS });
     const { store, view } = await renderApp({
       services: { animeApi, covers, networkLog, storage },
-      entries: dayIndex === 0 ? entries : undefined,
+      ...(dayIndex === 0 && { entries, prepareStore }),
     });
     await advanceTime(IDLE_DURATION_MS);
     fireEvent.press(screen.getByTestId('library-segment-completed'));
@@ -81,29 +90,40 @@ function installApp(entries: LibraryEntry[]) {
   };
 }
 
-test('two installs with different libraries send the same requests in the same order on each of 40 days', async () => {
-  axios.defaults.adapter = createRecordingServer([1, 2, 130, ...AIRING_IDS], AIRING_IDS, requestLines);
-  jest.spyOn(Image, 'getCachePathAsync').mockResolvedValue(null);
-  jest.spyOn(Image.prototype, 'render').mockImplementation(function (this: Image) {
-    return <RecordingImage source={this.props.source} />;
-  });
-  const completedAt = new Date(START_MS).toISOString();
-  const visitFirstInstall = installApp([buildEntry(1, { status: 'completed', completedAt, userScore: 9 })]);
-  const visitSecondInstall = installApp([
-    buildEntry(2, { status: 'completed', completedAt }),
-    buildEntry(130, { status: 'completed', completedAt, userScore: 4 }),
-    buildEntry(301, { status: 'watching', watchedEpisodes: 2 }),
-    buildEntry(420, { status: 'watching' }),
-  ]);
+test(
+  'two installs with different libraries send the same requests in the same order on each of 40 days',
+  async () => {
+    axios.defaults.adapter = createRecordingServer([1, 2, 130, ...AIRING_IDS], AIRING_IDS, requestLines);
+    jest.spyOn(Image, 'getCachePathAsync').mockResolvedValue(null);
+    jest.spyOn(Image, 'prefetch').mockImplementation((urls) => {
+      [urls].flat().forEach(requestImage);
+      return Promise.resolve(true);
+    });
+    jest.spyOn(Image.prototype, 'render').mockImplementation(function (this: Image) {
+      return <RecordingImage uri={(this.props.source as ImageSource).uri} />;
+    });
+    const completedAt = new Date(START_MS).toISOString();
+    const visitFirstInstall = installApp([buildEntry(1, { status: 'completed', completedAt, userScore: 9 })]);
+    const visitSecondInstall = installApp(
+      [
+        buildEntry(2, { status: 'completed', completedAt }),
+        buildEntry(130, { status: 'completed', completedAt, userScore: 4 }),
+        buildEntry(301, { status: 'watching', watchedEpisodes: 2 }),
+        buildEntry(420, { status: 'watching' }),
+      ],
+      (dispatch) => dispatch(libraryOnlyToggled()),
+    );
 
-  // The first load of each cover differs, which shows that the recording detects a difference.
-  expect(await visitSecondInstall(0)).not.toEqual(await visitFirstInstall(0));
-  for (let dayIndex = 1; dayIndex <= DAY_COUNT; dayIndex += 1) {
-    const lines = await visitFirstInstall(dayIndex);
-    expect({ dayIndex, lines: await visitSecondInstall(dayIndex) }).toEqual({ dayIndex, lines });
-    const countRequests = (text: string) => lines.filter((line) => line.includes(text)).length;
-    expect(
-      ['/catalogue/', '/catalogue-changes/', '/schedule', '/serveCoverImage/'].map(countRequests),
-    ).toEqual([1, 1, 1, AIRING_IDS.length]);
-  }
-});
+    // The first load of each cover differs, which shows that the recording detects a difference.
+    expect(await visitSecondInstall(0)).not.toEqual(await visitFirstInstall(0));
+    for (let dayIndex = 1; dayIndex <= DAY_COUNT; dayIndex += 1) {
+      const lines = await visitFirstInstall(dayIndex);
+      expect({ dayIndex, lines: await visitSecondInstall(dayIndex) }).toEqual({ dayIndex, lines });
+      const countRequests = (text: string) => lines.filter((line) => line.includes(text)).length;
+      expect(
+        ['/catalogue/', '/catalogue-changes/', '/schedule', '/serveCoverImage/'].map(countRequests),
+      ).toEqual([1, 1, 1, AIRING_IDS.length]);
+    }
+  },
+  TEST_TIMEOUT_MS,
+);

@@ -46,7 +46,7 @@ test('shows what is stored, and what the current mode sends', async () => {
   expect(screen.getByTestId('stored-library')).toHaveTextContent(/2 titles/);
   expect(screen.getByTestId('stored-details')).toHaveTextContent(/1 title3 kB$/);
   expect(screen.getByTestId('stored-preferences')).toHaveTextContent(/1 recent search/);
-  expect(screen.getByText(/not contacted while sync is off/)).toBeOnTheScreen();
+  expect(screen.getByText(/does not sign in or upload your library/)).toBeOnTheScreen();
   expect(screen.getByText(/sees your IP address/)).toBeOnTheScreen();
 
   act(() => void store.dispatch(settingsChanged({ storageMode: 'cloud' })));

@@ -27,6 +27,8 @@ export function createCoverRouter(config: FunctionsConfig, catalogueStore: Catal
     const image = sourceUrl && (await loadCoverImage(sourceUrl));
     if (!image) throw new HttpError('not-found', 'animeId has no cover');
     response.set('Cache-Control', `public, max-age=${COVER_MAX_AGE_SECONDS}, immutable`);
+    // Lets the web app store a displayed cover from the HTTP cache. A second request would reveal the addition.
+    response.set('Access-Control-Allow-Origin', '*').removeHeader('Vary');
     response.type(image.contentType).send(image.bytes);
   });
 }

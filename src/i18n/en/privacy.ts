@@ -32,7 +32,7 @@ export const privacy = {
     server: {
       name: 'Mitacho’s server',
       condition: 'Runs on Google Firebase; used with or without sync',
-      data: 'Search terms and filters, and the number and theme songs of a title that you open or look up. The server can tell when you tap a song that was not looked up yet. A cover is requested by its title’s number; those of your library are then kept on this device.\n\nNames, genres and the schedule come from files that are the same for everyone. These requests carry no list of your titles, no status, progress or score, and no id of yours.',
+      data: 'Search terms and filters, and the number and theme songs of a title that you open or look up. The server can tell when you tap a song that was not looked up yet. A cover is requested by its title’s number; those of your library are then kept on this device.\n\nNames, genres, the schedule and season charts come from files that are the same for everyone. These requests carry no list of your titles, no status, progress or score, and no id of yours.',
     },
     music: {
       name: 'Apple (iTunes previews)',
@@ -42,7 +42,12 @@ export const privacy = {
     links: {
       name: 'Sites that you open',
       condition: 'Only when you tap a link',
-      data: 'An ordinary visit. Mitacho adds nothing about you to the link.',
+      data: 'An ordinary visit, also for a trailer on YouTube or a streaming service. Mitacho embeds none of them, and adds nothing about you to the link.',
+    },
+    calendar: {
+      name: 'Your calendar',
+      condition: 'Only when you add a broadcast',
+      data: 'Its title, channel and time, which your calendar may sync to its own service. Mitacho cannot read your calendar.',
     },
     signIn: {
       name: 'Sync sign-in (Google)',
@@ -66,6 +71,7 @@ export const privacy = {
     },
     ipAddress:
       'Any server that you contact sees your IP address. Mitacho’s server does not record it, your searches or who asked for a title.',
+    reminders: 'Reminders are scheduled on this device and send nothing.',
     browserHeaders:
       'Your browser also tells every site its version and language, and asks this site for updates to the app.',
   },

@@ -16,7 +16,7 @@ export interface RecordedRequest {
  * app's schemas.
  */
 const ALLOWED_ENDPOINTS: [requestLine: RegExp, fieldNames: string[]][] = [
-  [/^POST \/serveApi\/search$/, ['keyword', 'season', 'year', 'genreIds', 'studioId']],
+  [/^POST \/serveApi\/search$/, ['keyword', 'season', 'year', 'genreIds', 'studioId', 'mediaType', 'sort']],
   [/^GET \/serveApi\/(anime\/\d+|catalogue\/(manifest|\d+\/\d+)|catalogue-changes\/\d{4}-\d\d-\d\d)$/, []],
   [/^POST \/serveApi\/preview$/, ['animeId', 'kind', 'order', 'song', 'isPrefetch']],
   [/^GET \/serveApi\/(search-facets|popular-anime|season\/\d{4}\/[a-z]+|schedule|detail\/\d+)$/, []],

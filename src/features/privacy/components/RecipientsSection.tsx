@@ -17,6 +17,7 @@ const RECIPIENT_ICONS = {
   server: 'server-outline',
   music: 'musical-notes-outline',
   links: 'open-outline',
+  calendar: 'calendar-outline',
   syncOff: 'cloud-offline-outline',
   syncPaused: 'cloud-outline',
   syncOn: 'cloud-done-outline',
@@ -29,7 +30,7 @@ export function RecipientsSection() {
   const isSyncOn = storageMode === 'cloud';
   const hasCloudCopy = useAppSelector(selectHasCloudCopy);
   const [isEntryShown, setIsEntryShown] = useState(false);
-  const recipients: (keyof typeof RECIPIENT_ICONS)[] = ['server', 'music', 'links'];
+  const recipients: (keyof typeof RECIPIENT_ICONS)[] = ['server', 'music', 'links', 'calendar'];
   if (isSyncOn || hasCloudCopy) recipients.push('signIn', isSyncOn ? 'syncOn' : 'syncPaused');
   else recipients.push('syncOff');
 
@@ -70,11 +71,9 @@ export function RecipientsSection() {
           <AppText variant="caption" color="secondaryText">
             {t('privacy.sent.ipAddress')}
           </AppText>
-          {Platform.OS === 'web' && (
-            <AppText variant="caption" color="secondaryText">
-              {t('privacy.sent.browserHeaders')}
-            </AppText>
-          )}
+          <AppText variant="caption" color="secondaryText">
+            {t(Platform.OS === 'web' ? 'privacy.sent.browserHeaders' : 'privacy.sent.reminders')}
+          </AppText>
         </View>
       </View>
     </PrivacySection>

@@ -1,19 +1,17 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { CoverImage } from '@/components/anime/CoverImage';
-import { PublicListContext } from '@/components/anime/PublicListContext';
 import { cardStyles } from '@/components/Card';
 import { Touchable } from '@/components/controls/Touchable';
 import { Tag } from '@/components/Tag';
 import { LibraryStatusTag } from '@/features/entry';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
-import { useAppSelector } from '@/hooks/useStore';
-import { selectIsLibraryOnly } from '@/store/schedule/scheduleSelectors';
 import { colors, spacing } from '@/theme';
 import type { Airing, AiringPhase } from '@mitacho/core/schedule/airings';
 
+import { CanShowCoverContext } from './ScheduleCovers';
 import { useScheduledAnime } from '../hooks/useScheduledAnime';
 import { useScheduleFormatters } from '../hooks/useScheduleFormatters';
 
@@ -51,15 +49,16 @@ export function AiringLink({
 }
 
 export function AiringCover({ airing }: { airing: Airing }) {
-  const isLibraryOnly = useAppSelector(selectIsLibraryOnly);
+  const canShowCover = use(CanShowCoverContext);
   const anime = useScheduledAnime(airing.animeId);
   return (
-    <PublicListContext value={!isLibraryOnly}>
-      <View style={styles.coverFrame}>
-        <CoverImage anime={anime?.hasCover ? anime : undefined} style={styles.cover} />
-        {airing.animeId !== null && <LibraryStatusTag isOnCover animeId={airing.animeId} />}
-      </View>
-    </PublicListContext>
+    <View style={styles.coverFrame}>
+      <CoverImage
+        anime={anime?.hasCover && canShowCover(anime.animeId) ? anime : undefined}
+        style={styles.cover}
+      />
+      {airing.animeId !== null && <LibraryStatusTag isOnCover animeId={airing.animeId} />}
+    </View>
   );
 }
 

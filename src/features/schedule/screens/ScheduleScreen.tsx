@@ -18,6 +18,7 @@ import { FilterBar } from '../components/FilterBar';
 import { FirstLoadState } from '../components/FirstLoadState';
 import { FreshnessBanner } from '../components/FreshnessBanner';
 import { RegionPrompt } from '../components/RegionPrompt';
+import { ScheduleCovers } from '../components/ScheduleCovers';
 import { WeekCalendarDialog } from '../components/WeekCalendarDialog';
 import { WeekGrid } from '../components/WeekGrid';
 import { useScheduleScreen } from '../hooks/useScheduleScreen';
@@ -116,38 +117,40 @@ export default function ScheduleScreen() {
       </View>
       {/* On a wide screen the days are the headers of the grid's columns. */}
       {schedule.canShowGrid && daySwitcher}
-      {isGrid ? (
-        <WeekGrid
-          key={weekStart}
-          rowsByWeekday={rowsByWeekday}
-          todayWeekday={todayWeekday}
-          nowMs={nowMs}
-          fetchedAt={fetchedAt}
-          scrollToNowCount={schedule.scrollToNowCount}
-          actions={actions}
-        />
-      ) : (
-        <Pager
-          ref={pagerRef}
-          testID="schedule-pager"
-          pageCount={rowsByWeekday.length}
-          activeIndex={schedule.selectedWeekday}
-          onPageSelected={schedule.selectWeekday}
-          renderPage={(weekday) => (
-            <DayPage
-              key={weekStart}
-              weekStart={weekStart}
-              weekday={weekday}
-              rows={rowsByWeekday[weekday] ?? []}
-              nowMs={nowMs}
-              fetchedAt={fetchedAt}
-              isToday={weekday === todayWeekday}
-              scrollToNowCount={weekday === todayWeekday ? schedule.scrollToNowCount : 0}
-              actions={actions}
-            />
-          )}
-        />
-      )}
+      <ScheduleCovers nowMs={nowMs}>
+        {isGrid ? (
+          <WeekGrid
+            key={weekStart}
+            rowsByWeekday={rowsByWeekday}
+            todayWeekday={todayWeekday}
+            nowMs={nowMs}
+            fetchedAt={fetchedAt}
+            scrollToNowCount={schedule.scrollToNowCount}
+            actions={actions}
+          />
+        ) : (
+          <Pager
+            ref={pagerRef}
+            testID="schedule-pager"
+            pageCount={rowsByWeekday.length}
+            activeIndex={schedule.selectedWeekday}
+            onPageSelected={schedule.selectWeekday}
+            renderPage={(weekday) => (
+              <DayPage
+                key={weekStart}
+                weekStart={weekStart}
+                weekday={weekday}
+                rows={rowsByWeekday[weekday] ?? []}
+                nowMs={nowMs}
+                fetchedAt={fetchedAt}
+                isToday={weekday === todayWeekday}
+                scrollToNowCount={weekday === todayWeekday ? schedule.scrollToNowCount : 0}
+                actions={actions}
+              />
+            )}
+          />
+        )}
+      </ScheduleCovers>
       {schedule.activeSheet === 'channels' && <ChannelFilterSheet onClose={closeSheet} />}
       {schedule.activeSheet === 'calendar' && (
         <WeekCalendarDialog title={calendarLabel} weekStart={weekStart} nowMs={nowMs} onClose={closeSheet} />

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PublicListContext } from '@/components/anime/PublicListContext';
+import { usePrefetchedCovers } from '@/components/anime/usePrefetchedCovers';
 import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/controls/Chip';
 import { SectionHeading } from '@/components/SectionHeading';
@@ -16,7 +17,6 @@ import type { ChartGroup, ChartGroupKey, ChartItem, ChartSortKey } from '@mitach
 
 import { ChartRow, ROW_MARGIN } from './ChartRow';
 import { useSeasonChart } from '../hooks/useSeasonChart';
-import { useSeasonCovers } from '../hooks/useSeasonCovers';
 
 const isGroup = (row: ChartGroup | ChartItem) => 'items' in row;
 
@@ -26,7 +26,9 @@ export function ChartList({ titles, sortKey }: { titles: SeasonTitle[]; sortKey:
   const { listColumnCount } = useLayout();
   const listRenderProps = useListRenderProps();
   const { groups, formatGroups, formatKey, setFormatKey } = useSeasonChart(titles, sortKey);
-  const cachedCoverIds = useSeasonCovers(titles);
+  const canShowCover = usePrefetchedCovers(
+    useMemo(() => titles.filter(({ imageUrl }) => imageUrl).map(({ animeId }) => animeId), [titles]),
+  );
   const rows = useMemo(() => groups.flatMap((group) => [group, ...group.items]), [groups]);
   const hasReasons = groups.some(({ items }) => items.some(({ reason }) => reason));
   const formatGroupKey = (key: ChartGroupKey) =>
@@ -79,7 +81,7 @@ export function ChartList({ titles, sortKey }: { titles: SeasonTitle[]; sortKey:
           isGroup(item) ? (
             renderHeading(item)
           ) : (
-            <ChartRow {...item} isCoverCached={cachedCoverIds.has(item.anime.animeId)} />
+            <ChartRow {...item} isCoverCached={canShowCover(item.anime.animeId)} />
           )
         }
         ListHeaderComponent={
