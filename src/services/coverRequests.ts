@@ -10,6 +10,9 @@ const REQUEST_TIMEOUT_MS = 20_000;
 const HTTP_OK = 200;
 const HTTP_NOT_FOUND = 404;
 
+/** The covers that an image has loaded since launch, and that are therefore in the HTTP cache. */
+const browserCachedUrls = new Set<string>();
+
 /** On a phone, the caller knows whether a request was sent. On web, `observeCoverRequests` records it. */
 export function recordNativeCoverRequest(networkLog: NetworkLog, url: string): void {
   if (Platform.OS !== 'web') networkLog.recordRequest({ purpose: 'cover', method: 'GET', url });
@@ -19,9 +22,13 @@ export function recordNativeCoverRequest(networkLog: NetworkLog, url: string): v
 export function observeCoverRequests(networkLog: NetworkLog, coverUrl: string): void {
   if (Platform.OS !== 'web') return;
   new PerformanceObserver((list) => {
-    for (const { name: url, transferSize, responseStart } of list.getEntries() as PerformanceResourceTiming[])
-      if (url.startsWith(coverUrl) && (transferSize > 0 || (responseStart === 0 && navigator.onLine)))
+    const entries = list.getEntries() as PerformanceResourceTiming[];
+    for (const { name: url, initiatorType, transferSize, responseStart } of entries) {
+      if (!url.startsWith(coverUrl)) continue;
+      if (initiatorType === 'img' && responseStart > 0) browserCachedUrls.add(url);
+      if (transferSize > 0 || (responseStart === 0 && navigator.onLine))
         networkLog.recordRequest({ purpose: 'cover', method: 'GET', url });
+    }
   }).observe({ type: 'resource' });
 }
 
@@ -47,6 +54,7 @@ async function downloadCover(networkLog: NetworkLog, url: string): Promise<Uint8
 /** Prefers a cached copy of `url` or `alternativeUrl`, so that adding a displayed title sends no request. */
 export async function loadCover(networkLog: NetworkLog, url: string, alternativeUrl: string) {
   for (const cachedUrl of new Set([url, alternativeUrl])) {
+    if (Platform.OS === 'web' && !browserCachedUrls.has(cachedUrl)) continue;
     const bytes = await readCachedImage(cachedUrl).catch(() => undefined);
     if (bytes?.length) return bytes;
   }
