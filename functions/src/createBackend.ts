@@ -1,5 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { MINUTE_MS } from '@mitacho/core/duration';
+
 import { createApp } from './api/createApp';
 import { createFirestoreCacheStore } from './cache/createFirestoreCacheStore';
 import { createProviderCache } from './cache/createProviderCache';
@@ -25,6 +27,11 @@ import { createSearchRouter } from './search/createSearchRouter';
 import { createSeasonRouter } from './season/createSeasonRouter';
 import { refreshPrequels } from './season/refreshPrequels';
 
+/** The platform's maximum for a scheduled function. */
+export const JOB_TIMEOUT_SECONDS = 1_800;
+/** Cancels a job's provider requests while it still has time to store its results. */
+const JOB_REQUESTS_TIMEOUT_MS = JOB_TIMEOUT_SECONDS * 1_000 - 3 * MINUTE_MS;
+
 /**
  * Connects the providers, stores and routers of one process. It performs no I/O.
  *
@@ -41,7 +48,8 @@ export function createBackend(
   const connectSources = (overrides?: ProviderRequestOptions) =>
     createSources({ config: connectProviders(config, gateway, overrides), getCatalogueIndex }, cache);
   const sources = connectSources();
-  const jobSources = connectSources(JOB_OPTIONS);
+  const connectJobSources = (options: ProviderRequestOptions = JOB_OPTIONS) =>
+    connectSources({ ...options, signal: AbortSignal.timeout(JOB_REQUESTS_TIMEOUT_MS) });
   const scheduleService = createScheduleService({ ...sources, coverBaseUrl: config.coverBaseUrl });
 
   return {
@@ -59,15 +67,17 @@ export function createBackend(
       config.webOrigins,
     ),
     coverApp: createApp([createCoverRouter(config, catalogueStore)], config.webOrigins),
-    preloadDetails: (signal: AbortSignal) => preloadDetails(connectSources(PRELOAD_OPTIONS), signal),
+    preloadDetails: (signal: AbortSignal) => preloadDetails(connectJobSources(PRELOAD_OPTIONS), signal),
     refreshSchedule: scheduleService.refreshSchedule,
-    refreshPrequels: (maxSeasonCount?: number) => refreshPrequels(jobSources, maxSeasonCount),
-    refreshCatalogue: (options?: RefreshOptions) =>
-      refreshCatalogue(jobSources.catalogueProvider, catalogueStore, {
+    refreshPrequels: (maxSeasonCount?: number) => refreshPrequels(connectJobSources(), maxSeasonCount),
+    refreshCatalogue: (options?: RefreshOptions) => {
+      const { catalogueProvider, nameSources } = connectJobSources();
+      return refreshCatalogue(catalogueProvider, catalogueStore, {
         ...options,
-        nameSources: jobSources.nameSources,
+        nameSources,
         refreshIdTable: sources.refreshIdTable,
         checkpoint: createCrawlCheckpoint(createFirestoreCacheStore(firestore), config),
-      }),
+      });
+    },
   };
 }

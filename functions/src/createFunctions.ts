@@ -15,7 +15,7 @@ import {
   loadConfig,
   validateSettings,
 } from './config';
-import { createBackend } from './createBackend';
+import { createBackend, JOB_TIMEOUT_SECONDS } from './createBackend';
 import { createGatewayApp } from './gateway/createGatewayApp';
 import { createLocalGateway, type ProviderGateway } from './gateway/ProviderGateway';
 import { runLoggedJob } from './logger';
@@ -71,7 +71,7 @@ export function createFunctions({ environment, secretNames = [], connectGateway 
         timeZone: 'Asia/Tokyo',
         memory: '1GiB',
         maxInstances: 1,
-        timeoutSeconds: 1_800,
+        timeoutSeconds: JOB_TIMEOUT_SECONDS,
       },
       () =>
         runLoggedJob('Catalogue refresh failed', () =>
@@ -87,12 +87,12 @@ export function createFunctions({ environment, secretNames = [], connectGateway 
         timeZone: 'Asia/Tokyo',
         memory: '1GiB',
         maxInstances: 1,
-        timeoutSeconds: 1_800,
+        timeoutSeconds: JOB_TIMEOUT_SECONDS,
       },
       () => runLoggedJob('Prequel refresh failed', () => getBackend().refreshPrequels()),
     ),
     preloadDetails: onSchedule(
-      { schedule: '47 * * * *', memory: '1GiB', maxInstances: 1, timeoutSeconds: 1_800 },
+      { schedule: '47 * * * *', memory: '1GiB', maxInstances: 1, timeoutSeconds: JOB_TIMEOUT_SECONDS },
       () =>
         runLoggedJob('Detail preload failed', () =>
           getBackend().preloadDetails(AbortSignal.timeout(PRELOAD_DURATION_MS)),

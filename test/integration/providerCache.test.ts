@@ -53,6 +53,14 @@ it('sets the field of the TTL policy to 60 days after the fetch', async () => {
   );
 });
 
+it("gives a job's entry no expiry, and removes an earlier one", async () => {
+  const key = randomUUID();
+  await store.writeEntry(key, { value: 'loaded', fetchedAtMs: 1 });
+  await createProviderCache(store).setValue(key, 'computed');
+  expect((await collection.doc(key).get()).data()).not.toHaveProperty('expiresAt');
+  expect(await store.readEntry(key)).toMatchObject({ value: 'computed' });
+});
+
 it("serves another instance's expired entry when the provider fails", async () => {
   const key = randomUUID();
   await store.writeEntry(key, { value: 'stored', fetchedAtMs: 1 });

@@ -19,6 +19,8 @@ export interface CacheRequest<Value> extends CacheLookup<Value> {
   loadValue(): Promise<Value>;
   /** Ends the caller's wait like a failure of `loadValue`. The load continues and fills the cache. */
   signal?: AbortSignal;
+  /** The priority of the requests of `loadValue`. Only calls with the same value share a load. */
+  priority?: number;
 }
 
 export interface ProviderCache {
@@ -29,12 +31,15 @@ export interface ProviderCache {
   getOrLoad<Value>(request: CacheRequest<Value>): Promise<CacheEntry<Value>>;
   /** Returns the stored entry of any age, without loading. */
   getStored<Value>(lookup: CacheLookup<Value>): Promise<CacheEntry<Value> | null>;
-  /** Replaces the entry, for scheduled jobs. Rejects when it cannot be stored. */
+  /**
+   * Replaces the entry, for scheduled jobs. It is never deleted, because no request could load it again, so
+   * `key` must come from a bounded set. Rejects when it cannot be stored.
+   */
   setValue<Value>(key: string, value: Value): Promise<void>;
 }
 
 /** The storage that all instances share. */
 export interface CacheStore {
   readEntry(key: string): Promise<CacheEntry<unknown> | null>;
-  writeEntry(key: string, entry: CacheEntry<unknown>): Promise<void>;
+  writeEntry(key: string, entry: CacheEntry<unknown>, options?: { isPermanent: boolean }): Promise<void>;
 }

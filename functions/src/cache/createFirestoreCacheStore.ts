@@ -53,17 +53,17 @@ export function createFirestoreCacheStore(firestore: Firestore): CacheStore {
       return { value: JSON.parse(json.toString()) as unknown, fetchedAtMs: chunks[0].fetchedAtMs };
     },
 
-    async writeEntry(key, { value, fetchedAtMs }) {
+    async writeEntry(key, { value, fetchedAtMs }, options) {
       const bytes = await promisify(gzip)(JSON.stringify(value));
       const chunkCount = Math.ceil(bytes.length / MAX_CHUNK_BYTES);
       const previousChunkCount = getChunkCount(await getChunkReference(key, 0).get());
       // The TTL policies in firestore.indexes.json delete a document after this time.
-      const expiresAt = new Date(fetchedAtMs + RETENTION_MS);
+      const expiry = options?.isPermanent ? {} : { expiresAt: new Date(fetchedAtMs + RETENTION_MS) };
       // A batch is atomic and, unlike a transaction, takes no lock that two instances could contend for.
       const batch = firestore.batch();
       for (const index of range(chunkCount)) {
         const body = bytes.subarray(index * MAX_CHUNK_BYTES, (index + 1) * MAX_CHUNK_BYTES);
-        batch.set(getChunkReference(key, index), { fetchedAtMs, expiresAt, chunkCount, body });
+        batch.set(getChunkReference(key, index), { fetchedAtMs, ...expiry, chunkCount, body });
       }
       for (const index of range(chunkCount, previousChunkCount)) batch.delete(getChunkReference(key, index));
       await batch.commit();

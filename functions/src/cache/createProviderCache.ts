@@ -57,7 +57,8 @@ export function createProviderCache(store: CacheStore, getNowMs: () => number = 
   }
 
   function joinRefresh<Value>(request: CacheRequest<Value>): Promise<CacheEntry<Value>> {
-    return coalesceRefresh(request.key, () => refreshEntry(request)) as Promise<CacheEntry<Value>>;
+    const loadKey = `${request.priority ?? 0} ${request.key}`;
+    return coalesceRefresh(loadKey, () => refreshEntry(request)) as Promise<CacheEntry<Value>>;
   }
 
   return {
@@ -78,7 +79,7 @@ export function createProviderCache(store: CacheStore, getNowMs: () => number = 
 
     async setValue(key, value) {
       const entry = { value, fetchedAtMs: getNowMs() };
-      await store.writeEntry(key, entry);
+      await store.writeEntry(key, entry, { isPermanent: true });
       memory.set(key, entry);
     },
   };

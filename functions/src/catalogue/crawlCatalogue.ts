@@ -33,6 +33,7 @@ function logProgress(progress: CrawlProgress) {
 function isTransientError(error: unknown): error is ProviderError {
   if (!(error instanceof ProviderError) || (error.retryAfterSeconds ?? 0) > MAX_RETRY_AFTER_SECONDS)
     return false;
+  if (error.kind === 'cancelled') return false;
   return error.status === undefined || error.status === 429 || error.status >= 500;
 }
 

@@ -20,6 +20,8 @@ export interface CrawlCheckpoint {
   /** Call it after each page. Resolves with whether `pages` completed a segment, and so are all stored. */
   savePages: (pages: CatalogueTitlePage[]) => Promise<boolean>;
   clearPages: () => Promise<void>;
+  /** Resolves with whether the last crawl is unfinished, or had another server, page size or release. */
+  isCrawlRequired: () => Promise<boolean>;
 }
 
 /** Uses the store directly, because the pages would evict every other entry from the memory cache. */
@@ -51,5 +53,10 @@ export function createCrawlCheckpoint(store: CacheStore, config: FunctionsConfig
     },
 
     clearPages: () => writeValue(STATE_KEY, { source, segmentCount: 0 }),
+
+    async isCrawlRequired() {
+      const state = stateSchema.safeParse((await store.readEntry(STATE_KEY))?.value).data;
+      return state?.source !== source || state.segmentCount > 0;
+    },
   };
 }

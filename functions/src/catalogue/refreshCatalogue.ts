@@ -15,7 +15,7 @@ const MIN_TITLE_COUNT_RATIO = 0.9;
 export interface RefreshOptions extends CrawlOptions {
   nameSources?: NameSources;
   refreshIdTable?: () => Promise<IdTable>;
-  /** Nothing is fetched while the current version is younger than this. */
+  /** Nothing is fetched while the current version is younger than this, unless `checkpoint` requires a crawl. */
   minVersionAgeMs?: number;
 }
 
@@ -29,8 +29,8 @@ export async function refreshCatalogue(
   { nameSources = {}, refreshIdTable, minVersionAgeMs = -Infinity, ...crawlOptions }: RefreshOptions = {},
 ): Promise<void> {
   const manifest = await store.readManifest();
-  if (manifest && Date.now() - Date.parse(manifest.version) < minVersionAgeMs)
-    return logInfo('Catalogue is current');
+  const isRecent = manifest && Date.now() - Date.parse(manifest.version) < minVersionAgeMs;
+  if (isRecent && !(await crawlOptions.checkpoint?.isCrawlRequired())) return logInfo('Catalogue is current');
 
   // Before the crawl, so that the schedule gets new ids while the catalogue is unavailable.
   const idTable = (await refreshIdTable?.()) ?? getBundledIdTable();

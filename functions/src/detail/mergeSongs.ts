@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { partition, uniq } from 'es-toolkit';
 
 import type { ThemeSong } from '@mitacho/core/catalogue/animeDetail';
 import { normalizeText } from '@mitacho/core/search/normalizeText';
@@ -36,14 +36,24 @@ function pairSongs(catalogueSongs: SongNames[], calendarSongs: SongNames[]): Map
   return pairs;
 }
 
+/** The calendar's 主題歌 is parsed as an ending. It becomes an opening when the catalogue lists it only as one. */
+function classifyCalendarSongs(catalogue: SongSource | null, { songs }: SongSource): SongSource['songs'] {
+  if (!catalogue || songs.OP.length > 0) return songs;
+  const openingPairs = pairSongs(catalogue.songs.OP, songs.ED);
+  const endingPairs = pairSongs(catalogue.songs.ED, songs.ED);
+  const [openings, endings] = partition(songs.ED, (song) => openingPairs.has(song) && !endingPairs.has(song));
+  return { OP: openings, ED: endings };
+}
+
 /**
  * Takes the calendar's Japanese list of each kind, unless the catalogue's is longer or the calendar's is
  * shared. The lists are never concatenated: a romanised title cannot be recognised in its Japanese spelling.
  */
 export function mergeSongs(catalogue: SongSource | null, calendar: SongSource | null): TitleSong[] {
+  const calendarSongLists = calendar && classifyCalendarSongs(catalogue, calendar);
   return SONG_KINDS.flatMap((kind) => {
     const catalogueSongs = catalogue?.songs[kind] ?? [];
-    const calendarSongs = calendar?.songs[kind] ?? [];
+    const calendarSongs = calendarSongLists?.[kind] ?? [];
     const pairs = pairSongs(catalogueSongs, calendarSongs);
     const songs =
       calendar?.isShared || catalogueSongs.length > calendarSongs.length ? catalogueSongs : calendarSongs;

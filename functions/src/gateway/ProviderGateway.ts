@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { compact, mapValues } from 'es-toolkit';
 
 import type { FunctionsConfig, ProviderConfig, ProviderName } from '../config';
 import { createDirectTransport } from '../providers/createDirectTransport';
@@ -28,7 +28,10 @@ export function createLocalGateway({ providers }: FunctionsConfig): ProviderGate
   };
 }
 
-/** Returns a configuration whose adapters send through `gateway`, with `overrides` applied to each request. */
+/**
+ * Returns a configuration whose adapters send through `gateway`, with `overrides` applied to each request.
+ * Both `overrides.signal` and a request's own signal cancel it.
+ */
 export function connectProviders(
   config: FunctionsConfig,
   gateway: ProviderGateway,
@@ -36,7 +39,12 @@ export function connectProviders(
 ): FunctionsConfig {
   const connectProvider = (provider: ProviderConfig): ProviderConfig => ({
     ...provider,
-    transport: (request) => gateway.sendRequest(provider.name, { ...request, ...overrides }),
+    transport: (request) =>
+      gateway.sendRequest(provider.name, {
+        ...request,
+        ...overrides,
+        signal: AbortSignal.any(compact([request.signal, overrides?.signal])),
+      }),
   });
   const { catalogue, ...optionalProviders } = config.providers;
   return {

@@ -1,10 +1,10 @@
-import { once, partition } from 'es-toolkit';
+import { partition } from 'es-toolkit';
 
 import { DAY_MS, MINUTE_MS } from '@mitacho/core/duration';
 
 import { runPreloadPass } from './runPreloadPass';
 import type { CatalogueIndex } from '../catalogue/CatalogueIndex';
-import type { CatalogueProvider } from '../catalogue/CatalogueProvider';
+import { createBatchLoader, type FullTitleProvider } from '../catalogue/createBatchLoader';
 import { createSourceLoaders } from '../detail/createSourceLoaders';
 import { getAnimeDetail } from '../detail/getAnimeDetail';
 import { mergeSongs } from '../detail/mergeSongs';
@@ -19,7 +19,7 @@ const FINISHED_MATCH_MAX_AGE_MS = 30 * DAY_MS;
 const SOURCE_TIMEOUT_MS = 3 * MINUTE_MS;
 
 export interface PreloadContext extends PreviewContext {
-  catalogueProvider: Pick<CatalogueProvider, 'getFullTitle' | 'getFullTitles'>;
+  catalogueProvider: FullTitleProvider;
 }
 
 /** Lists the airing and upcoming titles, then the most popular ones, each group by popularity. */
@@ -34,16 +34,10 @@ export function listPreloadIds({ titles }: CatalogueIndex): number[] {
 
 /** Returns a context in which the first cache miss fetches the records of all `batchIds` in one request. */
 function createBatchContext(context: PreloadContext, batchIds: number[]): PreviewContext {
-  const { getFullTitle, getFullTitles } = context.catalogueProvider;
-  // A server without the batch parameter returns one record, and a deleted first title fails the request.
-  const loadBatch = once(() => getFullTitles(batchIds).catch(() => []));
   return {
     ...context,
     sourceTimeoutMs: SOURCE_TIMEOUT_MS,
-    catalogueProvider: {
-      getFullTitle: async (animeId) =>
-        (await loadBatch()).find(({ title }) => title.animeId === animeId) ?? getFullTitle(animeId),
-    },
+    catalogueProvider: { getFullTitle: createBatchLoader(context.catalogueProvider, batchIds) },
   };
 }
 

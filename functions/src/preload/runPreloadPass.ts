@@ -4,10 +4,9 @@ import { DAY_MS } from '@mitacho/core/duration';
 import { animeIdSchema } from '@mitacho/core/primitives';
 
 import type { ProviderCache } from '../cache/ProviderCache';
+import { FULL_TITLE_BATCH_SIZE } from '../catalogue/createBatchLoader';
 import { logInfo, logWarning } from '../logger';
 
-/** The number of full records that the catalogue returns for one request. */
-export const PRELOAD_BATCH_SIZE = 25;
 /** More consecutive failures than this mean an outage, which further requests would not help. */
 const MAX_CONSECUTIVE_FAILURE_COUNT = 5;
 
@@ -49,7 +48,7 @@ export async function runPreloadPass(
   const canContinue = () => !signal.aborted && consecutiveFailureCount <= MAX_CONSECUTIVE_FAILURE_COUNT;
 
   while (titleCount < pendingIds.length && canContinue()) {
-    const batchIds = pendingIds.slice(titleCount, titleCount + PRELOAD_BATCH_SIZE);
+    const batchIds = pendingIds.slice(titleCount, titleCount + FULL_TITLE_BATCH_SIZE);
     const loadTitle = pass.createTitleLoader(batchIds);
     for (const animeId of batchIds) {
       if (!canContinue()) break;

@@ -16,6 +16,11 @@ const MISS_MAX_AGE_MS = DAY_MS;
 
 const matchSchema = z.object({ previewUrl: httpUrlSchema, musicStoreUrl: httpUrlSchema }).nullable();
 
+export interface MatchSources {
+  cache: ProviderCache;
+  musicProvider: MusicProvider;
+}
+
 interface MatchOptions extends ProviderRequestOptions {
   /** Replaces the maximum age of both a match and a miss. */
   maxAgeMs?: number;
@@ -23,7 +28,7 @@ interface MatchOptions extends ProviderRequestOptions {
 
 /** Resolves with the cache entry of `song`, whose value is null when no track matches. */
 export function loadPreviewMatch(
-  { cache, musicProvider }: { cache: ProviderCache; musicProvider: MusicProvider },
+  { cache, musicProvider }: MatchSources,
   song: SongNames,
   { maxAgeMs, ...requestOptions }: MatchOptions,
 ) {
@@ -31,6 +36,7 @@ export function loadPreviewMatch(
     key: createHashedKey('preview', [song.titles, song.artists]),
     schema: matchSchema,
     maxAgeMs: maxAgeMs ?? ((value) => (value ? MATCH_MAX_AGE_MS : MISS_MAX_AGE_MS)),
+    priority: requestOptions.priority,
     loadValue: async () => {
       const track = await findTrack(musicProvider, song, requestOptions);
       return track && { previewUrl: track.previewUrl, musicStoreUrl: track.storeUrl };

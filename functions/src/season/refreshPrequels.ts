@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { chunk, sortBy } from 'es-toolkit';
 
 import { getSeasonIndex } from '@mitacho/core/catalogue/season';
 import { DAY_MS, MINUTE_MS } from '@mitacho/core/duration';
@@ -7,7 +7,12 @@ import { getJapanSeason } from './getJapanSeason';
 import { getPrequelTableLookup, getTitlesBySeasonIndex, type PrequelTable } from './seasonRecords';
 import type { ProviderCache } from '../cache/ProviderCache';
 import type { CatalogueIndex, GetCatalogueIndex } from '../catalogue/CatalogueIndex';
-import type { CatalogueProvider, CatalogueTitle } from '../catalogue/CatalogueProvider';
+import type { CatalogueTitle, FullCatalogueTitle } from '../catalogue/CatalogueProvider';
+import {
+  createBatchLoader,
+  FULL_TITLE_BATCH_SIZE,
+  type FullTitleProvider,
+} from '../catalogue/createBatchLoader';
 import { logWarning } from '../logger';
 import { isProviderError } from '../providers/ProviderError';
 
@@ -15,12 +20,11 @@ export const MAX_REQUEST_COUNT = 800;
 const MAX_DURATION_MS = 25 * MINUTE_MS;
 const MAX_CONSECUTIVE_FAILURE_COUNT = 5;
 const UNFINISHED_TITLE_MAX_AGE_MS = 7 * DAY_MS;
-/** Below the priority of every request that a viewer waits for. */
-const REQUEST_OPTIONS = { priority: -2, timeoutMs: 30_000, maxQueueWaitMs: 2 * MINUTE_MS };
+const REQUEST_OPTIONS = { timeoutMs: 30_000 };
 
 interface PrequelContext {
   cache: ProviderCache;
-  catalogueProvider: Pick<CatalogueProvider, 'getFullTitle'>;
+  catalogueProvider: FullTitleProvider;
   getCatalogueIndex: GetCatalogueIndex;
 }
 
@@ -38,9 +42,16 @@ function isDue({ animeId, airingStatus }: CatalogueTitle, table: PrequelTable): 
   return !row || (airingStatus !== 'finished' && Date.now() - row.checkedAtMs > UNFINISHED_TITLE_MAX_AGE_MS);
 }
 
-async function fetchPrequelIds({ catalogueProvider }: PrequelContext, animeId: number): Promise<number[]> {
+function listTitleLoaders(provider: FullTitleProvider, animeIds: number[]) {
+  return chunk(animeIds, FULL_TITLE_BATCH_SIZE).flatMap((batchIds) => {
+    const getFullTitle = createBatchLoader(provider, batchIds, REQUEST_OPTIONS);
+    return batchIds.map((animeId) => ({ animeId, loadTitle: () => getFullTitle(animeId) }));
+  });
+}
+
+async function fetchPrequelIds(loadTitle: () => Promise<FullCatalogueTitle>): Promise<number[]> {
   try {
-    const { relations } = await catalogueProvider.getFullTitle(animeId, REQUEST_OPTIONS);
+    const { relations } = await loadTitle();
     return relations
       .filter(({ relation }) => relation.toLowerCase() === 'prequel')
       .map(({ relatedId }) => relatedId);
@@ -51,7 +62,7 @@ async function fetchPrequelIds({ catalogueProvider }: PrequelContext, animeId: n
 }
 
 /**
- * The catalogue's list omits relations, so each title costs one request. A run has a fixed budget, and
+ * The catalogue's list omits relations, so each title needs its full record. A run has a fixed budget, and
  * the next run continues with the titles that are still missing.
  */
 export async function refreshPrequels(context: PrequelContext, maxSeasonCount = Infinity): Promise<void> {
@@ -59,20 +70,28 @@ export async function refreshPrequels(context: PrequelContext, maxSeasonCount = 
   const seasons = listSeasonsByPriority(await context.getCatalogueIndex(), Date.now());
   let requestCount = 0;
   let consecutiveFailureCount = 0;
+  function countRequest<Value>(request: Promise<Value>) {
+    requestCount += 1;
+    return request;
+  }
+  const provider: FullTitleProvider = {
+    getFullTitle: (...args) => countRequest(context.catalogueProvider.getFullTitle(...args)),
+    getFullTitles: (...args) => countRequest(context.catalogueProvider.getFullTitles(...args)),
+  };
   const hasBudget = () => requestCount < MAX_REQUEST_COUNT && Date.now() < deadlineMs;
 
   for (const { seasonIndex, titles } of seasons.slice(0, maxSeasonCount)) {
     if (!hasBudget()) return;
     const lookup = getPrequelTableLookup(seasonIndex);
     const storedTable = (await context.cache.getStored(lookup))?.value ?? {};
+    const dueIds = titles.filter((title) => isDue(title, storedTable)).map(({ animeId }) => animeId);
     const fetchedRows: PrequelTable = {};
     try {
-      for (const { animeId } of titles.filter((title) => isDue(title, storedTable))) {
+      for (const { animeId, loadTitle } of listTitleLoaders(provider, dueIds)) {
         if (!hasBudget()) break;
-        requestCount += 1;
         try {
           fetchedRows[animeId] = {
-            prequelIds: await fetchPrequelIds(context, animeId),
+            prequelIds: await fetchPrequelIds(loadTitle),
             checkedAtMs: Date.now(),
           };
           consecutiveFailureCount = 0;

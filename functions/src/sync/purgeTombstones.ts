@@ -9,13 +9,17 @@ import { convertToCursor, ENTRIES_COLLECTION, TOMBSTONE_RETENTION_MS } from '@mi
 import { processPages, updateUnchangedDocuments } from './bulkOperations';
 import { getLibraries } from './SyncContext';
 
-/** Selects the tombstones that are expired (`<=`) or retained (`>`) at `nowMs`. */
+/**
+ * Selects the tombstones that are expired (`<=`) or retained (`>`) at `nowMs`. It omits `encryptedFields`,
+ * with which one page could exceed the job's memory.
+ */
 function queryTombstones(firestore: Firestore, operator: '<=' | '>', nowMs: number) {
   return firestore
     .collectionGroup(ENTRIES_COLLECTION)
     .where('deleted', '==', true)
     .where('serverUpdatedAt', operator, Timestamp.fromMillis(nowMs - TOMBSTONE_RETENTION_MS))
-    .orderBy('serverUpdatedAt');
+    .orderBy('serverUpdatedAt')
+    .select('serverUpdatedAt', ...PLAIN_FIELD_NAMES);
 }
 
 /**
@@ -30,7 +34,9 @@ export function purgeLibraryTombstones(
   const libraryReference = getLibraries(firestore).doc(uid);
   return firestore.runTransaction(async (transaction) => {
     const library = (await transaction.get(libraryReference)).data();
-    const currentSnapshots = await transaction.getAll(...snapshots.map(({ ref }) => ref));
+    const currentSnapshots = await transaction.getAll(...snapshots.map(({ ref }) => ref), {
+      fieldMask: ['deleted'],
+    });
     const tombstones = snapshots.filter(({ updateTime }, index) =>
       currentSnapshots[index]?.updateTime?.isEqual(updateTime),
     );

@@ -45,7 +45,7 @@ function createCrawlFixture() {
     const manifest = await store.readManifest();
     return manifest && (await store.readDataset(manifest, 'titles')).map(({ animeId }) => animeId);
   }
-  return { server, runJob, readStoredIds };
+  return { server, cacheStore, runJob, readStoredIds };
 }
 
 beforeEach(() => jest.useFakeTimers({ now: 0 }));
@@ -65,6 +65,20 @@ it('finishes a long crawl in the second run, without skipping a title that a del
   expect(await runJob()).toBeUndefined();
   jest.setSystemTime(DAY_MS);
   expect(await runJob()).toBe(1);
+});
+
+it('replaces a recent index that release 1.0 or another server produced', async () => {
+  const { cacheStore, runJob } = createCrawlFixture();
+  const runTwoJobs = async (environment?: Environment) => [
+    await runJob(environment),
+    await runJob(environment),
+  ];
+  await runTwoJobs();
+  // Release 1.0 stored no checkpoint.
+  cacheStore.documents.clear();
+  expect(await runTwoJobs()).toEqual([1, 740]);
+  expect(await runJob()).toBeUndefined();
+  expect(await runTwoJobs({ CATALOGUE_BASE_URL: 'https://other.example' })).toEqual([1, 740]);
 });
 
 it.each([

@@ -51,6 +51,15 @@ describe('mergeSongs', () => {
     expect(listTitles([['Sora'], ['ＵＭＩ']], ['umi'])).toEqual([['Sora'], ['umi', 'ＵＭＩ']]);
   });
 
+  it("lists the calendar's 主題歌 once when it is the opening, and keeps the catalogue's ending", () => {
+    const buildSongs = (title: string): SongNames[] => [{ titles: [title], artists: [] }];
+    const catalogue = { songs: { OP: buildSongs('空'), ED: buildSongs('海') } };
+    expect(mergeSongs(catalogue, { songs: { OP: [], ED: buildSongs('空') } })).toMatchObject([
+      { kind: 'OP', titles: ['空'] },
+      { kind: 'ED', titles: ['海'] },
+    ]);
+  });
+
   it('leaves out the songs of other titles that share the calendar record', () => {
     expect(listTitles([['海', 'Umi']], ['空', '海'], true)).toEqual([['海', 'Umi']]);
   });

@@ -3,7 +3,7 @@ import express from 'express';
 
 import { createGatewayApp } from '../../../../functions/src/gateway/createGatewayApp';
 import { createRemoteGateway } from '../../../../functions/src/gateway/createRemoteGateway';
-import { createLocalGateway } from '../../../../functions/src/gateway/ProviderGateway';
+import { connectProviders, createLocalGateway } from '../../../../functions/src/gateway/ProviderGateway';
 import { buildFunctionsConfig } from '../../../fakes/backendBuilders';
 import { type HttpServer, startHttpServer } from '../../../fakes/startHttpServer';
 
@@ -75,6 +75,17 @@ it("applies one instance's block to the others, and reports it", async () => {
     ).rejects.toMatchObject({ kind: 'rate-limited' });
   expect(providerRequests).toHaveLength(1);
   expect(await connectInstance().getHealth()).toMatchObject({ catalogue: { state: 'paused', status: 403 } });
+});
+
+it.each([
+  ['job', AbortSignal.abort(), new AbortController().signal],
+  ['request', new AbortController().signal, AbortSignal.abort()],
+])('sends nothing once the signal of the %s has aborted', async (_owner, jobSignal, requestSignal) => {
+  const { providers } = connectProviders(buildFunctionsConfig(), connectInstance(), { signal: jobSignal });
+  await expect(providers.catalogue.transport?.({ path: '/', signal: requestSignal })).rejects.toMatchObject({
+    kind: 'cancelled',
+  });
+  expect(providerRequests).toEqual([]);
 });
 
 it('refuses a path without a leading slash', async () => {

@@ -1,9 +1,10 @@
-import { range } from 'es-toolkit';
+import { delay, range } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 
 import { themeSongSchema } from '@mitacho/core/catalogue/animeDetail';
 import { DAY_MS } from '@mitacho/core/duration';
 
+import { PREFETCH_OPTIONS } from '../../../../functions/src/providers/ProviderTransport';
 import { startDetailBackend } from '../detail/startDetailBackend';
 import { ANIME_ID, FULL_RECORD, TRACK_ROW } from '../providers/providerBodies';
 
@@ -57,7 +58,7 @@ it.each([
   [500, 502],
 ])("reports the store's status %i as %i, and never as a miss", async (providerStatus, status) => {
   const backend = await startPreviewBackend();
-  backend.setFailingResources(['search'], providerStatus);
+  backend.responders.search = (response) => response.set('Retry-After', '600').sendStatus(providerStatus);
   expect((await backend.sendRequest('/preview', OPENING)).status).toBe(status);
   expect(backend.countCachedPreviews()).toBe(0);
 });
@@ -116,6 +117,24 @@ it('refuses a prefetch once the spare quota is used, and still looks up a tapped
   for (const request of [{ ...OPENING, isPrefetch: true }, { ...ending, isPrefetch: true }, ending])
     statuses.push((await backend.sendRequest('/preview', request)).status);
   expect(statuses).toEqual([200, 429, 200]);
+});
+
+it('looks up a tapped song while its own prefetch waits for spare quota', async () => {
+  const backend = await startDetailBackend({ environment: { MUSIC_REQUESTS_PER_MINUTE: '2' } });
+  const ending = { ...OPENING, kind: 'ED', song: 'Good Night' };
+  await backend.sendRequest('/preview', { ...OPENING, isPrefetch: true });
+  const prefetch = backend.sendRequest('/preview', { ...ending, isPrefetch: true });
+  await delay(PREFETCH_OPTIONS.maxQueueWaitMs / 4);
+  expect((await backend.sendRequest('/preview', ending)).status).toBe(200);
+  await prefetch;
+});
+
+it("refuses a tapped song only when the store's short pause has ended, so the next attempt succeeds", async () => {
+  const backend = await startPreviewBackend();
+  backend.responders.search = (response) => response.set('Retry-After', '1').sendStatus(403);
+  expect((await backend.sendRequest('/preview', OPENING)).status).toBe(429);
+  delete backend.responders.search;
+  expect((await backend.getPreview()).previewUrl).toBe(TRACK_ROW.previewUrl);
 });
 
 it('answers 404 for an unknown id without a provider call', async () => {

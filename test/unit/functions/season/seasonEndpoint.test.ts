@@ -34,10 +34,12 @@ function buildFullTitle(animeId: number) {
 function createSeasonBackend(titles: CatalogueTitle[]) {
   const index = createCatalogueIndex(titles);
   const getFullTitle = jest.fn((animeId: number) => Promise.resolve(buildFullTitle(animeId)));
+  // Like Jikan, it returns only the first record.
+  const getFullTitles = jest.fn(async ([firstId]: number[]) => [await getFullTitle(firstId!)]);
   const context = {
     config: buildFunctionsConfig(),
     cache: createProviderCache(createMemoryCacheStore()),
-    catalogueProvider: { getFullTitle },
+    catalogueProvider: { getFullTitle, getFullTitles },
     getCatalogueIndex: () => Promise.resolve(index),
   };
   async function requestSeason(path = '2023/fall') {
@@ -47,7 +49,7 @@ function createSeasonBackend(titles: CatalogueTitle[]) {
     await server.close();
     return { status: response.status, results };
   }
-  return { getFullTitle, requestSeason, runJob: () => refreshPrequels(context) };
+  return { getFullTitle, getFullTitles, requestSeason, runJob: () => refreshPrequels(context) };
 }
 
 it('serves every title of a season with its prequels, without calling a provider', async () => {
@@ -63,6 +65,16 @@ it('serves every title of a season with its prequels, without calling a provider
     range(1, 258).map((animeId) => [animeId, [animeId + 10_000]]),
   );
   expect(getFullTitle).not.toHaveBeenCalled();
+});
+
+it('requests 25 titles at a time from a catalogue with batch support', async () => {
+  const { getFullTitle, getFullTitles, requestSeason, runJob } = createSeasonBackend(buildFallTitles(1_000));
+  getFullTitles.mockImplementation((animeIds) => Promise.resolve(animeIds.map(buildFullTitle)));
+  await runJob();
+  expect([getFullTitles.mock.calls.length, getFullTitle.mock.calls.length]).toEqual([40, 0]);
+  expect((await requestSeason()).results?.flatMap(({ prequelIds }) => prequelIds)).toEqual(
+    range(10_001, 11_001),
+  );
 });
 
 it.each(['2023/autumn', '23/fall', '2023.0/fall'])('refuses /season/%s', async (path) => {
