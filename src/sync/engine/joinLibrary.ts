@@ -4,7 +4,7 @@ import { entriesReconciled } from '@/store/library/entriesSlice';
 import { restoreEntries } from '@/store/library/restoreEntries';
 import type { AppThunk, RootState } from '@/store/storeTypes';
 import { type ConfirmedVersion, versionsConfirmed } from '@/store/sync/syncProgressSlice';
-import { normalizeEntry } from '@mitacho/core/library/fieldGroups';
+import { assembleEntry, getEditTime, normalizeEntry, readGroup } from '@mitacho/core/library/fieldGroups';
 import { hasJoinConflict, joinEntries, type JoinSide } from '@mitacho/core/library/joinEntries';
 import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 import { supersedeCloudVersion } from '@mitacho/core/library/restoreVersion';
@@ -24,7 +24,13 @@ function joinVersions(phoneEntry: LibraryEntry, cloudEntry: LibraryEntry, side: 
     cloudEntry.deleted || side === 'phone'
       ? joinEntries(phoneEntry, normalizeEntry(cloudEntry))
       : joinEntries(cloudEntry, phoneEntry);
-  return supersedeCloudVersion(joinedEntry, cloudEntry) ?? joinedEntry;
+  const entry = supersedeCloudVersion(joinedEntry, cloudEntry) ?? joinedEntry;
+  // Unlike an undo, a choice does not revert the cloud's edit, so older edits stay replaced.
+  return assembleEntry(entry, (group) => {
+    const version = readGroup(entry, group);
+    const isChosen = version.editTime > getEditTime(cloudEntry, group);
+    return isChosen ? { ...version, originalEditTime: version.editTime } : version;
+  });
 }
 
 /**

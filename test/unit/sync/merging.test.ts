@@ -2,6 +2,7 @@ import { migrateSyncProgress } from '@/storage/migrations/migrateSyncProgress';
 import { importEntries, undoImport } from '@/store/backup/importEntries';
 import { slicesReplaced } from '@/store/rootReducer';
 import { selectPendingChanges, selectPendingCount } from '@/store/sync/syncSelectors';
+import { joinChoicesMade } from '@/store/sync/syncStatusSlice';
 import { joinWithCode, pauseSync, resumeSync } from '@/sync/engine/syncAccount';
 import { SyncError } from '@/sync/SyncClient';
 import { MINUTE_MS } from '@mitacho/core/duration';
@@ -278,4 +279,19 @@ it('undoes on both phones a Replace that removed an old title, after it was sent
   await advanceTime();
   for (const phone of [phoneA, phoneB])
     expect(phone.getEntries()).toMatchObject([{ animeId: 1, ...content }]);
+});
+
+it('keeps the version chosen in joining against an offline edit that the cloud version had replaced', async () => {
+  const { server, phoneA, phoneB } = await startLinkedPhones([WATCHING_ENTRY]);
+  phoneB.setOnline(false);
+  phoneB.setStatus(1, 'want');
+  await advanceTime();
+  phoneA.setStatus(1, 'completed');
+  await advanceTime();
+  const phoneC = await startPhone(server, [buildEntry(1, { status: 'favourite' })]);
+  await phoneC.dispatch(joinWithCode(await phoneA.getCode()));
+  await advanceTime();
+  phoneC.dispatch(joinChoicesMade({ 1: 'phone' }));
+  await reconnectPhone(phoneB);
+  for (const phone of [phoneA, phoneB, phoneC]) expect(phone.getLibrary()).toEqual({ 1: 'favourite' });
 });
