@@ -9,9 +9,10 @@ const MAX_FILE_BYTE_COUNT = 10_000_000;
 
 /** Writes the service worker that keeps every file of the web export in `outputDirectory` for offline use. */
 export async function addServiceWorker(outputDirectory: string): Promise<void> {
-  // During a deployment, a host can answer a script's path with index.html, which must not be cached.
+  // During a deployment, a host can answer with the previous index.html, or with index.html for a script or a
+  // font. The cache would keep that response until the next release. Some hosts recompress images.
   function addIntegrity<Entry extends ManifestEntry>(entry: Entry): Entry {
-    if (!entry.url.endsWith('.js')) return entry;
+    if (entry.url.endsWith('.png')) return entry;
     const digest = createHash('sha256')
       .update(readFileSync(join(outputDirectory, entry.url)))
       .digest('base64');

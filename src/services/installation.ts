@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 
 /** How the app itself is kept on the device. A phone's system does this, so only the web has work to do. */
 export interface InstallationService {
-  /** Resolves to true when the browser has not agreed to keep the stored data. */
+  /** Asks the browser to keep the stored data, and resolves to true when it refuses. */
   isStorageEvictable: () => Promise<boolean>;
   /** Removes the service worker and every cache. The next visit installs them again. */
   removeOfflineFiles: () => Promise<void>;
@@ -27,7 +27,8 @@ export function registerServiceWorker(): void {
 }
 
 export const deviceInstallation: InstallationService = {
-  isStorageEvictable: async () => Platform.OS === 'web' && !(await navigator.storage?.persisted()),
+  // `persisted()` would repeat an earlier refusal, although installing the app changes the browser's answer.
+  isStorageEvictable: async () => Platform.OS === 'web' && !(await navigator.storage?.persist()),
   async removeOfflineFiles() {
     const serviceWorkers = getServiceWorkers();
     if (!serviceWorkers) return;

@@ -48,6 +48,8 @@ test('after one visit, the app starts offline on every screen and keeps an edit'
     await page.goto(path);
     await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
   }
+  await page.goto('/anime/52991');
+  await expect(page.getByRole('heading', { name: '葬送のフリーレン' }).first()).toBeVisible();
   await page.goto('/');
   await expect(row).toContainText(/4 ?\//);
 });
@@ -62,7 +64,7 @@ test('the browser can install the app', async ({ page, context }) => {
   expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
 });
 
-test('an update leaves open tabs alone, and applies once they are closed', async ({
+test('an update installs only whole, leaves open tabs alone, and applies once they are closed', async ({
   page,
   context,
   consoleErrors,
@@ -82,11 +84,23 @@ test('an update leaves open tabs alone, and applies once they are closed', async
   await page.getByTestId('search-input').fill('typed text');
 
   const pagePath = join(outputDirectory, 'index.html');
-  await writeFile(
-    pagePath,
-    (await readFile(pagePath, 'utf8')).replace('<body>', '<body data-release="next">'),
-  );
+  const previousHtml = await readFile(pagePath, 'utf8');
+  const nextHtml = previousHtml.replace('<body>', '<body data-release="next">');
+  await writeFile(pagePath, nextHtml);
   await addServiceWorker(outputDirectory);
+
+  // The host serves the new worker while it still serves the previous page.
+  await writeFile(pagePath, previousHtml);
+  const workerState = await page.evaluate(async () => {
+    const registration = await navigator.serviceWorker.ready;
+    await registration.update();
+    const worker = registration.installing;
+    await new Promise((resolve) => worker?.addEventListener('statechange', resolve));
+    return worker?.state;
+  });
+  expect(workerState).toBe('redundant');
+
+  await writeFile(pagePath, nextHtml);
   await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
   await expect
     .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
@@ -120,7 +134,7 @@ for (const isPersisted of [false, true])
     page,
   }) => {
     await page.addInitScript((result) => {
-      navigator.storage.persisted = () => Promise.resolve(result);
+      navigator.storage.persist = () => Promise.resolve(result);
     }, isPersisted);
     await seedLibrary(page, { entries });
     await page.goto('/settings');

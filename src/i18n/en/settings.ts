@@ -3,7 +3,7 @@ export const settings = {
   eviction: {
     title: 'This browser may delete your library',
     message:
-      'It has not agreed to keep Mitacho’s data when space runs low or you stay away. Add Mitacho to your home screen, and keep a backup or use cloud sync.',
+      'It has not agreed to keep Mitacho’s data when space runs low or you stay away. Keep a backup or use cloud sync, then add Mitacho to your home screen. If it opens empty there, use the backup or sync code.',
   },
   language: {
     title: 'Language',

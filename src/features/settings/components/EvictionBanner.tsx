@@ -6,7 +6,7 @@ import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectEntries } from '@/store/library/librarySelectors';
 
-/** The storage adapter asks for persistence with the first entry, so an empty library has no answer yet. */
+/** Firefox shows a permission prompt, so persistence is not requested for an empty library. */
 export function EvictionBanner() {
   const { t } = useTranslation();
   const { installation } = useServices();
