@@ -5,6 +5,7 @@ import { foldWidthAndCase } from '@mitacho/core/search/normalizeText';
 
 import type { CatalogueIndex } from './CatalogueIndex';
 import type { CatalogueTitle, TitleNames } from './CatalogueProvider';
+import { deriveSynonymReading } from './deriveSynonymReading';
 import { getBundledIdTable, type IdTable } from '../idMapping/bundledIdTable';
 import { logWarning } from '../logger';
 import type { NamedCommunityWork } from '../providers/CommunityProvider';
@@ -100,7 +101,7 @@ export async function addJapaneseNames(
     const calendar = calendarNames?.get(getCalendarId(title)) ?? getPreviousData(title)?.calendar;
     return addSearchKey({
       ...title,
-      titleReading: calendar?.reading,
+      titleReading: calendar?.reading ?? deriveSynonymReading(title),
       studios: title.studios.map((studio) => {
         const nameJa = studioNames.get(studio.id);
         return nameJa && nameJa !== studio.name ? { ...studio, nameJa } : studio;

@@ -1,5 +1,6 @@
 import { MAX_SEARCH_RESULT_COUNT } from '@mitacho/core/catalogue/catalogueApi';
 import { foldWidthAndCase, normalizeText } from '@mitacho/core/search/normalizeText';
+import { createConsonantText, romanizeWords } from '@mitacho/core/search/phoneticText';
 import { EXACT_SCORE } from '@mitacho/core/search/rules/MatchRule';
 import { getMainNames, listPunctuation } from '@mitacho/core/search/searchKey';
 
@@ -7,6 +8,8 @@ import type { CatalogueTitle } from '../catalogue/CatalogueProvider';
 
 /** Added for each factor of ten in members, so that a series precedes a special that matches slightly better. */
 const POPULARITY_WEIGHT = 0.09;
+/** Two titles of similar popularity that share a name are usually unrelated. */
+const MIN_SERIES_MEMBER_RATIO = 30;
 const BONUSES = { verbatim: 3, samePunctuation: 2, exact: 1 };
 
 /** An exact title comes first. Punctuation separates けいおん! from its sequel けいおん!!. */
@@ -23,15 +26,36 @@ function createExactTitleScorer(keyword: string): (title: CatalogueTitle) => num
   }
   // The reading of ONE PIECE is as exact as the name of a special that is written ワンピース.
   // A sequel that extends the keyword only shares the reading of its series.
-  const isReading = ({ titleJa, titleReading, searchData }: CatalogueTitle) =>
+  const isReading = ({ titleJa, searchData }: CatalogueTitle) =>
     !punctuation &&
-    [titleReading, searchData?.community?.reading].some(
+    [searchData?.calendar?.reading, searchData?.community?.reading].some(
       (reading) => reading && normalizeText(reading) === normalizedKeyword,
     ) &&
     !normalizeText(titleJa ?? '')
       .slice(0, -1)
       .startsWith(normalizedKeyword);
   return (title) => (isReading(title) ? BONUSES.verbatim : Math.max(...getMainNames(title).map(scoreName)));
+}
+
+/**
+ * Moves a series with a Latin name, such as ONE PIECE, before a far less popular title that is named with its
+ * kana spelling. That title's romanization, "One Piece Recap", confirms what the kana stand for.
+ */
+function promoteTranscribedSeries(rankedTitles: CatalogueTitle[], keyword: string): CatalogueTitle[] {
+  const [firstTitle] = rankedTitles;
+  if (!firstTitle || !/^[ぁ-ー\s]+$/.test(foldWidthAndCase(keyword))) return rankedTitles;
+  const consonants = createConsonantText(romanizeWords(keyword));
+  const firstRomaji = normalizeText(firstTitle.titleRomaji);
+  const series = rankedTitles
+    .slice(0, MAX_SEARCH_RESULT_COUNT)
+    .find(
+      ({ titleJa, memberCount }) =>
+        memberCount > MIN_SERIES_MEMBER_RATIO * firstTitle.memberCount &&
+        titleJa &&
+        firstRomaji.startsWith(normalizeText(titleJa)) &&
+        createConsonantText(romanizeWords(titleJa)) === consonants,
+    );
+  return series ? [series, ...rankedTitles.filter((title) => title !== series)] : rankedTitles;
 }
 
 /**
@@ -56,8 +80,6 @@ export function rankMatches(
     if (relevance >= minimumRelevance) matches.push({ title, relevance });
     else otherTitles.push(title);
   });
-  return matches
-    .sort((left, right) => right.relevance - left.relevance)
-    .map(({ title }) => title)
-    .concat(otherTitles);
+  const rankedTitles = matches.sort((left, right) => right.relevance - left.relevance).map(({ title }) => title);
+  return promoteTranscribedSeries(rankedTitles, keyword).concat(otherTitles);
 }

@@ -130,6 +130,7 @@ export const library: Translation<typeof english> = {
     },
   },
   noMatches: {
+    indexingMessage: '読みや略称での検索を準備しています。まもなく結果が更新されます。',
     title: '該当する作品がありません',
     message: '上の数字は、ステータスごとの該当数です。',
     action: '検索と絞り込みを解除',

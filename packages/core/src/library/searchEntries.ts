@@ -1,13 +1,16 @@
 import { uniq } from 'es-toolkit/array/uniq';
 
 import type { LibraryEntry } from './libraryEntry';
-import type { AnimeCache, MetadataByAnimeId } from '../catalogue/anime';
+import type { MetadataByAnimeId } from '../catalogue/anime';
 import { createScannedCorpus, findClosestMatches, findDirectMatches } from '../search/findMatches';
 import { foldWidthAndCase, normalizeText } from '../search/normalizeText';
-import { getSearchKey } from '../search/titleKeys';
+import { getMainNames } from '../search/searchKey';
+import { getSearchKey, hasCurrentKeys } from '../search/titleKeys';
 
 /** A private-use character survives normalization, so no match spans two fields. */
 const FIELD_SEPARATOR = '\ue000';
+/** A key takes 0.3 ms to compute without a JIT compiler, and a keystroke has 100 ms. */
+const MAX_COMPUTED_KEY_COUNT = 200;
 
 const searchTexts = new WeakMap<LibraryEntry, string>();
 
@@ -26,10 +29,21 @@ function getEntrySearchText(entry: LibraryEntry): string {
   return searchText;
 }
 
-/** Caches the texts of a title that are not stored, which would otherwise delay the first keystroke. */
-export function indexEntry(entry: LibraryEntry, anime: AnimeCache | undefined): void {
+/** Caches the normalized note and tags, which would otherwise delay the first keystroke. */
+export function indexEntry(entry: LibraryEntry): void {
   getEntrySearchText(entry);
-  if (anime) getSearchKey(anime);
+}
+
+/**
+ * True after a large import or an upgrade, until the background task has stored the keys. Meanwhile a title
+ * without a key matches only as it is written.
+ */
+export function isAwaitingSearchKeys(entries: readonly LibraryEntry[], metadata: MetadataByAnimeId): boolean {
+  const entriesWithoutKeys = entries.filter(({ animeId }) => {
+    const anime = metadata[animeId];
+    return anime && !hasCurrentKeys(anime);
+  });
+  return entriesWithoutKeys.length > MAX_COMPUTED_KEY_COUNT;
 }
 
 /**
@@ -47,10 +61,15 @@ export function searchEntries(
   const allWords = uniq(foldWidthAndCase(keyword).split(/\s+/).filter(Boolean));
   if (allWords.length === 0) return entries;
   const textWords = allWords.filter((word) => normalizeText(word) !== '');
+  const canComputeKeys = !isAwaitingSearchKeys(entries, metadata);
+  function joinNames({ animeId }: LibraryEntry): string {
+    const anime = metadata[animeId];
+    return anime ? getMainNames(anime).join(FIELD_SEPARATOR) : formatUnknownTitle(animeId);
+  }
   const corpus = createScannedCorpus(
     entries.map(({ animeId }) => {
       const anime = metadata[animeId];
-      return anime ? getSearchKey(anime) : '';
+      return anime && (canComputeKeys || hasCurrentKeys(anime)) ? getSearchKey(anime) : '';
     }),
   );
 
@@ -66,7 +85,7 @@ export function searchEntries(
           (normalizedWord
             ? getEntrySearchText(entry).includes(normalizedWord)
             : foldWidthAndCase(joinEntryTexts(entry)).includes(word)) ||
-          (corpus.keys[index] === '' && foldWidthAndCase(formatUnknownTitle(entry.animeId)).includes(word))),
+          (corpus.keys[index] === '' && foldWidthAndCase(joinNames(entry)).includes(word))),
     );
     if (!isMatchByIndex.includes(true)) {
       const scores = findClosestMatches(corpus, keyword);

@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit/array/compact';
 
-import { foldWidthAndCase } from './normalizeText';
+import { foldWidthAndCase, hasJapaneseScript } from './normalizeText';
 import { createPhoneticText, romanizeWords } from './phoneticText';
 import { createAbbreviationRule, createInitialsRule } from './rules/createAbbreviationRule';
 import { createLiteralRule } from './rules/createLiteralRule';
@@ -91,7 +91,7 @@ function matchKeyword(
   if (!needsApproximateMatches(scores.size)) return scores;
   const approximateRules = [
     createOverlapRule(words),
-    createAbbreviationRule(seriesWords),
+    createAbbreviationRule(seriesWords, !hasJapaneseScript(keyword)),
     hasKana ? createLoanwordRule(seriesWords) : createInitialsRule(seriesWords),
     seriesWords === words ? undefined : createReadingRule(seriesWords),
     bestScore < EXACT_SCORE ? createTypoRule(keyword) : undefined,

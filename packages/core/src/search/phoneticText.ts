@@ -6,6 +6,8 @@ import { normalizeText } from './normalizeText';
 const MORA = /[ァ-ヶ][ァィゥェォャュョ]?/g;
 /** A change of script starts a word, since Japanese is written without spaces. */
 const WORD = /[a-z]+|\d+|[ァ-ヶー]+|[ぁ-ゖー]+|\p{L}/gu;
+/** Letters that romaji never has. Random letters would otherwise be read as syllables, and match some title. */
+export const NON_ROMAJI_PATTERN = /[b-df-hj-mp-tv-z]{2}[b-dfgj-np-rtvwxz]|[qx]/;
 
 const NUMBER_WORDS = [
   ['一', 'first'],

@@ -16,14 +16,19 @@ export function createNameSortKey(name: string): string {
   return collateText(normalizeText(name));
 }
 
+/** Converts each word to hiragana. A foreign word keeps the letters that form no syllable. */
+export function readRomajiWords(name: string): string[] {
+  return name
+    .split(/[\s-]+/)
+    .map((word) => toHiragana(normalizeText(word)))
+    .filter(Boolean);
+}
+
 /** Returns undefined when `titleRomaji` is not a reading of `collatedTitle`, as "Fullmetal Alchemist" is not. */
 function deriveReading(collatedTitle: string, titleRomaji: string): string | undefined {
   const kanjiIndex = collatedTitle.split('').findIndex((character) => isKanji(character));
   if (kanjiIndex < 0) return undefined;
-  const words = titleRomaji
-    .split(/[\s-]+/)
-    .map((word) => toHiragana(normalizeText(word)))
-    .filter(Boolean);
+  const words = readRomajiWords(titleRomaji);
   const reading = collateText(words.join(''));
   return isKana(words[0]) && reading.startsWith(collatedTitle.slice(0, kanjiIndex)) ? reading : undefined;
 }

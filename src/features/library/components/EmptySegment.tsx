@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { STATUS_ICON_NAMES } from '@/components/anime/StatusIcon';
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectEntries } from '@/store/library/librarySelectors';
+import { selectMetadataByAnimeId } from '@/store/metadata/metadataSelectors';
 import type { LibraryStatus } from '@mitacho/core/library/libraryEntry';
+import { isAwaitingSearchKeys } from '@mitacho/core/library/searchEntries';
 
 export function EmptySegment({ status }: { status: LibraryStatus }) {
   const { t } = useTranslation();
@@ -22,11 +26,12 @@ export function EmptySegment({ status }: { status: LibraryStatus }) {
 
 export function NoMatches({ onClearQuery }: { onClearQuery: () => void }) {
   const { t } = useTranslation();
+  const isIndexing = isAwaitingSearchKeys(useAppSelector(selectEntries), useAppSelector(selectMetadataByAnimeId));
   return (
     <EmptyState
       icon="search-outline"
       title={t('library.noMatches.title')}
-      message={t('library.noMatches.message')}
+      message={t(isIndexing ? 'library.noMatches.indexingMessage' : 'library.noMatches.message')}
     >
       <Button variant="secondary" label={t('library.noMatches.action')} onPress={onClearQuery} />
     </EmptyState>

@@ -14,23 +14,22 @@ export type MatchingIds = ReadonlySet<number> | null;
 
 export function useLibraryQuery(context: LibraryContext) {
   const { t } = useTranslation();
-  const { metadata } = context;
   const entries = useAppSelector(selectEntries);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [keyword, setKeyword] = useState('');
   const [filter, setFilter] = useState(EMPTY_FILTER);
 
-  // Normalizing every title and note takes too long for one keystroke, so it starts when the field opens.
+  // Normalizing every note takes too long for one keystroke, so it starts when the field opens.
   useEffect(() => {
     if (!isSearchOpen) return;
     const remainingEntries = [...entries];
     let timer = setTimeout(function indexBatch() {
       for (const entry of remainingEntries.splice(-INDEX_BATCH_SIZE))
-        indexEntry(entry, metadata[entry.animeId]);
+        indexEntry(entry);
       if (remainingEntries.length > 0) timer = setTimeout(indexBatch, 0);
     }, 0);
     return () => clearTimeout(timer);
-  }, [entries, isSearchOpen, metadata]);
+  }, [entries, isSearchOpen]);
 
   const matchingIds = useMemo((): MatchingIds => {
     if (keyword.trim() === '' && countActiveFilters(filter) === 0) return null;

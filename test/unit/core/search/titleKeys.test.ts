@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { keyBy, pick } from 'es-toolkit';
+import { keyBy, pick, range } from 'es-toolkit';
 
 import { createAppStore } from '@/store/createAppStore';
 import { metadataEvicted, metadataReceived } from '@/store/metadata/metadataSlice';
@@ -64,6 +64,14 @@ it('lists no approximate match beside a direct one', () => {
   ].map(buildTitle);
   expect(searchTitles(animeList, 'monste')).toEqual(['A']);
   expect(searchTitles(animeList.slice(1), 'monste')).toEqual(['B']);
+});
+
+it('matches names only as written until the keys of a large library are stored', () => {
+  const animeList = [...SORTED_TITLES, ...range(100, 400).map((index) => buildTitle(['星', 'Hoshi'], index))];
+  expect(searchTitles(animeList, '君の名 ＫＩＭＩ')).toEqual(['君の名は。']);
+  expect(searchTitles(animeList, 'きみのなは')).toEqual([]);
+  const keyedList = animeList.map((anime) => ({ ...anime, titleKeys: getTitleKeys(anime) }));
+  expect(searchTitles(keyedList, 'きみのなは')).toEqual(['君の名は。']);
 });
 
 it('sorts titles as a Japanese dictionary does', () => {

@@ -65,3 +65,13 @@ it('ignores a stored search key of another version', () => {
   const titles = TITLES.map((title) => ({ ...title, searchData: { key: { version: 0, text: '' } } }));
   expect(searchCatalogue(createCatalogueIndex(titles), { keyword: '星旅' })).toHaveLength(1);
 });
+
+it.each([
+  ['Fullmetal Alchemist', ['FMA', 'Hagaren', 'Hagane no Renkinjutsushi'], 'はがねのれんきんじゅつし'],
+  ['Fullmetal Alchemist', ['Hagane no Renkinjutsushi: Brotherhood'], 'はがねのれんきんじゅつし'],
+  ['Fullmetal Alchemist', ['Hagaren', 'Full Metal Alchemist', 'The Nominee Teenage Age'], undefined],
+  ['Hagane no Renkinjutsushi', ['Kou no Renkinjutsushi'], undefined],
+])('reads 鋼の錬金術師, named %s and %j, as %s', async (titleRomaji, synonyms, expectedReading) => {
+  const titles = [buildCatalogueTitle({ animeId: ANIME_ID, titleJa: '鋼の錬金術師', titleRomaji, synonyms })];
+  expect(await addJapaneseNames(titles, undefined, {})).toMatchObject([{ titleReading: expectedReading }]);
+});

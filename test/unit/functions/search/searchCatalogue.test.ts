@@ -88,6 +88,9 @@ describe('keyword matching', () => {
     ['ハキ', []],
     ['巨人shingekino', ['Shingeki no Kyojin']],
     ['qwertyuiop', []],
+    ['ぬぺそ', []],
+    ['はなぱせ', []],
+    ['zsrimdtq', []],
     ['あいうえおかきくけこ', []],
   ])('orders the matches of %s', (keyword, expectedNames) => {
     expect(searchNames({ keyword })).toEqual(expectedNames);
@@ -124,6 +127,8 @@ describe('keyword matching', () => {
     ['吉野家の物語', ['Yoshinoya']],
     ['akra', ['Akira']],
     ['narto', ['Naruto', 'Lunar Tower']],
+    ['ckoqt', []],
+    ['titen', ['Shingeki no Kyojin']],
     ['fraeran', []],
   ])('corrects at most one letter of %s', (keyword, expectedNames) => {
     expect(searchNames({ keyword })).toEqual(expectedNames);
@@ -143,6 +148,8 @@ describe('filters', () => {
     [FALL_2023, ['Sousou no Frieren', 'Monster Musume']],
     [{ year: 2023 }, ['Sousou no Frieren', 'Monster Musume', 'Monster']],
     [{ genreIds: [FANTASY.id, DRAMA.id] }, ['Sousou no Frieren']],
+    [{ genreIds: [DRAMA.id, DRAMA.id], year: 2023 }, ['Sousou no Frieren']],
+    [{ studioId: DRAMA.id }, []],
     [{ studioId: 11 }, ['Sousou no Frieren']],
     [{ keyword: 'monster', ...FALL_2023 }, ['Monster Musume']],
     [{ keyword: 'frieran', year: 1999 }, []],
@@ -193,4 +200,16 @@ it.each<[SearchRequest, number[]]>([
   expect(searchCatalogue(createCatalogueIndex(titles), request).map(({ animeId }) => animeId)).toEqual(
     expectedIds,
   );
+});
+
+it.each([
+  ['One Piece Recap', [1, 2]],
+  ['Wanpiisu: The Dress', [2, 1]],
+])('orders ONE PIECE and a title named ワンピース that is romanized as %s', (titleRomaji, expectedIds) => {
+  const titles = [
+    buildCatalogueTitle({ animeId: 1, titleJa: 'ONE PIECE', titleRomaji: 'One Piece', memberCount: 900 }),
+    buildCatalogueTitle({ animeId: 2, titleJa: 'ワンピース', titleRomaji, memberCount: 9 }),
+  ];
+  const results = searchCatalogue(createCatalogueIndex(titles), { keyword: 'ワンピース' });
+  expect(results.map(({ animeId }) => animeId)).toEqual(expectedIds);
 });

@@ -1,14 +1,14 @@
 import { createTermRule, type MatchRule } from './MatchRule';
-import { createPhoneticText, isWordStart } from '../phoneticText';
+import { createPhoneticText, isWordStart, NON_ROMAJI_PATTERN } from '../phoneticText';
 import { formatTerm, getPhoneticNames, INITIALS_PATTERN, markInitials } from '../searchKey';
 
 const BASE_SCORE = 0.86;
 const PENALTIES = { fragment: 0.02, laterStart: 0.04, insideWord: 0.06, singleSyllable: 0.05 };
 const MAX_PENALTY = 0.2;
+/** Latin letters give shorter syllables than kana, so their weakest matches are mostly chance. */
+const MAX_LATIN_PENALTY = 0.185;
 const MAX_SYLLABLE_COUNT = 8;
 const CONSONANTS = 'bcdfghjklmnpqrstvwxyz';
-/** Random letters would otherwise be read as syllables, and match some title. */
-const NON_ROMAJI_PATTERN = /[b-df-hj-mp-tv-z]{2}[b-dfgj-np-rtvwxz]|[qx]/;
 const SYLLABLE = new RegExp(`[${CONSONANTS}]?[aeiou]|.`, 'gu');
 
 /** Returns the lowest penalty with which `syllables` occur in `name` as ordered fragments. */
@@ -54,13 +54,14 @@ function findLowestPenalty(syllables: string[], name: string): number {
 }
 
 /** The keyword joins the starts of a name's words, in order: まどマギ, 転スラ, konosuba. */
-export function createAbbreviationRule(words: string[]): MatchRule | undefined {
+export function createAbbreviationRule(words: string[], isLatin: boolean): MatchRule | undefined {
   const syllables: string[] = createPhoneticText(words).toLowerCase().match(SYLLABLE) ?? [];
   if (NON_ROMAJI_PATTERN.test(words.join(''))) return undefined;
   if (syllables.length < 2 || syllables.length > MAX_SYLLABLE_COUNT) return undefined;
   function scoreKey(key: string): number {
     const names = getPhoneticNames(key).split('\n');
-    return Math.max(0, BASE_SCORE - Math.min(...names.map((name) => findLowestPenalty(syllables, name))));
+    const penalty = Math.min(...names.map((name) => findLowestPenalty(syllables, name)));
+    return penalty > (isLatin ? MAX_LATIN_PENALTY : MAX_PENALTY) ? 0 : BASE_SCORE - penalty;
   }
   // Each syllable must occur. Candidates that also hold adjacent ones together come first.
   const pairs = syllables.slice(1).flatMap((syllable, index) => {

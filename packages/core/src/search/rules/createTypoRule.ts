@@ -2,7 +2,8 @@ import { uniq } from 'es-toolkit/array/uniq';
 
 import { listGrams, type MatchRule } from './MatchRule';
 import { splitKeyword } from '../normalizeText';
-import { getNormalizedNames } from '../searchKey';
+import { createPhoneticText } from '../phoneticText';
+import { getNormalizedNames, getPhoneticNames } from '../searchKey';
 
 const SCORES = { longExact: 0.9, exact: 0.8, prefix: 0.64, substring: 0.58 };
 // One edit turns a shorter text into a part of too many unrelated titles.
@@ -33,8 +34,13 @@ function listMatchEnds(word: string[], text: string[], start: number): number[] 
   return ends;
 }
 
-function scoreTypo(word: string[], names: string): number {
-  const text = [...names];
+/** Normalized names have no spaces, so a Latin word's start is found by its capital in the phonetic names. */
+function isAtWordStart(matchedText: string, key: string): boolean {
+  return !/^[a-z]+$/.test(matchedText) || getPhoneticNames(key).includes(createPhoneticText([matchedText]).slice(0, 2));
+}
+
+function scoreTypo(word: string[], key: string): number {
+  const text = [...getNormalizedNames(key)];
   let score = 0;
   for (let start = 1; start <= text.length - word.length; start += 1) {
     // One edit leaves one of the first two characters among the first two of the match.
@@ -49,8 +55,9 @@ function scoreTypo(word: string[], names: string): number {
     for (const end of listMatchEnds(word, text, start)) {
       if (isNameStart && text[end] === '\n')
         return word.length >= LONG_NAME_LENGTH ? SCORES.longExact : SCORES.exact;
-      if (word.length >= MIN_PARTIAL_LENGTH)
-        score = Math.max(score, isNameStart ? SCORES.prefix : SCORES.substring);
+      if (word.length < MIN_PARTIAL_LENGTH) continue;
+      if (isNameStart) score = SCORES.prefix;
+      else if (score === 0 && isAtWordStart(text.slice(start, end).join(''), key)) score = SCORES.substring;
     }
   }
   return score;
@@ -63,11 +70,11 @@ export function createTypoRule(keyword: string): MatchRule | undefined {
   if (phrase.length < MIN_EXACT_LENGTH || phrase.length > MAX_LENGTH) return undefined;
   function scoreKey(key: string): number {
     const names = getNormalizedNames(key);
-    const phraseScore = scoreTypo(phrase, names);
+    const phraseScore = scoreTypo(phrase, key);
     if (phraseScore > 0 || words.length === 1) return phraseScore;
     const [missingWord = '', otherMissingWord] = words.filter((word) => !names.includes(word));
     const isCorrectable = otherMissingWord === undefined && missingWord.length >= MIN_PARTIAL_LENGTH;
-    return isCorrectable ? Math.min(SCORES.substring, scoreTypo([...missingWord], names)) : 0;
+    return isCorrectable ? Math.min(SCORES.substring, scoreTypo([...missingWord], key)) : 0;
   }
   const grams = uniq(words.flatMap((word) => listGrams(word, 2)));
   // The line feeds favour candidates with a name that starts and ends like the keyword.
