@@ -94,6 +94,9 @@ async function replayRecordings({
   return uniqBy(titles, ({ animeId }) => animeId);
 }
 
+/** A special has this name, and the series that it transcribes must come first. */
+const SERIES_NAME_BY_KANA_SPELLING = new Map([['ワンピース', 'ONE PIECE']]);
+
 export default async function checkCatalogue(context: RecordingsContext) {
   const index = createCatalogueIndex(await replayRecordings(context));
   const validRows = convertToAnimeCaches(index.titles, '').filter(
@@ -106,7 +109,8 @@ export default async function checkCatalogue(context: RecordingsContext) {
   let firstRankCount = 0;
   for (const keyword of names) {
     const [firstTitle] = searchCatalogue(index, { keyword });
-    if (firstTitle && getMainNames(firstTitle).map(foldWidthAndCase).includes(foldWidthAndCase(keyword)))
+    const expectedName = SERIES_NAME_BY_KANA_SPELLING.get(keyword) ?? keyword;
+    if (firstTitle && getMainNames(firstTitle).map(foldWidthAndCase).includes(foldWidthAndCase(expectedName)))
       firstRankCount += 1;
   }
   context.reportShare('names whose first result has that name', firstRankCount, names.length, 1);

@@ -80,6 +80,8 @@ export function rankMatches(
     if (relevance >= minimumRelevance) matches.push({ title, relevance });
     else otherTitles.push(title);
   });
-  const rankedTitles = matches.sort((left, right) => right.relevance - left.relevance).map(({ title }) => title);
+  const rankedTitles = matches
+    .sort((left, right) => right.relevance - left.relevance)
+    .map(({ title }) => title);
   return promoteTranscribedSeries(rankedTitles, keyword).concat(otherTitles);
 }

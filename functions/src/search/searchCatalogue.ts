@@ -1,9 +1,6 @@
 import { at } from 'es-toolkit';
 
-import {
-  hasSearchFilter,
-  type SearchRequest,
-} from '@mitacho/core/catalogue/catalogueApi';
+import { hasSearchFilter, type SearchRequest } from '@mitacho/core/catalogue/catalogueApi';
 import { findMatches, type SearchCorpus } from '@mitacho/core/search/findMatches';
 
 import { getCatalogueSearchKey } from './catalogueSearchKey';
@@ -16,7 +13,11 @@ import type { CatalogueTitle } from '../catalogue/CatalogueProvider';
 
 const getSearchIndex = memoizeByIndex((index) => {
   const titles = index.titles.filter(({ isExplicit }) => !isExplicit);
-  return { titles, corpus: createIndexedCorpus(titles.map(getCatalogueSearchKey)), findFilteredIndexes: createFilterIndex(titles) };
+  return {
+    titles,
+    corpus: createIndexedCorpus(titles.map(getCatalogueSearchKey)),
+    findFilteredIndexes: createFilterIndex(titles),
+  };
 });
 
 /** Filters before matching, so that an excluded title cannot displace an approximate match. */

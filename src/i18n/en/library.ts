@@ -124,7 +124,8 @@ export const library = {
     },
   },
   noMatches: {
-    indexingMessage: 'Search by reading or nickname is still getting ready. The results will update in a moment.',
+    indexingMessage:
+      'Search by reading or nickname is still getting ready. The results will update in a moment.',
     title: 'No matches',
     message: 'The numbers above show the matches in each status.',
     action: 'Clear search and filters',

@@ -26,7 +26,10 @@ export function EmptySegment({ status }: { status: LibraryStatus }) {
 
 export function NoMatches({ onClearQuery }: { onClearQuery: () => void }) {
   const { t } = useTranslation();
-  const isIndexing = isAwaitingSearchKeys(useAppSelector(selectEntries), useAppSelector(selectMetadataByAnimeId));
+  const isIndexing = isAwaitingSearchKeys(
+    useAppSelector(selectEntries),
+    useAppSelector(selectMetadataByAnimeId),
+  );
   return (
     <EmptyState
       icon="search-outline"

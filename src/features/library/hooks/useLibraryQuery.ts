@@ -24,8 +24,7 @@ export function useLibraryQuery(context: LibraryContext) {
     if (!isSearchOpen) return;
     const remainingEntries = [...entries];
     let timer = setTimeout(function indexBatch() {
-      for (const entry of remainingEntries.splice(-INDEX_BATCH_SIZE))
-        indexEntry(entry);
+      for (const entry of remainingEntries.splice(-INDEX_BATCH_SIZE)) indexEntry(entry);
       if (remainingEntries.length > 0) timer = setTimeout(indexBatch, 0);
     }, 0);
     return () => clearTimeout(timer);

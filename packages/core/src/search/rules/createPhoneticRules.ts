@@ -64,7 +64,8 @@ export function createLoanwordRule(words: string[]): MatchRule | undefined {
 export function createOverlapRule(words: string[]): MatchRule | undefined {
   const phrase = createPhoneticText(words).toLowerCase();
   const grams = listGrams(phrase, 3);
-  if (grams.length < MIN_GRAM_COUNT || SHORT_WORD_PATTERN.test(words.join(' ')) || isNonRomajiWord(words)) return undefined;
+  if (grams.length < MIN_GRAM_COUNT || SHORT_WORD_PATTERN.test(words.join(' ')) || isNonRomajiWord(words))
+    return undefined;
   const minimumCount = MIN_GRAM_COUNT + Math.round((grams.length - MIN_GRAM_COUNT) * MIN_GRAM_SHARE);
   function scoreKey(key: string): number {
     const text = getPhoneticNames(key).toLowerCase();

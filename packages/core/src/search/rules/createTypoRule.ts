@@ -36,7 +36,10 @@ function listMatchEnds(word: string[], text: string[], start: number): number[] 
 
 /** Normalized names have no spaces, so a Latin word's start is found by its capital in the phonetic names. */
 function isAtWordStart(matchedText: string, key: string): boolean {
-  return !/^[a-z]+$/.test(matchedText) || getPhoneticNames(key).includes(createPhoneticText([matchedText]).slice(0, 2));
+  return (
+    !/^[a-z]+$/.test(matchedText) ||
+    getPhoneticNames(key).includes(createPhoneticText([matchedText]).slice(0, 2))
+  );
 }
 
 function scoreTypo(word: string[], key: string): number {
