@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { readCatalogueFile } from './fake-providers/catalogue/readCatalogueFile';
-import { watchFunctions } from './functions/watchFunctions';
+import { watchFunctions } from './functions/buildDevFunctions';
 import { getAddresses, PORT_OFFSETS } from './stack/addresses';
 import { findLanHost } from './stack/findLanHost';
 import { CACHE_DIRECTORY } from './stack/paths';
@@ -49,13 +49,13 @@ runInScope(async (scope) => {
     console.log(`\nThe backend is ready: ${apiUrl}`);
   } else {
     await checkPrerequisites(ports);
+    if (!flags.export) await watchFunctions(scope, portOffset);
     const [backend] = await Promise.all([
       startBackend(scope, backendOptions),
       flags.export ? serveWebExport(scope, portOffset) : startExpo(scope, portOffset, lanHost),
     ]);
     console.log(`\nMitacho is ready: http://localhost:${ports.app}`);
     if (!flags.export) {
-      watchFunctions(scope, portOffset);
       startPreload(scope, backend);
       if (lanHost) console.log(`On a phone, open exp://${lanHost}:${ports.app} in Expo Go.`);
     }
