@@ -123,6 +123,25 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: ['src/components/controls/Touchable.tsx'],
+    rules: {
+      // The base rule holds the network restrictions, and a second configuration would replace them.
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^react-native(-gesture-handler)?$',
+              importNamePattern: '^(Pressable|Touchable[A-Z]\\w*|\\w*Button)$',
+              message: 'Use components/controls/Touchable, which guards against double taps.',
+            },
+          ],
+        },
+      ],
+    },
+  },
   // Playwright requires a destructuring pattern as the first parameter of a fixture.
   {
     files: ['test/e2e/**'],

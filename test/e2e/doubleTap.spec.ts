@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { range } from 'es-toolkit/math/range';
 import { sumBy } from 'es-toolkit/math/sumBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
@@ -13,6 +14,9 @@ const STEPPER_NAME_PATTERN = /^(\+1|One episode)/;
 const CONTROL_SELECTOR = ['button', 'checkbox', 'link', 'radio', 'switch', 'tab']
   .map((role) => `[role="${role}"]:not([aria-disabled="true"])`)
   .join();
+
+// Painting at a phone's pixel density is most of the cost of a frame.
+test.use({ deviceScaleFactor: 1 });
 
 async function openApp(page: Page, path: string, animeIds: number[], overrides?: Partial<LibraryEntry>) {
   await seedLibrary(page, {
@@ -38,12 +42,15 @@ async function waitUntilSettled(page: Page) {
   });
 }
 
+const listDialogs = (page: Page) =>
+  page.locator('dialog[open]').evaluateAll((dialogs) => dialogs.map((dialog) => dialog.ariaLabel));
+
 async function readAppState(page: Page) {
   await waitUntilSettled(page);
   return {
     entries: await readStoredEntries(page),
     path: new URL(page.url()).pathname,
-    dialogCount: await page.getByRole('dialog').count(),
+    dialogs: await listDialogs(page),
   };
 }
 
@@ -55,19 +62,19 @@ const countEpisodes = ({ entries }: AppState) =>
 /** Expects that a second tap repeats the step of a stepper, and changes nothing after any other control. */
 async function expectSafeDoubleTap(control: Locator, name: string, intervalMs: number) {
   const page = control.page();
-  const initialState = await readAppState(page);
+  const initialState = STEPPER_NAME_PATTERN.test(name) && (await readAppState(page));
   const repeatTap = await startTapSeries(control);
   const singleTapState = await readAppState(page);
   await repeatTap(intervalMs);
   const doubleTapState = await readAppState(page);
-  if (STEPPER_NAME_PATTERN.test(name)) {
+  if (initialState) {
     expect(Math.abs(countEpisodes(doubleTapState) - countEpisodes(initialState)), name).toBe(2);
   } else {
     expect(doubleTapState, name).toEqual(singleTapState);
   }
 }
 
-/** Numbers the controls whose center can be tapped without scrolling, and returns their names. */
+/** Numbers the controls whose center can be tapped without scrolling, and returns a unique key for each. */
 function indexControls(page: Page) {
   return page.locator(CONTROL_SELECTOR).evaluateAll((elements) => {
     const names: string[] = [];
@@ -78,43 +85,103 @@ function indexControls(page: Page) {
       element.dataset.controlIndex = String(names.length);
       names.push(element.ariaLabel ?? element.textContent);
     }
-    return names;
+    return names.map((name, index) => `${name} #${names.slice(0, index).filter((other) => other === name).length}`);
   });
 }
 
-const SCREENS = [
-  { title: 'Library', path: '/', readyTestId: `library-row-${FRIEREN_ID}` },
-  { title: 'the entry sheet', path: '/', readyTestId: 'entry-sheet', openerName: /^Edit/ },
+interface SweptScreen {
+  title: string;
+  path?: string;
+  readyTestId?: string;
+  overrides?: Partial<LibraryEntry>;
+  keyword?: string;
+  /** The names of the buttons that open the sheet, in order. */
+  openerNames?: RegExp[];
+  minControlCount?: number;
+}
+
+const tags = ['cozy'];
+const watchLog: LibraryEntry['watchLog'] = [['2026-01-15', 2, 3]];
+
+const SCREENS: SweptScreen[] = [
+  { title: 'Library', readyTestId: `library-row-${FRIEREN_ID}` },
   { title: 'Detail', path: `/anime/${FRIEREN_ID}`, readyTestId: 'detail-episode-3' },
   { title: 'Search', path: '/search', readyTestId: 'search-popular-allTime' },
+  { title: 'search results', path: '/search', keyword: 'frieren', readyTestId: `search-result-${FRIEREN_ID}` },
   { title: 'Schedule', path: '/schedule', readyTestId: 'schedule-slot' },
-  { title: 'Stats', path: '/stats', readyTestId: 'stats-all-time-count' },
+  { title: 'Stats', path: '/stats', readyTestId: 'stats-all-time-count', overrides: { status: 'completed' } },
   { title: 'Settings', path: '/settings', readyTestId: 'storage-mode-cloud' },
+  { title: 'History', path: '/history', readyTestId: 'history-total-days', overrides: { watchLog }, minControlCount: 3 },
+  { title: "Library's menu", openerNames: [/^More actions/] },
+  { title: 'the entry sheet', openerNames: [/^Edit/] },
+  { title: 'the completion prompt', openerNames: [/^\+1/], overrides: { watchedEpisodes: 12 } },
+  { title: 'the viewings sheet', openerNames: [/^Edit/, /^Viewings/], minControlCount: 2 },
+  { title: 'the note sheet', openerNames: [/^Edit/, /^Note/], minControlCount: 2 },
+  { title: 'the tag sheet', openerNames: [/^Edit/, /^Tags/], overrides: { tags }, minControlCount: 3 },
+  { title: 'the tag dialog', openerNames: [/^More actions/, /^Rename or/, /^cozy/], overrides: { tags }, minControlCount: 3 },
+  { title: 'the removal dialog', openerNames: [/^More actions/, /^Select titles/, /^Select all/, /^Remove/], minControlCount: 3 },
+  { title: 'the date sheet', path: '/history', openerNames: [/^Change date/], overrides: { watchLog } },
+  { title: 'the Top 10 picker', path: '/top-10', openerNames: [/^Choose titles/], minControlCount: 3 },
 ];
 
-for (const { title, path, readyTestId, openerName } of SCREENS) {
-  test(`a double tap on each control of ${title} equals one tap, or two on a stepper`, async ({ page }) => {
-    async function resetScreen() {
-      await openApp(page, path, [FRIEREN_ID], { status: path === '/stats' ? 'completed' : 'watching' });
-      if (openerName) await getButton(page, openerName).tap();
-      await expect(page.getByTestId(readyTestId).first()).toBeAttached();
-      await waitUntilSettled(page);
-    }
-    const readScreen = async () => JSON.stringify([await readStoredEntries(page), await indexControls(page)]);
+test.describe('a double tap equals one tap, or two on a stepper, on each control of', () => {
+  // The second tap waits for the result of the first, so an animation would only add time.
+  test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
-    await resetScreen();
-    const controls = await indexControls(page);
-    expect(controls.length).toBeGreaterThan(4);
-    let initialScreen = await readScreen();
-    for (const [index, name] of controls.entries()) {
-      if ((await readScreen()) !== initialScreen) {
-        await resetScreen();
-        initialScreen = await readScreen();
+  for (const { title, path = '/', readyTestId, overrides, keyword, openerNames = [], minControlCount = 5 } of SCREENS) {
+    test(title, async ({ page }) => {
+      const isAtPath = () => new URL(page.url()).pathname === path;
+
+      async function loadScreen() {
+        await openApp(page, path, [FRIEREN_ID], overrides);
+        if (keyword) await page.getByTestId('search-input').fill(keyword);
+        for (const name of openerNames) await getButton(page, name).tap();
+        await expect(readyTestId ? page.getByTestId(readyTestId).first() : page.getByRole('dialog')).toBeAttached();
+        await waitUntilSettled(page);
       }
-      await expectSafeDoubleTap(page.locator(`[data-control-index="${index}"]`), name, index % 2 ? 120 : 300);
-    }
-  });
-}
+
+      await loadScreen();
+      const controlKeys = await indexControls(page);
+      expect(controlKeys.length).toBeGreaterThanOrEqual(minControlCount);
+      const initialState = await readAppState(page);
+      const hasInitialDialogs = async () => isEqual(await listDialogs(page), initialState.dialogs);
+
+      /** Returns to the screen without the cost of a page load. Returns false if that is impossible. */
+      async function restoreScreen() {
+        if (isAtPath() && (await hasInitialDialogs())) return true;
+        for (const _title of await listDialogs(page)) {
+          await page.keyboard.press('Escape');
+          await waitUntilSettled(page);
+          if (await hasInitialDialogs()) break;
+        }
+        if (!isAtPath()) {
+          await page.goBack();
+          await waitUntilSettled(page);
+        }
+        if (!isAtPath()) return false;
+        if (await hasInitialDialogs()) return true;
+        for (const name of openerNames) {
+          if (!(await indexControls(page)).some((key) => name.test(key))) return false;
+          await getButton(page, name).first().tap();
+          await waitUntilSettled(page);
+        }
+        return hasInitialDialogs();
+      }
+
+      for (const [index, key] of controlKeys.entries()) {
+        // A stepper needs the initial progress, which leaves room for two steps.
+        const needsInitialEntries =
+          STEPPER_NAME_PATTERN.test(key) && !isEqual(await readStoredEntries(page), initialState.entries);
+        if (needsInitialEntries || !(await restoreScreen()) || !(await indexControls(page)).includes(key))
+          await loadScreen();
+        const currentKeys = await indexControls(page);
+        expect(currentKeys).toContain(key);
+        const control = page.locator(`[data-control-index="${currentKeys.indexOf(key)}"]`);
+        await expectSafeDoubleTap(control, key, index % 2 ? 120 : 300);
+      }
+    });
+  }
+});
 
 for (const intervalMs of [120, 300]) {
   test.describe(`with taps ${intervalMs} ms apart`, () => {
@@ -129,7 +196,7 @@ for (const intervalMs of [120, 300]) {
       await expect(getButton(page, /^Edit/)).toHaveCount(6);
       const initialState = await readAppState(page);
       for (const button of await getButton(page, /^Edit/).all()) {
-        expect(await doubleTapElement(button)).toEqual({ ...initialState, dialogCount: 1 });
+        expect(await doubleTapElement(button)).toEqual({ ...initialState, dialogs: [expect.stringContaining('テスト作品')] });
         await page.keyboard.press('Escape');
         await expect(page.getByTestId('entry-sheet')).toHaveCount(0);
       }

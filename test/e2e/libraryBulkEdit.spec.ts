@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
+import { type LibraryEntry, MAX_TAG_LENGTH } from '@mitacho/core/library/libraryEntry';
 
 import {
   chooseLibraryAction,
@@ -105,4 +105,44 @@ test('tags are added and removed in bulk, filtered by and renamed', async ({ pag
   await expect
     .poll(async () => Object.values(await readStoredEntries(page)).map(({ tags }) => tags))
     .toEqual([['<b>泣ける</b>', 'Winter'], ['<b>泣ける</b>', 'Winter'], ['Winter']]);
+});
+
+test('the bulk tag sheet asks before it discards a tag above the length limit', async ({ page }) => {
+  await selectAllTitles(page, [buildEntry(1)]);
+  await getButton(page, 'Tags').tap();
+  await page.getByRole('textbox').fill('a'.repeat(MAX_TAG_LENGTH + 1));
+  await getButton(page, 'Close').tap();
+  await getButton(page, 'Discard').tap();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a bulk finish date skips a selected title that is not finished', async ({ page }) => {
+  const completedAt = '2026-01-15T12:00:00.000Z';
+  await selectAllTitles(page, [
+    buildEntry(1, { status: 'watching', completedAt }),
+    buildEntry(2, { status: 'completed', completedAt }),
+  ]);
+  await selectTab(page, 'library-segment-completed');
+  await expect(getButton(page, 'Finish date')).toBeDisabled();
+  await getButton(page, 'Select all').tap();
+  await getButton(page, 'Finish date').tap();
+  await getButton(page, /^Unknown/).tap();
+  await expect.poll(() => readStoredEntries(page)).toMatchObject({ 1: { completedAt }, 2: { completedAt: null } });
+});
+
+test('Undo waits until the sheet in which a tag was deleted has closed', async ({ page }) => {
+  await page.clock.install();
+  await seedLibrary(page, { entries: [buildEntry(1, { tags: ['cozy'] })], metadata: [buildAnime(1)] });
+  await page.goto('/');
+  await chooseLibraryAction(page, 'Rename or delete tags');
+  await getButton(page.getByRole('dialog', { name: 'Tags' }), 'cozy').tap();
+  await page.getByLabel('Tag name').fill('warm、calm');
+  await getButton(page, 'Rename on 1 title').tap();
+  await expect(page.getByText(/^Enter one name/)).toBeVisible();
+  await getButton(page, 'Delete tag').tap();
+  await expect(page.getByText('No tags')).toBeVisible();
+  await page.clock.fastForward(60_000);
+  await getButton(page, 'Close').tap();
+  await getButton(page, 'Undo').tap();
+  await expect(page.getByTestId('library-row-1')).toContainText('#cozy');
 });

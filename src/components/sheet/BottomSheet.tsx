@@ -19,6 +19,8 @@ export const SheetHostContext = createContext<(id: string, props: BottomSheetPro
   throw new Error('BottomSheet requires a SheetHost ancestor.');
 });
 
+export const HasOpenSheetContext = createContext(false);
+
 /** Open while it is mounted. `SheetHost` renders the content, which therefore cannot read a screen's contexts. */
 export function BottomSheet(props: BottomSheetProps) {
   const id = useId();

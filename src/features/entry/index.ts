@@ -2,7 +2,7 @@ export { DateSheet } from './components/dates/DateSheet';
 export { EntryLink, EntryLinks } from './components/EntryLinks';
 export { EntryOverlays } from './components/EntryOverlays';
 export { LibraryStatusTag } from './components/LibraryStatusTag';
-export { TagEditor, type TagEditorHandle } from './components/notes/TagEditor';
+export { TagSheet } from './components/notes/TagSheet';
 export { ProgressStepper } from './components/ProgressStepper';
 export { QuickAddButton } from './components/QuickAddButton';
 export { StatusSelector } from './components/StatusSelector';

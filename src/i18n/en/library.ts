@@ -85,6 +85,7 @@ export const library = {
     merge: 'Merge into “{{tag}}”',
     delete: 'Delete tag',
     emptyName: 'Enter a name.',
+    severalNames: 'Enter one name. A comma or # starts another tag.',
     longName: 'A tag has at most {{limit}} characters.',
   },
   topTen: {

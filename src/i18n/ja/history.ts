@@ -9,7 +9,7 @@ export const history: Translation<typeof english> = {
   rewatch: '再視聴',
   totals: { episodes_other: '話数', finishes_other: '視聴完了', days_other: '日数' },
   moveToYesterday: '昨日に移動：{{record}}',
-  moveToYesterdayShort: '昨日に',
+  moveToYesterdayShort: '昨日へ',
   changeDate: '日付を変更：{{record}}',
   dateSheet: {
     title: '別の日に移動',

@@ -91,6 +91,7 @@ export const library: Translation<typeof english> = {
     merge: '「{{tag}}」に統合',
     delete: 'タグを削除',
     emptyName: '名前を入力してください。',
+    severalNames: '名前は1つだけ入力してください。「、」や「#」はタグの区切りです。',
     longName: 'タグは{{limit}}文字までです。',
   },
   topTen: {

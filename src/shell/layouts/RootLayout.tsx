@@ -1,6 +1,9 @@
+import { useEffect } from 'react';
+import { useServices } from '@/hooks/useServices';
+import { useAppDispatch } from '@/hooks/useStore';
+import { connectivityChanged } from '@/store/network/networkSlice';
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { Platform, StyleSheet, View } from 'react-native';
-
 import { doubleTapHandlers } from '@/components/controls/doubleTap';
 import { EntryOverlays } from '@/features/entry';
 import { WriteFailureBanner } from '@/features/recovery';
@@ -9,8 +12,16 @@ import { colors } from '@/theme';
 
 import { renderStackScreen } from './SubPageLayout';
 import { BackgroundTasks } from '../components/BackgroundTasks';
-import { useConnectivity } from '../hooks/useConnectivity';
 import { SheetHost } from '../sheets/SheetHost';
+
+function useConnectivity(): void {
+  const dispatch = useAppDispatch();
+  const { networkMonitor } = useServices();
+  useEffect(
+    () => networkMonitor.subscribe((isOnline) => dispatch(connectivityChanged(isOnline))),
+    [dispatch, networkMonitor],
+  );
+}
 
 const navigationTheme = {
   ...DarkTheme,

@@ -1,7 +1,7 @@
 import { type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type BottomSheetProps, SheetHostContext } from '@/components/sheet/BottomSheet';
+import { type BottomSheetProps, HasOpenSheetContext, SheetHostContext } from '@/components/sheet/BottomSheet';
 
 import { Sheet } from './Sheet';
 
@@ -38,7 +38,7 @@ export function SheetHost({ children }: { children: ReactNode }) {
         style={styles.content}
         importantForAccessibility={topSheetId ? 'no-hide-descendants' : 'auto'}
       >
-        {children}
+        <HasOpenSheetContext value={topSheetId !== undefined}>{children}</HasOpenSheetContext>
       </View>
       {sheets.map(({ id, props, isOpen }) => (
         <Sheet key={id} {...props} id={id} isOpen={isOpen} isTop={id === topSheetId} onExited={removeSheet} />

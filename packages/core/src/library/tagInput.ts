@@ -3,17 +3,20 @@ import { getTagKey } from './tags';
 import { normalizeText } from '../search/normalizeText';
 
 const MAX_SUGGESTION_COUNT = 12;
-const TAG_SEPARATORS = /[,，、､\n\t]/;
+const TAG_SEPARATORS = /[,，、､\n\t]|\s(?=[#＃][^\d\s])/;
+/** Rows show a tag after a hash sign, so viewers type one too. */
+const HASH_PREFIX = /^[#＃]\s*(?=\S)/;
 
-/** Splits `text` at commas. A tag that is in `libraryTags` takes its spelling from there. */
+/** Splits `text` at commas and between hashtags. A tag that is in `libraryTags` takes its spelling from there. */
 export function parseTagInput(text: string, libraryTags: readonly string[]): string[] {
+  const findLibraryTag = (tag: string) => libraryTags.find((libraryTag) => getTagKey(libraryTag) === getTagKey(tag));
   return text
     .split(TAG_SEPARATORS)
     .map((tag) => tag.trim())
     .filter(Boolean)
     .map((tag) => {
-      const key = getTagKey(tag);
-      return libraryTags.find((libraryTag) => getTagKey(libraryTag) === key) ?? tag;
+      const name = tag.replace(HASH_PREFIX, '');
+      return findLibraryTag(tag) ?? findLibraryTag(name) ?? name;
     });
 }
 

@@ -48,7 +48,7 @@ export function EntryLink({ icon, label, value = '', onPress }: EntryLinkProps) 
 export function EntryLinks({ animeId, children }: { animeId: number; children?: ReactNode }) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
-  const { entry } = useEntryEditor({ animeId });
+  const { entry, applyEdit } = useEntryEditor({ animeId });
   const [openSheet, setOpenSheet] = useState<'viewings' | 'note' | 'tags'>();
   const sheetProps = { animeId, onClose: () => setOpenSheet(undefined) };
   // The note sheet outlives a removal on another phone, because it holds typed text.
@@ -87,7 +87,9 @@ export function EntryLinks({ animeId, children }: { animeId: number; children?: 
       )}
       {openSheet === 'viewings' && <ViewingsSheet {...sheetProps} />}
       {openSheet === 'note' && <NoteSheet {...sheetProps} />}
-      {openSheet === 'tags' && <TagSheet {...sheetProps} />}
+      {openSheet === 'tags' && (<TagSheet title={t('entry.tags.label')} tags={entry?.tags ?? []}
+ onAdd={(addedTags) => applyEdit({ type: 'tags', addedTags, removedTags: [] })}
+ onRemove={(tag) => applyEdit({ type: 'tags', addedTags: [], removedTags: [tag] })} onClose={sheetProps.onClose} />)}
     </>
   );
 }

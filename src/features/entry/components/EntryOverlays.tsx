@@ -1,8 +1,9 @@
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { BottomSheet } from '@/components/sheet/BottomSheet';
+import { BottomSheet, HasOpenSheetContext } from '@/components/sheet/BottomSheet';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { overlayClosed } from '@/store/library/entryEditorSlice';
 import { MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/library/libraryEntry';
@@ -31,11 +32,12 @@ function ActiveOverlay() {
   const dispatch = useAppDispatch();
   const overlay = useAppSelector((state) => state.entryEditor.overlay);
   const toast = useAppSelector((state) => state.undoToast);
+  const hasOpenSheet = use(HasOpenSheetContext);
   const closeOverlay = () => void dispatch(overlayClosed());
 
   if (!overlay) {
     const firstChange = toast?.change.changes[0];
-    return firstChange && <UndoToast {...toast} firstChange={firstChange} />;
+    return firstChange && !hasOpenSheet && <UndoToast {...toast} firstChange={firstChange} />;
   }
   switch (overlay.type) {
     case 'entry':

@@ -1,5 +1,5 @@
 import { partition } from 'es-toolkit/array/partition';
-import { type ComponentRef, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,8 +7,7 @@ import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/controls/IconButton';
 import { Banner } from '@/components/feedback/Banner';
 import { GroupLabel } from '@/components/SectionHeading';
-import { BottomSheet } from '@/components/sheet/BottomSheet';
-import { TagEditor } from '@/features/entry';
+import { TagSheet } from '@/features/entry';
 import type { EntryEdit } from '@mitacho/core/library/entryRules';
 import { type LibraryEntry, MAX_TAG_COUNT } from '@mitacho/core/library/libraryEntry';
 import { findTagError } from '@mitacho/core/library/tagInput';
@@ -23,7 +22,6 @@ interface BulkTagSheetProps {
 
 export function BulkTagSheet({ title, entries, onEdit, onClose }: BulkTagSheetProps) {
   const { t } = useTranslation();
-  const editorRef = useRef<ComponentRef<typeof TagEditor>>(null);
   const [hasRefusedTitles, setHasRefusedTitles] = useState(false);
   const [commonTags, partialTags] = partition(countTags(entries), ({ count }) => count === entries.length);
   const removeTag = (tag: string) => onEdit({ type: 'tags', addedTags: [], removedTags: [tag] });
@@ -34,14 +32,7 @@ export function BulkTagSheet({ title, entries, onEdit, onClose }: BulkTagSheetPr
   }
 
   return (
-    <BottomSheet title={title} onClose={() => editorRef.current?.submitText() && onClose()}>
-      <AppText color="secondaryText">{t('library.selection.tagsHint')}</AppText>
-      <TagEditor
-        ref={editorRef}
-        tags={commonTags.map(({ tag }) => tag)}
-        onAdd={addTags}
-        onRemove={removeTag}
-      />
+<TagSheet title={title} description={t('library.selection.tagsHint')} tags={commonTags.map(({ tag }) => tag)} onAdd={addTags} onRemove={removeTag} onClose={onClose}>
       {hasRefusedTitles && (
         <Banner
           tone="danger"
@@ -75,7 +66,7 @@ export function BulkTagSheet({ title, entries, onEdit, onClose }: BulkTagSheetPr
           ))}
         </View>
       )}
-    </BottomSheet>
+    </TagSheet>
   );
 }
 

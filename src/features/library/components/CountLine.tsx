@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
   // The line lies in the header's bottom padding, as the title's subtitle.
   line: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'baseline',
     gap: spacing.sm,
     marginTop: -14,
     paddingHorizontal: spacing.lg,

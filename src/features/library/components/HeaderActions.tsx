@@ -17,21 +17,18 @@ import { TagListSheet } from './TagListSheet';
 import { type LibrarySheetName, useLibraryActions } from '../hooks/useLibraryActions';
 import type { LibraryScreenModel } from '../hooks/useLibraryScreen';
 
-/** From this width, a fifth button fits beside the title. */
-const REGULAR_PHONE_WIDTH = 375;
-const BUTTON_COUNTS = { smallPhone: 2, phone: 3, wide: 6 };
+const BUTTON_COUNTS = { compact: 2, wide: 5 };
 
-/** The first actions are buttons, as many as fit, and the others are in a menu. */
+/** The first actions are buttons, and the others are in a menu. */
 export function HeaderActions({ model }: { model: LibraryScreenModel }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { isWide, contentWidth, fontScale } = useLayout();
+  const { isWide } = useLayout();
   const [openSheet, setOpenSheet] = useState<LibrarySheetName | 'menu'>();
   const closeSheet = () => setOpenSheet(undefined);
   const actions = useLibraryActions(model, setOpenSheet);
   const { activeStatus, listedEntries, query, selection } = model;
-  const isNarrow = selection.selectedIds !== null || contentWidth < REGULAR_PHONE_WIDTH * fontScale;
-  const buttonCount = isNarrow ? BUTTON_COUNTS.smallPhone : BUTTON_COUNTS[isWide ? 'wide' : 'phone'];
+  const buttonCount = BUTTON_COUNTS[isWide && !selection.selectedIds ? 'wide' : 'compact'];
 
   return (
     <View style={styles.actions}>

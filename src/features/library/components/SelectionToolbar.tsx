@@ -35,7 +35,7 @@ export function SelectionToolbar({ status, selection }: { status: LibraryStatus;
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<'status' | 'tags' | 'removal'>();
   const closeSheet = () => setOpenSheet(undefined);
-  const { selectedEntries, hiddenCount, isAllSelected, applyEdit } = selection;
+  const { selectedEntries, hiddenCount, isAllSelected, hasFinishedTitles, applyEdit } = selection;
   const isEmpty = selectedEntries.length === 0;
   const titleCount = t('common.titleCount', { count: selectedEntries.length });
   return (
@@ -57,11 +57,11 @@ export function SelectionToolbar({ status, selection }: { status: LibraryStatus;
         disabled={isEmpty}
         onPress={() => setOpenSheet('tags')}
       />
-      {isWatchedStatus(status) && (
+      {(isWatchedStatus(status) || hasFinishedTitles) && (
         <ToolbarButton
           icon="calendar-outline"
           label={t('entry.completionDate.label')}
-          disabled={isEmpty}
+          disabled={!hasFinishedTitles}
           onPress={selection.openCompletionDateSheet}
         />
       )}

@@ -7,6 +7,7 @@ import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectTagCounts } from '@/store/library/tagSelectors';
 import { MAX_TAG_LENGTH } from '@mitacho/core/library/libraryEntry';
+import { parseTagInput } from '@mitacho/core/library/tagInput';
 import { getTagKey, type TagCount } from '@mitacho/core/library/tags';
 
 interface TagRenameDialogProps extends TagCount {
@@ -19,13 +20,14 @@ export function TagRenameDialog({ tag, count, onReplace, onClose }: TagRenameDia
   const { t } = useTranslation();
   const [text, setText] = useState(tag);
   const [error, setError] = useState<string>();
-  const newTag = text.trim();
+  const [newTag = '', ...extraTags] = text === tag ? [tag] : parseTagInput(text, []);
   const mergedTag = useAppSelector(selectTagCounts).find(
     (other) => other.tag !== tag && getTagKey(other.tag) === getTagKey(newTag),
   )?.tag;
 
   function submitName() {
     if (newTag === '') setError(t('library.tags.emptyName'));
+    else if (extraTags.length > 0) setError(t('library.tags.severalNames'));
     else if (newTag.length > MAX_TAG_LENGTH) setError(t('library.tags.longName', { limit: MAX_TAG_LENGTH }));
     else onReplace(mergedTag ?? newTag);
   }

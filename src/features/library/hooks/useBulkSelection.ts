@@ -5,7 +5,7 @@ import { editEntries } from '@/store/library/editEntries';
 import { overlayOpened } from '@/store/library/entryEditorSlice';
 import { selectEntries } from '@/store/library/librarySelectors';
 import type { EntryEdit } from '@mitacho/core/library/entryRules';
-import type { LibraryEntry, LibraryStatus } from '@mitacho/core/library/libraryEntry';
+import { isWatchedStatus, type LibraryEntry, type LibraryStatus } from '@mitacho/core/library/libraryEntry';
 
 /**
  * A selection lasts until `stopSelection`, across searches, filters and segments.
@@ -21,6 +21,7 @@ export function useBulkSelection(segment: LibraryStatus, listedEntries: readonly
   // "Select all" in Watching must not include a rewatched Favourite in a removal or a status change.
   const ownEntries = selectedIds ? listedEntries.filter(({ status }) => status === segment) : [];
   const isAllSelected = ownEntries.length > 0 && filterSelected(ownEntries).length === ownEntries.length;
+  const finishedIds = selectedEntries.filter(({ status }) => isWatchedStatus(status)).map(({ animeId }) => animeId);
   const startSelection = useCallback(() => setSelectedIds(new Set()), []);
   const stopSelection = useCallback(() => setSelectedIds(null), []);
 
@@ -54,10 +55,8 @@ export function useBulkSelection(segment: LibraryStatus, listedEntries: readonly
         edit.type === 'remove' || (edit.type === 'status' && edit.status !== status);
       updateSelection('delete', selectedEntries.filter(hasLeftSegment));
     },
-    openCompletionDateSheet: () =>
-      void dispatch(
-        overlayOpened({ type: 'completionDate', animeIds: selectedEntries.map(({ animeId }) => animeId) }),
-      ),
+    hasFinishedTitles: finishedIds.length > 0,
+    openCompletionDateSheet: () => void dispatch(overlayOpened({ type: 'completionDate', animeIds: finishedIds })),
   };
 }
 

@@ -1,17 +1,43 @@
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { selectMetadataByAnimeId } from '@/store/metadata/metadataSelectors';
+import { selectAiredEpisodeCounts, selectNextAiringTimes } from '@/store/schedule/scheduleSelectors';
+import type { LibraryContext } from '@mitacho/core/library/libraryContext';
 import { mapValues } from 'es-toolkit/object/mapValues';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { Animated, BackHandler, Platform } from 'react-native';
-
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { selectEntriesBySegment, selectEntriesByStatus } from '@/store/library/librarySelectors';
+import { selectEntriesBySegment, selectEntriesByStatus, selectInitialSegment } from '@/store/library/librarySelectors';
 import { segmentSelected } from '@/store/library/libraryViewSlice';
-import { LIBRARY_STATUSES } from '@mitacho/core/library/libraryEntry';
-
-import { useActiveSegment } from './useActiveSegment';
+import { LIBRARY_STATUSES, type LibraryStatus } from '@mitacho/core/library/libraryEntry';
 import { useBulkSelection } from './useBulkSelection';
-import { useLibraryContext } from './useLibraryContext';
 import { useLibraryQuery } from './useLibraryQuery';
+
+/** Starts on a segment that has titles, from the first render, so that the pager never shows an empty one first. */
+function useActiveSegment(): LibraryStatus {
+  const dispatch = useAppDispatch();
+  const storedSegment = useAppSelector((state) => state.libraryView.activeStatus);
+  const [initialSegment, setInitialSegment] = useState<LibraryStatus | null>(
+    useAppSelector(selectInitialSegment),
+  );
+  if (initialSegment === storedSegment) setInitialSegment(null);
+  useEffect(() => {
+    if (initialSegment) dispatch(segmentSelected(initialSegment));
+  }, [dispatch, initialSegment]);
+  return initialSegment ?? storedSegment;
+}
+
+function useLibraryContext(): LibraryContext {
+  const nowMs = useCurrentTime();
+  const metadata = useAppSelector(selectMetadataByAnimeId);
+  const titleLanguage = useAppSelector((state) => state.settings.titleLang);
+  const nextAiringMsByAnimeId = useAppSelector((state) => selectNextAiringTimes(state, nowMs));
+  const airedEpisodeCountByAnimeId = useAppSelector((state) => selectAiredEpisodeCounts(state, nowMs));
+  return useMemo(
+    () => ({ metadata, titleLanguage, nextAiringMsByAnimeId, airedEpisodeCountByAnimeId }),
+    [airedEpisodeCountByAnimeId, metadata, nextAiringMsByAnimeId, titleLanguage],
+  );
+}
 
 export function useLibraryScreen() {
   const dispatch = useAppDispatch();

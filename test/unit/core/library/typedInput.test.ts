@@ -48,6 +48,11 @@ it('splits typed tags at any comma, and reuses the spelling of the library', () 
   expect(parseTagInput(' ｓｆ、泣ける，, with family ', ['SF'])).toEqual(['SF', '泣ける', 'with family']);
 });
 
+it('reads tags that are typed as hashtags', () => {
+  expect(parseTagInput('#sf　＃泣ける', ['SF'])).toEqual(['SF', '泣ける']);
+  expect(parseTagInput('season #2, C#, #, #1', ['#1'])).toEqual(['season #2', 'C#', '#', '#1']);
+});
+
 it('names the limit that added tags exceed', () => {
   const tags = Array.from({ length: 50 }, (_, index) => `tag ${index}`);
   expect(findTagError(tags, ['TAG 1'])).toBeUndefined();
