@@ -17,7 +17,8 @@ const rebuildReporter: Plugin = {
     let isFirstBuild = true;
     build.onEnd(({ errors }) => {
       // esbuild has already printed the errors.
-      if (errors.length > 0) console.error('The functions did not compile. The emulator keeps the previous build.');
+      if (errors.length > 0)
+        console.error('The functions did not compile. The emulator keeps the previous build.');
       else if (!isFirstBuild) console.log('Rebuilt the functions.');
       isFirstBuild = false;
     });
@@ -31,7 +32,10 @@ export async function buildDevFunctions(portOffset: number): Promise<void> {
 
 /** Not `fs.watch`: on Linux, its recursive mode loses a file that an editor has saved by renaming. */
 export async function watchFunctions({ addCleanup }: Scope, portOffset: number): Promise<void> {
-  const watcher = await context({ ...getEsbuildOptions(getBuildPaths(portOffset)), plugins: [rebuildReporter] });
+  const watcher = await context({
+    ...getEsbuildOptions(getBuildPaths(portOffset)),
+    plugins: [rebuildReporter],
+  });
   addCleanup(() => watcher.dispose());
   await watcher.watch();
 }

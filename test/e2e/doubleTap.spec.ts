@@ -1,7 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { range } from 'es-toolkit/math/range';
-import { sumBy } from 'es-toolkit/math/sumBy';
-import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { intersection, isEqual, partition, pull, range, sumBy } from 'es-toolkit';
 
 import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
@@ -11,12 +9,25 @@ import { buildAnime, buildEntry } from '../fakes/builders';
 
 const FRIEREN_ID = 52991;
 const STEPPER_NAME_PATTERN = /^(\+1|One episode)/;
+const TAB_KEY_PATTERN = /^\W*(Library|Search|Schedule|Stats) #0$/;
 const CONTROL_SELECTOR = ['button', 'checkbox', 'link', 'radio', 'switch', 'tab']
   .map((role) => `[role="${role}"]:not([aria-disabled="true"])`)
   .join();
 
 // Painting at a phone's pixel density is most of the cost of a frame.
 test.use({ deviceScaleFactor: 1 });
+
+// Counts external links instead of opening them.
+test.beforeEach(async ({ page }) => {
+  await page.addInitScript(() => {
+    let openedLinkCount = 0;
+    window.open = () => {
+      openedLinkCount += 1;
+      document.body.dataset.openedLinkCount = String(openedLinkCount);
+      return null;
+    };
+  });
+});
 
 async function openApp(page: Page, path: string, animeIds: number[], overrides?: Partial<LibraryEntry>) {
   await seedLibrary(page, {
@@ -51,6 +62,7 @@ async function readAppState(page: Page) {
     entries: await readStoredEntries(page),
     path: new URL(page.url()).pathname,
     dialogs: await listDialogs(page),
+    openedLinkCount: await page.evaluate(() => document.body.dataset.openedLinkCount),
   };
 }
 
@@ -85,7 +97,9 @@ function indexControls(page: Page) {
       element.dataset.controlIndex = String(names.length);
       names.push(element.ariaLabel ?? element.textContent);
     }
-    return names.map((name, index) => `${name} #${names.slice(0, index).filter((other) => other === name).length}`);
+    return names.map(
+      (name, index) => `${name} #${names.slice(0, index).filter((other) => other === name).length}`,
+    );
   });
 }
 
@@ -107,19 +121,39 @@ const SCREENS: SweptScreen[] = [
   { title: 'Library', readyTestId: `library-row-${FRIEREN_ID}` },
   { title: 'Detail', path: `/anime/${FRIEREN_ID}`, readyTestId: 'detail-episode-3' },
   { title: 'Search', path: '/search', readyTestId: 'search-popular-allTime' },
-  { title: 'search results', path: '/search', keyword: 'frieren', readyTestId: `search-result-${FRIEREN_ID}` },
+  {
+    title: 'search results',
+    path: '/search',
+    keyword: 'frieren',
+    readyTestId: `search-result-${FRIEREN_ID}`,
+  },
   { title: 'Schedule', path: '/schedule', readyTestId: 'schedule-slot' },
   { title: 'Stats', path: '/stats', readyTestId: 'stats-all-time-count', overrides: { status: 'completed' } },
   { title: 'Settings', path: '/settings', readyTestId: 'storage-mode-cloud' },
-  { title: 'History', path: '/history', readyTestId: 'history-total-days', overrides: { watchLog }, minControlCount: 3 },
+  {
+    title: 'History',
+    path: '/history',
+    readyTestId: 'history-total-days',
+    overrides: { watchLog },
+    minControlCount: 3,
+  },
   { title: "Library's menu", openerNames: [/^More actions/] },
   { title: 'the entry sheet', openerNames: [/^Edit/] },
   { title: 'the completion prompt', openerNames: [/^\+1/], overrides: { watchedEpisodes: 12 } },
   { title: 'the viewings sheet', openerNames: [/^Edit/, /^Viewings/], minControlCount: 2 },
   { title: 'the note sheet', openerNames: [/^Edit/, /^Note/], minControlCount: 2 },
   { title: 'the tag sheet', openerNames: [/^Edit/, /^Tags/], overrides: { tags }, minControlCount: 3 },
-  { title: 'the tag dialog', openerNames: [/^More actions/, /^Rename or/, /^cozy/], overrides: { tags }, minControlCount: 3 },
-  { title: 'the removal dialog', openerNames: [/^More actions/, /^Select titles/, /^Select all/, /^Remove/], minControlCount: 3 },
+  {
+    title: 'the tag dialog',
+    openerNames: [/^More actions/, /^Rename or/, /^cozy/],
+    overrides: { tags },
+    minControlCount: 3,
+  },
+  {
+    title: 'the removal dialog',
+    openerNames: [/^More actions/, /^Select titles/, /^Select all/, /^Remove/],
+    minControlCount: 3,
+  },
   { title: 'the date sheet', path: '/history', openerNames: [/^Change date/], overrides: { watchLog } },
   { title: 'the Top 10 picker', path: '/top-10', openerNames: [/^Choose titles/], minControlCount: 3 },
 ];
@@ -128,7 +162,15 @@ test.describe('a double tap equals one tap, or two on a stepper, on each control
   // The second tap waits for the result of the first, so an animation would only add time.
   test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
-  for (const { title, path = '/', readyTestId, overrides, keyword, openerNames = [], minControlCount = 5 } of SCREENS) {
+  for (const {
+    title,
+    path = '/',
+    readyTestId,
+    overrides,
+    keyword,
+    openerNames = [],
+    minControlCount = 5,
+  } of SCREENS) {
     test(title, async ({ page }) => {
       const isAtPath = () => new URL(page.url()).pathname === path;
 
@@ -136,20 +178,25 @@ test.describe('a double tap equals one tap, or two on a stepper, on each control
         await openApp(page, path, [FRIEREN_ID], overrides);
         if (keyword) await page.getByTestId('search-input').fill(keyword);
         for (const name of openerNames) await getButton(page, name).tap();
-        await expect(readyTestId ? page.getByTestId(readyTestId).first() : page.getByRole('dialog')).toBeAttached();
+        await expect(
+          readyTestId ? page.getByTestId(readyTestId).first() : page.getByRole('dialog'),
+        ).toBeAttached();
         await waitUntilSettled(page);
       }
 
       await loadScreen();
-      const controlKeys = await indexControls(page);
-      expect(controlKeys.length).toBeGreaterThanOrEqual(minControlCount);
+      // The tab bar is the same on every tab.
+      const controlKeys = (await indexControls(page)).filter(
+        (key) => title === 'Library' || !TAB_KEY_PATTERN.test(key),
+      );
+      expect((await indexControls(page)).length).toBeGreaterThanOrEqual(minControlCount);
       const initialState = await readAppState(page);
       const hasInitialDialogs = async () => isEqual(await listDialogs(page), initialState.dialogs);
 
       /** Returns to the screen without the cost of a page load. Returns false if that is impossible. */
       async function restoreScreen() {
         if (isAtPath() && (await hasInitialDialogs())) return true;
-        for (const _title of await listDialogs(page)) {
+        for (let dialogCount = (await listDialogs(page)).length; dialogCount > 0; dialogCount -= 1) {
           await page.keyboard.press('Escape');
           await waitUntilSettled(page);
           if (await hasInitialDialogs()) break;
@@ -168,16 +215,21 @@ test.describe('a double tap equals one tap, or two on a stepper, on each control
         return hasInitialDialogs();
       }
 
-      for (const [index, key] of controlKeys.entries()) {
-        // A stepper needs the initial progress, which leaves room for two steps.
-        const needsInitialEntries =
-          STEPPER_NAME_PATTERN.test(key) && !isEqual(await readStoredEntries(page), initialState.entries);
-        if (needsInitialEntries || !(await restoreScreen()) || !(await indexControls(page)).includes(key))
+      // Steppers need the initial progress. Going upwards leaves the controls that replace the content to the end.
+      const pendingKeys = partition([...controlKeys].reverse(), (key) =>
+        STEPPER_NAME_PATTERN.test(key),
+      ).flat();
+      while (pendingKeys.length > 0) {
+        let currentKeys = (await restoreScreen()) ? await indexControls(page) : [];
+        if (intersection(pendingKeys, currentKeys).length === 0) {
           await loadScreen();
-        const currentKeys = await indexControls(page);
-        expect(currentKeys).toContain(key);
+          currentKeys = await indexControls(page);
+        }
+        const [key] = intersection(pendingKeys, currentKeys);
+        if (!key) throw new Error(`Controls are missing after a page load: ${pendingKeys.join(', ')}`);
+        pull(pendingKeys, [key]);
         const control = page.locator(`[data-control-index="${currentKeys.indexOf(key)}"]`);
-        await expectSafeDoubleTap(control, key, index % 2 ? 120 : 300);
+        await expectSafeDoubleTap(control, key, pendingKeys.length % 2 ? 120 : 300);
       }
     });
   }
@@ -196,7 +248,10 @@ for (const intervalMs of [120, 300]) {
       await expect(getButton(page, /^Edit/)).toHaveCount(6);
       const initialState = await readAppState(page);
       for (const button of await getButton(page, /^Edit/).all()) {
-        expect(await doubleTapElement(button)).toEqual({ ...initialState, dialogs: [expect.stringContaining('テスト作品')] });
+        expect(await doubleTapElement(button)).toEqual({
+          ...initialState,
+          dialogs: [expect.stringContaining('テスト作品')],
+        });
         await page.keyboard.press('Escape');
         await expect(page.getByTestId('entry-sheet')).toHaveCount(0);
       }

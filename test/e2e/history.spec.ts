@@ -108,7 +108,7 @@ test('finishing takes a score and the sequel, asks again after "Not yet", and of
     completedAt: '2026-01-15T12:00:00.000Z',
   });
   await getButton(page, en.detail.editEntry).tap();
-  await expect(getButton(page, 'Finish date: Jan 15, 2026')).toBeVisible();
+  await expect(getButton(page, 'Earlier finish date: Jan 15, 2026')).toBeVisible();
   await getButton(page.getByTestId('entry-sheet'), 'One episode more').tap();
   await getButton(page, 'Not yet').tap();
   await getButton(page, 'One episode more').tap();

@@ -127,7 +127,9 @@ test('a bulk finish date skips a selected title that is not finished', async ({ 
   await getButton(page, 'Select all').tap();
   await getButton(page, 'Finish date').tap();
   await getButton(page, /^Unknown/).tap();
-  await expect.poll(() => readStoredEntries(page)).toMatchObject({ 1: { completedAt }, 2: { completedAt: null } });
+  await expect
+    .poll(() => readStoredEntries(page))
+    .toMatchObject({ 1: { completedAt }, 2: { completedAt: null } });
 });
 
 test('Undo waits until the sheet in which a tag was deleted has closed', async ({ page }) => {

@@ -78,6 +78,7 @@ export const entry = {
   },
   completionDate: {
     label: 'Finish date',
+    keptLabel: 'Earlier finish date',
     airedPerTitle: 'Each title gets its own last air date',
     unknownHint: 'Counts in all time, and in no season',
   },

@@ -80,6 +80,7 @@ export const entry: Translation<typeof english> = {
   },
   completionDate: {
     label: '視聴完了日',
+    keptLabel: '以前の視聴完了日',
     airedPerTitle: '作品ごとの最終放送日になります',
     unknownHint: '通算には数え、どのシーズンにも数えません',
   },

@@ -1,10 +1,11 @@
-import { Platform } from 'react-native';
 import { useNavigationContainerRef, usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { useReminderScheduling, useScheduleRefresh } from '@/features/schedule';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectEntries } from '@/store/library/librarySelectors';
+
 import { useMetadataRefresh } from '../hooks/useMetadataRefresh';
 import { useSyncEngine } from '../hooks/useSyncEngine';
 import { useTitleKeyRefresh } from '../hooks/useTitleKeyRefresh';

@@ -1,13 +1,14 @@
-import { useEffect } from 'react';
-import { useServices } from '@/hooks/useServices';
-import { useAppDispatch } from '@/hooks/useStore';
-import { connectivityChanged } from '@/store/network/networkSlice';
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import { useEffect } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+
 import { doubleTapHandlers } from '@/components/controls/doubleTap';
 import { EntryOverlays } from '@/features/entry';
 import { WriteFailureBanner } from '@/features/recovery';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { useServices } from '@/hooks/useServices';
+import { useAppDispatch } from '@/hooks/useStore';
+import { connectivityChanged } from '@/store/network/networkSlice';
 import { colors } from '@/theme';
 
 import { renderStackScreen } from './SubPageLayout';

@@ -9,7 +9,8 @@ const HASH_PREFIX = /^[#＃]\s*(?=\S)/;
 
 /** Splits `text` at commas and between hashtags. A tag that is in `libraryTags` takes its spelling from there. */
 export function parseTagInput(text: string, libraryTags: readonly string[]): string[] {
-  const findLibraryTag = (tag: string) => libraryTags.find((libraryTag) => getTagKey(libraryTag) === getTagKey(tag));
+  const findLibraryTag = (tag: string) =>
+    libraryTags.find((libraryTag) => getTagKey(libraryTag) === getTagKey(tag));
   return text
     .split(TAG_SEPARATORS)
     .map((tag) => tag.trim())

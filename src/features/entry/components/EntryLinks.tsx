@@ -87,9 +87,15 @@ export function EntryLinks({ animeId, children }: { animeId: number; children?: 
       )}
       {openSheet === 'viewings' && <ViewingsSheet {...sheetProps} />}
       {openSheet === 'note' && <NoteSheet {...sheetProps} />}
-      {openSheet === 'tags' && (<TagSheet title={t('entry.tags.label')} tags={entry?.tags ?? []}
- onAdd={(addedTags) => applyEdit({ type: 'tags', addedTags, removedTags: [] })}
- onRemove={(tag) => applyEdit({ type: 'tags', addedTags: [], removedTags: [tag] })} onClose={sheetProps.onClose} />)}
+      {openSheet === 'tags' && (
+        <TagSheet
+          title={t('entry.tags.label')}
+          tags={entry?.tags ?? []}
+          onAdd={(addedTags) => applyEdit({ type: 'tags', addedTags, removedTags: [] })}
+          onRemove={(tag) => applyEdit({ type: 'tags', addedTags: [], removedTags: [tag] })}
+          onClose={sheetProps.onClose}
+        />
+      )}
     </>
   );
 }

@@ -32,7 +32,14 @@ export function BulkTagSheet({ title, entries, onEdit, onClose }: BulkTagSheetPr
   }
 
   return (
-<TagSheet title={title} description={t('library.selection.tagsHint')} tags={commonTags.map(({ tag }) => tag)} onAdd={addTags} onRemove={removeTag} onClose={onClose}>
+    <TagSheet
+      title={title}
+      description={t('library.selection.tagsHint')}
+      tags={commonTags.map(({ tag }) => tag)}
+      onAdd={addTags}
+      onRemove={removeTag}
+      onClose={onClose}
+    >
       {hasRefusedTitles && (
         <Banner
           tone="danger"

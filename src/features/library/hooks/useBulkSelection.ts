@@ -21,7 +21,9 @@ export function useBulkSelection(segment: LibraryStatus, listedEntries: readonly
   // "Select all" in Watching must not include a rewatched Favourite in a removal or a status change.
   const ownEntries = selectedIds ? listedEntries.filter(({ status }) => status === segment) : [];
   const isAllSelected = ownEntries.length > 0 && filterSelected(ownEntries).length === ownEntries.length;
-  const finishedIds = selectedEntries.filter(({ status }) => isWatchedStatus(status)).map(({ animeId }) => animeId);
+  const finishedIds = selectedEntries
+    .filter(({ status }) => isWatchedStatus(status))
+    .map(({ animeId }) => animeId);
   const startSelection = useCallback(() => setSelectedIds(new Set()), []);
   const stopSelection = useCallback(() => setSelectedIds(null), []);
 
@@ -56,7 +58,8 @@ export function useBulkSelection(segment: LibraryStatus, listedEntries: readonly
       updateSelection('delete', selectedEntries.filter(hasLeftSegment));
     },
     hasFinishedTitles: finishedIds.length > 0,
-    openCompletionDateSheet: () => void dispatch(overlayOpened({ type: 'completionDate', animeIds: finishedIds })),
+    openCompletionDateSheet: () =>
+      void dispatch(overlayOpened({ type: 'completionDate', animeIds: finishedIds })),
   };
 }
 

@@ -1,15 +1,21 @@
-import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { selectMetadataByAnimeId } from '@/store/metadata/metadataSelectors';
-import { selectAiredEpisodeCounts, selectNextAiringTimes } from '@/store/schedule/scheduleSelectors';
-import type { LibraryContext } from '@mitacho/core/library/libraryContext';
 import { mapValues } from 'es-toolkit/object/mapValues';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { Animated, BackHandler, Platform } from 'react-native';
+
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { selectEntriesBySegment, selectEntriesByStatus, selectInitialSegment } from '@/store/library/librarySelectors';
+import {
+  selectEntriesBySegment,
+  selectEntriesByStatus,
+  selectInitialSegment,
+} from '@/store/library/librarySelectors';
 import { segmentSelected } from '@/store/library/libraryViewSlice';
+import { selectMetadataByAnimeId } from '@/store/metadata/metadataSelectors';
+import { selectAiredEpisodeCounts, selectNextAiringTimes } from '@/store/schedule/scheduleSelectors';
+import type { LibraryContext } from '@mitacho/core/library/libraryContext';
 import { LIBRARY_STATUSES, type LibraryStatus } from '@mitacho/core/library/libraryEntry';
+
 import { useBulkSelection } from './useBulkSelection';
 import { useLibraryQuery } from './useLibraryQuery';
 

@@ -1,25 +1,27 @@
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
-import type { MatchingIds } from '../hooks/useLibraryQuery';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { SearchField } from '@/components/controls/TextField';
 import { Pager } from '@/components/pager/Pager';
 import { usePagerHandle } from '@/components/pager/usePagerHandle';
 import { Screen } from '@/components/Screen';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectEntries } from '@/store/library/librarySelectors';
 import { spacing } from '@/theme';
 import { LIBRARY_STATUSES } from '@mitacho/core/library/libraryEntry';
+
 import { BackupSuggestion } from '../components/BackupSuggestion';
 import { CountLine } from '../components/CountLine';
+import { FirstRun } from '../components/FirstRun';
 import { HeaderActions } from '../components/HeaderActions';
 import { MetadataBanner } from '../components/MetadataBanner';
 import { SegmentPage } from '../components/SegmentPage';
 import { SelectionToolbar } from '../components/SelectionToolbar';
 import { StatusSegments } from '../components/StatusSegments';
 import { SyncBanner } from '../components/SyncBanner';
+import type { MatchingIds } from '../hooks/useLibraryQuery';
 import { useLibraryScreen } from '../hooks/useLibraryScreen';
-import { useAppSelector } from '@/hooks/useStore';
-import { selectEntries } from '@/store/library/librarySelectors';
-import { FirstRun } from '../components/FirstRun';
 
 const HIDDEN_PAGE_DELAY_MS = 600;
 

@@ -25,7 +25,7 @@ export function FinishDateField({ entry, rewatchIndex, label }: FinishDateFieldP
   return (
     <>
       <SelectField
-        label={label ?? t('entry.completionDate.label')}
+        label={label ?? t(`entry.completionDate.${isWatchedStatus(entry.status) ? 'label' : 'keptLabel'}`)}
         value={date ? formatDate(date) : t('entry.date.unknown')}
         onPress={() => setIsEditing(true)}
       />

@@ -120,7 +120,11 @@ export function TagSheet({ title, description, tags, onAdd, onRemove, onClose, c
   );
   return (
     <>
-      <BottomSheet title={title} onClose={requestClose} footer={<Button label={t('common.actions.done')} onPress={requestClose} />}>
+      <BottomSheet
+        title={title}
+        onClose={requestClose}
+        footer={<Button label={t('common.actions.done')} onPress={requestClose} />}
+      >
         {description && <AppText color="secondaryText">{description}</AppText>}
         {editor}
         {children}
