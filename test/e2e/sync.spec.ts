@@ -44,7 +44,8 @@ test('Acceptance 12: Cloud sync', async ({ page: phoneA, openIsolatedPage }) => 
   await selectTab(phoneB, 'library-segment-completed');
   await completeTitle(phoneA);
   await expect(phoneB.getByTestId('library-entry-count')).toHaveText(/^1\b/);
-  await expect(phoneB.getByTestId('library-row-1')).toContainText('12 /');
+  // This phone has no seeded metadata, so its total is the sample catalogue's.
+  await expect(phoneB.getByTestId('library-row-1')).toContainText('26 / 26');
 });
 
 test('edits made offline and in local mode are sent later', async ({
