@@ -79,7 +79,7 @@ async function checkTitles(context: RecordingsContext) {
     context.reportShare(
       '  songs with a singer',
       songs.length,
-      countMatches(xml, /^\*(オープニング|エンディング)/gm),
+      countMatches(xml, /^\*(オープニング|エンディング|主題歌)/gm),
       0.9,
     );
     context.reportShare(
