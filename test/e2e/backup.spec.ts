@@ -131,7 +131,7 @@ test('a MyAnimeList list imports offline, loads its details on reconnection and 
   await saveScreenshots(page, 'import-sources-en');
   await chooseFile(page, 'Import from MyAnimeList', gzipSync(xml), page.getByTestId('import-sources'));
   await expect(page.getByTestId(/^import-status-count-/)).toHaveText(['0', '1', '2', '0']);
-  await expect(page.getByText('Watching includes 1 on hold and 0 dropped.')).toBeVisible();
+  await expect(page.getByText('Watching includes 1 on hold.')).toBeVisible();
   await saveScreenshots(page, 'import-first-en');
   await getButton(page, 'See what is not imported').click();
   await expect(page.getByText('The status "Someday" cannot be read.')).toBeVisible();
@@ -147,6 +147,7 @@ test('a MyAnimeList list imports offline, loads its details on reconnection and 
   await expect(page.getByTestId('library-row-19')).toContainText('Monster');
   await page.getByTestId('library-segment-completed').click();
   await expect(page.getByTestId(`library-row-${unlistedAnimeId}`)).toContainText('Unlisted short');
+  await expect(page.getByTestId('library-row-52991')).toContainText('Frieren');
 
   await page.goto('/settings');
   await getButton(page, 'Export for MyAnimeList').click();

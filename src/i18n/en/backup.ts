@@ -53,7 +53,11 @@ export const backup = {
     takeAll: 'Use the file’s version for all',
     importAll_one: 'Import {{count, number}} title',
     importAll_other: 'Import {{count, number}} titles',
-    inactiveCounts: 'Watching includes {{onHoldCount, number}} on hold and {{droppedCount, number}} dropped.',
+    inactiveCounts: {
+      onHold: 'Watching includes {{onHoldCount, number}} on hold.',
+      dropped: 'Watching includes {{droppedCount, number}} dropped.',
+      both: 'Watching includes {{onHoldCount, number}} on hold and {{droppedCount, number}} dropped.',
+    },
     unsupported: {
       mal: 'Not imported: priority, storage and rewatch value.',
       anilist: 'Not imported: manga, advanced scores, reviews and posts. Scores are rounded to 10 points.',
@@ -98,6 +102,7 @@ export const backup = {
       rewatchCount: 'rewatch count',
       rewatching: 'rewatching mark',
       history: 'history record',
+      editTime: 'time of the last edit',
       note: 'end of the note',
       tags: 'tag text',
     },
@@ -167,6 +172,8 @@ export const backup = {
       zip: 'Unpack it and choose the JSON or XML file inside.',
       tooComplex:
         'The limits for JSON are 64 levels of nesting, 2 million objects or keys, and 10 million values.',
+      tooCompressed:
+        'It expands to over {{ratio}} times its size. If it is your list, unpack it and choose the file inside.',
       corruptGzip: 'The compressed file is damaged or incomplete. Download it again.',
       emptyFile: 'The file is empty.',
       emptyList: 'The export holds no anime. Check that you exported the right account.',

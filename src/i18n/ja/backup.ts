@@ -53,8 +53,11 @@ export const backup: Translation<typeof english> = {
     fileVersion: 'このファイル',
     takeAll: 'すべてファイルの内容にする',
     importAll_other: '{{count, number}}作品を読み込む',
-    inactiveCounts:
-      '「観てる」には、一時中断の{{onHoldCount, number}}作品と視聴中止の{{droppedCount, number}}作品を含みます。',
+    inactiveCounts: {
+      onHold: '「観てる」には、一時中断の{{onHoldCount, number}}作品を含みます。',
+      dropped: '「観てる」には、視聴中止の{{droppedCount, number}}作品を含みます。',
+      both: '「観てる」には、一時中断の{{onHoldCount, number}}作品と視聴中止の{{droppedCount, number}}作品を含みます。',
+    },
     unsupported: {
       mal: '優先度、保管場所、再視聴のおすすめ度は読み込みません。',
       anilist: 'マンガ、項目別の評価、レビュー、投稿は読み込みません。評価は10点満点に換算します。',
@@ -94,6 +97,7 @@ export const backup: Translation<typeof english> = {
       rewatchCount: '再視聴回数',
       rewatching: '再視聴中の指定',
       history: '視聴履歴',
+      editTime: '更新日時',
       note: 'メモの末尾',
       tags: 'タグ',
     },
@@ -158,6 +162,8 @@ export const backup: Translation<typeof english> = {
       utf16: 'ダウンロードしたままのファイルを選ぶか、UTF-8で保存し直してください。',
       zip: '展開してから、中のJSONまたはXMLを選んでください。',
       tooComplex: 'JSONの上限は、入れ子が64段、オブジェクトとキーが各200万個、値が1,000万個です。',
+      tooCompressed:
+        '展開すると{{ratio}}倍を超える大きさになります。ご自身のリストであれば、展開してから中のファイルを選んでください。',
       corruptGzip: '圧縮ファイルが壊れているか、途中で切れています。もう一度ダウンロードしてください。',
       emptyFile: 'ファイルが空です。',
       emptyList: 'アニメが1件も含まれていません。書き出したアカウントをご確認ください。',

@@ -7,6 +7,9 @@ export const MAX_IMPORT_BYTE_COUNT = MAX_IMPORT_MEGABYTES * MEGABYTE;
 export const MAX_BACKUP_MEGABYTES = 256;
 export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTES * MEGABYTE;
 
+/** Real lists shrink 20 to 50 times. Inflating a file up to the size limit takes seconds without a JIT. */
+export const MAX_COMPRESSION_RATIO = 500;
+
 export interface InvalidFieldProblem {
   code: 'invalidField';
   /** Starts at 1. Null for a field of the file itself. */
@@ -29,6 +32,7 @@ export type ImportProblem =
         | 'mangaList'
         | 'newerVersion'
         | 'tooComplex'
+        | 'tooCompressed'
         | 'tooLarge'
         | 'tooManyEntries'
         | 'unknownFileType'

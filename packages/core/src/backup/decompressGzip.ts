@@ -1,7 +1,7 @@
 import { buf as updateCrc32 } from 'crc-32';
 import { Gunzip } from 'fflate';
 
-import { ImportError, MAX_IMPORT_BYTE_COUNT } from './ImportError';
+import { ImportError, MAX_COMPRESSION_RATIO, MAX_IMPORT_BYTE_COUNT } from './ImportError';
 import type { IncrementalTask } from './incrementalTask';
 
 /** Deflate expands at most 1,032 times, so inflation stops within about 1 MB of the limit. */
@@ -27,6 +27,7 @@ export function* decompressGzip(bytes: Uint8Array): IncrementalTask<Uint8Array> 
       throw new ImportError({ code: 'corruptGzip' });
     }
     if (byteCount > MAX_IMPORT_BYTE_COUNT) throw new ImportError({ code: 'tooLarge' });
+    if (byteCount > MAX_COMPRESSION_RATIO * end) throw new ImportError({ code: 'tooCompressed' });
     yield start / bytes.length;
   }
 

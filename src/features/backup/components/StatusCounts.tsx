@@ -15,6 +15,7 @@ export function StatusCounts({ entries }: { entries: readonly LibraryEntry[] }) 
   const [onHoldCount = 0, droppedCount = 0] = INACTIVE_REASONS.map(
     (reason) => entries.filter((entry) => entry.inactiveReason === reason).length,
   );
+  const inactiveKey = onHoldCount === 0 ? 'dropped' : droppedCount === 0 ? 'onHold' : 'both';
   return (
     <>
       <View style={styles.statuses}>
@@ -33,7 +34,7 @@ export function StatusCounts({ entries }: { entries: readonly LibraryEntry[] }) 
         ))}
       </View>
       {onHoldCount + droppedCount > 0 && (
-        <Note text={t('backup.preview.inactiveCounts', { onHoldCount, droppedCount })} />
+        <Note text={t(`backup.preview.inactiveCounts.${inactiveKey}`, { onHoldCount, droppedCount })} />
       )}
     </>
   );

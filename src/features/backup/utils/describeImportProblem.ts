@@ -4,6 +4,7 @@ import {
   type ImportProblem,
   type InvalidFieldProblem,
   MAX_BACKUP_MEGABYTES,
+  MAX_COMPRESSION_RATIO,
   MAX_IMPORT_MEGABYTES,
 } from '@mitacho/core/backup/ImportError';
 import { MAX_LIBRARY_ENTRY_COUNT, MAX_SYNCED_ENTRY_COUNT } from '@mitacho/core/library/libraryEntry';
@@ -18,6 +19,7 @@ const TITLE_KEYS = {
   mangaList: 'mangaList',
   newerVersion: 'invalidBackup',
   tooComplex: 'tooLarge',
+  tooCompressed: 'tooLarge',
   tooLarge: 'tooLarge',
   tooManyEntries: 'tooLarge',
   unknownFileType: 'invalidBackup',
@@ -45,6 +47,7 @@ export function describeImportProblem(
   const limits = {
     megabytes: MAX_IMPORT_MEGABYTES,
     backupMegabytes: MAX_BACKUP_MEGABYTES,
+    ratio: MAX_COMPRESSION_RATIO,
     limit: MAX_LIBRARY_ENTRY_COUNT,
     backupLimit: MAX_SYNCED_ENTRY_COUNT,
   };

@@ -86,6 +86,14 @@ describe('account download', () => {
     });
   });
 
+  test.each(['01/02/2024 10:00', '2024-01-02 25:00:00'])(
+    'the unreadable edit time "%s" is listed',
+    (text) => {
+      const { omissions } = parseValidFile(buildAnilistAccount([{ series_id: 1001, updated_at: text }]));
+      expect(omissions).toMatchObject([{ field: 'editTime', quotedValue: `"${text}"` }]);
+    },
+  );
+
   test('an unmapped id and an unknown status leave out only their entries', () => {
     const rows = [{ series_id: 1001 }, { series_id: 9999 }, { series_id: 1003, status: 6 }];
     expect(parseValidFile(buildAnilistAccount(rows))).toMatchObject({

@@ -52,7 +52,7 @@ describe('import', () => {
 
   test.each([
     [['Watching', 'watching', '1'], 'watching', undefined],
-    [['Completed', ' COMPLETED ', '2', 'Rewatching'], 'completed', undefined],
+    [['Completed', ' COMPLETED ', 'Ｃｏｍｐｌｅｔｅｄ', '2', 'Rewatching'], 'completed', undefined],
     [['On-Hold', 'On Hold', 'on_hold', '3'], 'watching', 'on-hold'],
     [['Dropped', '4', '<![CDATA[Dropped]]>'], 'watching', 'dropped'],
     [['Plan to Watch', 'plantowatch', '6', 'Planning'], 'want', undefined],
@@ -223,6 +223,18 @@ describe('import', () => {
     ['two entries in one element', twoEntryXml.replace('</anime>\n<anime>', ''), 'malformedXml'],
   ])('%s is rejected with its own cause', (_name, xml, code) => {
     expect(getProblem(xml)?.code).toBe(code);
+  });
+
+  test.each([
+    ['<3 & 1 < 2<br>＞<', '<3 & 1 < 2\n＞<'],
+    ['<![CDATA[<b>&hearts;</b> >_< ?a=1&copy=2]]>', '<b>♥</b> >_< ?a=1&copy=2'],
+    ['&lt;br&gt; &amp;lt;', '<br> &lt;'],
+  ])('the comment %j is read alike at every position of a long list', (text, expectedNote) => {
+    const records = Array.from({ length: 3_000 }, (_, index) =>
+      buildMalAnime(index + 1, { my_comments: text }),
+    );
+    const notes = parseValidFile(buildMalXml(records)).entries.map(({ note }) => note);
+    expect(notes).toEqual(records.map(() => expectedNote));
   });
 
   test('declared entities are not expanded', () => {

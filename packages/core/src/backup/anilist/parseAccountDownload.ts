@@ -83,6 +83,8 @@ export function* parseAccountDownload(json: JsonObject): IncrementalTask<Tracker
     const anilistId = readNumber(row.series_id);
     const listFlags = readText(row.custom_lists)?.split(',', listNames.length) ?? [];
     const status = readText(row.status);
+    const editTimeText = readText(row.updated_at) ?? '';
+    const updatedAtMs = parseDateTime(editTimeText)?.epochMs;
     return {
       anilistId: anilistId || undefined,
       // The prefix keeps an unknown number from being read as one of MyAnimeList's.
@@ -96,7 +98,8 @@ export function* parseAccountDownload(json: JsonObject): IncrementalTask<Tracker
       tags: listFlags.flatMap((flag, index) => (/1|true/.test(flag) ? (listNames[index] ?? []) : [])),
       isFavourite: favouriteIds.has(anilistId),
       createdAtMs: parseDateTime(row.created_at)?.epochMs,
-      updatedAtMs: parseDateTime(row.updated_at)?.epochMs,
+      updatedAtMs,
+      editTime: updatedAtMs || !/[1-9]/.test(editTimeText) ? undefined : editTimeText,
       events: histories.get(anilistId)?.events,
       history: histories.get(anilistId)?.invalidText,
     };

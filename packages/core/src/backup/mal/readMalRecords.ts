@@ -1,4 +1,5 @@
-import { DomUtils, parseDocument, Parser } from 'htmlparser2';
+import { decodeHTMLStrict, decodeXML } from 'entities';
+import { Parser } from 'saxen';
 
 import { MAX_LIBRARY_ENTRY_COUNT } from '../../library/libraryEntry';
 import { ImportError } from '../ImportError';
@@ -6,12 +7,10 @@ import { ImportError } from '../ImportError';
 const ROOT_DEPTH = 1;
 const RECORD_DEPTH = 2;
 const FIELD_DEPTH = 3;
-/** Allows for unescaped `<br>` tags in a comment, and bounds the parser's stack. */
-const MAX_DEPTH = 1000;
-const RECORD_START_TAG = '<anime>';
-const MAX_CHUNK_LENGTH = 4096;
-/** An element that holds text without entities, or one CDATA section. */
-const PLAIN_FIELD_PATTERN = /\s*<(\w+)>(?:<!\[CDATA\[([^\]]{0,4096})]]>|([^<&]{0,4096}))<\/\1>/y;
+const MAX_DEPTH = 64;
+const CHUNK_LENGTH = 65_536;
+/** The parser scans an incomplete token again with each chunk, which takes quadratic time. */
+const MAX_CHUNKS_WITHOUT_ELEMENT = 8;
 
 const FIELD_NAMES = [
   'series_animedb_id',
@@ -41,30 +40,21 @@ function isFieldName(name: string): name is FieldName {
   return FIELD_NAME_SET.has(name);
 }
 
-/** MyAnimeList puts HTML entities and line breaks inside CDATA. Any other markup is the viewer's text. */
-function decodeCdata(text: string): string {
-  return text.replace(/<br ?\/?>(?:\r?\n)?|&#?\w{1,32};/g, (markup) =>
-    markup.startsWith('<') ? '\n' : DomUtils.textContent(parseDocument(markup)),
-  );
+/** A chunk ends before a `<`, so that `normalizeMarkup` receives whole tags. */
+function readChunk(xml: string, startIndex: number): string {
+  const text = xml.slice(startIndex, startIndex + CHUNK_LENGTH);
+  const lastTagIndex = text.lastIndexOf('<');
+  return lastTagIndex > 0 ? text.slice(0, lastTagIndex) : text;
 }
 
-/**
- * Reads the plain fields that start at `startIndex`, and returns the index after them. They are nearly all of a
- * list, and without a JIT the parser takes five times as long for them.
- */
-function readPlainFields(xml: string, startIndex: number, record: MalRecord): number {
-  for (let index = startIndex; ; index = PLAIN_FIELD_PATTERN.lastIndex) {
-    PLAIN_FIELD_PATTERN.lastIndex = index;
-    const match = PLAIN_FIELD_PATTERN.exec(xml);
-    const name = match?.[1];
-    if (!name || name in record) return index;
-    if (isFieldName(name)) record[name] = (match[3] ?? decodeCdata(match[2] ?? '')).trim();
-  }
+/** Comments and tags can hold HTML line breaks, and an unescaped `<` as in "<3". */
+function normalizeMarkup(xml: string): string {
+  return xml.replace(/<br ?\/?>(?:\r?\n)?/g, '\n').replace(/<(?![a-z_/!?])/gi, '&lt;');
 }
 
 /**
  * Collects only `FIELD_NAMES`, so the user name and user id are never held.
- * htmlparser2 tolerates the bare `&` that real exports contain, and never expands declared entities.
+ * saxen tolerates the bare `&` that real exports contain, and never expands declared entities.
  */
 export function* readMalRecords(xml: string) {
   const records: MalRecord[] = [];
@@ -72,80 +62,72 @@ export function* readMalRecords(xml: string) {
   let openRecord: MalRecord | undefined;
   let openField: FieldName | undefined;
   let fieldText = '';
-  let isInCdata = false;
+  let chunksWithoutElement = 0;
   let hasRoot = false;
   let isMangaList = false;
   let hasUncertainIds = false;
 
-  const parser = new Parser(
-    {
-      onopentagname(name) {
-        const depth = openElements.push(name);
-        if (depth > MAX_DEPTH) throw new ImportError({ code: 'malformedXml' });
-        if (depth === ROOT_DEPTH) {
-          if (name !== 'myanimelist')
-            throw new ImportError({ code: hasRoot ? 'malformedXml' : 'unrelatedXml' });
-          hasRoot = true;
-        } else if (openElements[RECORD_DEPTH - 1] === 'manga') {
-          isMangaList = true;
-        } else if (depth === RECORD_DEPTH && name === 'anime') {
-          openRecord = {};
-          if (records.push(openRecord) > MAX_LIBRARY_ENTRY_COUNT)
-            throw new ImportError({ code: 'tooManyEntries' });
-        } else if (isFieldName(name)) {
-          // A misplaced or repeated field means a missing tag, and further parsing would lose entries silently.
-          if (!openRecord || depth !== FIELD_DEPTH || name in openRecord)
-            throw new ImportError({ code: 'malformedXml' });
-          openField = name;
-          fieldText = '';
-        } else if (name === 'br') {
-          fieldText += '\n';
-        }
-      },
-      ontext(text) {
-        if (openField) fieldText += isInCdata ? decodeCdata(text) : text;
-        else if (openElements[FIELD_DEPTH - 1] === 'user_export_type' && text.trim() === '2')
-          isMangaList = true;
-      },
-      onclosetag() {
-        if (openElements.length === RECORD_DEPTH) openRecord = undefined;
-        else if (openElements.length === FIELD_DEPTH && openRecord && openField) {
-          openRecord[openField] = fieldText.trim();
-          openField = undefined;
-        }
-        openElements.pop();
-      },
-      oncdatastart: () => void (isInCdata = true),
-      oncdataend: () => void (isInCdata = false),
-      oncomment(text) {
-        hasUncertainIds ||= text.includes('Generated by Taiga v2');
-      },
-    },
-    { xmlMode: true },
-  );
-  // `parser.end()` would close the open elements of a truncated file, so it is not called.
-  for (let index = 0, isRecordExpected = true; index < xml.length;) {
-    const text = xml.slice(index, index + MAX_CHUNK_LENGTH);
-    // The parser buffers every chunk of a comment, so start tags inside one must not make the chunks small.
-    const tagIndex: number = isRecordExpected
-      ? text.indexOf(RECORD_START_TAG)
-      : text.lastIndexOf(RECORD_START_TAG);
-    const chunk: string = tagIndex < 0 ? text : text.slice(0, tagIndex);
-    parser.write(chunk);
-    index += chunk.length;
-    if (tagIndex >= 0) {
-      const recordCount = records.length;
-      parser.write(RECORD_START_TAG);
-      index += RECORD_START_TAG.length;
-      const record = records[recordCount];
-      if (record) index = readPlainFields(xml, index, record);
-      isRecordExpected = record !== undefined;
-    }
-    yield index / xml.length;
+  function rejectXml(): never {
+    throw new ImportError({ code: hasRoot ? 'malformedXml' : 'unrelatedXml' });
   }
 
-  if (!hasRoot) throw new ImportError({ code: 'unrelatedXml' });
-  if (openElements.length > 0) throw new ImportError({ code: 'malformedXml' });
+  function openElement(name: string) {
+    chunksWithoutElement = 0;
+    const depth = openElements.push(name);
+    if (depth > MAX_DEPTH) rejectXml();
+    if (depth === ROOT_DEPTH) {
+      if (name !== 'myanimelist') rejectXml();
+      hasRoot = true;
+    } else if (openElements[RECORD_DEPTH - 1] === 'manga') {
+      isMangaList = true;
+    } else if (depth === RECORD_DEPTH && name === 'anime') {
+      openRecord = {};
+      if (records.push(openRecord) > MAX_LIBRARY_ENTRY_COUNT)
+        throw new ImportError({ code: 'tooManyEntries' });
+    } else if (isFieldName(name)) {
+      // A misplaced or repeated field means a missing tag, and further parsing would lose entries silently.
+      if (!openRecord || depth !== FIELD_DEPTH || name in openRecord) rejectXml();
+      openField = name;
+      fieldText = '';
+    }
+  }
+
+  function closeElement() {
+    if (openElements.length === RECORD_DEPTH) openRecord = undefined;
+    else if (openElements.length === FIELD_DEPTH && openRecord && openField) {
+      openRecord[openField] = fieldText.trim();
+      openField = undefined;
+    }
+    openElements.pop();
+  }
+
+  const parser = new Parser()
+    .on('openTag', openElement)
+    .on('closeTag', closeElement)
+    .on('text', (text) => {
+      if (openField) fieldText += decodeXML(text);
+      else if (openElements[FIELD_DEPTH - 1] === 'user_export_type' && text.trim() === '2')
+        isMangaList = true;
+    })
+    .on('cdata', (text) => {
+      // MyAnimeList puts HTML entities inside CDATA.
+      if (openField) fieldText += decodeHTMLStrict(text);
+    })
+    .on('comment', (text) => {
+      hasUncertainIds ||= text.includes('Generated by Taiga v2');
+    })
+    .on('error', rejectXml);
+
+  for (let index = 0; index < xml.length;) {
+    if (chunksWithoutElement++ > MAX_CHUNKS_WITHOUT_ELEMENT) rejectXml();
+    const chunk = readChunk(xml, index);
+    parser.write(normalizeMarkup(chunk));
+    index += chunk.length;
+    yield index / xml.length;
+  }
+  parser.end();
+
+  if (!hasRoot) rejectXml();
   if (records.length === 0) throw new ImportError({ code: isMangaList ? 'mangaList' : 'emptyList' });
   return { records, hasUncertainIds };
 }

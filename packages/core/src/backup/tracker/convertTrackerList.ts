@@ -90,6 +90,7 @@ function convertRecord(record: TrackerRecord, entryNumber: number, context: Conv
   );
 
   if (record.history !== undefined) omitValue('history', 'invalid');
+  if (record.editTime) omitValue('editTime', 'invalid');
 
   const startDate = acceptValue<PartialDate>('startDate', parsePastDate(record.startDate, nowMs));
   const endDate = acceptValue<PartialDate>('endDate', parsePastDate(record.endDate, nowMs));

@@ -8,6 +8,7 @@ export type TrackerField =
   | 'rewatchCount'
   | 'rewatching'
   | 'history'
+  | 'editTime'
   | 'note'
   | 'tags';
 
@@ -28,6 +29,8 @@ export interface TrackerRecord extends Partial<Record<Exclude<TrackerField, 'tag
   isFavourite?: boolean;
   createdAtMs?: number;
   updatedAtMs?: number;
+  /** An edit time that could not be read. */
+  editTime?: string;
   /** An event that could not be read. */
   history?: string;
   /** In chronological order. */

@@ -13,7 +13,7 @@ const STATUS_NAMES = {
 export type TrackerStatus = keyof typeof STATUS_NAMES;
 
 function normalizeStatusName(name: string): string {
-  return name.toLowerCase().replace(/[\s_-]/g, '');
+  return name.normalize('NFKC').toLowerCase().replace(/[\s_-]/g, '');
 }
 
 const STATUS_BY_NAME = new Map(
