@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { createCompletionFields, type PartialDate } from '@mitacho/core/library/completionDate';
+import { resolveTag } from '@mitacho/core/stats/resolveTag';
 
 import { expect, expectAccessible, getButton, longPressElement, saveScreenshots, test } from './support';
 import { seedLibrary } from './support/seedLibrary';
@@ -39,6 +40,20 @@ const selectView = (page: Page, name: string) => page.getByRole('radio', { name,
 
 async function getWidth(locator: Locator): Promise<number> {
   return (await locator.boundingBox())?.width ?? 0;
+}
+
+async function expectSimilarImage(imagePath: string, preview: Locator): Promise<void> {
+  const readThumbnail = (image: string | Buffer) =>
+    sharp(image).resize(24, 30).removeAlpha().raw().toBuffer();
+  const [actual, expected] = await Promise.all([
+    readThumbnail(imagePath),
+    readThumbnail(await preview.screenshot()),
+  ]);
+  const totalDifference = actual.reduce(
+    (sum, value, index) => sum + Math.abs(value - expected.readUInt8(index)),
+    0,
+  );
+  expect(totalDifference / actual.length).toBeLessThan(255 * 0.02);
 }
 
 test('titles completed from Search, Detail and Library all count', async ({ page }) => {
@@ -140,6 +155,51 @@ test('a recap draws a title card for each cover that cannot be loaded', async ({
   expect(download.suggestedFilename()).toBe('mitacho-recap-2024-03.png');
 });
 
+test('a recap draws a title card for each cover that is still loading at the timeout', async ({ page }) => {
+  await page.clock.install();
+  await page.route(/cover.*\/\d+/i, () => undefined);
+  await openStats(page);
+  await selectView(page, 'Activity');
+  await getButton(page, 'Month recap, Mar 2024').tap();
+  await expect(getButton(page, 'Download image')).toBeDisabled();
+  await page.clock.fastForward(10_000);
+  await expect(getButton(page, 'Download image')).toBeEnabled();
+  await expect(page.getByRole('dialog').getByTestId('title-card')).toHaveCount(4);
+});
+
+test('an offline recap has the stored covers', async ({ page, context, consoleErrors }) => {
+  consoleErrors.allowFailedRequests();
+  await openStats(page);
+  await selectView(page, 'Activity');
+  const recapButton = getButton(page, 'Month recap, Mar 2024');
+  await expect(recapButton.locator('img[src^="blob:"]')).toHaveCount(2);
+  await context.setOffline(true);
+  await recapButton.tap();
+  await expect(page.getByRole('dialog').locator('img[src^="blob:"]')).toHaveCount(4);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Download image').tap(),
+  ]);
+  await expectSimilarImage(await download.path(), page.getByRole('img', { name: /^Mar 2024/ }));
+});
+
+test('a reloaded tag list keeps its tag, and no request names it', async ({ page }) => {
+  const entries = [
+    buildEntry(FRIEREN_ID, { status: 'completed', tags: ['Cosy'] }),
+    buildEntry(STEINS_GATE_ID, { status: 'completed', tags: ['Tense'] }),
+  ];
+  await seedLibrary(page, { entries });
+  await page.goto('/stats');
+  await selectView(page, 'Taste');
+  await getButton(page, /^Cosy, 1 title/).tap();
+  await expect(page).toHaveURL(/dimension=tag#\d+$/);
+  expect([...new URL(page.url()).searchParams.keys()]).toEqual(['scope', 'unit', 'dimension']);
+  expect(new URL(page.url()).hash).toBe(`#${resolveTag('cosy').id}`);
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Cosy' })).toBeVisible();
+  await expect(getTitleRows(page)).toHaveAttribute('data-testid', `stats-title-${FRIEREN_ID}`);
+});
+
 test('the recap downloads as a 1080 by 1350 image that matches its preview', async ({ page }) => {
   await openStats(page);
   await selectView(page, 'Activity');
@@ -165,17 +225,7 @@ test('the recap downloads as a 1080 by 1350 image that matches its preview', asy
     height: expect.closeTo(1350, -1),
   });
 
-  const readThumbnail = (image: string | Buffer) =>
-    sharp(image).resize(24, 30).removeAlpha().raw().toBuffer();
-  const [actual, expected] = await Promise.all([
-    readThumbnail(imagePath),
-    readThumbnail(await preview.screenshot()),
-  ]);
-  const totalDifference = actual.reduce(
-    (sum, value, index) => sum + Math.abs(value - expected.readUInt8(index)),
-    0,
-  );
-  expect(totalDifference / actual.length).toBeLessThan(255 * 0.02);
+  await expectSimilarImage(imagePath, preview);
 });
 
 test('periods and title lists work offline', async ({ page, context, consoleErrors }) => {

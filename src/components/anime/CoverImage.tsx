@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { memo, type ReactNode, useEffect, useState } from 'react';
+import { memo, type ReactNode, use, useEffect, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useServices } from '@/hooks/useServices';
@@ -8,6 +8,7 @@ import { CONSTANT_HEADERS } from '@/services/requestPolicy';
 import { colors, COVER_ASPECT_RATIO, radii } from '@/theme';
 import type { AnimeCache, CoverSize } from '@mitacho/core/catalogue/anime';
 
+import { TimedOutCoversContext } from './TimedOutCoversContext';
 import { useCoverUri } from './useCoverUri';
 import { Icon } from '../Icon';
 
@@ -49,7 +50,8 @@ export const CoverImage = memo(function CoverImage({
   // The key includes connectivity, so that a cover that failed offline loads after reconnection.
   const requestKey = `${uri} ${isOnline}`;
   const [failedRequestKey, setFailedRequestKey] = useState<string>();
-  const activeUrl = failedRequestKey === requestKey ? null : uri;
+  const hasTimedOut = anime !== undefined && use(TimedOutCoversContext).includes(anime.animeId);
+  const activeUrl = hasTimedOut || failedRequestKey === requestKey ? null : uri;
 
   useEffect(() => {
     if (anime && activeUrl === null) onSettled?.(anime.animeId);

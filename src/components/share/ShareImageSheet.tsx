@@ -9,6 +9,7 @@ import { radii, spacing } from '@/theme';
 
 import { useCoverReadiness } from './useCoverReadiness';
 import type { CoverSource } from '../anime/CoverImage';
+import { TimedOutCoversContext } from '../anime/TimedOutCoversContext';
 import { Button } from '../controls/Button';
 import { Banner } from '../feedback/Banner';
 import { BottomSheet } from '../sheet/BottomSheet';
@@ -47,7 +48,7 @@ export function ShareImageSheet({
   const { files, viewCapture } = useServices();
   const cardRef = useRef<View>(null);
   const { isPending, hasFailed, runOperation } = useAsyncOperation();
-  const { areCoversReady, markCoverSettled } = useCoverReadiness(covers);
+  const { areCoversReady, timedOutIds, markCoverSettled } = useCoverReadiness(covers);
   const previewWidth = Math.min(MAX_PREVIEW_WIDTH, useLayout().contentWidth - 2 * spacing.lg);
   const action = Platform.OS === 'web' ? 'download' : 'share';
 
@@ -74,11 +75,13 @@ export function ShareImageSheet({
   return (
     <BottomSheet title={title} footer={footer} onClose={onClose}>
       <View accessible role="img" tabIndex={0} aria-label={description} style={styles.preview}>
-        {/* This copy is captured, so that the image has one size on every screen. The preview covers it. */}
-        <View ref={cardRef} collapsable={false} style={[styles.captureLayer, { width: captureWidth }]}>
-          {renderCard({ width: captureWidth, onCoverSettled: markCoverSettled })}
-        </View>
-        {renderCard({ width: previewWidth })}
+        <TimedOutCoversContext value={timedOutIds}>
+          {/* This copy is captured, so that the image has one size on every screen. The preview covers it. */}
+          <View ref={cardRef} collapsable={false} style={[styles.captureLayer, { width: captureWidth }]}>
+            {renderCard({ width: captureWidth, onCoverSettled: markCoverSettled })}
+          </View>
+          {renderCard({ width: previewWidth })}
+        </TimedOutCoversContext>
       </View>
     </BottomSheet>
   );

@@ -4,7 +4,7 @@ import type { CoverSource } from '../anime/CoverImage';
 
 const COVER_TIMEOUT_MS = 10_000;
 
-/** Covers are ready once each has been passed to `markCoverSettled`, or after `COVER_TIMEOUT_MS`. */
+/** Covers are ready once each has been passed to `markCoverSettled`. One in `timedOutIds` is drawn as missing. */
 export function useCoverReadiness(covers: readonly CoverSource[]) {
   const [settledIds, setSettledIds] = useState<number[]>([]);
   const [hasTimedOut, setHasTimedOut] = useState(false);
@@ -18,6 +18,11 @@ export function useCoverReadiness(covers: readonly CoverSource[]) {
     (animeId: number) => setSettledIds((ids) => (ids.includes(animeId) ? ids : [...ids, animeId])),
     [],
   );
-  const areCoversReady = hasTimedOut || covers.every(({ animeId }) => settledIds.includes(animeId));
-  return { areCoversReady, markCoverSettled };
+  const pendingIds = covers.map(({ animeId }) => animeId).filter((animeId) => !settledIds.includes(animeId));
+  return {
+    areCoversReady: hasTimedOut || pendingIds.length === 0,
+    timedOutIds: hasTimedOut ? pendingIds : [],
+    // A replaced cover would otherwise count as settled, and be loaded again.
+    markCoverSettled: hasTimedOut ? undefined : markCoverSettled,
+  };
 }

@@ -2,6 +2,9 @@ export const history = {
   title: 'History',
   episode: 'Episode {{first}}',
   episodeRange: 'Episodes {{first}}–{{last}}',
+  undatedEpisodes_one: '{{count, number}} episode',
+  undatedEpisodes_other: '{{count, number}} episodes',
+  withUndatedEpisodes: '{{episodes}} and {{undatedCount, number}} more',
   finished: 'Finished',
   rewatch: 'Rewatch',
   totals: {
@@ -31,5 +34,6 @@ export const history = {
     filtered: 'Nothing watched on these days',
     invalidFilter: 'This link has no valid dates',
   },
-  undatedNote: 'Episodes without a date, such as those typed as a number, are not listed.',
+  undatedNote:
+    'Episodes without a date, such as those typed as a number, count on the day that you finish the title.',
 } as const;

@@ -5,6 +5,8 @@ export const history: Translation<typeof english> = {
   title: '視聴履歴',
   episode: '第{{first}}話',
   episodeRange: '第{{first}}〜{{last}}話',
+  undatedEpisodes_other: '{{count, number}}話分',
+  withUndatedEpisodes: '{{episodes}}、ほか{{undatedCount, number}}話分',
   finished: '視聴完了',
   rewatch: '再視聴',
   totals: { episodes_other: '話数', finishes_other: '視聴完了', days_other: '日数' },
@@ -27,5 +29,5 @@ export const history: Translation<typeof english> = {
     filtered: 'この期間の記録はありません',
     invalidFilter: 'リンクの日付が正しくありません',
   },
-  undatedNote: '数字で入力した話数など、日付のないエピソードは表示されません。',
+  undatedNote: '数字で入力した話数など、日付のないエピソードは視聴完了の日に数えます。',
 };

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { computeActivity } from '@mitacho/core/stats/activity';
 import { computeBreakdown } from '@mitacho/core/stats/breakdown';
-import { createTagResolver, type Dimension } from '@mitacho/core/stats/dimensions';
+import type { Dimension } from '@mitacho/core/stats/dimensions';
 import { computeHabits } from '@mitacho/core/stats/habits';
 import { ALL_TIME, type CalendarPeriod, type Period } from '@mitacho/core/stats/period';
 import { countFinishes } from '@mitacho/core/stats/periodCounts';
@@ -30,12 +30,9 @@ const selectCalendarPeriod = createSelector(
 const selectPeriod = (state: RootState, period: Period) =>
   period.unit === 'all' ? ALL_TIME : selectCalendarPeriod(state, period);
 
-/** Shared by all states, so that an open title list keeps its tag after an edit. */
-const resolveTag = createTagResolver();
-
 export const selectStatsTitles = createSelector(
   [selectEntries, selectMetadataByAnimeId],
-  (entries, metadata) => entries.map((entry) => createStatsTitle(entry, metadata[entry.animeId], resolveTag)),
+  (entries, metadata) => entries.map((entry) => createStatsTitle(entry, metadata[entry.animeId])),
 );
 
 export const selectFinishedTitles = createSelector([selectStatsTitles, selectPeriod], (titles, period) =>

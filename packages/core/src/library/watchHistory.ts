@@ -14,6 +14,8 @@ export interface HistoryRecord {
   /** 0 for a finish on a day without a dated episode. */
   episodeCount: number;
   isFinish: boolean;
+  /** The episodes of the viewing that have no date. They count on the day of its finish, as in the statistics. */
+  undatedCount: number;
 }
 
 export interface HistoryDay {
@@ -44,16 +46,26 @@ export function listHistoryRecords(entry: LibraryEntry, episodesTotal: number | 
 
   function addViewing(watchLog: WatchRecord[], progress: number, finishedOn?: string, rewatchIndex?: number) {
     let finishRecord: HistoryRecord | undefined;
+    let undatedCount = progress;
     for (const watchRecord of watchLog) {
       const date = watchRecord[0];
       const firstEpisode = watchRecord[1];
       if (firstEpisode > progress) break;
       const episodeCount = Math.min(watchRecord[2], progress) - firstEpisode + 1;
-      const record = { animeId, date, rewatchIndex, firstEpisode, episodeCount, isFinish: false };
+      const record = {
+        animeId,
+        date,
+        rewatchIndex,
+        firstEpisode,
+        episodeCount,
+        isFinish: false,
+        undatedCount: 0,
+      };
+      undatedCount -= episodeCount;
       records.push(record);
       if (date === finishedOn) finishRecord = record;
     }
-    if (finishRecord) finishRecord.isFinish = true;
+    if (finishRecord) Object.assign(finishRecord, { isFinish: true, undatedCount });
     else if (finishedOn?.length === FULL_DATE_LENGTH)
       records.push({
         animeId,
@@ -62,6 +74,7 @@ export function listHistoryRecords(entry: LibraryEntry, episodesTotal: number | 
         firstEpisode: 0,
         episodeCount: 0,
         isFinish: true,
+        undatedCount,
       });
   }
 
@@ -93,7 +106,7 @@ export function listHistoryDays(entries: readonly LibraryEntry[], metadata: Meta
         daysByDate.set(record.date, day);
       }
       day.records.push(record);
-      day.episodeCount += record.episodeCount;
+      day.episodeCount += record.episodeCount + record.undatedCount;
       if (record.isFinish) day.finishCount += 1;
     }
   return [...daysByDate.values()].sort((left, right) => (left.date < right.date ? 1 : -1));
@@ -111,5 +124,10 @@ export function filterHistoryDays(days: HistoryDay[], { from, to, weekday }: His
 /** Returns one episode of `record`. A finish belongs to the last episode. */
 export function extractEpisode(record: HistoryRecord, episodeNumber: number): HistoryRecord {
   const isLast = episodeNumber === record.firstEpisode + record.episodeCount - 1;
-  return { ...record, firstEpisode: episodeNumber, episodeCount: 1, isFinish: record.isFinish && isLast };
+  return {
+    ...record,
+    firstEpisode: episodeNumber,
+    episodeCount: 1,
+    ...(!isLast && { isFinish: false, undatedCount: 0 }),
+  };
 }

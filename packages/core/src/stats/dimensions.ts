@@ -1,8 +1,5 @@
-import { memoize } from 'es-toolkit/function/memoize';
-
 import type { StatsTitle } from './statsTitle';
 import { MEDIA_TYPES, type NamedResource, SOURCE_MATERIALS } from '../catalogue/anime';
-import { getTagKey } from '../library/tags';
 
 export const DIMENSIONS = [
   'genre',
@@ -46,13 +43,6 @@ export const EPISODE_RANGES = {
  * or `EPISODE_RANGES`; or a year or a score.
  */
 export type Category = Pick<NamedResource, 'id'> & Partial<NamedResource>;
-
-/** Numbers the tags in order of first use, so that the address of a title list holds no private text. */
-export function createTagResolver(): (tag: string) => NamedResource {
-  let lastId = 0;
-  const getTagId = memoize((_tagKey: string) => (lastId += 1));
-  return memoize((name: string) => ({ id: getTagId(getTagKey(name)), name }));
-}
 
 function findRangeCategory(ranges: { max: number }[], episodeCount: number | null | undefined): Category[] {
   return episodeCount ? [{ id: ranges.findIndex(({ max }) => episodeCount <= max) }] : [];

@@ -1,4 +1,5 @@
 import { isInPeriod, type Period } from './period';
+import { resolveTag } from './resolveTag';
 import { createRewatchViewing, type Viewing } from './viewings';
 import type { AnimeCache, NamedResource } from '../catalogue/anime';
 import {
@@ -36,11 +37,7 @@ export function getDurationMinutes(anime: AnimeCache | undefined, episodeCount: 
   return episodeMinutes === undefined ? null : episodeCount * episodeMinutes;
 }
 
-export function createStatsTitle(
-  entry: LibraryEntry,
-  anime: AnimeCache | undefined,
-  resolveTag: (tag: string) => NamedResource,
-): StatsTitle {
+export function createStatsTitle(entry: LibraryEntry, anime: AnimeCache | undefined): StatsTitle {
   const episodesTotal = anime?.episodesTotal ?? null;
   const isFinished = isWatchedStatus(entry.status);
   const finishDate = isFinished ? getCompletionDate(entry) : null;

@@ -24,11 +24,13 @@ const querySchema = z.object({
 });
 
 export function formatQueryParams({ period, category, ...otherFields }: TitleQuery) {
-  return { ...otherFields, ...period, ...category };
+  // A browser sends no fragment to the host, which could guess a tag from its id.
+  const categoryParams = category?.dimension === 'tag' ? { dimension: 'tag', '#': category.id } : category;
+  return { ...otherFields, ...period, ...categoryParams };
 }
 
 /** The inverse of `formatQueryParams`. Returns null when the route parameters are invalid. */
 export function parseQueryParams(params: Record<string, unknown>): TitleQuery | null {
-  const category = params.dimension === undefined ? undefined : params;
+  const category = params.dimension === undefined ? undefined : { ...params, id: params.id ?? params['#'] };
   return querySchema.safeParse({ ...params, period: params, category }).data ?? null;
 }

@@ -22,10 +22,10 @@ const SCOPE_ORDERS: Partial<Record<TitleScope, TitleOrder[]>> = {
 };
 
 function useTitleQuery(): TitleQuery | null {
-  const { scope, unit, index, dimension, id, missingField } = useLocalSearchParams();
+  const { scope, unit, index, dimension, id, missingField, '#': fragment } = useLocalSearchParams();
   return useMemo(
-    () => parseQueryParams({ scope, unit, index, dimension, id, missingField }),
-    [scope, unit, index, dimension, id, missingField],
+    () => parseQueryParams({ scope, unit, index, dimension, id, missingField, '#': fragment }),
+    [scope, unit, index, dimension, id, missingField, fragment],
   );
 }
 

@@ -44,7 +44,7 @@ function roundValue(value: number, quantity: Quantity): number {
 }
 
 export function createStatsFormatters(t: TFunction, language: string, formatters: Formatters) {
-  const { formatDate, formatGenre, formatNumber, formatSeason } = formatters;
+  const { formatDate, formatGenre, formatNumber, formatSeason, formatStudio } = formatters;
   const getNameFormat = memoize(
     (field: 'month' | 'weekday') => new Intl.DateTimeFormat(language, { [field]: 'short' }),
   );
@@ -188,15 +188,17 @@ export function createStatsFormatters(t: TFunction, language: string, formatters
   }
 
   /** With `isShort`, omits the unit of a numeric category, for an axis. */
-  function formatCategory(dimension: Dimension, { id, name }: Category, isShort = false): string {
+  function formatCategory(dimension: Dimension, category: Category, isShort = false): string {
+    const { id, name = t(`stats.dimension.${dimension}`) } = category;
     switch (dimension) {
       case 'genre':
       case 'theme':
       case 'demographic':
-        return formatGenre({ id, name: name ?? t(`stats.dimension.${dimension}`) });
+        return formatGenre({ id, name });
       case 'studio':
+        return formatStudio({ ...category, name });
       case 'tag':
-        return name ?? t(`stats.dimension.${dimension}`);
+        return name;
       case 'source':
         return t(`stats.source.${SOURCE_MATERIALS[id] ?? 'other'}`);
       case 'format':

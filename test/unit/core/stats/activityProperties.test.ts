@@ -1,6 +1,7 @@
 /** @jest-environment ./test/timeZoneEnvironment.js */
 import { countBy, range, sum, sumBy, uniq } from 'es-toolkit';
 
+import { selectHistoryDays } from '@/store/library/watchHistory';
 import {
   selectActivity,
   selectBreakdown,
@@ -33,6 +34,15 @@ function countRun(dates: string[], dayIndex: number, step: 1 | -1): number {
 }
 
 describeInTimeZones((offsetHours) => {
+  test('each day has the same episode count in the heat map and in the history', () => {
+    checkProperty(offsetHours, ({ state }) => {
+      const days = selectHistoryDays(state).filter(({ episodeCount }) => episodeCount > 0);
+      expect(new Map(days.map(({ date, episodeCount }) => [getDayIndex(date), episodeCount]))).toEqual(
+        selectActivity(state).episodes.day,
+      );
+    });
+  });
+
   test('the episodes and time of every period and recap equal a naive count', () => {
     checkProperty(offsetHours, ({ state, model, findEntries }) => {
       const activity = selectActivity(state);

@@ -177,12 +177,16 @@ describe('formatters', () => {
       'アクション',
       '56話以上',
     ]);
+    expect(formatCategory('studio', { id: 11, name: 'Madhouse', nameJa: 'マッドハウス' })).toBe(
+      'マッドハウス',
+    );
   });
 });
 
 describe('title list parameters', () => {
   test.each<TitleQuery>([
     { scope: 'want', period: ALL_TIME },
+    { scope: 'finished', period: ALL_TIME, category: { dimension: 'tag', id: 2 ** 48 - 1 } },
     { scope: 'finished', period: getPeriod('day', 1969), category: { dimension: 'format', id: 0 } },
     { scope: 'viewed', period: getPeriod('season', 2025), missingField: 'episodeLength' },
   ])('%j survives conversion to strings', (query) => {

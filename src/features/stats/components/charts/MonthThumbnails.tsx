@@ -15,7 +15,7 @@ import { getHeatLevel } from '../../utils/heatLevels';
 
 const CELL_SIZE = 9;
 const CELL_GAP = 1.5;
-const THUMBNAIL_WIDTH = 76;
+const MIN_THUMBNAIL_WIDTH = 76;
 
 interface MonthThumbnailsProps {
   episodes: PeriodCounts;
@@ -29,7 +29,9 @@ interface MonthThumbnailsProps {
 export function MonthThumbnails({ episodes, months, selectedIndex, onSelect }: MonthThumbnailsProps) {
   const { describeValue, formatPeriod, joinPhrases } = useStatsFormatters();
   const [width, setWidth] = useState(useLayout().contentWidth);
-  const visibleCount = Math.floor(width / THUMBNAIL_WIDTH);
+  const visibleCount = Math.max(1, Math.floor(width / MIN_THUMBNAIL_WIDTH));
+  // A whole number of months fills the row, so that the last one is not cut off.
+  const thumbnailWidth = width / visibleCount;
 
   const renderMonth = (month: CalendarPeriod) => (
     <Touchable
@@ -40,7 +42,7 @@ export function MonthThumbnails({ episodes, months, selectedIndex, onSelect }: M
         describeValue(getPeriodCount(episodes, month), 'episodes'),
       )}
       onPress={() => onSelect(month.index)}
-      style={[styles.thumbnail, month.index === selectedIndex && styles.selected]}
+      style={[styles.thumbnail, { width: thumbnailWidth }, month.index === selectedIndex && styles.selected]}
     >
       <Svg width={DAYS_PER_WEEK * CELL_SIZE - CELL_GAP} height={MAX_WEEKS_PER_MONTH * CELL_SIZE}>
         {listHeatMapCells(episodes, month).map(({ period, count, column, row }) => (
@@ -76,8 +78,8 @@ export function MonthThumbnails({ episodes, months, selectedIndex, onSelect }: M
         renderItem={({ item }) => renderMonth(item)}
         getItemLayout={(_data, index) => ({
           index,
-          length: THUMBNAIL_WIDTH,
-          offset: index * THUMBNAIL_WIDTH,
+          length: thumbnailWidth,
+          offset: index * thumbnailWidth,
         })}
         initialScrollIndex={Math.max(0, months.length - visibleCount)}
         initialNumToRender={visibleCount + 1}
@@ -91,7 +93,6 @@ export function MonthThumbnails({ episodes, months, selectedIndex, onSelect }: M
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center' },
   thumbnail: {
-    width: THUMBNAIL_WIDTH,
     alignItems: 'center',
     paddingTop: 6,
     paddingBottom: spacing.xs,
