@@ -65,7 +65,9 @@ test('a record moves to yesterday in one tap, and a cleared date can be undone',
   await expect(page.getByTestId('history-total-episodes')).toHaveText('3');
   await expect(page.getByTestId('history-total-finishes')).toHaveText('0');
   await getButton(page, 'Undo').tap();
-  await expect(getRecord(page, '2027-01-04', 1)).toContainText(/Episodes 24–26 and 23 more.*Rewatch.*Finished/);
+  await expect(getRecord(page, '2027-01-04', 1)).toContainText(
+    /Episodes 24–26 and 23 more.*Rewatch.*Finished/,
+  );
 });
 
 test('one episode of a record moves without the others and without the finish', async ({ page }) => {

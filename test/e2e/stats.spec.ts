@@ -42,6 +42,14 @@ async function getWidth(locator: Locator): Promise<number> {
   return (await locator.boundingBox())?.width ?? 0;
 }
 
+async function downloadImage(page: Page) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Download image').tap(),
+  ]);
+  return download;
+}
+
 async function expectSimilarImage(imagePath: string, preview: Locator): Promise<void> {
   const readThumbnail = (image: string | Buffer) =>
     sharp(image).resize(24, 30).removeAlpha().raw().toBuffer();
@@ -123,6 +131,15 @@ test('a heat map day opens by touch and by keyboard', async ({ page }) => {
   await expect(getButton(page, /進撃の巨人/).first()).toBeVisible();
 });
 
+test('the thumbnail of the selected month is not cut off', async ({ page }) => {
+  await seedLibrary(page, createDetailedHistory(100));
+  await page.goto('/stats');
+  await selectView(page, 'Activity');
+  const calendar = page.getByTestId('stats-section-calendar');
+  await calendar.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await expect(calendar.getByRole('radio', { checked: true })).toBeInViewport({ ratio: 0.98 });
+});
+
 test('undated titles take their air dates in one action, which can be undone', async ({ page }) => {
   await seedLibrary(page, {
     entries: [FRIEREN_ID, STEINS_GATE_ID].map((animeId) =>
@@ -148,10 +165,7 @@ test('a recap draws a title card for each cover that cannot be loaded', async ({
   // The preview and the captured copy each have two.
   await expect(preview.getByTestId('title-card')).toHaveCount(4);
   await saveScreenshots(page, 'stats-recap');
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, 'Download image').tap(),
-  ]);
+  const download = await downloadImage(page);
   expect(download.suggestedFilename()).toBe('mitacho-recap-2024-03.png');
 });
 
@@ -173,13 +187,16 @@ test('an offline recap has the stored covers', async ({ page, context, consoleEr
   await selectView(page, 'Activity');
   const recapButton = getButton(page, 'Month recap, Mar 2024');
   await expect(recapButton.locator('img[src^="blob:"]')).toHaveCount(2);
+  // The tests block the service worker, so one capture downloads the code.
+  await getButton(page, 'Year recap, 2024').tap();
+  await downloadImage(page);
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
   await context.setOffline(true);
   await recapButton.tap();
   await expect(page.getByRole('dialog').locator('img[src^="blob:"]')).toHaveCount(4);
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, 'Download image').tap(),
-  ]);
+  const download = await downloadImage(page);
   await expectSimilarImage(await download.path(), page.getByRole('img', { name: /^Mar 2024/ }));
 });
 
@@ -198,6 +215,12 @@ test('a reloaded tag list keeps its tag, and no request names it', async ({ page
   await page.reload();
   await expect(page.getByRole('heading', { name: 'Cosy' })).toBeVisible();
   await expect(getTitleRows(page)).toHaveAttribute('data-testid', `stats-title-${FRIEREN_ID}`);
+
+  await getTitleRows(page).tap();
+  await expect(page).toHaveURL(new RegExp(`/${FRIEREN_ID}$`));
+  await expect(page.getByRole('heading', { name: '葬送のフリーレン' })).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'Cosy' })).toBeVisible();
 });
 
 test('the recap downloads as a 1080 by 1350 image that matches its preview', async ({ page }) => {
@@ -211,10 +234,7 @@ test('the recap downloads as a 1080 by 1350 image that matches its preview', asy
     .evaluateAll((images: HTMLImageElement[]) => Promise.all(images.map((image) => image.decode())));
   await expectAccessible(page);
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, 'Download image').tap(),
-  ]);
+  const download = await downloadImage(page);
   const imagePath = await download.path();
   expect(download.suggestedFilename()).toBe('mitacho-recap-2024.png');
   const { format, width, height } = await sharp(imagePath).metadata();

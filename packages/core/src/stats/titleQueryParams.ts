@@ -1,3 +1,5 @@
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { omitBy } from 'es-toolkit/object/omitBy';
 import { z } from 'zod';
 
 import { DIMENSIONS } from './dimensions';
@@ -23,10 +25,13 @@ const querySchema = z.object({
   missingField: z.enum(MISSING_FIELDS).optional(),
 });
 
-export function formatQueryParams({ period, category, ...otherFields }: TitleQuery) {
+export function formatQueryParams({ period, category, ...otherFields }: TitleQuery): Record<string, string> {
   // A browser sends no fragment to the host, which could guess a tag from its id.
   const categoryParams = category?.dimension === 'tag' ? { dimension: 'tag', '#': category.id } : category;
-  return { ...otherFields, ...period, ...categoryParams };
+  return mapValues(
+    omitBy({ ...otherFields, ...period, ...categoryParams }, (value) => value === undefined),
+    String,
+  );
 }
 
 /** The inverse of `formatQueryParams`. Returns null when the route parameters are invalid. */

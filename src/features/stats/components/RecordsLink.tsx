@@ -1,18 +1,19 @@
-import { useRouter } from 'expo-router';
+import { type Href, useRouter } from 'expo-router';
 
 import { Touchable, type TouchableProps } from '@/components/controls/Touchable';
 import { formatQueryParams } from '@mitacho/core/stats/titleQueryParams';
 
 import type { RecordsQuery } from '../utils/chartDatum';
 
+function getRecordsHref(query: RecordsQuery): Href {
+  if (!('scope' in query)) return { pathname: '/history', params: { ...query } };
+  // The router reads a fragment as the parameter `#`, but does not write that parameter as one.
+  const { '#': fragment, ...params } = formatQueryParams(query);
+  return `/stats/titles?${new URLSearchParams(params).toString()}${fragment ? `#${fragment}` : ''}`;
+}
+
 /** Opens the titles, or the days of the watch history, that match `query`. */
 export function RecordsLink({ query, ...props }: Omit<TouchableProps, 'onPress'> & { query: RecordsQuery }) {
   const router = useRouter();
-  const openRecords = () =>
-    router.navigate(
-      'scope' in query
-        ? { pathname: '/stats/titles', params: formatQueryParams(query) }
-        : { pathname: '/history', params: { ...query } },
-    );
-  return <Touchable {...props} onPress={openRecords} />;
+  return <Touchable {...props} onPress={() => router.navigate(getRecordsHref(query))} />;
 }

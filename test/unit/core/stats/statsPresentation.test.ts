@@ -1,5 +1,3 @@
-import { mapValues } from 'es-toolkit';
-
 import { createStatsFormatters } from '@/features/stats/utils/createStatsFormatters';
 import { createFormatters } from '@/i18n/createFormatters';
 import { type AppLanguage, getI18n } from '@/i18n/getI18n';
@@ -190,7 +188,7 @@ describe('title list parameters', () => {
     { scope: 'finished', period: getPeriod('day', 1969), category: { dimension: 'format', id: 0 } },
     { scope: 'viewed', period: getPeriod('season', 2025), missingField: 'episodeLength' },
   ])('%j survives conversion to strings', (query) => {
-    expect(parseQueryParams(mapValues(formatQueryParams(query), String))).toEqual(query);
+    expect(parseQueryParams(formatQueryParams(query))).toEqual(query);
   });
 
   test.each([

@@ -13,7 +13,10 @@ const STATUS_NAMES = {
 export type TrackerStatus = keyof typeof STATUS_NAMES;
 
 function normalizeStatusName(name: string): string {
-  return name.normalize('NFKC').toLowerCase().replace(/[\s_-]/g, '');
+  return name
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s_-]/g, '');
 }
 
 const STATUS_BY_NAME = new Map(
