@@ -1,6 +1,8 @@
 import { arm } from '@kawaiioverflow/arm';
 import { partition } from 'es-toolkit';
 
+import { WEEK_MS } from '@mitacho/core/schedule/broadcastTime';
+
 import { extendLargeDetail, LARGE_TITLE_ID } from './extendLargeDetail';
 import { generateSeasonTitles } from './generateSeasonTitles';
 import { loadSampleShows, type SampleShow } from './loadSampleShows';
@@ -26,15 +28,16 @@ export interface SampleData {
   unmatchedShows: SampleShow[];
 }
 
-/** Moves the title of a first-run show into the current season, so that the providers' data is consistent. */
-function applyShowDates(title: SampleTitle, show: SampleShow | undefined, nowMs: number): SampleTitle {
+/** Moves the title of a first-run show into the season of its premiere, so that the providers' data is consistent. */
+function applyShowDates(title: SampleTitle, show: SampleShow | undefined): SampleTitle {
   if (!show || show.isRerun) return title;
   const airingTitle = { ...title, isAiring: true, airedTo: null };
   const isLongRunning = show.currentEpisode > 100;
   if (isLongRunning) return airingTitle;
   return {
     ...airingTitle,
-    ...getYearSeason(formatJapanDate(nowMs)),
+    // The catalogue assigns a premiere in the last week of a quarter to the next season.
+    ...getYearSeason(formatJapanDate(show.premiereMs + WEEK_MS)),
     airedFrom: formatJapanDate(show.premiereMs),
   };
 }
@@ -55,7 +58,7 @@ export function loadSampleData(nowMs: number): SampleData {
     const show = showsById.get(animeId);
     const detail = detailsById.get(animeId) ?? sampleDetailSchema.parse({ animeId });
     return {
-      ...applyShowDates(title, show, nowMs),
+      ...applyShowDates(title, show),
       ...(animeId === LARGE_TITLE_ID ? extendLargeDetail(detail) : detail),
       communityId: mappedIdsById.get(animeId)?.annict_id ?? UNMAPPED_ID_OFFSET + animeId,
       calendarId: mappedIdsById.get(animeId)?.syobocal_tid ?? UNMAPPED_ID_OFFSET + animeId,

@@ -1,9 +1,13 @@
+import { clamp } from 'es-toolkit';
 import { z } from 'zod';
 
-import { getBroadcastTime, getStartMs, WEEK_MS } from '@mitacho/core/schedule/broadcastTime';
+import { MONTHS_PER_SEASON } from '@mitacho/core/catalogue/season';
+import { getBroadcastTime, getStartMs, JAPAN_UTC_OFFSET_MS, WEEK_MS } from '@mitacho/core/schedule/broadcastTime';
 
 import { NETWORKS, type NetworkName } from '../broadcast/channels';
 import { readDataFile } from '../readDataFile';
+
+const WEEKS_PER_SEASON = 13;
 
 const showSchema = z.object({
   animeId: z.int().optional(),
@@ -25,12 +29,24 @@ export interface SampleShow extends z.infer<typeof showSchema> {
   premiereMs: number;
 }
 
-/** Positions every show relative to the broadcast week of `nowMs`, so that this week is always full. */
+function getSeasonStartMs(nowMs: number): number {
+  const japanDate = new Date(nowMs + JAPAN_UTC_OFFSET_MS);
+  const monthIndex = japanDate.getUTCMonth();
+  return Date.UTC(japanDate.getUTCFullYear(), monthIndex - (monthIndex % MONTHS_PER_SEASON)) - JAPAN_UTC_OFFSET_MS;
+}
+
+/**
+ * Positions every show relative to the broadcast week of `nowMs`, so that this week is always full. A
+ * `currentEpisode` of up to `WEEKS_PER_SEASON` is lowered until the premiere is in the current season.
+ */
 export function loadSampleShows(nowMs: number): SampleShow[] {
   const { weekStart } = getBroadcastTime(nowMs);
   return readDataFile('shows.jsonl', showSchema).map((show) => {
     const startMinutes = Number(show.startTime.slice(0, 2)) * 60 + Number(show.startTime.slice(3));
     const currentAiringMs = getStartMs({ weekStart, weekday: show.weekday, startMinutes });
-    return { ...show, premiereMs: currentAiringMs - (show.currentEpisode - 1) * WEEK_MS };
+    const weekOfSeason = Math.floor((currentAiringMs - getSeasonStartMs(nowMs)) / WEEK_MS) + 1;
+    const isNewShow = !show.isRerun && show.currentEpisode <= WEEKS_PER_SEASON;
+    const currentEpisode = isNewShow ? clamp(weekOfSeason, 1, show.currentEpisode) : show.currentEpisode;
+    return { ...show, currentEpisode, premiereMs: currentAiringMs - (currentEpisode - 1) * WEEK_MS };
   });
 }

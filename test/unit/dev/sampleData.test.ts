@@ -1,3 +1,4 @@
+import { MONTHS_PER_SEASON, SEASONS } from '@mitacho/core/catalogue/season';
 import { getBroadcastTime, getWeekStartMs, WEEK_MS, WEEKDAYS } from '@mitacho/core/schedule/broadcastTime';
 
 import { listCalendarTitles } from '../../../dev/fake-providers/broadcast/CalendarTitle';
@@ -77,6 +78,15 @@ describe.each([
     expect(
       sampleData.works.filter((work) => work.year === year && work.season === season).length,
     ).toBeGreaterThanOrEqual(24);
+  });
+
+  it('premiere at most a week before their season', () => {
+    const seasonStartMs = Date.UTC(year, SEASONS.findIndex((name) => name === season) * MONTHS_PER_SEASON);
+    const premiereTimes = sampleData.works
+      .filter((work) => work.show && work.year === year && work.season === season)
+      .map(({ airedFrom }) => Date.parse(airedFrom ?? ''));
+    expect(premiereTimes.length).toBeGreaterThanOrEqual(24);
+    expect(Math.min(...premiereTimes)).toBeGreaterThanOrEqual(seasonStartMs - WEEK_MS);
   });
 
   it.each([0, 1])('fill the week at offset %i, with Saturday slots at 23:00 and 25:30', (weekOffset) => {
