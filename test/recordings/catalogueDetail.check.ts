@@ -1,4 +1,4 @@
-import { compact, countBy } from 'es-toolkit';
+import { compact, countBy, sumBy } from 'es-toolkit';
 
 import { hasJapaneseScript } from '@mitacho/core/search/normalizeText';
 
@@ -94,6 +94,14 @@ async function checkFullRecords(context: RecordingsContext, replayResponse: Repl
   context.reportShare('full records that parse', records.length, bodies.length, 1);
   for (const field of ['officialSiteUrl', 'xUrl', 'articleTitle', 'calendarId'] as const)
     context.reportFigure(`records with ${field}`, records.filter((record) => record[field]).length);
+  const trailerCount = bodies.filter((body) => /"embed_url": ?"/.test(body)).length;
+  context.reportShare('trailers with a link', records.filter(({ trailerUrl }) => trailerUrl).length, trailerCount, 1);
+  context.reportShare(
+    'streaming services with an https link',
+    records.flatMap(({ streamingServices }) => streamingServices).filter(({ url }) => url.startsWith('https:')).length,
+    sumBy(bodies, (body) => (JSON.parse(body) as { data: { streaming: unknown[] } }).data.streaming.length),
+    1,
+  );
 
   const songs = compact(results).flatMap(({ themeStrings }) => themeStrings.map(parseThemeString));
   const cleanSongs = compact(songs).filter(({ titles }) => titles.every(isCleanTitle));
@@ -105,9 +113,24 @@ async function checkFullRecords(context: RecordingsContext, replayResponse: Repl
   context.reportFigure('songs with an artist', cleanSongs.filter(({ artists }) => artists.length > 0).length);
 }
 
+async function checkFillerMarks(context: RecordingsContext, replayResponse: ReplayResponse) {
+  let markedCount = 0;
+  let expectedCount = 0;
+  for (const file of context.listFiles('jikan/jikan-v4/anime_episodes')) {
+    const body = context.readText(file);
+    const { value: episodes = [] } = await replayResponse({ status: 200, body }, (config) =>
+      createProvider(config).getEpisodes(ANY_ANIME_ID),
+    );
+    markedCount += episodes.filter(({ isFiller }) => isFiller).length;
+    expectedCount += body.match(/"filler": ?true/g)?.length ?? 0;
+  }
+  context.reportCheck('episodes marked as filler', expectedCount > 0 && markedCount === expectedCount, `${markedCount}, expected ${expectedCount}`);
+}
+
 export default function checkCatalogueDetail(context: RecordingsContext): Promise<void> {
   return runWithReplayServer('catalogue', async (replayResponse) => {
     await checkResponses(context, replayResponse);
     await checkFullRecords(context, replayResponse);
+    await checkFillerMarks(context, replayResponse);
   });
 }

@@ -45,7 +45,8 @@ export function createCatalogueRecord(fullTitle: FullCatalogueTitle, metadata: A
   const siteUrls = externalLinks.filter(({ name }) => name === 'Official Site').map(({ url }) => url);
   const xUrls = compact(urls.map(parseXUrl));
   const streamingServices = streamingLinks.flatMap((link) => {
-    const url = parseHttpUrl(link.url)?.href;
+    // Many links are listed as http, which would show the title to the viewer's network.
+    const url = parseHttpUrl(link.url)?.href.replace(/^http:/, 'https:');
     return url && link.name ? [{ name: link.name, url }] : [];
   });
   return {

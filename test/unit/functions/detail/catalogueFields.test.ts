@@ -13,7 +13,7 @@ it('adds the trailer, web links of streaming services, episode marks and English
     title: 'Hoshi no Tabi',
     trailer: { youtube_id: null, embed_url: 'https://www.youtube-nocookie.com/embed/abcDEF123_-?autoplay=1' },
     streaming: [
-      { name: 'Stream', url: 'https://stream.example/1' },
+      { name: 'Stream', url: 'http://stream.example/1' },
       { name: 'Script', url: 'javascript:void(0)' },
     ],
   };
