@@ -23,8 +23,10 @@ const SMALL_ICON_NAME = 'reminder_icon';
 /** The library rejects a trigger that is not in the future. */
 const MIN_TRIGGER_DELAY_MS = 100;
 
-function convertSettings({ authorizationStatus, android }: NotificationSettings): NotificationAccess {
+async function resolveAccess({ authorizationStatus, android }: NotificationSettings): Promise<NotificationAccess> {
   if (authorizationStatus < AuthorizationStatus.AUTHORIZED) return 'denied';
+  // On Android the viewer can block the channel while the app stays authorized.
+  if (await notifee.isChannelBlocked(CHANNEL_ID)) return 'denied';
   return android.alarm === AndroidNotificationSetting.DISABLED ? 'inexact' : 'granted';
 }
 
@@ -88,9 +90,9 @@ export function createNotificationService(): NotificationService | null {
 
   notifee.onBackgroundEvent((event) => Promise.resolve(handleEvent(event)));
   return {
-    getAccess: async () => convertSettings(await notifee.getNotificationSettings()),
+    getAccess: async () => resolveAccess(await notifee.getNotificationSettings()),
     requestAccess: async () =>
-      convertSettings(await notifee.requestPermission({ badge: false, carPlay: false })),
+      resolveAccess(await notifee.requestPermission({ badge: false, carPlay: false })),
     openSettings: (restriction) =>
       restriction === 'inexact' ? notifee.openAlarmPermissionSettings() : Linking.openSettings(),
     replaceNotifications: (notifications, channelName) =>

@@ -14,6 +14,7 @@ const nativeModule = {
   getTriggerNotificationIds: () => Promise.resolve(['outdated', 'current']),
   getInitialNotification: () => Promise.resolve({ notification: { id: 'launch', data: { animeId: '7' } } }),
   getNotificationSettings: jest.fn(),
+  isChannelBlocked: jest.fn(() => Promise.resolve(false)),
 };
 
 beforeAll(() => {
@@ -83,3 +84,9 @@ test.each([
     expect(await createNotificationService()!.getAccess()).toBe(expectedAccess);
   },
 );
+
+test('a blocked Android channel counts as denied', async () => {
+  nativeModule.getNotificationSettings.mockResolvedValue({ authorizationStatus: 1, android: { alarm: 1 } });
+  nativeModule.isChannelBlocked.mockResolvedValueOnce(true);
+  expect(await createNotificationService()!.getAccess()).toBe(Platform.OS === 'android' ? 'denied' : 'granted');
+});

@@ -3,7 +3,7 @@ import { groupByEpisode, isFollowedEntry } from './buildScheduleWeek';
 import type { ChannelFilter } from './channelFilter';
 import { getLastTitleEpisodeNumber } from './schedule';
 import type { AnimeCache } from '../catalogue/anime';
-import type { LibraryEntry } from '../library/libraryEntry';
+import { isWatchedStatus, type LibraryEntry } from '../library/libraryEntry';
 import { getEffectiveProgress } from '../library/progress';
 
 /** The schedule with the viewer's channels and library. */
@@ -19,9 +19,13 @@ export interface ViewerSchedule {
 export function isUnwatchedAiring(airing: Airing, { entries, metadata }: ViewerSchedule): boolean {
   const entry = airing.animeId === null ? undefined : entries[airing.animeId];
   if (!isFollowedEntry(entry)) return false;
+  const anime = metadata[entry.animeId];
+  // Favourite implies the full progress, which cannot be true of a title that has episodes to come.
+  const isUnfinished = anime?.airingStatus === 'airing' || anime?.airingStatus === 'upcoming';
+  if (entry.status === 'favourite' && isUnfinished) return true;
   const lastNumber = getLastTitleEpisodeNumber(airing);
-  if (lastNumber === null) return entry.status !== 'completed';
-  return lastNumber > getEffectiveProgress(entry, metadata[entry.animeId]?.episodesTotal ?? null);
+  if (lastNumber === null) return !isWatchedStatus(entry.status);
+  return lastNumber > getEffectiveProgress(entry, anime?.episodesTotal ?? null);
 }
 
 /** Returns the next airing in `weekStart` of each unwatched episode, even when another channel has aired it. */

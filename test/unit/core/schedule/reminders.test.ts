@@ -62,6 +62,18 @@ test.each([
   expect(listRemainingAirings(schedule, '2027-01-04', NOW_MS)).toEqual([]);
 });
 
+test.each([
+  ['airing', 3],
+  ['finished', 0],
+] as const)('a favourite that is %s has %i reminders', (airingStatus, expectedCount) => {
+  const schedule = buildSchedule(
+    [...SLOTS, buildSlot('2027-01-17 23:00', { episodeNumber: undefined })],
+    [buildEntry(1, { status: 'favourite', watchedEpisodes: 12 })],
+    [buildAnime(1, { episodesTotal: 12, airingStatus })],
+  );
+  expect(planReminders(schedule, SETTINGS, NOW_MS)).toHaveLength(expectedCount);
+});
+
 test('the 50 earliest reminders of the titles that are switched on are kept', () => {
   const animeIds = range(1, 60);
   const schedule = buildSchedule(
