@@ -1,5 +1,6 @@
 // Every screen except Library. On web they form one lazy chunk, because Metro loads the code that two
 // chunks share at launch. A route gets its screen through `getScreen`.
+export { default as BrowseScreen } from '@/features/search/screens/BrowseScreen';
 export { default as DetailScreen } from '@/features/detail/screens/DetailScreen';
 export { default as HistoryScreen } from '@/features/history/screens/HistoryScreen';
 export { default as PrivacyScreen } from '@/features/privacy/screens/PrivacyScreen';

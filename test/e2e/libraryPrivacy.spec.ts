@@ -180,8 +180,7 @@ test('adding a displayed title sends nothing, and the log has only the covers th
   });
   const listTitleRequests = () => sentUrls.filter((url) => url.includes('/52991?'));
 
-  await page.goto('/search?studioId=11');
-  await page.getByTestId('search-input').fill('フリーレン');
+  await page.goto('/browse/studio/11');
   await expect.poll(listTitleRequests).toContain(`${stack.coverUrl}/52991?size=small`);
   const row = page.getByTestId('search-result-52991');
   const { height } = (await row.boundingBox()) ?? {};
@@ -191,7 +190,7 @@ test('adding a displayed title sends nothing, and the log has only the covers th
   await expect(row).toContainText('Watching');
   expect(await row.boundingBox()).toMatchObject({ height });
   await saveScreenshots(page, 'search-status');
-  await page.getByTestId('tab-library').tap();
+  await getButton(page, /^Back$/).tap();
   await expect(page.getByTestId('library-row-52991').locator('img[src^="blob:"]')).toBeAttached();
   expect(listTitleRequests()).toEqual(requestsBeforeAddition);
 

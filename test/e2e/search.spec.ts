@@ -166,9 +166,9 @@ test('retries a rate-limited search three times, then offers a retry', async ({ 
   await expect(getFrierenRow(page)).toBeVisible();
 });
 
-test('opens with the filter of a link, and narrows and sorts its titles', async ({ page }) => {
-  await page.goto('/search?studioId=21');
-  await expect(page.getByRole('button', { name: 'Studio: Studio Ghibli' })).toBeVisible();
+test('the page of a studio or genre narrows and sorts its titles', async ({ page }) => {
+  await page.goto('/browse/studio/21');
+  await expect(page.getByRole('heading', { name: 'Studio Ghibli' })).toBeVisible();
   await page.getByTestId('search-filter-format').tap();
   await checkScreen(page, 'format');
   await page.getByRole('radio', { name: /Movie|Film/ }).tap();
@@ -180,7 +180,7 @@ test('opens with the filter of a link, and narrows and sorts its titles', async 
   expect(years).toEqual([...years].sort((left, right) => right - left));
   await checkScreen(page, 'sorted');
 
-  await page.goto('/search?genreId=62');
+  await page.goto('/browse/genre/62');
   await expect(getRows(page).first()).toContainText('Isekai');
 });
 

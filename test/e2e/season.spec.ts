@@ -83,6 +83,11 @@ test('a wide Detail keeps the navigation bar, and its pills open their titles', 
   await page.getByTestId('season-title-52991').getByRole('button').first().tap();
   await getButton(page, 'Madhouse').tap();
   await expect(page.getByTestId('search-result-1535')).toBeVisible();
+  await expectAccessible(page);
+  await saveScreenshots(page, 'browse-studio');
+  await getButton(page, /^Back$/).tap();
+  await expect(page).toHaveURL('/anime/52991');
+  await getButton(page, 'Madhouse').tap();
   await page.getByTestId('search-result-1535').getByRole('button').first().tap();
   await getButton(page, 'Suspense').tap();
   await page.getByTestId('search-result-16498').getByRole('button').first().tap();

@@ -89,14 +89,14 @@ export function TitleFacts({ anime }: { anime: AnimeCache }) {
             key={studio.id}
             icon={{ name: 'business-outline', color: 'warning' }}
             label={formatStudio(studio)}
-            onPress={() => router.dismissTo(`/search?studioId=${studio.id}`)}
+            onPress={() => router.push(`/browse/studio/${studio.id}`)}
           />
         ))}
         {listAllGenres(anime).map((genre) => (
           <LinkPill
             key={genre.id}
             label={formatGenre(genre)}
-            onPress={() => router.dismissTo(`/search?genreId=${genre.id}`)}
+            onPress={() => router.push(`/browse/genre/${genre.id}`)}
           />
         ))}
       </View>

@@ -16,11 +16,12 @@ import { FILTER_NAMES, type FilterName } from '../utils/searchFilters';
 interface FilterBarProps {
   filters: SearchFilters;
   facets: SearchFacets | undefined;
+  hiddenFilterName?: FilterName;
   onOpen: (filterName: FilterName) => void;
   onClear: () => void;
 }
 
-export function FilterBar({ filters, facets, onOpen, onClear }: FilterBarProps) {
+export function FilterBar({ filters, facets, hiddenFilterName, onOpen, onClear }: FilterBarProps) {
   const { t } = useTranslation();
   const { formatGenre, formatSeason, formatStudio } = useFormatters();
   const { season = null, year = null, genreIds = [], studioId, mediaType, sort } = filters;
@@ -35,7 +36,7 @@ export function FilterBar({ filters, facets, onOpen, onClear }: FilterBarProps) 
   };
 
   // The chips overflow a phone, so those that are set come first.
-  const [activeNames, inactiveNames] = partition(FILTER_NAMES, (name) => Boolean(valueLabels[name]));
+  const [activeNames, inactiveNames] = partition(FILTER_NAMES.filter((name) => name !== hiddenFilterName), (name) => Boolean(valueLabels[name]));
   const scrollView = useRef<ScrollView>(null);
   useEffect(() => {
     scrollView.current?.scrollTo({ x: 0, animated: false });

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
 import { KEYBOARD_DISMISS_MODE } from '@/components/keyboard';
@@ -25,6 +26,7 @@ export const ResultList = memo(function ResultList({
   isStale,
 }: ResultListProps) {
   const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
   const { listColumnCount } = useLayout();
   const listRenderProps = useListRenderProps();
   const isTruncated = totalCount > results.length;
@@ -64,7 +66,7 @@ export const ResultList = memo(function ResultList({
         numColumns={listColumnCount}
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={{ paddingHorizontal: spacing.lg - ROW_MARGIN, paddingBottom: bottom + TOAST_CLEARANCE }}
       />
     </>
   );
@@ -73,5 +75,4 @@ export const ResultList = memo(function ResultList({
 const styles = StyleSheet.create({
   summary: { minHeight: 28, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.lg },
   counts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
-  content: { paddingHorizontal: spacing.lg - ROW_MARGIN, paddingBottom: TOAST_CLEARANCE },
 });

@@ -23,7 +23,7 @@ const getQueryKey = (keyword: string, filters: SearchFilters) => JSON.stringify(
 /** @param keyword Trimmed. */
 export function useSearchResults(keyword: string, filters: SearchFilters) {
   const queryKey = getQueryKey(keyword, filters);
-  const [debouncedKey, setDebouncedKey] = useState<string>();
+  const [debouncedKey, setDebouncedKey] = useState<string | undefined>(queryKey);
   if (debouncedKey !== undefined && debouncedKey !== queryKey) setDebouncedKey(undefined);
 
   useEffect(() => {

@@ -34,7 +34,7 @@ export default function SearchScreen() {
       />
       <FilterBar
         filters={filters}
-        facets={facetsRequest.state.type === 'loaded' ? facetsRequest.state.data : undefined}
+        facets={screen.facets}
         onOpen={screen.openFilter}
         onClear={screen.clearFilters}
       />

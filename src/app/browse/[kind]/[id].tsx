@@ -1,0 +1,3 @@
+import { getScreen } from '@/shell/screenLoader';
+
+export default getScreen('BrowseScreen');

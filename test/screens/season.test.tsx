@@ -1,0 +1,75 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+
+import { ApiError } from '@/services/animeApi';
+import { selectEntry } from '@/store/library/librarySelectors';
+import type { SeasonTitle } from '@mitacho/core/catalogue/catalogueApi';
+
+import { advanceTime, pressButton, renderApp } from './support/renderApp';
+import { buildAnime, buildEntry } from '../fakes/builders';
+import { createFakeAnimeApi } from '../fakes/createFakeAnimeApi';
+import { createFakeNetworkMonitor } from '../fakes/createFakeNetworkMonitor';
+
+const PREQUEL = buildAnime(9, { imageUrl: '' });
+const TITLES: SeasonTitle[] = [
+  { ...buildAnime(1, { airedFrom: '2023-10-08' }), prequelIds: [] },
+  { ...buildAnime(2, { airedFrom: '2023-10-02' }), prequelIds: [] },
+  { ...buildAnime(3, { airedFrom: '2023-10-20' }), prequelIds: [PREQUEL.animeId] },
+].map((title) => ({ ...title, imageUrl: `https://covers.test/${title.animeId}` }));
+
+const getSeason = jest.fn(() => Promise.resolve({ results: TITLES }));
+const getRowIds = () =>
+  screen.getAllByTestId(/^season-title-/).map(({ props }) => Number(String(props.testID).split('-').at(-1)));
+
+async function renderChart(isOnline = true) {
+  const animeApi = { ...createFakeAnimeApi([PREQUEL, ...TITLES]), getSeason };
+  const networkMonitor = createFakeNetworkMonitor(isOnline);
+  const app = await renderApp({
+    path: '/season/2023/fall',
+    entries: [buildEntry(PREQUEL.animeId, { status: 'completed', userScore: 10 })],
+    metadata: [PREQUEL],
+    services: { animeApi, networkMonitor },
+  });
+  await advanceTime(100);
+  return { ...app, animeApi, networkMonitor };
+}
+
+beforeEach(() => {
+  jest.spyOn(Image, 'getCachePathAsync').mockResolvedValue(null);
+  jest.spyOn(Image, 'prefetch').mockClear().mockResolvedValue(true);
+});
+
+test('lists a sequel first, adds with one tap, and requests covers in the order of the server', async () => {
+  const { animeApi, store } = await renderChart();
+  expect(getRowIds()).toEqual([3, 1, 2]);
+  await pressButton(/テスト作品 2 to Want$/);
+  expect(selectEntry(store.getState(), 2)?.status).toBe('want');
+
+  fireEvent.press(screen.getByRole('radio', { name: /^Premiere/ }));
+  await advanceTime(100);
+  expect(getRowIds()).toEqual([3, 2, 1]);
+  expect(jest.spyOn(Image, 'prefetch').mock.calls.map(([url]) => url)).toEqual(
+    TITLES.map(({ animeId }) => animeApi.getCoverUrl(animeId, 'small')),
+  );
+});
+
+test('loads on reconnection, and again after a failure', async () => {
+  const { networkMonitor } = await renderChart(false);
+  expect(screen.queryByTestId('season-list')).toBeNull();
+  getSeason.mockRejectedValueOnce(new ApiError('provider-failed'));
+  act(() => networkMonitor.setOnline(true));
+  await advanceTime(100);
+  await pressButton('Try again');
+  await advanceTime(100);
+  expect(getRowIds()).toHaveLength(3);
+});
+
+test('Back returns from the titles of a studio to the title', async () => {
+  const { view } = await renderChart();
+  fireEvent.press(screen.getByText('テスト作品 1'));
+  await advanceTime(100);
+  await pressButton('Madhouse');
+  expect(view.getPathname()).toBe('/browse/studio/11');
+  await pressButton('Back');
+  expect(view.getPathname()).toBe('/anime/1');
+});
