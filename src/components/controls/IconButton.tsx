@@ -1,13 +1,16 @@
 import { StyleSheet } from 'react-native';
 
-import { type ColorName, colors, MIN_TOUCH_SIZE, radii } from '@/theme';
+import { type ColorName, colors, COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii } from '@/theme';
 
+import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   icon: IconName;
   label: string;
+  /** One short word below the icon. */
+  caption?: string;
   variant?: 'plain' | 'outlined' | 'tinted';
   color?: ColorName;
   iconSize?: number;
@@ -16,19 +19,26 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
 export function IconButton({
   icon,
   label,
+  caption,
   variant = 'plain',
   color,
-  iconSize = 22,
+  iconSize = caption ? 16 : 22,
   style,
   ...props
 }: IconButtonProps) {
+  const contentColor = color ?? (variant === 'tinted' ? 'accentText' : 'bodyText');
   return (
     <Touchable
       aria-label={label}
       {...props}
       style={[styles.button, variant !== 'plain' && styles[variant], style]}
     >
-      <Icon name={icon} size={iconSize} color={color ?? (variant === 'tinted' ? 'accentText' : 'bodyText')} />
+      <Icon name={icon} size={iconSize} color={contentColor} />
+      {caption !== undefined && (
+        <AppText variant="badge" color={contentColor} numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+          {caption}
+        </AppText>
+      )}
     </Touchable>
   );
 }

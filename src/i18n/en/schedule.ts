@@ -29,6 +29,7 @@ export const schedule = {
   otherAirings_other: '{{count}} more airings of {{title}}',
   otherAiringCount: '{{airingCount}} more',
   addTitle: 'Add {{title}} to {{status}}',
+  recordCaption: 'Mark',
   recordEpisode: 'Mark {{title}} as watched up to episode {{episodeNumber}}',
   episodeWatched: 'Episode {{episodeNumber}} of {{title}} is watched. Edit progress',
   regionPrompt: {

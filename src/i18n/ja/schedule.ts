@@ -31,7 +31,8 @@ export const schedule: Translation<typeof english> = {
   otherAirings_other: '{{title}}のほかの放送 {{count}}件',
   otherAiringCount: '他{{airingCount}}局',
   addTitle: '{{title}}を「{{status}}」に追加',
-  recordEpisode: '{{title}}を第{{episodeNumber}}話まで視聴済みにする',
+  recordCaption: '記録',
+  recordEpisode: '{{title}}を第{{episodeNumber}}話まで視聴済みとして記録',
   episodeWatched: '{{title}}の第{{episodeNumber}}話は視聴済みです。話数を編集',
   regionPrompt: { title: 'お住まいの地域は？', choose: '地域を選ぶ', abroad: '海外からご利用の場合もこちら' },
   channels: {

@@ -74,6 +74,8 @@ export function EpisodeButton({ animeId, airing, title, phase }: EpisodeButtonPr
     <IconButton
       variant="tinted"
       icon="checkmark"
+      // It replaces the add button, where a bare check mark would read as "added".
+      caption={t('schedule.recordCaption')}
       label={t('schedule.recordEpisode', { title, episodeNumber })}
       onPress={() => dispatch(catchUpProgress(target, episodeNumber))}
     />
