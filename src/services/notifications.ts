@@ -23,7 +23,10 @@ const SMALL_ICON_NAME = 'reminder_icon';
 /** The library rejects a trigger that is not in the future. */
 const MIN_TRIGGER_DELAY_MS = 100;
 
-async function resolveAccess({ authorizationStatus, android }: NotificationSettings): Promise<NotificationAccess> {
+async function resolveAccess({
+  authorizationStatus,
+  android,
+}: NotificationSettings): Promise<NotificationAccess> {
   if (authorizationStatus < AuthorizationStatus.AUTHORIZED) return 'denied';
   // On Android the viewer can block the channel while the app stays authorized.
   if (await notifee.isChannelBlocked(CHANNEL_ID)) return 'denied';

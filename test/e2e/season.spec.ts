@@ -94,8 +94,8 @@ test('a wide Detail keeps the navigation bar, and its pills open their titles', 
   await expect(page).toHaveURL('/anime/16498');
   await page.getByRole('tab', { name: 'Library' }).tap();
   await expect(page.getByTestId('tab-library')).toHaveAttribute('aria-selected', 'true');
-  // The deep-linked Detail remains as the first history entry.
-  await expect(page.getByTestId('detail-screen')).toBeHidden();
+  // After a deep link, the pages that preceded the tabs remain in the history.
+  await expect(page.getByTestId('detail-screen').filter({ visible: true })).toHaveCount(0);
 });
 
 test.describe('in Japanese', () => {

@@ -88,5 +88,7 @@ test.each([
 test('a blocked Android channel counts as denied', async () => {
   nativeModule.getNotificationSettings.mockResolvedValue({ authorizationStatus: 1, android: { alarm: 1 } });
   nativeModule.isChannelBlocked.mockResolvedValueOnce(true);
-  expect(await createNotificationService()!.getAccess()).toBe(Platform.OS === 'android' ? 'denied' : 'granted');
+  expect(await createNotificationService()!.getAccess()).toBe(
+    Platform.OS === 'android' ? 'denied' : 'granted',
+  );
 });

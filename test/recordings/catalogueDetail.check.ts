@@ -95,10 +95,17 @@ async function checkFullRecords(context: RecordingsContext, replayResponse: Repl
   for (const field of ['officialSiteUrl', 'xUrl', 'articleTitle', 'calendarId'] as const)
     context.reportFigure(`records with ${field}`, records.filter((record) => record[field]).length);
   const trailerCount = bodies.filter((body) => /"embed_url": ?"/.test(body)).length;
-  context.reportShare('trailers with a link', records.filter(({ trailerUrl }) => trailerUrl).length, trailerCount, 1);
+  context.reportShare(
+    'trailers with a link',
+    records.filter(({ trailerUrl }) => trailerUrl).length,
+    trailerCount,
+    1,
+  );
   context.reportShare(
     'streaming services with an https link',
-    records.flatMap(({ streamingServices }) => streamingServices).filter(({ url }) => url.startsWith('https:')).length,
+    records
+      .flatMap(({ streamingServices }) => streamingServices)
+      .filter(({ url }) => url.startsWith('https:')).length,
     sumBy(bodies, (body) => (JSON.parse(body) as { data: { streaming: unknown[] } }).data.streaming.length),
     1,
   );
@@ -124,7 +131,11 @@ async function checkFillerMarks(context: RecordingsContext, replayResponse: Repl
     markedCount += episodes.filter(({ isFiller }) => isFiller).length;
     expectedCount += body.match(/"filler": ?true/g)?.length ?? 0;
   }
-  context.reportCheck('episodes marked as filler', expectedCount > 0 && markedCount === expectedCount, `${markedCount}, expected ${expectedCount}`);
+  context.reportCheck(
+    'episodes marked as filler',
+    expectedCount > 0 && markedCount === expectedCount,
+    `${markedCount}, expected ${expectedCount}`,
+  );
 }
 
 export default function checkCatalogueDetail(context: RecordingsContext): Promise<void> {

@@ -272,8 +272,13 @@ it('shows what it has while a quota is exhausted, and completes without a tap', 
 });
 
 it('collapses a long list of streaming services', async () => {
-  const streamingServices = [1, 2, 3, 4, 5].map((index) => ({ name: `Stream ${index}`, url: `https://stream.test/${index}` }));
-  const { openLink } = await renderDetail({ loadDetail: () => Promise.resolve({ ...DETAIL, streamingServices }) });
+  const streamingServices = [1, 2, 3, 4, 5].map((index) => ({
+    name: `Stream ${index}`,
+    url: `https://stream.test/${index}`,
+  }));
+  const { openLink } = await renderDetail({
+    loadDetail: () => Promise.resolve({ ...DETAIL, streamingServices }),
+  });
   expect(screen.getAllByText(/^Stream \d$/)).toHaveLength(3);
   fireEvent.press(within(screen.getByTestId('detail-streaming')).getByText(/^Show all/));
   await pressButton('Stream 5');

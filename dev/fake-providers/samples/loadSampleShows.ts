@@ -2,7 +2,12 @@ import { clamp } from 'es-toolkit';
 import { z } from 'zod';
 
 import { MONTHS_PER_SEASON } from '@mitacho/core/catalogue/season';
-import { getBroadcastTime, getStartMs, JAPAN_UTC_OFFSET_MS, WEEK_MS } from '@mitacho/core/schedule/broadcastTime';
+import {
+  getBroadcastTime,
+  getStartMs,
+  JAPAN_UTC_OFFSET_MS,
+  WEEK_MS,
+} from '@mitacho/core/schedule/broadcastTime';
 
 import { NETWORKS, type NetworkName } from '../broadcast/channels';
 import { readDataFile } from '../readDataFile';
@@ -32,7 +37,9 @@ export interface SampleShow extends z.infer<typeof showSchema> {
 function getSeasonStartMs(nowMs: number): number {
   const japanDate = new Date(nowMs + JAPAN_UTC_OFFSET_MS);
   const monthIndex = japanDate.getUTCMonth();
-  return Date.UTC(japanDate.getUTCFullYear(), monthIndex - (monthIndex % MONTHS_PER_SEASON)) - JAPAN_UTC_OFFSET_MS;
+  return (
+    Date.UTC(japanDate.getUTCFullYear(), monthIndex - (monthIndex % MONTHS_PER_SEASON)) - JAPAN_UTC_OFFSET_MS
+  );
 }
 
 /**

@@ -35,7 +35,12 @@ export function IconButton({
     >
       <Icon name={icon} size={iconSize} color={contentColor} />
       {caption !== undefined && (
-        <AppText variant="badge" color={contentColor} numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+        <AppText
+          variant="badge"
+          color={contentColor}
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        >
           {caption}
         </AppText>
       )}

@@ -143,7 +143,9 @@ export function findNativeViolations(config: IntrospectedConfig, nativeModules: 
     ...listAndroidPermissions(config, nativeModules).filter(
       (name) => !ALLOWED_ANDROID_PERMISSIONS.includes(name),
     ),
-    ...Object.keys(config.ios.infoPlist).filter((key) => /UsageDescription$|^UIBackgroundModes$/.test(key) && !ALLOWED_IOS_PURPOSE_KEYS.includes(key)),
+    ...Object.keys(config.ios.infoPlist).filter(
+      (key) => /UsageDescription$|^UIBackgroundModes$/.test(key) && !ALLOWED_IOS_PURPOSE_KEYS.includes(key),
+    ),
     ...Object.keys(config.ios.entitlements),
     ...Object.keys(nativeModules).filter((name) => !ALLOWED_NATIVE_MODULES.includes(name)),
   ];

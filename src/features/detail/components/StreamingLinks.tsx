@@ -25,7 +25,11 @@ export function StreamingLinks({ services }: { services: NonNullable<AnimeDetail
           </View>
         ))}
         {isCollapsed && (
-          <Button variant="text" label={t('detail.list.showAll', { total: services.length })} onPress={() => setIsExpanded(true)} />
+          <Button
+            variant="text"
+            label={t('detail.list.showAll', { total: services.length })}
+            onPress={() => setIsExpanded(true)}
+          />
         )}
       </View>
       <AppText variant="caption" color="secondaryText">

@@ -36,7 +36,10 @@ export function FilterBar({ filters, facets, hiddenFilterName, onOpen, onClear }
   };
 
   // The chips overflow a phone, so those that are set come first.
-  const [activeNames, inactiveNames] = partition(FILTER_NAMES.filter((name) => name !== hiddenFilterName), (name) => Boolean(valueLabels[name]));
+  const [activeNames, inactiveNames] = partition(
+    FILTER_NAMES.filter((name) => name !== hiddenFilterName),
+    (name) => Boolean(valueLabels[name]),
+  );
   const scrollView = useRef<ScrollView>(null);
   useEffect(() => {
     scrollView.current?.scrollTo({ x: 0, animated: false });

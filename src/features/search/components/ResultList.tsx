@@ -66,7 +66,10 @@ export const ResultList = memo(function ResultList({
         numColumns={listColumnCount}
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingHorizontal: spacing.lg - ROW_MARGIN, paddingBottom: bottom + TOAST_CLEARANCE }}
+        contentContainerStyle={{
+          paddingHorizontal: spacing.lg - ROW_MARGIN,
+          paddingBottom: bottom + TOAST_CLEARANCE,
+        }}
       />
     </>
   );
