@@ -226,6 +226,7 @@ describe('import', () => {
   });
 
   test.each([
+    ['<spoiler>the <i>end</i>', '<spoiler>the <i>end</i>'],
     ['<3 & 1 < 2<br>＞<', '<3 & 1 < 2\n＞<'],
     ['<![CDATA[<b>&hearts;</b> >_< ?a=1&copy=2]]>', '<b>♥</b> >_< ?a=1&copy=2'],
     ['&lt;br&gt; &amp;lt;', '<br> &lt;'],
