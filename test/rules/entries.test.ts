@@ -5,11 +5,11 @@ import {
   DATE_PRECISIONS,
   INACTIVE_REASONS,
   LIBRARY_STATUSES,
-  type LibraryEntry,
   libraryEntrySchema,
   MAX_USER_SCORE,
   MAX_WATCHED_EPISODES,
 } from '@mitacho/core/library/libraryEntry';
+import { PLAIN_FIELD_NAMES } from '@mitacho/core/sync/entryFields';
 import { MAX_ANIME_ID } from '@mitacho/core/primitives';
 
 import {
@@ -35,7 +35,6 @@ const INVALID_TIMESTAMPS = [
 ];
 const TIMESTAMP_VALUES = { valid: VALID_TIMESTAMPS, invalid: [...INVALID_TIMESTAMPS, null] };
 
-/** Typed by the entry's fields, so that a new field cannot be added without a case here. */
 const FIELD_VALUES: Record<string, { valid: readonly unknown[]; invalid: unknown[] }> = {
   animeId: { valid: [1, MAX_ANIME_ID], invalid: [0, MAX_ANIME_ID + 1, 1.5, '1', null] },
   status: { valid: LIBRARY_STATUSES, invalid: ['dropped', 'Want', ['want'], null] },
@@ -133,4 +132,8 @@ describe('identity and order', () => {
     await writeDocument(buildDocument({ deleted: true, updatedAt: '2026-05-10T12:00:00.000Z' }));
     expect(await writeDocument(buildDocument(overrides))).toBe(expectedResult);
   });
+});
+
+test('every plain field has cases', () => {
+  expect(['id', ...Object.keys(FIELD_VALUES)].sort()).toEqual([...PLAIN_FIELD_NAMES].sort());
 });

@@ -3,6 +3,7 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import {
   addMillisecond,
   assembleEntry,
+  getOriginalEditTime,
   getUngroupedFields,
   type GroupVersion,
   hasGroupContent,
@@ -55,6 +56,18 @@ function mergeUngroupedFields(left: LibraryEntry, right: LibraryEntry): Partial<
   return order >= 0 ? spreadObjects(rightFields, leftFields) : spreadObjects(leftFields, rightFields);
 }
 
+/** Clears restored content that the viewer entered before the removal, although its edit time is later. */
+function clearRestoredGroups(tombstone: LibraryEntry): LibraryEntry {
+  if (!tombstone.originalEditTimes) return tombstone;
+  const removalTime = getOriginalEditTime(tombstone, 'viewing');
+  return assembleEntry(tombstone, (group) => {
+    const version = readGroup(tombstone, group);
+    return version.originalEditTime < removalTime && hasGroupContent(tombstone, group)
+      ? { content: {}, editTime: version.editTime, originalEditTime: removalTime }
+      : version;
+  });
+}
+
 /** A score, note or tag that outlives a removal keeps its title, since nothing shows what a tombstone holds. */
 function restoreEditedTitle(tombstone: LibraryEntry, entry: LibraryEntry): LibraryEntry {
   if (entry.deleted || !FIELD_GROUPS.some((group) => hasGroupContent(tombstone, group))) return tombstone;
@@ -82,6 +95,9 @@ export function mergeEntries(
     mergeUngroupedFields(currentEntry, incomingEntry),
   );
   if (mergedEntry.deleted)
-    mergedEntry = restoreEditedTitle(mergedEntry, currentEntry.deleted ? incomingEntry : currentEntry);
+    mergedEntry = restoreEditedTitle(
+      clearRestoredGroups(mergedEntry),
+      currentEntry.deleted ? incomingEntry : currentEntry,
+    );
   return isSameVersion(currentEntry, mergedEntry) ? currentEntry : mergedEntry;
 }

@@ -87,6 +87,14 @@ describe('a removal', () => {
     expect(mergeEntries(mergedEntry, tombstone)).toBe(mergedEntry);
   });
 
+  it('stands when another phone later restores an older value', () => {
+    const restoredEntry = supersedeCloudVersion(
+      fullEntry,
+      editEntry(fullEntry, { type: 'score', userScore: null }, 3),
+    )!;
+    expect(hasSameContent(mergeEntries(tombstone, restoredEntry), tombstone)).toBe(true);
+  });
+
   it('stands when another phone later clears a value', () => {
     expect(mergeEntries(tombstone, writeNote(fullEntry, '', 3, 'b')).deleted).toBe(true);
   });

@@ -48,13 +48,17 @@ function readChunk(xml: string, startIndex: number): string {
 }
 
 /** A comment or tag list outside CDATA that holds a tag. The match stops at any element of the list format. */
-const TEXT_WITH_MARKUP = /(<my_(?:comments|tags)>)([^<]*(?:<(?!!|\/?(?:my_|series_|anime))[^<]*)+)(?=<\/my_(?:comments|tags)>)/g;
+const TEXT_WITH_MARKUP =
+  /(<my_(?:comments|tags)>)([^<]*(?:<(?!!|\/?(?:my_|series_|anime))[^<]*)+)(?=<\/my_(?:comments|tags)>)/g;
 
 /** Comments and tags can hold HTML line breaks, unclosed tags, and an unescaped `<` as in "<3". */
 function normalizeMarkup(xml: string): string {
   return xml
     .replace(/<br ?\/?>(?:\r?\n)?/g, '\n')
-    .replace(TEXT_WITH_MARKUP, (_match, startTag: string, text: string) => startTag + text.replaceAll('<', '&lt;'))
+    .replace(
+      TEXT_WITH_MARKUP,
+      (_match, startTag: string, text: string) => startTag + text.replaceAll('<', '&lt;'),
+    )
     .replace(/<(?![a-z_/!?])/gi, '&lt;');
 }
 
