@@ -8,8 +8,8 @@ import { colors } from '@/theme';
 
 type Screens = typeof import('./screens');
 
-/** A visit that only records an episode ends before the download starts. */
-const PRELOAD_DELAY_MS = 8_000;
+/** Lets Library mount its hidden segments first. */
+const PRELOAD_DELAY_MS = 1_000;
 
 let loadedScreens: Screens | undefined;
 
@@ -49,7 +49,7 @@ export function getScreen(name: keyof Screens): ComponentType {
   };
 }
 
-/** Lets every screen open offline. After a failed download, the next screen to open retries it. */
+/** Lets every screen open without a download, and offline. After a failed download, the next screen to open retries it. */
 export function useScreenPreload(): void {
   useEffect(() => {
     const timer = setTimeout(() => void loadScreens().catch(() => undefined), PRELOAD_DELAY_MS);

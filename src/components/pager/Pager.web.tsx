@@ -40,10 +40,7 @@ export function Pager({
   useImperativeHandle(ref, () => ({
     showPage(pageIndex) {
       scrollToPage(pageIndex);
-      const reportPage = () => onPageSelected(visibleIndexRef.current);
-      // A browser paints only after a render has ended, so a mounted page is reported after its first frame.
-      if (mountedIndexes.includes(pageIndex)) requestAnimationFrame(() => setTimeout(reportPage));
-      else reportPage();
+      onPageSelected(pageIndex);
     },
   }));
 

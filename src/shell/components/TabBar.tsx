@@ -1,6 +1,8 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 
 import { AppLogo } from '@/components/AppLogo';
 import { AppText } from '@/components/AppText';
@@ -25,39 +27,64 @@ interface TabBarProps {
   onSelect: (tab: Tab) => void;
 }
 
+interface TabButtonProps extends Pick<TabBarProps, 'onSelect'> {
+  tab: Tab;
+  isActive: boolean;
+  hasTopNavigation: boolean;
+  testID: string | undefined;
+}
+
+/** Memoized, because the navigator renders its tab bar three times for one switch. */
+const TabButton = memo(function TabButton({
+  tab,
+  isActive,
+  hasTopNavigation,
+  testID,
+  onSelect,
+}: TabButtonProps) {
+  const { t } = useTranslation();
+  const { labelKey, icon } = tab;
+  const activeColor = hasTopNavigation ? 'onAccent' : 'accentText';
+  const color = isActive ? activeColor : 'secondaryText';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isActive}
+      testID={testID}
+      style={hasTopNavigation ? [styles.topTab, isActive && styles.activeTopTab] : styles.bottomTab}
+      onPress={() => onSelect(tab)}
+    >
+      <View style={!hasTopNavigation && [styles.iconPill, isActive && styles.activeIconPill]}>
+        <Icon name={isActive ? icon : `${icon}-outline`} size={hasTopNavigation ? 17 : 22} color={color} />
+      </View>
+      <AppText
+        variant={hasTopNavigation ? 'label' : 'captionBold'}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+      >
+        {t(`common.tabs.${labelKey}`)}
+      </AppText>
+    </Touchable>
+  );
+});
+
 export function TabBar({ activeRouteName, onSelect }: TabBarProps) {
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
   const { hasTopNavigation } = useLayout();
+  const handleSelect = useLatestCallback(onSelect);
 
-  const tabs = TABS.map((tab) => {
-    const { routeName, labelKey, icon } = tab;
-    const isActive = routeName === activeRouteName;
-    const activeColor = hasTopNavigation ? 'onAccent' : 'accentText';
-    const color = isActive ? activeColor : 'secondaryText';
-    return (
-      <Touchable
-        key={routeName}
-        role="tab"
-        aria-selected={isActive}
-        testID={activeRouteName && `tab-${labelKey}`}
-        style={hasTopNavigation ? [styles.topTab, isActive && styles.activeTopTab] : styles.bottomTab}
-        onPress={() => onSelect(tab)}
-      >
-        <View style={!hasTopNavigation && [styles.iconPill, isActive && styles.activeIconPill]}>
-          <Icon name={isActive ? icon : `${icon}-outline`} size={hasTopNavigation ? 17 : 22} color={color} />
-        </View>
-        <AppText
-          variant={hasTopNavigation ? 'label' : 'captionBold'}
-          color={color}
-          numberOfLines={1}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-        >
-          {t(`common.tabs.${labelKey}`)}
-        </AppText>
-      </Touchable>
-    );
-  });
+  const tabs = TABS.map((tab) => (
+    <TabButton
+      key={tab.routeName}
+      tab={tab}
+      isActive={tab.routeName === activeRouteName}
+      hasTopNavigation={hasTopNavigation}
+      testID={activeRouteName && `tab-${tab.labelKey}`}
+      onSelect={handleSelect}
+    />
+  ));
 
   if (!hasTopNavigation) {
     return (

@@ -4,7 +4,6 @@ export function getButton(scope: Page | Locator, name: string | RegExp): Locator
   return scope.getByRole('button', { name });
 }
 
-/** A pager shows the page of a tab one frame before that page becomes interactive. */
 export async function selectTab(page: Page, testId: string): Promise<void> {
   await page.getByTestId(testId).tap();
   await expect(page.getByTestId(testId)).toHaveAttribute('aria-selected', 'true');

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -91,10 +90,8 @@ function SectionsSkeleton() {
 
 /** Everything below the header: the sections, or the reason why they are missing. */
 export function DetailBody({ target, query }: { target: EditTarget; query: AnimeDetailQuery }) {
-  // The sections render in the background, so that the header responds meanwhile.
-  const detail = useDeferredValue(query.detail);
+  const { detail } = query;
   const isOnline = useAppSelector(selectIsOnline);
-  const placeholder = query.detail ? <SectionsSkeleton /> : <Placeholder query={query} />;
   return (
     <View style={styles.body}>
       <StatusBanner query={query} />
@@ -108,7 +105,7 @@ export function DetailBody({ target, query }: { target: EditTarget; query: Anime
           onRetry={query.retry}
         />
       ) : (
-        placeholder
+        <Placeholder query={query} />
       )}
       {detail && isOnline && <RefreshLine query={query} />}
     </View>

@@ -1,5 +1,5 @@
 import { partition } from 'es-toolkit/array/partition';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -60,6 +60,8 @@ export function DetailSections({
     ['cast', renderCredits('cast')],
     ['staff', renderCredits('staff')],
   ];
+  // The sections below the first render in the background, after the first screenful has been painted.
+  const mountedSectionCount = useDeferredValue(sections.length, 1);
 
   const retryAction = { label: t('common.actions.retry'), isBusy: isRefreshing, onPress: onRetry };
   const formatSectionNames = (names: DetailSection[]) =>
@@ -102,7 +104,7 @@ export function DetailSections({
       <TitleChannels animeId={target.animeId}>
         {streamingServices.length > 0 && <StreamingLinks services={streamingServices} />}
       </TitleChannels>
-      {visibleSections.map(([section, content], index) => (
+      {visibleSections.slice(0, mountedSectionCount).map(([section, content], index) => (
         <View key={section} testID={`detail-${section}`} style={styles.section}>
           <SectionHeading
             title={t(`detail.sections.${section}.title`)}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,7 +20,7 @@ import { getCompletionDate } from '@mitacho/core/library/completionDate';
 import { isWatchedStatus } from '@mitacho/core/library/libraryEntry';
 
 /** Renders nothing for an id that is neither in the library nor known to the catalogue. */
-export function EntryPanel({ target }: { target: EditTarget }) {
+export const EntryPanel = memo(function EntryPanel({ target }: { target: EditTarget }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { entry, anime, activeRewatch, applyEdit, openEntrySheet } = useEntryEditor(target);
@@ -59,6 +60,6 @@ export function EntryPanel({ target }: { target: EditTarget }) {
       <TitleReminderSwitch animeId={target.animeId} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ panel: { gap: spacing.sm } });

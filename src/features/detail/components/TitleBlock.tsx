@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -16,7 +17,7 @@ interface TitleBlockProps {
 }
 
 /** The title in the preferred language, above the other two. */
-export function TitleBlock({ title, titles, isLoading }: TitleBlockProps) {
+export const TitleBlock = memo(function TitleBlock({ title, titles, isLoading }: TitleBlockProps) {
   const { isWide, contentWidth } = useLayout();
   if (isLoading) {
     return (
@@ -53,6 +54,6 @@ export function TitleBlock({ title, titles, isLoading }: TitleBlockProps) {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ titles: { gap: 2 }, skeleton: { gap: spacing.sm } });

@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -32,7 +33,7 @@ function LinkPill({ label, icon, onPress }: LinkPillProps) {
 }
 
 /** A line of facts, and pills that open the titles of the same season, studio or genre. */
-export function TitleFacts({ anime }: { anime: AnimeCache }) {
+export const TitleFacts = memo(function TitleFacts({ anime }: { anime: AnimeCache }) {
   const { t } = useTranslation();
   const router = useRouter();
   const { formatSeason, formatGenre, formatStudio } = useFormatters();
@@ -102,7 +103,7 @@ export function TitleFacts({ anime }: { anime: AnimeCache }) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The touch targets of the pills already add space below them.

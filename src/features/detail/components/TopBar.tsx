@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,7 +9,13 @@ import { colors, COMPACT_FONT_SCALE_LIMIT, contentWidths, MIN_TOUCH_SIZE, spacin
 export const TOP_BAR_HEIGHT = MIN_TOUCH_SIZE + 2 * spacing.sm;
 
 /** Keeps the back button in view. Its fill and the title fade in as the header scrolls under it. */
-export function TopBar({ title, scrollOffset }: { title: string; scrollOffset: Animated.Value }) {
+export const TopBar = memo(function TopBar({
+  title,
+  scrollOffset,
+}: {
+  title: string;
+  scrollOffset: Animated.Value;
+}) {
   const { top } = useSafeAreaInsets();
   const createFade = (inputRange: number[]) => ({
     opacity: scrollOffset.interpolate({ inputRange, outputRange: [0, 1], extrapolate: 'clamp' }),
@@ -26,7 +33,7 @@ export function TopBar({ title, scrollOffset }: { title: string; scrollOffset: A
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, alignItems: 'center' },

@@ -1,7 +1,8 @@
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
+import { type ComponentProps, memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
@@ -19,6 +20,13 @@ import type { LibraryScreenModel } from '../hooks/useLibraryScreen';
 
 const BUTTON_COUNTS = { compact: 2, wide: 5 };
 
+const MemoizedIconButton = memo(IconButton);
+
+/** The header renders on every edit, keystroke and segment switch, which seldom change a button. */
+function HeaderButton({ onPress, ...props }: ComponentProps<typeof IconButton> & { onPress: () => void }) {
+  return <MemoizedIconButton {...props} onPress={useLatestCallback(onPress)} />;
+}
+
 /** The first actions are buttons, and the others are in a menu. */
 export function HeaderActions({ model }: { model: LibraryScreenModel }) {
   const { t } = useTranslation();
@@ -33,7 +41,7 @@ export function HeaderActions({ model }: { model: LibraryScreenModel }) {
   return (
     <View style={styles.actions}>
       {actions.slice(0, buttonCount).map(({ id, icon, label, isActive, isDisabled, onPress }) => (
-        <IconButton
+        <HeaderButton
           key={id}
           variant={isActive ? 'tinted' : 'plain'}
           icon={icon}
@@ -47,13 +55,13 @@ export function HeaderActions({ model }: { model: LibraryScreenModel }) {
         <Button variant="text" label={t('common.actions.done')} onPress={selection.stopSelection} />
       ) : (
         <>
-          <IconButton
+          <HeaderButton
             icon="ellipsis-horizontal-circle-outline"
             iconSize={23}
             label={t('library.menu')}
             onPress={() => setOpenSheet('menu')}
           />
-          <IconButton
+          <HeaderButton
             icon="settings-outline"
             iconSize={21}
             label={t('settings.title')}

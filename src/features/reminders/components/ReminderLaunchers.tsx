@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/controls/IconButton';
@@ -18,7 +18,7 @@ function useRemindersSheet() {
   };
 }
 
-export function RemindersButton() {
+export const RemindersButton = memo(function RemindersButton() {
   const { t } = useTranslation();
   const { isSupported, isEnabled, openSheet, sheet } = useRemindersSheet();
   if (!isSupported) return null;
@@ -33,7 +33,7 @@ export function RemindersButton() {
       {sheet}
     </>
   );
-}
+});
 
 export function RemindersSection() {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/feedback/Banner';
@@ -9,7 +9,7 @@ import { isChannelFilterActive } from '@mitacho/core/schedule/channelVisibility'
 import { REGIONS } from '@mitacho/core/schedule/schedule';
 
 /** Asks once. Dismissing it keeps every region. */
-export function RegionPrompt() {
+export const RegionPrompt = memo(function RegionPrompt() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -44,4 +44,4 @@ export function RegionPrompt() {
       )}
     </>
   );
-}
+});

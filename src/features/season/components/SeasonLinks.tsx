@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/controls/Chip';
@@ -8,7 +9,7 @@ import { getLocalSeason, getSeasonAtIndex, getSeasonIndex } from '@mitacho/core/
 const LINK_NAMES = ['current', 'next'] as const;
 
 /** Two chips that open the charts of this season and the next. The parent lays them out. */
-export function SeasonLinks() {
+export const SeasonLinks = memo(function SeasonLinks() {
   const { t } = useTranslation();
   const router = useRouter();
   return LINK_NAMES.map((name, seasonOffset) => (
@@ -22,4 +23,4 @@ export function SeasonLinks() {
       }}
     />
   ));
-}
+});

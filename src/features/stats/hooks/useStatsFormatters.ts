@@ -1,17 +1,8 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-import type { i18n as I18n } from 'i18next';
-import { useTranslation } from 'react-i18next';
+import { createLanguageHook } from '@/hooks/createLanguageHook';
+import { createFormatters } from '@/i18n/createFormatters';
 
-import { useFormatters } from '@/hooks/useFormatters';
-import type { Formatters } from '@/i18n/createFormatters';
+import { createStatsFormatters } from '../utils/createStatsFormatters';
 
-import { createStatsFormatters, type StatsFormatters } from '../utils/createStatsFormatters';
-
-const getStatsFormatters = weakMapMemoize((i18n: I18n, formatters: Formatters) =>
-  createStatsFormatters(i18n.getFixedT(i18n.language), i18n.language, formatters),
+export const useStatsFormatters = createLanguageHook((t, language) =>
+  createStatsFormatters(t, language, createFormatters(t, language)),
 );
-
-/** The result keeps its identity until the app language changes. */
-export function useStatsFormatters(): StatsFormatters {
-  return getStatsFormatters(useTranslation().i18n, useFormatters());
-}

@@ -6,31 +6,38 @@ import { selectFinishedTitles } from '@/store/stats/statsSelectors';
 import { useStatsContext } from '../../hooks/useStatsContext';
 import { BacklogSection } from '../activity/BacklogSection';
 import { BreakdownSection } from '../BreakdownSection';
+import { DeferredSections } from '../DeferredSections';
 import { EmptyPeriod } from '../EmptyPeriod';
 import { SectionColumn, SectionRow } from '../Section';
 import { TotalsSection } from '../TotalsSection';
 import { UndatedTitleNotes } from '../UndatedTitleNotes';
 import { ViewedTotals } from '../ViewedTotals';
 
-export const OverviewView = memo(function OverviewView() {
+const FinishedSections = memo(function FinishedSections() {
   const { state, period } = useStatsContext();
+  return selectFinishedTitles(state, period).length > 0 ? (
+    <SectionRow>
+      <BreakdownSection dimension="genre" />
+      <SectionColumn>
+        <TotalsSection />
+        <BacklogSection />
+      </SectionColumn>
+    </SectionRow>
+  ) : (
+    <View>
+      <EmptyPeriod reason="nothingFinished" />
+      <UndatedTitleNotes />
+    </View>
+  );
+});
+
+export const OverviewView = memo(function OverviewView() {
   return (
     <>
       <ViewedTotals />
-      {selectFinishedTitles(state, period).length > 0 ? (
-        <SectionRow>
-          <BreakdownSection dimension="genre" />
-          <SectionColumn>
-            <TotalsSection />
-            <BacklogSection />
-          </SectionColumn>
-        </SectionRow>
-      ) : (
-        <View>
-          <EmptyPeriod reason="nothingFinished" />
-          <UndatedTitleNotes />
-        </View>
-      )}
+      <DeferredSections>
+        <FinishedSections />
+      </DeferredSections>
     </>
   );
 });
