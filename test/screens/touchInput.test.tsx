@@ -44,7 +44,7 @@ describe('double taps', () => {
   it('ignores taps on a new sheet until they pause or move', async () => {
     const getEntry = await renderEntry();
     const initialEntry = getEntry();
-    await tapElement(getButton(/^Edit/));
+    await tapElement(getButton(/^Edit /));
     await tapElement(getRadio('Dropped'), 120);
     await tapElement(getButton('One episode more'), 300, 310);
     await tapElement(getRadio('Score 10'), 300);
@@ -58,7 +58,9 @@ describe('double taps', () => {
 
   it('switches a toggle once', async () => {
     await renderEntry();
+    await pressButton('More actions');
     await pressButton('Select titles');
+    await advanceTime(1_000);
     const getCheckbox = () => screen.getByRole('checkbox', { name: /テスト作品/ });
     await tapElement(getCheckbox());
     await tapElement(getCheckbox(), 200);
@@ -79,7 +81,7 @@ describe('double taps', () => {
     [true, 0],
   ])('blurs a field that it focused (keyboard already open: %s)', async (isKeyboardVisible, blurCount) => {
     await renderEntry();
-    await tapElement(getButton(/^Edit/));
+    await tapElement(getButton(/^Edit /));
     const isVisible = jest.spyOn(Keyboard, 'isVisible').mockReturnValue(isKeyboardVisible);
     expect((await tapElement(getProgressField(), 200)).target.blur).toHaveBeenCalledTimes(blurCount);
     expect((await tapElement(getProgressField())).target.blur).not.toHaveBeenCalled();
@@ -88,7 +90,7 @@ describe('double taps', () => {
 
   it('accepts activation by a screen reader right after a tap', async () => {
     const getEntry = await renderEntry();
-    await tapElement(getButton(/^Edit/));
+    await tapElement(getButton(/^Edit /));
     fireEvent.press(getRadio('Score 8'), { nativeEvent: {} });
     expect(getEntry()?.userScore).toBe(8);
   });
@@ -103,7 +105,7 @@ describe('typed progress while the field keeps the focus', () => {
     ['1.5', 'Score 8', { watchedEpisodes: 3, userScore: 8 }],
   ])('"%s" and then %s gives %j', async (text, name, expectedFields) => {
     const getEntry = await renderEntry();
-    await pressButton(/^Edit/);
+    await pressButton(/^Edit /);
     fireEvent.changeText(getProgressField(), text);
     fireEvent.press(getRadio(name));
     await advanceTime(1_000);
@@ -117,7 +119,9 @@ if (Platform.OS === 'android') {
     const pressBack = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
     await renderEntry();
     await pressButton('Search in library');
+    await pressButton('More actions');
     await pressButton('Select titles');
+    await advanceTime(1_000);
     expect(screen.getByRole('checkbox', { name: /テスト作品/ })).toBeOnTheScreen();
 
     pressBack();
