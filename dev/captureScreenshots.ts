@@ -26,6 +26,9 @@ async function captureScreens(page: Page, { backup, common }: typeof en | typeof
   await page.getByTestId('import-confirm').click();
   if (backup === en.backup) await clickButton(backup.titleLanguageOffer.ja);
   await clickButton(common.actions.dismiss);
+  const loadingBanner = page.getByText(/\d+%$/).first();
+  await loadingBanner.waitFor();
+  await loadingBanner.waitFor({ state: 'hidden' });
 
   const screenshots: Buffer[] = [];
   async function captureScreen(...testIds: string[]) {

@@ -89,7 +89,7 @@ test('two installs with different libraries send identical requests over 40 days
     [...FINISHED_ANIME_IDS, ...airingIds].map((animeId) =>
       buildCatalogueTitle({ animeId, episodesTotal, coverSources }),
     );
-  const server = await startTitleListServer(buildCatalogue(100));
+  const server = await startTitleListServer(buildCatalogue(100), [stack.appUrl]);
   const startMs = Date.now();
   try {
     const installs = [
