@@ -40,34 +40,23 @@ export const DayPage = memo(function DayPage({
   ...day
 }: DayPageProps) {
   const listRef = useRef<FlashListRef<DayItem>>(null);
-  const hasLoadedRef = useRef(false);
   const { listColumnCount } = useLayout();
   const { formatCountdown, formatTonight } = useScheduleFormatters();
   const listRenderProps = useListRenderProps();
   const filter = useAppSelector((state) => state.scheduleFilter);
+  const [hasLoaded, setHasLoaded] = useState(false);
   const { isPending: isRefreshing, runOperation } = useAsyncOperation();
   const items = buildDayItems(rows, nowMs, isToday);
-  const nowIndex = items.findIndex((item) => item.type === 'now');
-  // Scrolling after the first layout would render the day's first rows, and then every step of the scroll.
-  const [initialIndex] = useState(nowIndex);
 
   const scrollToNow = useLatestCallback(() => {
-    if (nowIndex > 0) void listRef.current?.scrollToIndex({ index: nowIndex, animated: false });
+    const index = items.findIndex((item) => item.type === 'now');
+    if (index > 0) void listRef.current?.scrollToIndex({ index, animated: false });
     else listRef.current?.scrollToTop({ animated: false });
   });
   // Another filter gives another list, in which the previous scroll offset is invalid.
   useEffect(() => {
-    if (hasLoadedRef.current) scrollToNow();
-  }, [isToday, scrollToNowCount, filter, scrollToNow]);
-
-  function handleLoad() {
-    hasLoadedRef.current = true;
-    const list = listRef.current;
-    if (!list || nowIndex <= 0) return;
-    // FlashList does not clamp `initialScrollIndex` in the last screenful, and omits the rows above it.
-    const remainingHeight = list.getChildContainerDimensions().height - (list.getLayout(nowIndex)?.y ?? 0);
-    if (nowIndex !== initialIndex || remainingHeight < list.getWindowSize().height) scrollToNow();
-  }
+    if (hasLoaded) scrollToNow();
+  }, [hasLoaded, isToday, scrollToNowCount, filter, scrollToNow]);
 
   function describeCountdown({ airing }: EpisodeRow): string | null {
     const countdown = formatCountdown(airing, nowMs);
@@ -109,8 +98,7 @@ export const DayPage = memo(function DayPage({
         <RefreshControl refreshing={isRefreshing} onRefresh={handleRefresh} {...REFRESH_CONTROL_COLORS} />
       }
       maintainVisibleContentPosition={{ disabled: true }}
-      initialScrollIndex={initialIndex > 0 && initialIndex < items.length ? initialIndex : undefined}
-      onLoad={handleLoad}
+      onLoad={() => setHasLoaded(true)}
       contentContainerStyle={styles.content}
     />
   );
