@@ -1,9 +1,10 @@
-import { isSameVersion } from '@mitacho/core/library/fieldGroups';
+import { correctEditTimes } from '@mitacho/core/library/correctEditTimes';
+import { getLastEditTime, isSameVersion } from '@mitacho/core/library/fieldGroups';
 import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 import { supersedeCloudVersion } from '@mitacho/core/library/restoreVersion';
 
 import { entriesEdited, entriesReconciled } from './entriesSlice';
-import type { AppThunk } from '../storeTypes';
+import type { AppThunk, RootState } from '../storeTypes';
 import { selectCloudEntry, selectPossibleCloudEntry } from '../sync/cloudVersions';
 import { titlesDequeued } from '../sync/syncProgressSlice';
 
@@ -11,6 +12,16 @@ export interface RestoredEntry {
   animeId: number;
   /** Null makes the title absent. */
   entry: LibraryEntry | null;
+}
+
+/** A version from before the clock offset was measured can have edit times in the future. */
+function correctFutureEditTimes(state: RootState, entry: LibraryEntry): LibraryEntry {
+  const { clockOffsetMs = 0 } = state.library.syncProgress;
+  const serverTimeMs = Date.now() + clockOffsetMs;
+  if (clockOffsetMs >= 0 || Date.parse(getLastEditTime(entry)) <= serverTimeMs) return entry;
+  return correctEditTimes(entry, selectPossibleCloudEntry(state, entry.animeId), (timeMs) =>
+    timeMs > serverTimeMs ? Math.min(timeMs + clockOffsetMs, serverTimeMs) : timeMs,
+  );
 }
 
 /**
@@ -24,7 +35,10 @@ export function restoreEntries(restoredEntries: readonly RestoredEntry[]): AppTh
     const revertedEntries: LibraryEntry[] = [];
     const purgedAnimeIds: number[] = [];
     for (const { animeId, entry } of restoredEntries) {
-      const nextEntry = supersedeCloudVersion(entry, selectPossibleCloudEntry(state, animeId));
+      const nextEntry = supersedeCloudVersion(
+        entry && correctFutureEditTimes(state, entry),
+        selectPossibleCloudEntry(state, animeId),
+      );
       const cloudEntry = selectCloudEntry(state, animeId);
       if (!nextEntry) purgedAnimeIds.push(animeId);
       else if (cloudEntry && isSameVersion(nextEntry, cloudEntry)) revertedEntries.push(cloudEntry);

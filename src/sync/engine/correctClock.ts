@@ -1,32 +1,11 @@
 import { clamp } from 'es-toolkit/math/clamp';
-import { mapValues } from 'es-toolkit/object/mapValues';
 
 import { entriesEdited } from '@/store/library/entriesSlice';
 import type { AppThunk } from '@/store/storeTypes';
 import { selectPossibleCloudEntry } from '@/store/sync/cloudVersions';
 import { clockMeasured } from '@/store/sync/syncProgressSlice';
-import { assembleEntry, getEditTime, isSameVersion, readGroup } from '@mitacho/core/library/fieldGroups';
-import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
-import { formatTimestamp } from '@mitacho/core/primitives';
-
-/** Applies `correctTime` to each edit that was never sent. It stays newer than `cloudEntry`, which it replaced. */
-function correctEditTimes(
-  entry: LibraryEntry,
-  cloudEntry: LibraryEntry | null,
-  correctTime: (timeMs: number) => number,
-) {
-  return assembleEntry(entry, (group) => {
-    const version = readGroup(entry, group);
-    const editTimeMs = Date.parse(version.editTime);
-    const minimumTimeMs = (cloudEntry ? Date.parse(getEditTime(cloudEntry, group)) : 0) + 1;
-    // A restored group did not take its time from the clock.
-    if (version.originalEditTime < version.editTime || editTimeMs <= minimumTimeMs) return version;
-    const editTime = formatTimestamp(Math.max(minimumTimeMs, correctTime(editTimeMs)));
-    const noteVersion =
-      version.noteVersion && mapValues(version.noteVersion, (time) => (time > editTime ? editTime : time));
-    return { ...version, editTime, originalEditTime: editTime, noteVersion };
-  });
-}
+import { correctEditTimes } from '@mitacho/core/library/correctEditTimes';
+import { isSameVersion } from '@mitacho/core/library/fieldGroups';
 
 /** Records the offset of `serverTimeMs`, which answers a request sent at `requestTimeMs` by the phone's clock. */
 export function correctClock(serverTimeMs: number, requestTimeMs: number): AppThunk {

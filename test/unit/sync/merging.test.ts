@@ -295,3 +295,20 @@ it('keeps the version chosen in joining against an offline edit that the cloud v
   await reconnectPhone(phoneB);
   for (const phone of [phoneA, phoneB, phoneC]) expect(phone.getLibrary()).toEqual({ 1: 'favourite' });
 });
+
+it('keeps a later edit when an undo restores a version from before a fast clock was measured', async () => {
+  const { server, phoneA } = await startLinkedPhones([WATCHING_ENTRY]);
+  const fastPhone = await startPhone(server, [], 5 * MINUTE_MS);
+  runWithClockSkew(fastPhone, () => fastPhone.setStatus(2, 'want'));
+  runWithClockSkew(fastPhone, () => fastPhone.editEntry(2, { type: 'remove' }));
+  await fastPhone.dispatch(joinWithCode(await phoneA.getCode()));
+  await advanceTime();
+  fastPhone.setOnline(false);
+  phoneA.setStatus(2, 'completed');
+  await advanceTime();
+
+  runWithClockSkew(fastPhone, () => fastPhone.dispatch(undoLastEdit()));
+  expect(fastPhone.getState().library.entries[2]?.deleted).toBe(false);
+  await reconnectPhone(fastPhone);
+  expect(phoneA.getState().library.entries[2]?.status).toBe('completed');
+});
