@@ -9,8 +9,8 @@ import {
   MAX_USER_SCORE,
   MAX_WATCHED_EPISODES,
 } from '@mitacho/core/library/libraryEntry';
-import { PLAIN_FIELD_NAMES } from '@mitacho/core/sync/entryFields';
 import { MAX_ANIME_ID } from '@mitacho/core/primitives';
+import { PLAIN_FIELD_NAMES } from '@mitacho/core/sync/entryFields';
 
 import {
   buildDocument,
