@@ -40,11 +40,11 @@ function isFieldName(name: string): name is FieldName {
   return FIELD_NAME_SET.has(name);
 }
 
-/** A chunk ends before a `<`, so that `normalizeMarkup` receives whole tags. */
+/** A chunk ends before a field, or else before a `<`, so that `normalizeMarkup` receives it whole. */
 function readChunk(xml: string, startIndex: number): string {
   const text = xml.slice(startIndex, startIndex + CHUNK_LENGTH);
-  const lastTagIndex = text.lastIndexOf('<');
-  return lastTagIndex > 0 ? text.slice(0, lastTagIndex) : text;
+  const endIndex = [text.lastIndexOf('<my_'), text.lastIndexOf('<')].find((index) => index > 0);
+  return text.slice(0, endIndex);
 }
 
 /** A comment or tag list outside CDATA that holds a tag. The match stops at any element of the list format. */
