@@ -141,7 +141,9 @@ export async function runSimulation(seed: number) {
     ]);
     const thunk = importEntries(source, mode);
     for (const { animeId, group, content, hasChanged, wasRemoved } of changeEntries(phone, thunk)) {
-      if (hasChanged) model.addRestore(phone, animeId, group, content, wasRemoved);
+      // Replacing a removed title also replaces the values that the phone showed before the removal.
+      if (hasChanged || (mode === 'replace' && wasRemoved))
+        model.addRestore(phone, animeId, group, content, wasRemoved);
       if (mode === 'replace') model.markOverwritten(phone, animeId, group);
     }
   }
