@@ -308,6 +308,14 @@ test('a double click toggles once, and two key presses toggle twice', async ({ p
   await expect(checkbox).toBeChecked();
 });
 
+test('a double click whose clicks share a timestamp opens a sheet once', async ({ page }) => {
+  await openApp(page, '/', [1]);
+  await page.evaluate(() => void Object.defineProperty(MouseEvent.prototype, 'timeStamp', { value: 1 }));
+  await getButton(page, 'More actions').dblclick({ delay: 100 });
+  await waitUntilSettled(page);
+  await expect(getButton(page, 'Select titles')).toBeVisible();
+});
+
 test('a second tap does not focus a field that the first has uncovered', async ({ page }) => {
   await openApp(page, '/search', [1]);
   const input = page.getByTestId('search-input');

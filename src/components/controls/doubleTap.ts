@@ -11,22 +11,23 @@ interface TapEvent {
   };
 }
 
-let lastTap: { x: number; y: number; timeMs: number; onRepeat: () => void } | undefined;
+let lastTap: { x: number; y: number; timeMs: number; clickCount?: number; onRepeat: () => void } | undefined;
 
 function getTap(event: TapEvent | undefined) {
   const { pageX: x, pageY: y, timestamp, timeStamp = 0, detail } = event?.nativeEvent ?? {};
   if (x === undefined || y === undefined || detail === 0) return undefined;
-  return { x, y, timeMs: timestamp ?? timeStamp };
+  return { x, y, timeMs: timestamp ?? timeStamp, clickCount: detail };
 }
 
 function isRepeatedTap(event: TapEvent): boolean {
   const tap = getTap(event);
   if (!tap || !lastTap) return false;
-  // `detail` is the system's click count.
-  if (event.nativeEvent.pointerType === 'mouse' && event.nativeEvent.detail === 1) return false;
+  if (event.nativeEvent.pointerType === 'mouse' && tap.clickCount === 1) return false;
   const elapsedMs = tap.timeMs - lastTap.timeMs;
   const distance = Math.hypot(tap.x - lastTap.x, tap.y - lastTap.y);
-  return elapsedMs > 0 && elapsedMs < DOUBLE_TAP_INTERVAL_MS && distance < DOUBLE_TAP_RADIUS;
+  // One event also bubbles to the root view, and two quick clicks can share a rounded timestamp.
+  const isLaterEvent = elapsedMs > 0 || (elapsedMs === 0 && tap.clickCount !== lastTap.clickCount);
+  return isLaterEvent && elapsedMs < DOUBLE_TAP_INTERVAL_MS && distance < DOUBLE_TAP_RADIUS;
 }
 
 export function recordTap(event: TapEvent, onRepeat: () => void): void {
