@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Request } from '@playwright/test';
 import { range } from 'es-toolkit';
 
 import { TITLE_PAGE_COUNT } from '@mitacho/core/catalogue/titlePage';
@@ -21,6 +21,7 @@ const coverSources = { small: '', large: '' };
 
 async function installApp(page: Page, server: TitleListServer, animeIds: number[]) {
   const requestLines: string[] = [];
+  const pendingRequests = new Set<Request>();
   let lastRequestAtMs = 0;
   // Routing also disables the HTTP cache, so only the app's own storage can prevent a request.
   await page.route('**/serveApi/catalogue*/**', async (route) =>
@@ -31,8 +32,12 @@ async function installApp(page: Page, server: TitleListServer, animeIds: number[
   page.on('request', (request) => {
     if (!request.url().startsWith(stack.functionsUrl)) return;
     requestLines.push(`${request.method()} ${request.url()} ${request.postData()}`);
-    lastRequestAtMs = Date.now();
+    pendingRequests.add(request);
   });
+  function finishRequest(request: Request) {
+    if (pendingRequests.delete(request)) lastRequestAtMs = Date.now();
+  }
+  page.on('requestfinished', finishRequest).on('requestfailed', finishRequest);
   const completedAt = new Date().toISOString();
   const entries = animeIds.map((animeId) =>
     buildEntry(
@@ -44,10 +49,14 @@ async function installApp(page: Page, server: TitleListServer, animeIds: number[
   );
   await seedLibrary(page, { entries });
 
+  /** Covers load a few at a time, so a slow response delays the next request. */
   async function waitUntilIdle() {
     lastRequestAtMs = Date.now();
     await expect
-      .poll(() => Date.now() - lastRequestAtMs, { intervals: [100], timeout: 60_000 })
+      .poll(() => (pendingRequests.size > 0 ? 0 : Date.now() - lastRequestAtMs), {
+        intervals: [100],
+        timeout: 60_000,
+      })
       .toBeGreaterThan(IDLE_DURATION_MS);
   }
 
