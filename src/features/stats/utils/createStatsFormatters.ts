@@ -235,5 +235,3 @@ export function createStatsFormatters(t: TFunction, language: string, formatters
     joinPhrases,
   };
 }
-
-export type StatsFormatters = ReturnType<typeof createStatsFormatters>;
