@@ -19,7 +19,7 @@ function correctFutureEditTimes(state: RootState, entry: LibraryEntry): LibraryE
   const { clockOffsetMs = 0 } = state.library.syncProgress;
   const serverTimeMs = Date.now() + clockOffsetMs;
   if (clockOffsetMs >= 0 || Date.parse(getLastEditTime(entry)) <= serverTimeMs) return entry;
-  return correctEditTimes(entry, selectPossibleCloudEntry(state, entry.animeId), (timeMs) =>
+  return correctEditTimes(entry, null, (timeMs) =>
     timeMs > serverTimeMs ? Math.min(timeMs + clockOffsetMs, serverTimeMs) : timeMs,
   );
 }

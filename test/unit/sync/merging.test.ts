@@ -1,36 +1,25 @@
-import { migrateSyncProgress } from '@/storage/migrations/migrateSyncProgress';
 import { importEntries, undoImport } from '@/store/backup/importEntries';
-import { slicesReplaced } from '@/store/rootReducer';
 import { selectPendingChanges, selectPendingCount } from '@/store/sync/syncSelectors';
 import { joinChoicesMade } from '@/store/sync/syncStatusSlice';
 import { joinWithCode, pauseSync, resumeSync } from '@/sync/engine/syncAccount';
 import { SyncError } from '@/sync/SyncClient';
-import { MINUTE_MS } from '@mitacho/core/duration';
 import { OLDEST_EDIT_TIME } from '@mitacho/core/library/fieldGroups';
 import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
-import { formatTimestamp } from '@mitacho/core/primitives';
 
 import {
   advanceTime,
   type FakePhone,
   installFakeClock,
-  runWithClockSkew,
+  reconnectPhone,
   startLinkedPhones,
   startPhone,
+  WATCHING_ENTRY,
 } from './syncHelpers';
 import { buildEntry } from '../../fakes/builders';
 import { undoLastEdit } from '../../fakes/undoLastEdit';
 
-const WATCHING_ENTRY = buildEntry(1, { status: 'watching', watchedEpisodes: 3 });
-
 const importTrackerFile = () =>
   importEntries({ format: 'mal', entries: [buildEntry(1, { updatedAt: OLDEST_EDIT_TIME })] }, 'merge');
-
-async function reconnectPhone(phone: FakePhone) {
-  await advanceTime();
-  phone.setOnline(true);
-  await advanceTime();
-}
 
 installFakeClock();
 
@@ -128,104 +117,6 @@ describe('undo', () => {
   });
 });
 
-describe('release 1.0', () => {
-  async function startWithVersion1Document() {
-    const phones = await startLinkedPhones();
-    async function writeVersion1(fields: Partial<LibraryEntry>) {
-      await advanceTime();
-      const entry = { ...WATCHING_ENTRY, ...fields, updatedAt: formatTimestamp(Date.now()) };
-      expect(phones.server.writeAsOtherRelease(phones.phoneA.getUid(), entry)).toBe(true);
-      await advanceTime();
-    }
-    await writeVersion1({ userScore: 5 });
-    return { ...phones, writeVersion1 };
-  }
-
-  it('clears a score, also for a phone that was away until the document was upgraded', async () => {
-    const { phoneA, phoneB, writeVersion1 } = await startWithVersion1Document();
-    phoneB.setOnline(false);
-    await writeVersion1({});
-    phoneA.editEntry(1, { type: 'progress', watchedEpisodes: 4 });
-    await reconnectPhone(phoneB);
-    expect(phoneB.getEntries().map(({ watchedEpisodes, userScore }) => [watchedEpisodes, userScore])).toEqual(
-      [[4, undefined]],
-    );
-    expect(phoneA.getEntries()).toEqual(phoneB.getEntries());
-  });
-
-  it.each([
-    [{ userScore: 2 }, { watchedEpisodes: 4, userScore: 2 }],
-    [
-      { userScore: 5, watchedEpisodes: 6 },
-      { watchedEpisodes: 6, userScore: 9 },
-    ],
-  ])('changes only what it edited with %j', async (fields, expectedFields) => {
-    const { phoneA, phoneB, writeVersion1 } = await startWithVersion1Document();
-    phoneB.setOnline(false);
-    phoneB.editEntry(1, { type: 'progress', watchedEpisodes: 4, isDated: true });
-    phoneB.editEntry(1, { type: 'score', userScore: 9 });
-    phoneB.editEntry(1, { type: 'note', note: '神回' });
-    await writeVersion1(fields);
-    await reconnectPhone(phoneB);
-    expect(phoneA.getEntries()).toMatchObject([
-      { ...expectedFields, note: '神回', watchLog: [[expect.any(String), 4, 4]] },
-    ]);
-    expect(phoneB.getEntries()).toEqual(phoneA.getEntries());
-  });
-
-  it('keeps a title that it wrote again unchanged, after an earlier offline removal', async () => {
-    const { phoneB, writeVersion1 } = await startWithVersion1Document();
-    phoneB.setOnline(false);
-    phoneB.editEntry(1, { type: 'remove' });
-    await writeVersion1({ userScore: 5 });
-    await reconnectPhone(phoneB);
-    expect(phoneB.getLibrary()).toEqual({ 1: 'watching' });
-  });
-
-  it('sends an edit that was refused once the app is updated, and erases no date or note', async () => {
-    const { phoneA, phoneB } = await startWithVersion1Document();
-    phoneB.setOnline(false);
-    phoneA.editEntry(1, { type: 'startDate', date: { year: 2020 } });
-    phoneA.editEntry(1, { type: 'note', note: '神回' });
-    await advanceTime();
-    const updatedAt = formatTimestamp(Date.now());
-    const { uid, cursor, lastReadAt } = phoneB.getState().library.syncProgress;
-    const library = migrateSyncProgress({
-      entries: { 1: { ...WATCHING_ENTRY, watchedEpisodes: 7, updatedAt } },
-      syncProgress: { uid, cursor, lastReadAt, pendingVersions: { 1: updatedAt } },
-    });
-    phoneB.dispatch(slicesReplaced({ library }));
-    await reconnectPhone(phoneB);
-    expect(phoneA.getEntries()).toMatchObject([{ watchedEpisodes: 7, startedOn: '2020', note: '神回' }]);
-  });
-});
-
-it.each([true, false])(
-  'keeps a removal after an earlier edit with a fast clock, wasMeasured=%s',
-  async (wasMeasured) => {
-    const { server, phoneA } = await startLinkedPhones([WATCHING_ENTRY]);
-    const fastPhone = await startPhone(server, [], 5 * MINUTE_MS);
-    await fastPhone.dispatch(joinWithCode(await phoneA.getCode()));
-    await advanceTime();
-    fastPhone.setOnline(false);
-    const { library } = fastPhone.getState();
-    expect(library.syncProgress.clockOffsetMs).toBe(-5 * MINUTE_MS);
-    if (!wasMeasured)
-      fastPhone.dispatch(
-        slicesReplaced({
-          library: { ...library, syncProgress: { ...library.syncProgress, clockOffsetMs: undefined } },
-        }),
-      );
-
-    runWithClockSkew(fastPhone, () => fastPhone.setStatus(1, 'completed'));
-    await advanceTime();
-    phoneA.editEntry(1, { type: 'remove' });
-    jest.setSystemTime(Date.now() + 60 * MINUTE_MS);
-    await reconnectPhone(fastPhone);
-    expect([phoneA.getLibrary(), fastPhone.getLibrary()]).toEqual([{}, {}]);
-  },
-);
-
 it.each(['removal', 'note'])(
   'keeps a title with a note written after its removal, when the %s was made offline',
   async (offlineEdit) => {
@@ -294,21 +185,4 @@ it('keeps the version chosen in joining against an offline edit that the cloud v
   phoneC.dispatch(joinChoicesMade({ 1: 'phone' }));
   await reconnectPhone(phoneB);
   for (const phone of [phoneA, phoneB, phoneC]) expect(phone.getLibrary()).toEqual({ 1: 'favourite' });
-});
-
-it('keeps a later edit when an undo restores a version from before a fast clock was measured', async () => {
-  const { server, phoneA } = await startLinkedPhones([WATCHING_ENTRY]);
-  const fastPhone = await startPhone(server, [], 5 * MINUTE_MS);
-  runWithClockSkew(fastPhone, () => fastPhone.setStatus(2, 'want'));
-  runWithClockSkew(fastPhone, () => fastPhone.editEntry(2, { type: 'remove' }));
-  await fastPhone.dispatch(joinWithCode(await phoneA.getCode()));
-  await advanceTime();
-  fastPhone.setOnline(false);
-  phoneA.setStatus(2, 'completed');
-  await advanceTime();
-
-  runWithClockSkew(fastPhone, () => fastPhone.dispatch(undoLastEdit()));
-  expect(fastPhone.getState().library.entries[2]?.deleted).toBe(false);
-  await reconnectPhone(fastPhone);
-  expect(phoneA.getState().library.entries[2]?.status).toBe('completed');
 });

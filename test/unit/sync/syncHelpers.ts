@@ -3,6 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import { joinWithCode, startSyncing } from '@/sync/engine/syncAccount';
 import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
+import { buildEntry } from '../../fakes/builders';
 import { createFakeSyncServer, type FakeSyncServer } from '../../fakes/createFakeSyncServer';
 import { createFakeSyncService } from '../../fakes/createFakeSyncService';
 import { startSyncPhone } from '../../fakes/startSyncPhone';
@@ -10,6 +11,7 @@ import { startSyncPhone } from '../../fakes/startSyncPhone';
 const TIME_STEP_MS = 100;
 
 export const START_TIME_MS = Date.parse('2026-06-01T00:00:00.000Z');
+export const WATCHING_ENTRY = buildEntry(1, { status: 'watching', watchedEpisodes: 3 });
 
 export function installFakeClock(): void {
   beforeEach(() => jest.useFakeTimers({ now: START_TIME_MS, doNotFake: ['nextTick', 'queueMicrotask'] }));
@@ -45,6 +47,12 @@ export function runWithClockSkew({ clockSkewMs }: FakePhone, operation: () => un
 }
 
 export type FakePhone = Awaited<ReturnType<typeof startPhone>>;
+
+export async function reconnectPhone(phone: FakePhone): Promise<void> {
+  await advanceTime();
+  phone.setOnline(true);
+  await advanceTime();
+}
 
 /** Returns two phones that have synced `entries`. */
 export async function startLinkedPhones(entries: LibraryEntry[] = []) {

@@ -35,10 +35,12 @@ function mergeNotes(older: GroupVersion, newer: GroupVersion): GroupVersion {
   const olderText = older.content.note;
   const newerText = newer.content.note;
   if (olderText === undefined || newerText === undefined || isEqual(older, newer)) return newer;
-  let note = newerText;
-  if (!includesNoteVersion(newer, older))
-    note = includesNoteVersion(older, newer) ? olderText : joinNoteTexts(olderText, newerText);
-  return { ...newer, content: { note }, noteVersion: joinNoteVersions([older, newer]) };
+  const noteVersion = joinNoteVersions([older, newer]);
+  if (includesNoteVersion(newer, older)) return { ...newer, noteVersion };
+  const note = includesNoteVersion(older, newer) ? olderText : joinNoteTexts(olderText, newerText);
+  // `newer` can be a restored text that the viewer wrote before `older`.
+  const { originalEditTime } = older.originalEditTime > newer.originalEditTime ? older : newer;
+  return { ...newer, content: { note }, originalEditTime, noteVersion };
 }
 
 function mergeGroup(left: LibraryEntry, right: LibraryEntry, group: FieldGroup): GroupVersion {
