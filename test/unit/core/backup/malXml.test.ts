@@ -227,6 +227,8 @@ describe('import', () => {
 
   test.each([
     ['<spoiler>the <i>end</i>', '<spoiler>the <i>end</i>'],
+    ['sad >_<!', 'sad >_<!'],
+    ['<anime only> <my_pick', '<anime only> <my_pick'],
     ['<3 & 1 < 2<br>＞<', '<3 & 1 < 2\n＞<'],
     ['<![CDATA[<b>&hearts;</b> >_< ?a=1&copy=2]]>', '<b>♥</b> >_< ?a=1&copy=2'],
     ['&lt;br&gt; &amp;lt;', '<br> &lt;'],
@@ -236,6 +238,10 @@ describe('import', () => {
     );
     const notes = parseValidFile(buildMalXml(records)).entries.map(({ note }) => note);
     expect(notes).toEqual(records.map(() => expectedNote));
+  });
+
+  test.each(['<Infinite Dendrogram>', '<Harmony/>'])('the unescaped title %s is text', (title) => {
+    expect(parseEntry({ series_title: title })?.fallbackTitle).toBe(title);
   });
 
   test('declared entities are not expanded', () => {

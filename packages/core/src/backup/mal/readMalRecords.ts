@@ -47,17 +47,17 @@ function readChunk(xml: string, startIndex: number): string {
   return text.slice(0, endIndex);
 }
 
-/** A comment or tag list outside CDATA that holds a tag. The match stops at any element of the list format. */
+/** A text field outside CDATA that holds a `<`. The match stops at any tag of the list format. */
 const TEXT_WITH_MARKUP =
-  /(<my_(?:comments|tags)>)([^<]*(?:<(?!!|\/?(?:my_|series_|anime))[^<]*)+)(?=<\/my_(?:comments|tags)>)/g;
+  /<(my_comments|my_tags|series_title)>([^<]*(?:<(?!!\[CDATA\[|!--|\/?(?:my_\w+|series_\w+|anime)>)[^<]*)+)(?=<\/\1>)/g;
 
-/** Comments and tags can hold HTML line breaks, unclosed tags, and an unescaped `<` as in "<3". */
+/** Titles, comments and tags can hold HTML line breaks, unclosed tags, and an unescaped `<` as in "<3". */
 function normalizeMarkup(xml: string): string {
   return xml
     .replace(/<br ?\/?>(?:\r?\n)?/g, '\n')
     .replace(
       TEXT_WITH_MARKUP,
-      (_match, startTag: string, text: string) => startTag + text.replaceAll('<', '&lt;'),
+      (_match, name: string, text: string) => `<${name}>${text.replaceAll('<', '&lt;')}`,
     )
     .replace(/<(?![a-z_/!?])/gi, '&lt;');
 }
