@@ -8,9 +8,18 @@ import type { IncrementalTask } from './incrementalTask';
 const INPUT_CHUNK_BYTE_COUNT = 1024;
 /** The CRC-32 and the length of the uncompressed data. */
 const TRAILER_BYTE_COUNT = 8;
+/** The last bytes of a truncated file are no length, so a stated one must be near the projected one. */
+const MAX_PROJECTION_ERROR_FACTOR = 2;
 
-/** Counts the output while it is produced, because the length in the trailer can be false. */
+function readTrailer(bytes: Uint8Array) {
+  if (bytes.length < TRAILER_BYTE_COUNT) throw new ImportError({ code: 'corruptGzip' });
+  const view = new DataView(bytes.buffer, bytes.byteOffset + bytes.length - TRAILER_BYTE_COUNT);
+  return { checksum: view.getInt32(0, true), byteCount: view.getUint32(4, true) };
+}
+
+/** Also counts the output while it is produced, because the length in the trailer can be false. */
 export function* decompressGzip(bytes: Uint8Array): IncrementalTask<Uint8Array> {
+  const trailer = readTrailer(bytes);
   const chunks: { chunk: Uint8Array; offset: number }[] = [];
   let byteCount = 0;
   let checksum = 0;
@@ -26,15 +35,16 @@ export function* decompressGzip(bytes: Uint8Array): IncrementalTask<Uint8Array> 
     } catch {
       throw new ImportError({ code: 'corruptGzip' });
     }
-    if (byteCount > MAX_IMPORT_BYTE_COUNT) throw new ImportError({ code: 'tooLarge' });
+    const projectedByteCount = (byteCount * bytes.length) / end;
+    const statedByteCount =
+      trailer.byteCount <= MAX_PROJECTION_ERROR_FACTOR * projectedByteCount ? trailer.byteCount : 0;
+    if (Math.max(byteCount, statedByteCount) > MAX_IMPORT_BYTE_COUNT) throw new ImportError({ code: 'tooLarge' });
     if (byteCount > MAX_COMPRESSION_RATIO * end) throw new ImportError({ code: 'tooCompressed' });
     yield start / bytes.length;
   }
 
   // fflate writes checksums but does not verify them, and a flipped bit can inflate to a wrong id or score.
-  const trailerIndex = bytes.length - TRAILER_BYTE_COUNT;
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-  if (byteCount === 0 || view.getInt32(trailerIndex, true) !== checksum)
+  if (byteCount === 0 || trailer.checksum !== checksum)
     throw new ImportError({ code: 'corruptGzip' });
 
   const output = new Uint8Array(byteCount);

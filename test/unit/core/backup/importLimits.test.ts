@@ -5,6 +5,7 @@ import { importEntries, undoImport } from '@/store/backup/importEntries';
 import { entriesEdited } from '@/store/library/entriesSlice';
 import { selectEntries } from '@/store/library/librarySelectors';
 import { createBackupFile, formatBackupJson } from '@mitacho/core/backup/backupFile';
+import { decompressGzip } from '@mitacho/core/backup/decompressGzip';
 import { MAX_BACKUP_BYTE_COUNT, MAX_IMPORT_BYTE_COUNT } from '@mitacho/core/backup/ImportError';
 import { readImportFile } from '@mitacho/core/backup/parseImportFile';
 import { planImport } from '@mitacho/core/backup/planImport';
@@ -76,12 +77,18 @@ describe('size', () => {
     expect(parseValidFile(gzipSync(json, { level: 1 })).entries).toEqual([buildEntry(1)]);
   });
 
-  test('inflation stops at the limit', () => {
+  test('gzip whose trailer states one byte more is refused within its first chunks', () => {
+    const task = decompressGzip(gzipSync(Buffer.alloc(MAX_IMPORT_BYTE_COUNT + 1, ' '), { level: 1 }));
+    expect(() => [task.next(), task.next()]).toThrow('tooLarge');
+  });
+
+  test('inflation stops at the limit when the trailer understates the size', () => {
     // Reaching the truncated end would give `corruptGzip`.
     const truncatedGzip = gzipSync(Buffer.alloc(2 * MAX_IMPORT_BYTE_COUNT, ' '), { level: 1 }).subarray(
       0,
       -100,
     );
+    truncatedGzip.writeUInt32LE(1, truncatedGzip.length - 4);
     expect(getProblem(truncatedGzip)).toEqual({ code: 'tooLarge' });
   });
 
@@ -160,6 +167,12 @@ describe('gzip integrity', () => {
 
   test.each([2, 9, 40, -4])('gzip cut at byte %d is rejected', (end) => {
     expect(getProblem(gzipSync(xml).subarray(0, end))).toEqual({ code: 'corruptGzip' });
+  });
+
+  test('the last bytes of a truncated file are not taken for its size', () => {
+    const truncatedGzip = gzipSync(xml, { level: 0 }).subarray(0, -12);
+    expect(truncatedGzip.readUInt32LE(truncatedGzip.length - 4)).toBeGreaterThan(MAX_IMPORT_BYTE_COUNT);
+    expect(getProblem(truncatedGzip)).toEqual({ code: 'corruptGzip' });
   });
 
   test('a changed byte that still inflates is caught by the checksum', () => {
