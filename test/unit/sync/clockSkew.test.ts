@@ -4,7 +4,15 @@ import { joinWithCode } from '@/sync/engine/syncAccount';
 import { MINUTE_MS } from '@mitacho/core/duration';
 import { formatTimestamp } from '@mitacho/core/primitives';
 
-import { advanceTime, installFakeClock, reconnectPhone, runWithClockSkew, startLinkedPhones, startPhone, WATCHING_ENTRY } from './syncHelpers';
+import {
+  advanceTime,
+  installFakeClock,
+  reconnectPhone,
+  runWithClockSkew,
+  startLinkedPhones,
+  startPhone,
+  WATCHING_ENTRY,
+} from './syncHelpers';
 import { buildEntry } from '../../fakes/builders';
 import { undoLastEdit } from '../../fakes/undoLastEdit';
 

@@ -3,7 +3,13 @@ import { slicesReplaced } from '@/store/rootReducer';
 import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 import { formatTimestamp } from '@mitacho/core/primitives';
 
-import { advanceTime, installFakeClock, reconnectPhone, startLinkedPhones, WATCHING_ENTRY } from './syncHelpers';
+import {
+  advanceTime,
+  installFakeClock,
+  reconnectPhone,
+  startLinkedPhones,
+  WATCHING_ENTRY,
+} from './syncHelpers';
 
 installFakeClock();
 

@@ -38,14 +38,14 @@ export function* decompressGzip(bytes: Uint8Array): IncrementalTask<Uint8Array> 
     const projectedByteCount = (byteCount * bytes.length) / end;
     const statedByteCount =
       trailer.byteCount <= MAX_PROJECTION_ERROR_FACTOR * projectedByteCount ? trailer.byteCount : 0;
-    if (Math.max(byteCount, statedByteCount) > MAX_IMPORT_BYTE_COUNT) throw new ImportError({ code: 'tooLarge' });
+    if (Math.max(byteCount, statedByteCount) > MAX_IMPORT_BYTE_COUNT)
+      throw new ImportError({ code: 'tooLarge' });
     if (byteCount > MAX_COMPRESSION_RATIO * end) throw new ImportError({ code: 'tooCompressed' });
     yield start / bytes.length;
   }
 
   // fflate writes checksums but does not verify them, and a flipped bit can inflate to a wrong id or score.
-  if (byteCount === 0 || trailer.checksum !== checksum)
-    throw new ImportError({ code: 'corruptGzip' });
+  if (byteCount === 0 || trailer.checksum !== checksum) throw new ImportError({ code: 'corruptGzip' });
 
   const output = new Uint8Array(byteCount);
   for (const { chunk, offset } of chunks) output.set(chunk, offset);

@@ -98,7 +98,10 @@ describe('a removal', () => {
   it('does not clear a later note that was joined with a restored one', () => {
     const restoredEntry = supersedeCloudVersion(fullEntry, writeNote(fullEntry, 'undone', 4, 'c'))!;
     const joinedEntry = mergeEntries(restoredEntry, writeNote(fullEntry, 'later', 3, 'b'));
-    expect(mergeEntries(tombstone, joinedEntry)).toMatchObject({ deleted: false, note: 'later\n\n---\n\nold' });
+    expect(mergeEntries(tombstone, joinedEntry)).toMatchObject({
+      deleted: false,
+      note: 'later\n\n---\n\nold',
+    });
   });
 
   it('stands when another phone later clears a value', () => {
