@@ -8,9 +8,10 @@ import { deriveCredentials, generateSyncCode } from '@/sync/encryption/syncKeys'
 import { DAY_MS } from '@mitacho/core/duration';
 
 import { installSyncEmulator, postToFunction } from './support/syncEmulator';
-import { expireUnusedAccounts, updateSuspensions } from '../../functions/src/sync/accountLimits';
+import { expireUnusedAccounts } from '../../functions/src/sync/expireUnusedAccounts';
 import { finishDeletions } from '../../functions/src/sync/deleteCloudData';
 import { purgeLibraryTombstones, purgeTombstones } from '../../functions/src/sync/purgeTombstones';
+import { LIBRARY_LIMITS, updateSuspensions } from '../../functions/src/sync/updateSuspensions';
 import { buildEntry } from '../fakes/builders';
 
 const { server, createClient, openUnlockedLibrary, readCloudEntries } = installSyncEmulator();
@@ -184,13 +185,45 @@ describe('account limits', () => {
     await otherClient.createAccount();
     // The limit exceeds every library of the test files that share this emulator.
     await library.writeEntries(range(1, 402).map(buildWrite));
-    await updateSuspensions(server.firestore, 400);
+    await updateSuspensions(server.firestore, { ...LIBRARY_LIMITS, maxDocumentCount: 400 });
 
     await expect(library.writeEntry(buildWrite(402))).rejects.toMatchObject({ code: 'refused' });
     await expect(client.verifySession()).rejects.toMatchObject({ code: 'suspended' });
     await expect(otherClient.verifySession()).resolves.toMatchObject({ purgedCount: 0 });
     expect(await updateSuspensions(server.firestore)).toBe(0);
     await expect(library.writeEntry(buildWrite(402))).resolves.toBeUndefined();
+  });
+
+  it('suspends a library by its bytes, and reads it again only when its changes could cross the limit', async () => {
+    const { client } = createClient();
+    const { uid } = await client.createAccount();
+    const entries = getLibraryReference(uid).collection('entries');
+    const storeBytes = (entryId: string, byteCount: number) =>
+      entries.doc(entryId).set({ encryptedFields: Buffer.alloc(byteCount), serverUpdatedAt: Timestamp.now() });
+    async function runJob() {
+      await updateSuspensions(server.firestore, { ...LIBRARY_LIMITS, maxByteCount: 3_000_000 });
+      const library = await getLibraryReference(uid).get();
+      return [library.get('size.byteCount') as unknown, library.get('suspendedAt') !== undefined];
+    }
+
+    await storeBytes('a', 900_000);
+    await seedEntry(uid, 1, { deleted: false });
+    expect(await runJob()).toEqual([undefined, false]);
+    await storeBytes('b', 900_000);
+    expect(await runJob()).toEqual([1_800_000, false]);
+    await storeBytes('c', 900_000);
+    expect(await runJob()).toEqual([1_800_000, false]);
+    await storeBytes('d', 300_000);
+    expect(await runJob()).toEqual([3_000_000, false]);
+    await storeBytes('d', 300_001);
+    expect(await runJob()).toEqual([3_000_001, true]);
+    await expect(client.verifySession()).rejects.toMatchObject({ code: 'suspended' });
+
+    const { updateTime } = await getLibraryReference(uid).get();
+    await runJob();
+    expect((await getLibraryReference(uid).get()).updateTime).toEqual(updateTime);
+    await entries.doc('a').delete();
+    expect(await runJob()).toEqual([2_100_001, false]);
   });
 
   it('expires only an old account with neither a library document nor an entry', async () => {

@@ -8,6 +8,13 @@ export interface SyncContext {
   firestore: Firestore;
 }
 
+export interface LibrarySize {
+  /** Of every document's `encryptedFields`. Counting stops above the limit. */
+  byteCount: number;
+  documentCount: number;
+  measuredAt: Timestamp;
+}
+
 export interface ActiveLibrary {
   /** The verifier itself, as release 1.0 stored it. `migrateCodeHashes` replaces it with `verifierHash`. */
   codeHash?: string;
@@ -21,6 +28,8 @@ export interface ActiveLibrary {
   issuerSessionId: string;
   /** While present, the rules refuse every write. */
   suspendedAt?: Timestamp;
+  /** Only a library with enough documents to exceed the byte limit is measured. */
+  size?: LibrarySize;
   purgedCount?: number;
   purgedCursor?: number;
 }

@@ -12,12 +12,13 @@ import {
   type SyncFunctionName,
 } from '@mitacho/core/sync/syncProtocol';
 
-import { expireUnusedAccounts, updateSuspensions } from './accountLimits';
+import { expireUnusedAccounts } from './expireUnusedAccounts';
 import { deleteCloudData, findCloudCopy, finishDeletions } from './deleteCloudData';
 import { emptyVersion1Tombstones, purgeTombstones } from './purgeTombstones';
 import { createLibraryKey, migrateCodeHashes, redeemSyncCode, registerSyncCode } from './syncCodes';
 import type { SyncContext } from './SyncContext';
 import { getSession, verifySyncSession } from './syncSession';
+import { updateSuspensions } from './updateSuspensions';
 import { logError, logInfo, runLoggedJob } from '../logger';
 
 type SyncHandler = (context: SyncContext, request: CallableRequest<unknown>) => Promise<unknown>;
@@ -82,7 +83,7 @@ export function createSyncFunctions() {
   return {
     ...callables,
     purgeTombstones: onSchedule(
-      { schedule: '47 4 * * *', timeZone: 'Asia/Tokyo', maxInstances: 1, timeoutSeconds: 1_800, secrets: [] },
+      { schedule: '47 4 * * *', timeZone: 'Asia/Tokyo', memory: '1GiB', maxInstances: 1, timeoutSeconds: 1_800, secrets: [] },
       () => runLoggedJob('Sync maintenance failed', runDailyMaintenance),
     ),
   };

@@ -47,7 +47,7 @@ export async function verifySyncSession(
   const library = (await getLibraries(firestore).doc(session.uid).get()).data();
   assertActiveSession(library, session);
   if (library.suspendedAt) {
-    throw new HttpsError('resource-exhausted', 'The library is suspended', { reason: 'documentCount' });
+    throw new HttpsError('resource-exhausted', 'The library is suspended', { reason: 'size' });
   }
   const { wrappedKey = null, purgedCount = 0, purgedCursor = 0 } = library;
   return { wrappedKey, status: { serverTimeMs: Date.now(), purgedCount, purgedCursor } };

@@ -149,7 +149,7 @@ export const sync = {
     keyUnavailable:
       'The cloud copy is encrypted, so replacing its code needs the current one. If no phone has it, delete the cloud data and start syncing again from this phone’s library.',
     suspended:
-      'Sync is suspended because the cloud copy is far over the title limit. Delete the cloud data and start syncing again.',
+      'Sync is suspended because the cloud copy is over the size limit. Delete the cloud data and start syncing again.',
     invalidData: 'The cloud holds data that this version cannot read. Please update the app.',
     unexpected: 'Something went wrong with sync. Your library has not been changed.',
   },

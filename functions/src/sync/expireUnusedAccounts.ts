@@ -1,42 +1,14 @@
 import { sum } from 'es-toolkit';
-import { FieldValue, type Firestore, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 
 import { DAY_MS } from '@mitacho/core/duration';
-import { MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/library/libraryEntry';
 import { ENTRIES_COLLECTION } from '@mitacho/core/sync/syncProtocol';
 
-import { processPages, updateUnchangedDocuments } from './bulkOperations';
 import { getLibraries, type SyncContext } from './SyncContext';
 
-/** Leaves room for two full libraries that were joined, and for their tombstones. */
-const MAX_DOCUMENT_COUNT = 5 * MAX_LIBRARY_ENTRY_COUNT;
 /** A phone registers its code within seconds of signing up. */
 const UNUSED_ACCOUNT_RETENTION_MS = DAY_MS;
 const USER_PAGE_SIZE = 200;
-
-/** Suspends each library above `maxDocumentCount`, and resumes the others. Resolves to the number above it. */
-export function updateSuspensions(
-  firestore: Firestore,
-  maxDocumentCount = MAX_DOCUMENT_COUNT,
-): Promise<number> {
-  const isSuspended = (library: QueryDocumentSnapshot) => library.get('suspendedAt') !== undefined;
-  async function isOversized(library: QueryDocumentSnapshot) {
-    const result = await library.ref
-      .collection(ENTRIES_COLLECTION)
-      .limit(maxDocumentCount + 1)
-      .count()
-      .get();
-    return result.data().count > maxDocumentCount;
-  }
-  return processPages(getLibraries(firestore).select('suspendedAt'), async (libraries) => {
-    const results = await Promise.all(libraries.map(isOversized));
-    const changedLibraries = libraries.filter((library, index) => isSuspended(library) !== results[index]);
-    await updateUnchangedDocuments(firestore, changedLibraries, (library) => ({
-      suspendedAt: isSuspended(library) ? FieldValue.delete() : FieldValue.serverTimestamp(),
-    }));
-    return results.filter(Boolean).length;
-  });
-}
 
 /** Resolves to the number of users deleted: 1, or 0 when `uid` has a library document or an entry. */
 async function expireAccount({ auth, firestore }: SyncContext, uid: string): Promise<number> {
