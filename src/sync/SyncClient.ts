@@ -68,6 +68,8 @@ export interface RemoteLibrary extends RemoteChanges {
 export interface CloudLibrary {
   /** Reads in pages. With `cursor`, it reads only the documents written after it. */
   readAllEntries: (cursor?: SyncCursor) => Promise<RemoteLibrary>;
+  /** Counts the documents that are not tombstones, at one billed read for each 1,000. */
+  countTitles: () => Promise<number>;
   readEntry: (entryId: string) => Promise<RemoteDocument | null>;
   /** Rejects with `refused` for a stale `revision`, an earlier `updatedAt` or an oversized entry. */
   writeEntry: (write: EntryWrite) => Promise<void>;

@@ -58,6 +58,8 @@ export function createFakeSyncServer(getNowMs = () => Date.now()) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+    countTitles: (caller: FakeSignIn | null) =>
+      [...getDocuments(caller).values()].filter(({ entry }) => !entry.deleted).length,
     readEntry(caller: FakeSignIn | null, entryId: string): RemoteDocument | null {
       const document = getDocuments(caller).get(entryId);
       return document ? decodeDocument(document) : null;

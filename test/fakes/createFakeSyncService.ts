@@ -48,6 +48,7 @@ export function createFakeSyncService(server = createFakeSyncServer()) {
     }
     return {
       readAllEntries: (cursor = 0) => sendRequest('readAllEntries', () => readEntries(cursor), isOpen),
+      countTitles: () => sendRequest('countTitles', () => server.countTitles(getSignIn()), isOpen),
       readEntry: (entryId) => sendRequest('readEntry', () => server.readEntry(getSignIn(), entryId), isOpen),
       writeEntry: (entry) =>
         sendRequest('writeEntry', () => server.writeEntries(getSignIn(), [entry]), isOpen),

@@ -4,7 +4,7 @@ import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import { importEntries } from '@/store/backup/importEntries';
 import { readCompleted } from '@/store/sync/syncProgressSlice';
 import { joinChoicesMade } from '@/store/sync/syncStatusSlice';
-import { removeMissingTitles } from '@/sync/engine/readWholeLibrary';
+import { removeMissingTitles, uploadMissingTitles } from '@/sync/engine/readWholeLibrary';
 import { deleteCloudData, joinWithCode, replaceSyncCode } from '@/sync/engine/syncAccount';
 import { DAY_MS } from '@mitacho/core/duration';
 import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
@@ -206,6 +206,24 @@ it('offers to remove a purged title from a phone that was away for 40 days, and 
 
   for (const phone of [phoneB, phoneA]) await waitUntilSynced(phone, { 2: 'want', 3: 'watching' });
   expect(await readCloudEntries(phoneA.getUid())).toEqual(phoneB.getEntries());
+});
+
+it('finds one lost document beside a tombstone on the next day, and uploads it', async () => {
+  const { phoneA, phoneB } = await startLinkedPhones([1, 2, 3].map((animeId) => buildEntry(animeId)));
+  phoneA.editEntry(2, { type: 'remove' });
+  await waitUntilSynced(phoneB, { 1: 'want', 3: 'want' });
+  for (const phone of [phoneA, phoneB]) phone.setOnline(false);
+  await getEntryReference(phoneA, 3).delete();
+  const { cursor } = phoneB.getState().library.syncProgress;
+  phoneB.dispatch(readCompleted({ purgedCount: 0, cursor, readAt: formatTimestamp(Date.now() - DAY_MS) }));
+  phoneB.setOnline(true);
+  await waitUntil(() =>
+    expect(phoneB.getStatus()).toEqual({ type: 'missing', animeIds: [3], mayBeRemoved: false }),
+  );
+  phoneB.dispatch(uploadMissingTitles([3]));
+
+  await waitUntilSynced(phoneB, { 1: 'want', 3: 'want' });
+  expect(await readCloudEntries(phoneA.getUid())).toContainEqual(buildEntry(3));
 });
 
 it('reads no entry document at a launch with nothing changed, and then only the changed one', async () => {

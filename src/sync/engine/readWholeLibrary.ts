@@ -2,7 +2,7 @@ import { importSnapshotReplaced } from '@/store/backup/importSnapshotSlice';
 import { selectEntries } from '@/store/library/librarySelectors';
 import { createRestorePoint } from '@/store/storage/restorePoints';
 import type { AppThunk, RootState } from '@/store/storeTypes';
-import { isPending } from '@/store/sync/cloudVersions';
+import { isPending, selectCloudEntry } from '@/store/sync/cloudVersions';
 import { missingTitlesQueued, readCompleted } from '@/store/sync/syncProgressSlice';
 import { selectPendingVersions } from '@/store/sync/syncSelectors';
 import { connectionChanged, syncRetryRequested } from '@/store/sync/syncStatusSlice';
@@ -23,14 +23,28 @@ export function isCursorExpired(state: RootState): boolean {
   return lastReadAt === null || isExpired(lastReadAt, MAX_CURSOR_AGE_MS, Date.now());
 }
 
-export async function needsWholeRead({ store, library }: SyncSession): Promise<boolean> {
+/** The titles that the cloud must hold: those that it has confirmed, updated by the documents after the cursor. */
+async function countExpectedTitles({ store, library }: SyncSession): Promise<number> {
   const state = store.getState();
+  const { cursor, skippedTitles } = state.library.syncProgress;
+  const animeIds = new Set(Object.keys(skippedTitles).map(Number));
+  for (const { animeId } of Object.values(state.library.entries))
+    if (selectCloudEntry(state, animeId)?.deleted === false) animeIds.add(animeId);
+  for (const { animeId, entry } of (await library.readAllEntries(cursor)).documents) {
+    if (entry?.deleted) animeIds.delete(animeId);
+    else animeIds.add(animeId);
+  }
+  return animeIds.size;
+}
+
+export async function needsWholeRead(session: SyncSession): Promise<boolean> {
+  const state = session.store.getState();
   if (isCursorExpired(state)) return true;
-  // A listener reports nothing for a cloud library that was lost, so one document is looked up each day.
+  // A listener reports nothing for a document that was lost, so the titles are counted once a day.
   if (state.library.syncProgress.lastReadAt?.slice(0, 10) === formatTimestamp(Date.now()).slice(0, 10))
     return false;
-  const syncedEntry = selectEntries(state).find(({ animeId }) => !isPending(state, animeId));
-  return syncedEntry !== undefined && (await library.readEntry(syncedEntry.id)) === null;
+  const [expectedCount, titleCount] = await Promise.all([countExpectedTitles(session), session.library.countTitles()]);
+  return titleCount !== expectedCount;
 }
 
 /** The server counts purged tombstones without their titles, so this cannot prove that a title was removed. */

@@ -2,6 +2,7 @@ import {
   collection,
   doc,
   type Firestore,
+  getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
   limit,
@@ -13,6 +14,7 @@ import {
   setDoc,
   startAfter,
   terminate,
+  where,
   writeBatch,
 } from 'firebase/firestore';
 
@@ -102,6 +104,10 @@ export function createFirestoreLibrary(
         documents: [...documentsById.values()],
         cursor: Math.max(cursor, getCommittedTime(newestServerTime)),
       };
+    }),
+    countTitles: withSyncErrors(async () => {
+      recordRead();
+      return (await getCountFromServer(query(entries, where('deleted', '==', false)))).data().count;
     }),
     readEntry: withSyncErrors(async (entryId: string) => {
       recordRead();

@@ -70,6 +70,46 @@ describe('a lost cloud library', () => {
   });
 });
 
+describe("the next day's first session", () => {
+  /** Both phones add and remove titles while `phoneB` is offline for a day. */
+  async function reconnectAfterEdits(lostAnimeIds: number[]) {
+    const { server, phoneA, phoneB } = await startLinkedPhones(buildEntries(range(1, 21)));
+    phoneA.editEntry(1, { type: 'remove' });
+    await advanceTime();
+    phoneB.setOnline(false);
+    phoneA.editEntry(2, { type: 'remove' });
+    for (const animeId of [21, 22]) phoneA.setStatus(animeId, 'want');
+    for (const animeId of [3, 4]) phoneB.editEntry(animeId, { type: 'remove' });
+    for (const animeId of [5, 23]) phoneB.setStatus(animeId, 'watching');
+    await advanceTime();
+    phoneA.stopApp();
+    for (const { id } of buildEntries(lostAnimeIds)) server.accounts.get(phoneB.getUid())?.documents.delete(id);
+    jest.setSystemTime(Date.now() + DAY_MS);
+    phoneB.sync.usage.readDocumentCount = 0;
+    phoneB.setOnline(true);
+    await advanceTime();
+    return { server, phoneB };
+  }
+
+  it('reads only the changed documents when none is lost', async () => {
+    const { phoneB } = await reconnectAfterEdits([]);
+    expect(phoneB.getStatus()).toEqual({ type: 'synced' });
+    // The count and the listener each read the three of `phoneA`. The listener also reads the four of `phoneB`.
+    expect(phoneB.sync.usage.readDocumentCount).toBe(10);
+  });
+
+  it('finds one lost document, although another phone added as many', async () => {
+    const { phoneB } = await reconnectAfterEdits([12]);
+    expect(phoneB.getStatus()).toEqual({ type: 'missing', animeIds: [12], mayBeRemoved: false });
+  });
+
+  it('uploads a lost title that has an unsent edit', async () => {
+    const { server, phoneB } = await reconnectAfterEdits([5]);
+    expect(phoneB.getStatus()).toEqual({ type: 'synced' });
+    expect(server.getEntries(phoneB.getUid())).toContainEqual(phoneB.getState().library.entries[5]);
+  });
+});
+
 describe('refused documents', () => {
   const refusedAnimeIds = range(2, 62);
 
