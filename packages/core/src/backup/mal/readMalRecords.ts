@@ -40,10 +40,10 @@ function isFieldName(name: string): name is FieldName {
   return FIELD_NAME_SET.has(name);
 }
 
-/** A chunk ends before a field, or else before a `<`, so that `normalizeMarkup` receives it whole. */
+/** A chunk ends before a record's end tag, or else before a `<`, so that `normalizeMarkup` receives whole fields. */
 function readChunk(xml: string, startIndex: number): string {
   const text = xml.slice(startIndex, startIndex + CHUNK_LENGTH);
-  const endIndex = [text.lastIndexOf('<my_'), text.lastIndexOf('<')].find((index) => index > 0);
+  const endIndex = [text.lastIndexOf('</anime>'), text.lastIndexOf('<')].find((index) => index > 0);
   return text.slice(0, endIndex);
 }
 
