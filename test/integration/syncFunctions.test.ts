@@ -199,7 +199,9 @@ describe('account limits', () => {
     const { uid } = await client.createAccount();
     const entries = getLibraryReference(uid).collection('entries');
     const storeBytes = (entryId: string, byteCount: number) =>
-      entries.doc(entryId).set({ encryptedFields: Buffer.alloc(byteCount), serverUpdatedAt: Timestamp.now() });
+      entries
+        .doc(entryId)
+        .set({ encryptedFields: Buffer.alloc(byteCount), serverUpdatedAt: Timestamp.now() });
     async function runJob() {
       await updateSuspensions(server.firestore, { ...LIBRARY_LIMITS, maxByteCount: 3_000_000 });
       const library = await getLibraryReference(uid).get();

@@ -83,7 +83,14 @@ export function createSyncFunctions() {
   return {
     ...callables,
     purgeTombstones: onSchedule(
-      { schedule: '47 4 * * *', timeZone: 'Asia/Tokyo', memory: '1GiB', maxInstances: 1, timeoutSeconds: 1_800, secrets: [] },
+      {
+        schedule: '47 4 * * *',
+        timeZone: 'Asia/Tokyo',
+        memory: '1GiB',
+        maxInstances: 1,
+        timeoutSeconds: 1_800,
+        secrets: [],
+      },
       () => runLoggedJob('Sync maintenance failed', runDailyMaintenance),
     ),
   };

@@ -63,7 +63,10 @@ export async function updateSuspensions(
 ): Promise<number> {
   const unmeasuredLibraries: ({ library: QueryDocumentSnapshot } & Omit<LibrarySize, 'byteCount'>)[] = [];
   async function checkByCounts(library: QueryDocumentSnapshot): Promise<number> {
-    const result = await getEntries(library).limit(maxDocumentCount + 1).count().get();
+    const result = await getEntries(library)
+      .limit(maxDocumentCount + 1)
+      .count()
+      .get();
     const documentCount = result.data().count;
     if (documentCount > maxDocumentCount) return storeResult(library, true);
     if (documentCount * MAX_DOCUMENT_BYTE_COUNT <= maxByteCount) return storeResult(library, false);
@@ -72,8 +75,9 @@ export async function updateSuspensions(
     unmeasuredLibraries.push({ library, documentCount, measuredAt: result.readTime });
     return 0;
   }
-  let oversizedCount = await processPages(getLibraries(firestore).select('suspendedAt', 'size'), async (page) =>
-    sum(await Promise.all(page.map(checkByCounts))),
+  let oversizedCount = await processPages(
+    getLibraries(firestore).select('suspendedAt', 'size'),
+    async (page) => sum(await Promise.all(page.map(checkByCounts))),
   );
   // One measurement can take minutes. Each is stored at once, so the next run continues after a timeout.
   for (const { library, ...counts } of unmeasuredLibraries) {

@@ -43,7 +43,10 @@ export async function needsWholeRead(session: SyncSession): Promise<boolean> {
   // A listener reports nothing for a document that was lost, so the titles are counted once a day.
   if (state.library.syncProgress.lastReadAt?.slice(0, 10) === formatTimestamp(Date.now()).slice(0, 10))
     return false;
-  const [expectedCount, titleCount] = await Promise.all([countExpectedTitles(session), session.library.countTitles()]);
+  const [expectedCount, titleCount] = await Promise.all([
+    countExpectedTitles(session),
+    session.library.countTitles(),
+  ]);
   return titleCount !== expectedCount;
 }
 

@@ -83,7 +83,8 @@ describe("the next day's first session", () => {
     for (const animeId of [5, 23]) phoneB.setStatus(animeId, 'watching');
     await advanceTime();
     phoneA.stopApp();
-    for (const { id } of buildEntries(lostAnimeIds)) server.accounts.get(phoneB.getUid())?.documents.delete(id);
+    for (const { id } of buildEntries(lostAnimeIds))
+      server.accounts.get(phoneB.getUid())?.documents.delete(id);
     jest.setSystemTime(Date.now() + DAY_MS);
     phoneB.sync.usage.readDocumentCount = 0;
     phoneB.setOnline(true);

@@ -27,13 +27,18 @@ test('the byte limit holds the most titles, each with the longest note and the m
     status: 'completed',
     watchedEpisodes,
     watchLog: range(1, watchedEpisodes + 1).map((episode) => ['2024-01-01', episode, episode]),
-    rewatches: range(MAX_REWATCH_COUNT).map(() => ({ state: 'finished', watchedEpisodes, finishedOn: '2024-01-01' })),
+    rewatches: range(MAX_REWATCH_COUNT).map(() => ({
+      state: 'finished',
+      watchedEpisodes,
+      finishedOn: '2024-01-01',
+    })),
     note: '観'.repeat(MAX_MERGED_NOTE_LENGTH),
     tags: range(MAX_TAG_COUNT).map(() => '観'.repeat(MAX_TAG_LENGTH)),
     fallbackTitle: '観'.repeat(MAX_FALLBACK_TITLE_LENGTH),
   });
   const tombstoneCount = LIBRARY_LIMITS.maxDocumentCount - MAX_SYNCED_ENTRY_COUNT;
   expect(
-    MAX_SYNCED_ENTRY_COUNT * countEncryptedBytes(entry) + tombstoneCount * countEncryptedBytes(createTombstone(1)),
+    MAX_SYNCED_ENTRY_COUNT * countEncryptedBytes(entry) +
+      tombstoneCount * countEncryptedBytes(createTombstone(1)),
   ).toBeLessThanOrEqual(LIBRARY_LIMITS.maxByteCount);
 });
