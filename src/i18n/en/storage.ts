@@ -12,8 +12,8 @@ export const storage = {
     recoverable_other: '{{entryCount, number}} of {{count, number}} titles can be recovered',
     recoverableOfUnknown_one: '{{count, number}} title can be recovered, of an unknown total',
     recoverableOfUnknown_other: '{{count, number}} titles can be recovered, of an unknown total',
-    unverified_one: '{{count, number}} of them may lack its latest changes.',
-    unverified_other: '{{count, number}} of them may lack their latest changes.',
+    unverified_one: '{{count, number}} of them may lack its latest changes or some details.',
+    unverified_other: '{{count, number}} of them may lack their latest changes or some details.',
     recover: 'Recover these titles',
     recoverMessage:
       'They replace the damaged library. To keep that too, save the raw data first. If you use sync, enter your sync code again afterwards.',

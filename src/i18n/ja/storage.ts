@@ -13,7 +13,7 @@ export const storage: Translation<typeof english> = {
     unchanged: 'データの削除や上書きはしていません。',
     recoverable_other: '{{count, number}}作品中{{entryCount, number}}作品を復旧できます',
     recoverableOfUnknown_other: '{{count, number}}作品を復旧できます（元の作品数は不明）',
-    unverified_other: 'うち{{count, number}}作品は、最新の変更が含まれていない可能性があります。',
+    unverified_other: 'うち{{count, number}}作品は、最新の変更や一部の記録が含まれていない可能性があります。',
     recover: 'この内容で復旧',
     recoverMessage:
       '壊れたライブラリをこの内容で置き換えます。元データも残す場合は、先に保存してください。同期を使っている場合は、復旧後に同期コードを入力し直してください。',

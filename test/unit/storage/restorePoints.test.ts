@@ -1,4 +1,4 @@
-import { pick, range } from 'es-toolkit';
+import { omit, pick, range } from 'es-toolkit';
 
 import { createRecoveryFile } from '@/storage/persistence/recovery/createRecoveryFile';
 import { salvageLibrary } from '@/storage/persistence/recovery/salvageLibrary';
@@ -9,6 +9,7 @@ import { editEntries } from '@/store/library/editEntries';
 import { selectEntries } from '@/store/library/librarySelectors';
 import { applyRestorePoint, createRestorePoint } from '@/store/storage/restorePoints';
 import { eraseStorage, flushStorage } from '@/store/storage/storageThunks';
+import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 
 import {
   buildEntries,
@@ -123,28 +124,12 @@ describe('a library with one lost byte', () => {
     expect(getEntries(await loader.replaceLibrary(library.entries))).toEqual(entries);
   });
 
-  test('takes only the damaged range from an older point', async () => {
-    const { storage, store, removeByte } = await openLibrary(1_000);
-    await store.dispatch(createRestorePoint('daily'));
-    await saveEntries(
-      store,
-      [1, 900].map((animeId) => buildEntry(animeId, { userScore: 9 })),
-    );
-    removeByte();
-    const { entries, ...counts } = await salvageLibrary(storage);
-    expect(counts).toMatchObject({ entryCount: 1_000, totalCount: 1_000, unverifiedCount: 500 });
-    expect([entries[1]?.userScore, entries[900]?.userScore]).toEqual([undefined, 9]);
-  });
-
-  test('without a point, reports the total and saves the raw values with every intact shard', async () => {
+  test('is repaired in full without a point', async () => {
     const { entries, storage, removeByte } = await openLibrary(1_000);
     removeByte();
     const library = await salvageLibrary(storage);
-    expect(library).toMatchObject({ entryCount: 500, totalCount: 1_000 });
-    expect(JSON.parse(createRecoveryFile(library, 0).contents as string)).toMatchObject({
-      entries: entries.slice(500),
-      storedItems: pick(Object.fromEntries(storage.values), findKeys(storage, 'library')),
-    });
+    expect(library).toMatchObject({ entryCount: 1_000, totalCount: 1_000, unverifiedCount: 0 });
+    expect(Object.values(library.entries)).toEqual(entries);
   });
 
   test('in the manifest loses no entry', async () => {
@@ -152,6 +137,57 @@ describe('a library with one lost byte', () => {
     removeByte('library');
     const library = await salvageLibrary(storage);
     expect([Object.values(library.entries), library.totalCount]).toEqual([entries, null]);
+  });
+});
+
+describe('a library with a shard beyond repair', () => {
+  test('takes only the damaged range from an older point', async () => {
+    const { storage, store, removeByte } = await openLibrary(1_000);
+    await store.dispatch(createRestorePoint('daily'));
+    await saveEntries(
+      store,
+      [1, 900].map((animeId) => buildEntry(animeId, { userScore: 9 })),
+    );
+    range(2).forEach(() => removeByte());
+    const { entries, ...counts } = await salvageLibrary(storage);
+    expect(counts).toMatchObject({ entryCount: 1_000, totalCount: 1_000, unverifiedCount: 500 });
+    expect([entries[1]?.userScore, entries[900]?.userScore]).toEqual([undefined, 9]);
+  });
+
+  test.each<[string, (text: string) => string, (keyof LibraryEntry)[]]>([
+    ['overwritten ids', (text) => '\0'.repeat(4_096) + text.slice(4_096), []],
+    ['overwritten notes', (text) => text.replace(/メモ 7.{200}/, '\0'.repeat(200)), ['note']],
+    ['a lost run of notes', (text) => text.replace('"メモ 7","メモ 8",', '').slice(2), ['note']],
+    ['a truncation', (text) => text.slice(0, text.indexOf('メモ 7')), ['note', 'tags']],
+  ])(
+    'without a point, %s cost no title and only the damaged fields',
+    async (_name, damageText, lostFields) => {
+      const entries = range(1, 501).map((animeId) =>
+        buildEntry(animeId, {
+          status: animeId % 3 ? 'watching' : 'completed',
+          userScore: 1 + (animeId % 10),
+          note: `メモ ${animeId}`,
+          tags: ['"note":{"values":['],
+        }),
+      );
+      const storage = await createSeededStorage({ entries });
+      const [key = ''] = findKeys(storage, 'library:');
+      storage.values.set(key, damageText(storage.values.get(key)!));
+      const library = await salvageLibrary(storage);
+      expect(library).toMatchObject({ totalCount: 500, unverifiedCount: 500 });
+      expect(Object.values(library.entries)).toEqual(entries.map((entry) => omit(entry, lostFields)));
+    },
+  );
+
+  test('without a point or a column, reports the total and saves the raw values with every intact shard', async () => {
+    const { entries, storage } = await openLibrary(1_000);
+    storage.values.set(findKeys(storage, 'library:')[0]!, '{"ids":[1,2');
+    const library = await salvageLibrary(storage);
+    expect(library).toMatchObject({ entryCount: 500, totalCount: 1_000 });
+    expect(JSON.parse(createRecoveryFile(library, 0).contents as string)).toMatchObject({
+      entries: entries.slice(500),
+      storedItems: pick(Object.fromEntries(storage.values), findKeys(storage, 'library')),
+    });
   });
 });
 

@@ -1,15 +1,13 @@
 import { attempt } from 'es-toolkit/util/attempt';
 
-import {
-  type EntriesByAnimeId,
-  type LibraryEntry,
-  libraryEntrySchema,
-} from '@mitacho/core/library/libraryEntry';
+import { type EntriesByAnimeId, type LibraryEntry } from '@mitacho/core/library/libraryEntry';
 import { mergeEntries } from '@mitacho/core/library/mergeEntries';
 
+import { decodeIntactColumns, decodeValidEntries } from './decodeDamagedShard';
+import { repairShardText } from './repairShardText';
 import type { KeyValueStorage } from '../../adapters/KeyValueStorage';
 import { listValueKeys, manifestSchema, type ShardReference } from '../../commits/manifest';
-import { decodeShard, type Table } from '../../commits/shardCodec';
+import { decodeShard } from '../../commits/shardCodec';
 import { joinShardValues } from '../../commits/shardValues';
 import {
   listRestorePoints,
@@ -41,15 +39,6 @@ async function readStoredItems(storage: KeyValueStorage) {
   return Object.fromEntries(items);
 }
 
-/** Returns the rows of `text` that are valid entries. `text` can be any stored value, or a damaged one. */
-function decodeValidEntries(text: string | null): LibraryEntry[] {
-  const rows: Table = {};
-  attempt(() => decodeShard(text ?? '', rows));
-  return Object.entries(rows).flatMap(([id, row]) =>
-    libraryEntrySchema.safeParse(row).data?.animeId === Number(id) ? [row as LibraryEntry] : [],
-  );
-}
-
 async function findIdenticalText(
   storage: KeyValueStorage,
   points: StoredRestorePoint[],
@@ -61,6 +50,10 @@ async function findIdenticalText(
     if (text !== null) return text;
   }
   return null;
+}
+
+function repairShard({ checksum, rowCount }: ShardReference, values: (string | null | undefined)[]) {
+  return repairShardText(values.join(''), checksum, (text) => decodeValidEntries(text).length === rowCount);
 }
 
 async function readNewestPoint(
@@ -76,7 +69,7 @@ async function readNewestPoint(
 
 /**
  * Collects what remains of a library that cannot be opened, and writes nothing. A damaged shard is replaced by its
- * identical copy in a restore point, or else by its valid rows merged with those of the newest restore point.
+ * identical copy in a restore point, by its repair, or else by its valid rows merged with the newest restore point.
  */
 export async function salvageLibrary(storage: KeyValueStorage): Promise<SalvagedLibrary> {
   const storedItems = await readStoredItems(storage);
@@ -87,13 +80,18 @@ export async function salvageLibrary(storage: KeyValueStorage): Promise<Salvaged
   const entries: EntriesByAnimeId = {};
   const unverifiedItems = { ...storedItems };
   const damagedRanges = shards ? [] : [{ startId: 0, endId: Infinity }];
+  const partialEntries: LibraryEntry[] = [];
   let rowCount = 0;
   for (const [index, shard] of (shards ?? []).entries()) {
     rowCount += shard.rowCount;
     const values = listValueKeys(shard).map((key) => storedItems[key]);
-    const text = joinShardValues(shard, values) ?? (await findIdenticalText(storage, points, shard));
+    const text =
+      joinShardValues(shard, values) ??
+      (await findIdenticalText(storage, points, shard)) ??
+      repairShard(shard, values);
     if (text === null) {
       damagedRanges.push({ startId: shard.firstId, endId: shards?.[index + 1]?.firstId ?? Infinity });
+      partialEntries.push(...decodeIntactColumns(values.join('')));
     } else {
       decodeShard(text, entries);
       delete unverifiedItems[shard.key];
@@ -104,11 +102,14 @@ export async function salvageLibrary(storage: KeyValueStorage): Promise<Salvaged
   const verifiedCount = countTitles();
   if (damagedRanges.length > 0) {
     const pointEntries = shards ? await readNewestPoint(storage, points) : [];
-    for (const entry of [...pointEntries, ...Object.values(unverifiedItems).flatMap(decodeValidEntries)]) {
+    const validEntries = Object.values(unverifiedItems).flatMap((text) => decodeValidEntries(text));
+    for (const entry of [...pointEntries, ...validEntries]) {
       const { animeId } = entry;
       if (damagedRanges.some(({ startId, endId }) => startId <= animeId && animeId < endId))
         entries[animeId] = mergeEntries(entries[animeId], entry);
     }
+    // In a merge, the fields that such an entry lacks would count as cleared.
+    for (const entry of partialEntries) entries[entry.animeId] ??= entry;
   }
   const entryCount = countTitles();
   const lostCount = Math.max(0, rowCount - Object.keys(entries).length);
