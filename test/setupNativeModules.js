@@ -26,3 +26,6 @@ jest.mock('expo-audio', () => ({
   createAudioPlayer: jest.fn(),
   setAudioModeAsync: jest.fn(async () => undefined),
 }));
+
+// Testing Library's text queries cannot ignore invisible joiners. lineBreaks.test.tsx uses the real module.
+jest.mock('@/components/lineBreaks/getLineBreakProps', () => ({ getLineBreakProps: () => undefined }));

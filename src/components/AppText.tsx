@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import {
@@ -10,6 +10,8 @@ import {
   textVariants,
 } from '@/theme';
 import { hasJapaneseScript } from '@mitacho/core/search/normalizeText';
+
+import { getLineBreakProps } from './lineBreaks/getLineBreakProps';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -23,6 +25,13 @@ function containsJapanese(children: ReactNode): boolean {
   return typeof children === 'string' && hasJapaneseScript(children);
 }
 
+/** Returns undefined if `children` contains an element. */
+function getPlainText(children: ReactNode): string | undefined {
+  if (typeof children === 'string') return children;
+  const parts = Children.toArray(children);
+  return parts.every((part) => typeof part !== 'object') ? parts.join('') : undefined;
+}
+
 export function AppText({
   variant = 'body',
   color = 'primaryText',
@@ -31,11 +40,13 @@ export function AppText({
   ...props
 }: AppTextProps) {
   const isJapanese = containsJapanese(props.children);
+  const wrappingText = isJapanese && props.numberOfLines !== 1 && getPlainText(props.children);
   return (
     <Text
       {...(isJapanese && { lang: 'ja', accessibilityLanguage: 'ja', lineBreakStrategyIOS: 'standard' })}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...props}
+      {...(wrappingText && getLineBreakProps(wrappingText, Boolean(props.selectable)))}
       style={[textVariants[variant], colorStyles[color], isJapanese && styles.japanese, style]}
     />
   );

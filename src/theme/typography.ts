@@ -28,7 +28,7 @@ export const japaneseFont = Platform.select<TextStyle>({
 
 /**
  * Breaks Japanese lines between phrases instead of inside words. React Native's types lack the CSS
- * property, and its Android text layout has no such option.
+ * property. `src/components/lineBreaks` has the equivalent for Android.
  */
 export const phraseLineBreaks = Platform.select({ web: { wordBreak: 'auto-phrase' } as TextStyle });
 

@@ -12,6 +12,7 @@ import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 import { advanceTime, pressButton, renderApp } from './support/renderApp';
 import { buildAnime, buildEntry } from '../fakes/builders';
 import { createFakeAnimeApi } from '../fakes/createFakeAnimeApi';
+import { createFakeClipboard } from '../fakes/createFakeClipboard';
 import { createFakeNetworkMonitor } from '../fakes/createFakeNetworkMonitor';
 import { createMemoryStorage } from '../fakes/createMemoryStorage';
 import { buildCast, buildDetail, buildEpisodes } from '../fakes/detailBuilders';
@@ -75,6 +76,18 @@ it('shows a working header while the sections load', async () => {
     watchedEpisodes: 12,
     completedAt: new Date().toISOString(),
   });
+});
+
+it('copies a title on a long press, and says so briefly', async () => {
+  const clipboard = createFakeClipboard();
+  await renderApp({ path: '/anime/1', services: { animeApi: createFakeAnimeApi([ANIME]), clipboard } });
+  fireEvent(await screen.findByRole('heading', { name: 'テスト作品 1' }), 'longPress');
+  fireEvent(screen.getByText('Test Title 1'), 'longPress');
+  await advanceTime(0);
+  expect(clipboard.copiedTexts).toEqual(['テスト作品 1', 'Test Title 1']);
+  expect(screen.getByText('Title copied')).toBeOnTheScreen();
+  await advanceTime(2_000);
+  expect(screen.queryByText('Title copied')).toBeNull();
 });
 
 it('shows the Japanese synopsis with its attribution, and only the links that exist', async () => {

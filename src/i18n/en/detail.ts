@@ -3,6 +3,7 @@ export const detail = {
   editEntry: 'Score, dates and more',
   source: 'Source: {{source}}',
   listSeparator: ', ',
+  titleCopy: { copied: 'Title copied', failed: 'The title could not be copied' },
   streaming: { hint: 'Streaming availability differs by country.' },
   links: {
     trailer: 'Trailer',

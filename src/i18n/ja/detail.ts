@@ -6,6 +6,7 @@ export const detail: Translation<typeof english> = {
   editEntry: '評価・日付などを編集',
   source: '原作：{{source}}',
   listSeparator: '・',
+  titleCopy: { copied: '作品名をコピーしました', failed: '作品名をコピーできませんでした' },
   streaming: { hint: '配信状況は国や地域によって異なります。' },
   links: { trailer: 'PV', officialSite: '公式サイト', x: '公式X', failed: 'リンクを開けませんでした' },
   status: {

@@ -18,8 +18,11 @@ export interface ViewNode {
   instanceHandle: unknown;
 }
 
+/** Omits the invisible characters that control line breaks. */
 export function getText({ props, children }: ViewNode): string {
-  return typeof props.text === 'string' ? props.text : children.map(getText).join('');
+  return typeof props.text === 'string'
+    ? props.text.replace(/[\u2060\ufeff]/g, '')
+    : children.map(getText).join('');
 }
 
 function flattenNodes(nodes: ViewNode[]): ViewNode[] {

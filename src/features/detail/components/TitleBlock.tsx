@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -6,6 +7,8 @@ import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
 import { useLayout } from '@/hooks/useLayout';
 import { spacing } from '@/theme';
 import type { AnimeTitles } from '@mitacho/core/catalogue/anime';
+
+import { useTitleCopy } from '../hooks/useTitleCopy';
 
 const LONG_TITLE_LENGTH = 20;
 const NARROW_WIDTH = 360;
@@ -18,7 +21,9 @@ interface TitleBlockProps {
 
 /** The title in the preferred language, above the other two. */
 export const TitleBlock = memo(function TitleBlock({ title, titles, isLoading }: TitleBlockProps) {
+  const { t } = useTranslation();
   const { isWide, contentWidth } = useLayout();
+  const { copyResult, getCopyProps } = useTitleCopy();
   if (isLoading) {
     return (
       <Skeleton style={styles.skeleton}>
@@ -28,13 +33,13 @@ export const TitleBlock = memo(function TitleBlock({ title, titles, isLoading }:
     );
   }
   const otherTitles = [...new Set([titles?.titleJa, titles?.titleRomaji, titles?.titleEn])].filter(
-    (text) => text && text !== title,
+    (text): text is string => Boolean(text) && text !== title,
   );
   const phoneVariant = title.length > LONG_TITLE_LENGTH || contentWidth < NARROW_WIDTH ? 'heading' : 'title';
   return (
     <View style={styles.titles}>
       <AppText
-        selectable
+        {...getCopyProps(title)}
         variant={isWide ? 'display' : phoneVariant}
         headingLevel={1}
         maxFontSizeMultiplier={1.5}
@@ -44,7 +49,7 @@ export const TitleBlock = memo(function TitleBlock({ title, titles, isLoading }:
       {otherTitles.map((text) => (
         <AppText
           key={text}
-          selectable
+          {...getCopyProps(text)}
           variant={isWide ? 'body' : 'caption'}
           color="secondaryText"
           numberOfLines={2}
@@ -52,6 +57,11 @@ export const TitleBlock = memo(function TitleBlock({ title, titles, isLoading }:
           {text}
         </AppText>
       ))}
+      {copyResult && (
+        <AppText role="alert" aria-live="polite" variant="captionBold" color="accentText">
+          {t(`detail.titleCopy.${copyResult}`)}
+        </AppText>
+      )}
     </View>
   );
 });
