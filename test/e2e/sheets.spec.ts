@@ -36,6 +36,24 @@ test('a sheet is centred from 768 points, and the scrim closes it', async ({ pag
     expect(x + width / 2).toBe(384);
     expect(Math.abs(y + height / 2 - 512)).toBeLessThan(10);
   }).toPass();
-  await page.touchscreen.tap(20, 500);
+  await page.getByTestId('sheet-scrim').tap({ position: { x: 20, y: 500 } });
   await expect(sheet).toHaveCount(0);
+});
+
+test('a sheet ignores taps until it has stopped moving', async ({ page }) => {
+  await page.clock.install();
+  await page.reload();
+  await expect(getEditButton(page)).toBeVisible();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await getEditButton(page).press('Enter');
+  const option = page.getByRole('radio', { name: 'Favourite' });
+  await expect(option).toBeAttached();
+  await page.clock.runFor(150);
+  await expect(option).toBeInViewport();
+  await option.tap({ force: true });
+  await page.clock.resume();
+  await expect(page.getByRole('radio', { name: 'Completed' })).toBeChecked();
+
+  await option.tap();
+  await expect(page.getByTestId('library-segment-favourite')).toContainText('1');
 });

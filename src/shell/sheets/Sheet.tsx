@@ -54,12 +54,17 @@ export function Sheet({
   const { dragOffset, dragHandlers } = useSheetDrag(onClose);
   const [visibility] = useState(() => new Animated.Value(0));
   const [height, setHeight] = useState(TALL_SURFACE_HEIGHT);
+  const [hasEntered, setHasEntered] = useState(false);
   const titleRef = useRef<View>(null);
 
   useEffect(() => {
     const durationMs = isOpen ? ENTRY_DURATION_MS : EXIT_DURATION_MS;
     const animation = createTiming(visibility, isOpen ? 1 : 0, isMotionReduced ? 0 : durationMs);
-    animation.start(({ finished }) => finished && !isOpen && onExited(id));
+    animation.start(({ finished }) => {
+      if (!finished) return;
+      if (isOpen) setHasEntered(true);
+      else onExited(id);
+    });
     return () => animation.stop();
   }, [id, isMotionReduced, isOpen, onExited, visibility]);
 
@@ -131,6 +136,10 @@ export function Sheet({
           </Animated.View>
         </View>
       </KeyboardAvoidingView>
+      {/* A browser finds a tap's target when the touch ends, by when another control has slid under it. */}
+      {Platform.OS === 'web' && !hasEntered && (
+        <View testID="sheet-input-blocker" style={StyleSheet.absoluteFill} />
+      )}
     </ModalLayer>
   );
 }

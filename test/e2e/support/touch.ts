@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 
-import type { BrowserContext, Locator, Page } from '@playwright/test';
+import { type BrowserContext, expect, type Locator, type Page } from '@playwright/test';
 
 const MOVE_COUNT = 10;
 const FRAME_MS = 16;
@@ -14,6 +14,8 @@ interface Point {
 }
 
 async function getBounds(target: Locator) {
+  await target.waitFor();
+  await expect(target.page().getByTestId('sheet-input-blocker')).toHaveCount(0);
   // This also waits until the element has stopped moving.
   await target.scrollIntoViewIfNeeded();
   const box = await target.boundingBox();
