@@ -4,9 +4,16 @@ import { DAY_MS } from '@mitacho/core/duration';
 import { SYNC_FUNCTION_NAMES } from '@mitacho/core/sync/syncProtocol';
 
 import { expect, expectAccessible, getButton, saveScreenshots, selectTab, stack, test } from './support';
+import { interceptListenerStreams } from './support/interceptListenerStreams';
 import { findRequestViolations, recordRequests } from './support/requestAllowList';
 import { readStoredEntries, readStoredKeys, seedLibrary } from './support/seedLibrary';
-import { expectStatus, joinLibrary, startSyncing } from './support/syncActions';
+import {
+  expectAfterSync,
+  expectStatus,
+  joinLibrary,
+  startSyncing,
+  STREAM_TIMEOUT_MS,
+} from './support/syncActions';
 import { PROJECT_ID } from '../../dev/stack/addresses';
 import { buildAnime, buildEntry } from '../fakes/builders';
 
@@ -17,8 +24,6 @@ const LIBRARY = {
 };
 const SYNC_FUNCTION_PATTERN = new RegExp(`/(${SYNC_FUNCTION_NAMES.join('|')})$`);
 
-// About one emulator listener in 600 stalls. A retry has new clients.
-test.describe.configure({ retries: 1 });
 // Closing a Firestore stream cancels its request, which Chromium logs.
 test.beforeEach(({ consoleErrors }) => consoleErrors.allowFailedRequests());
 
@@ -43,9 +48,28 @@ test('Acceptance 12: Cloud sync', async ({ page: phoneA, openIsolatedPage }) => 
   await expect(phoneB.getByTestId('library-segment-watching')).toContainText('1');
   await selectTab(phoneB, 'library-segment-completed');
   await completeTitle(phoneA);
-  await expect(phoneB.getByTestId('library-entry-count')).toHaveText(/^1\b/);
+  await expectAfterSync(phoneB.getByTestId('library-entry-count')).toHaveText(/^1\b/);
   // This phone has no seeded metadata, so its total is the sample catalogue's.
   await expect(phoneB.getByTestId('library-row-1')).toContainText('26 / 26');
+});
+
+test('a stalled listener reconnects and receives the edit that it missed', async ({
+  page: phoneA,
+  openIsolatedPage,
+}) => {
+  const phoneB = await openIsolatedPage();
+  const stallOpenStreams = await interceptListenerStreams(phoneB);
+  await phoneB.clock.install();
+  await linkPhones(phoneA, phoneB);
+  await getButton(phoneB, /^Back$/).tap();
+  await stallOpenStreams();
+  await completeTitle(phoneA);
+  await expectStatus(phoneA, 'Synced');
+  await expect(phoneB.getByTestId('library-segment-completed')).toContainText('0');
+
+  await phoneB.clock.fastForward(STREAM_TIMEOUT_MS);
+  await expect(phoneB.getByTestId('library-segment-completed')).toContainText('1');
+  await expect(phoneB.getByTestId('library-sync-banner')).toBeHidden();
 });
 
 test('edits made offline and in local mode are sent later', async ({
@@ -75,7 +99,7 @@ test('edits made offline and in local mode are sent later', async ({
   await getButton(phoneA, 'Send and sync').tap();
   await expectStatus(phoneA, 'Synced');
   await getButton(phoneB, /^Back$/).tap();
-  await expect(phoneB.getByTestId('library-segment-completed')).toContainText('1');
+  await expectAfterSync(phoneB.getByTestId('library-segment-completed')).toContainText('1');
 });
 
 test('joining shows both versions, and keeps the further progress and both scores', async ({
@@ -110,7 +134,7 @@ test('joining shows both versions, and keeps the further progress and both score
   });
   await joinLibrary(phoneB, await startSyncing(phoneA));
   const sheet = phoneB.getByTestId('sync-conflict-sheet');
-  await expect(sheet).toContainText('3 titles differ');
+  await expectAfterSync(sheet).toContainText('3 titles differ');
   await expect(sheet.getByRole('radio', { checked: true })).toContainText([
     'Further progress',
     '9 / 12',
@@ -121,7 +145,7 @@ test('joining shows both versions, and keeps the further progress and both score
   await saveScreenshots(phoneB, 'sync-conflict');
   await sheet.getByRole('radio', { name: '1 / 12' }).tap();
   await getButton(phoneB, 'Merge libraries').tap();
-  await expect
+  await expectAfterSync
     .poll(async () => Object.values(await readStoredEntries(phoneA)))
     .toMatchObject([
       { watchedEpisodes: 9, userScore: 9 },
@@ -141,7 +165,9 @@ test('a lost cloud library is reported in Library, and can be uploaded again', a
 
   await page.clock.setSystemTime(Date.now() + 28 * DAY_MS);
   await page.goto('/');
-  await expect(page.getByTestId('library-sync-banner')).toContainText('Titles are missing from the cloud');
+  await expectAfterSync(page.getByTestId('library-sync-banner')).toContainText(
+    'Titles are missing from the cloud',
+  );
   await expect(page.getByTestId('library-row-1')).toBeVisible();
   await saveScreenshots(page, 'sync-banner');
   await getButton(page, 'Review').tap();

@@ -25,8 +25,6 @@ const LIBRARY = {
   preferences: { libraryView: { activeStatus: 'watching' as const } },
 };
 
-// About one emulator listener in 600 stalls. A retry has new clients.
-test.describe.configure({ retries: 1 });
 // Closing a Firestore stream cancels its request, which Chromium logs.
 test.beforeEach(({ consoleErrors }) => consoleErrors.allowFailedRequests());
 

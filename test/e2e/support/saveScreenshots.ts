@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 const VIEWPORTS = [
   { width: 320, height: 568 },
@@ -11,13 +11,21 @@ const VIEWPORTS = [
 const TRANSITION_MS = 400;
 
 async function waitForImages(page: Page): Promise<void> {
-  await page.waitForFunction(() =>
-    // A lazy image outside the viewport never loads.
-    [...document.images].every((image) => {
-      const { top, left, bottom, right } = image.getBoundingClientRect();
-      return image.complete || bottom <= 0 || right <= 0 || top >= innerHeight || left >= innerWidth;
-    }),
-  );
+  // A lazy image never loads while it is outside the viewport or on a hidden page of a pager.
+  const hasVisiblePendingImage = () =>
+    page.evaluate(
+      () =>
+        new Promise<boolean>((resolve) => {
+          const pendingImages = [...document.images].filter((image) => !image.complete);
+          if (pendingImages.length === 0) return resolve(false);
+          const observer = new IntersectionObserver((entries) => {
+            observer.disconnect();
+            resolve(entries.some(({ intersectionRatio }) => intersectionRatio > 0));
+          });
+          for (const image of pendingImages) observer.observe(image);
+        }),
+    );
+  await expect.poll(hasVisiblePendingImage).toBe(false);
 }
 
 /** Saves `<name>-<width>.png` at three widths in SCREENSHOT_DIRECTORY. Does nothing if it is not set. */

@@ -45,7 +45,7 @@ export function installSyncEmulator() {
   const apps: FirebaseApp[] = [];
   const phones: SyncPhone[] = [];
 
-  // About one emulator listener in 600 stalls. A retry has new clients.
+  // The emulator corrupts about one gRPC stream in 700, which only Node clients use. A retry has new clients.
   jest.retryTimes(1, { logErrorsBeforeRetry: true });
   afterEach(async () => {
     for (const phone of phones.splice(0)) phone.stopApp();
