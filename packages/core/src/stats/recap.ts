@@ -3,7 +3,16 @@ import { uniqBy } from 'es-toolkit/array/uniqBy';
 import type { Activity } from './activity';
 import { type BreakdownRow, computeBreakdown, rankRows } from './breakdown';
 import { computeHabits, type Habits } from './habits';
-import { type CalendarPeriod, getIndexRange, getStartDate, type Period } from './period';
+import {
+  type CalendarDate,
+  type CalendarPeriod,
+  convertPeriod,
+  getIndexRange,
+  getPeriodIndex,
+  getPeriodOfDate,
+  getStartDate,
+  type Period,
+} from './period';
 import { listActiveIndexes, listPeriodCounts, type PeriodCount, type PeriodCounts } from './periodCounts';
 import { sortTitles } from './sortTitles';
 import type { StatsTitle } from './statsTitle';
@@ -15,6 +24,8 @@ import { formatPartialDate, truncateDate } from '../library/completionDate';
 const TOP_TITLE_COUNT = 5;
 const TOP_GENRE_COUNT = 3;
 const RECAP_UNITS = ['month', 'season', 'year'] as const;
+/** For this many days, a new period has too little to recap, and the one that has ended is offered instead. */
+const OPENING_DAY_COUNTS = { month: 7, season: 31, year: 31 };
 
 export interface Recap {
   period: CalendarPeriod;
@@ -55,9 +66,14 @@ export function findRecapPeriods(
   finishCounts: PeriodCounts,
   { episodes }: Activity,
   period: Period,
+  today: CalendarDate,
 ): CalendarPeriod[] {
   return RECAP_UNITS.flatMap((unit) => {
     const indexes = [finishCounts, episodes].flatMap((counts) => listActiveIndexes(counts, unit, period));
+    const currentPeriod = getPeriodOfDate(today, unit);
+    const elapsedDayCount = getPeriodIndex(today, 'day') - convertPeriod(currentPeriod, 'day').index;
+    if (elapsedDayCount < OPENING_DAY_COUNTS[unit] && indexes.includes(currentPeriod.index - 1))
+      return { unit, index: currentPeriod.index - 1 };
     return indexes.length > 0 ? { unit, index: Math.max(...indexes) } : [];
   });
 }

@@ -33,7 +33,7 @@ export type Quantity = Measure | 'episodes' | 'weeklyEpisodes' | 'days' | 'perce
 
 export interface Change {
   direction: 'up' | 'down' | 'none';
-  /** Signed, such as "+3". */
+  /** Such as "↓3". Below the axis label "1", a minus sign would read as the range "1–3". */
   text: string;
   description: string;
 }
@@ -113,7 +113,7 @@ export function createStatsFormatters(t: TFunction, language: string, formatters
         : formatAmount(Math.abs(difference), quantity);
     return {
       direction,
-      text: `${difference > 0 ? '+' : '−'}${amount}`,
+      text: `${difference > 0 ? '↑' : '↓'}${amount}`,
       description: t(`stats.change.${direction}`, { amount }),
     };
   }

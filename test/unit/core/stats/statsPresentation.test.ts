@@ -120,10 +120,34 @@ describe('recap', () => {
     [getPeriod('year', 2026), ['mitacho-recap-2026.png']],
     [getPeriod('year', 2024), []],
   ])('offers only periods with a finish for %j', (period, expectedFileNames) => {
-    expect(findRecapPeriods(counts, selectActivity(state), period).map(getRecapFileName)).toEqual(
+    const today = { year: 2026, month: 6, day: 15 };
+    expect(findRecapPeriods(counts, selectActivity(state), period, today).map(getRecapFileName)).toEqual(
       expectedFileNames,
     );
   });
+
+  test.each([
+    [1, 7, ALL_TIME, ['2025-12', '2025-fall', '2025']],
+    [1, 8, ALL_TIME, ['2026-01', '2025-fall', '2025']],
+    [1, 31, ALL_TIME, ['2026-01', '2025-fall', '2025']],
+    [2, 1, ALL_TIME, ['2026-01', '2026-winter', '2026']],
+    [1, 7, getPeriod('year', 2026), ['2026-01', '2026-winter', '2026']],
+  ])(
+    'prefers the periods that have just ended, on 2026-%i-%i for %j',
+    (month, day, period, expectedNames) => {
+      const rolloverState = createLibraryState({
+        metadata: [],
+        entries: [buildEntry(1, buildFinishedFields(2025, 12)), buildEntry(2, buildFinishedFields(2026, 1))],
+      });
+      const periods = findRecapPeriods(
+        selectFinishCounts(rolloverState),
+        selectActivity(rolloverState),
+        period,
+        { year: 2026, month, day },
+      );
+      expect(periods.map(getRecapFileName)).toEqual(expectedNames.map((name) => `mitacho-recap-${name}.png`));
+    },
+  );
 
   test('marks hours as a lower bound when a title has no episode length', () => {
     const figures = getFormatters('en').formatSummary(selectRecap(state, getPeriod('year', 2025)).summary);
@@ -138,11 +162,11 @@ describe('recap', () => {
 
 describe('formatters', () => {
   test.each([
-    [5, 2, 'titles', '+3'],
-    [1.5, 4, 'hours', '−2.5 h'],
-    [7.26, 7.14, 'meanScore', '+0.2'],
+    [5, 2, 'titles', '↑3'],
+    [1.5, 4, 'hours', '↓2.5 h'],
+    [7.26, 7.14, 'meanScore', '↑0.2'],
     [7.24, 7.21, 'meanScore', '±0'],
-    [80, 92.5, 'percent', '−12.5 pt'],
+    [80, 92.5, 'percent', '↓12.5 pt'],
     [8, null, 'meanScore', undefined],
   ] as const)('the change to %s from %s %s reads %s', (value, previousValue, quantity, expectedText) => {
     expect(getFormatters('en').formatChange(value, previousValue, quantity)?.text).toBe(expectedText);

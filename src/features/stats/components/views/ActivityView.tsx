@@ -32,7 +32,7 @@ const SecondarySections = memo(function SecondarySections() {
   const activity = selectActivity(state);
   const habits = selectHabits(state, period);
   const finishCounts = selectFinishCounts(state);
-  const recapPeriods = findRecapPeriods(finishCounts, activity, period);
+  const recapPeriods = findRecapPeriods(finishCounts, activity, period, today);
   const hasFinishes =
     (period.unit === 'all' ? finishCounts.year.size : getPeriodCount(finishCounts, period)) > 0;
   return (
