@@ -110,7 +110,7 @@ test.describe('in Japanese', () => {
     await page.getByRole('radio', { name: 'おすすめ順' }).tap();
     const row = page.getByTestId(`season-title-${sequel.animeId}`);
     await expect(row).toBeInViewport();
-    await expect(row).toContainText('「星の旅」の続編');
+    await expect(row).toContainText('『星の旅』の続編');
     await expect(row).toContainText('9点以上をつけた1作品と共通');
     await saveScreenshots(page, 'season-for-you');
     await row.getByRole('button').first().tap();

@@ -8,7 +8,7 @@ export const comparison: Translation<typeof english> = {
   topRank: 'トップ10の{{rank}}位',
   started: '視聴開始 {{date}}',
   finished: '視聴完了 {{date}}',
-  stopped: '視聴中断 {{date}}',
+  stopped: '視聴中止 {{date}}',
   rewatchCount_other: '再視聴 {{count, number}}回',
   tags: 'タグ：{{tags}}',
   note: 'メモ：{{note}}',

@@ -25,7 +25,7 @@ export const entry: Translation<typeof english> = {
     stopped: '視聴中止日',
     rewatches: '再視聴',
     showEarlier: '以前の再視聴を表示',
-    numbered: '{{number, number}}周目',
+    numbered: '{{number, number}}回目の視聴',
     active: '再視聴中',
     abandoned: '途中で中止',
     end: { finished: '完了', abandoned: '中止' },
@@ -82,7 +82,7 @@ export const entry: Translation<typeof english> = {
     label: '視聴完了日',
     keptLabel: '以前の視聴完了日',
     airedPerTitle: '作品ごとの最終放送日になります',
-    unknownHint: '通算には数え、どのシーズンにも数えません',
+    unknownHint: '「全期間」の統計にだけ含まれます',
   },
   date: {
     current: '現在の日付：{{date}}',

@@ -17,7 +17,7 @@ export const undo: Translation<typeof english> = {
     episodeDate: '視聴日を変更しました',
     startDate: '視聴開始日を変更しました',
     rewatch: '再視聴を始めました',
-    rewatchEnd: { finished: '再視聴を完了しました', abandoned: '再視聴をやめました' },
+    rewatchEnd: { finished: '再視聴を完了しました', abandoned: '再視聴を中止しました' },
     rewatchCount: '再視聴の回数を変更しました',
     score: '評価を{{score}}にしました',
     scoreCleared: '評価を消しました',
