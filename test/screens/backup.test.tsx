@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import { router } from 'expo-router';
 
 import { ApiError } from '@/services/animeApi';
+import { listRestorePoints } from '@/storage/restorePoints/readRestorePoints';
 import { selectEntries } from '@/store/library/librarySelectors';
 import { settingsChanged } from '@/store/settings/settingsSlice';
 
@@ -144,4 +145,45 @@ test('the suggestion in Library can be dismissed', async () => {
   expect(await screen.findByText('Back up your library')).toBeOnTheScreen();
   fireEvent.press(screen.getByLabelText('Dismiss'));
   expect(screen.queryByText('Back up your library')).toBeNull();
+});
+
+test('undoing an old import states its date and its removals, and saves a restore point first', async () => {
+  jest.useFakeTimers({ now: new Date(2026, 2, 29, 21) });
+  const storage = createMemoryStorage();
+  const { store, chooseFile } = await renderSettings({ services: { storage } });
+  await chooseFile(buildBackupJson([buildEntry(1, { userScore: 8 }), buildEntry(2), buildEntry(3)]));
+  await pressText('Replace');
+  await pressText('Done');
+
+  jest.setSystemTime(new Date(2026, 6, 6));
+  await pressText('Undo last import');
+  // In the row and in the dialog.
+  expect(
+    screen.getAllByText(/^Imported Mar 29, 2026.+\sRemoves 2 titles that it added\.\s1 title goes back/, {
+      includeHiddenElements: true,
+    }),
+  ).toHaveLength(2);
+  await pressText('Undo import');
+  expect(selectEntries(store.getState())).toHaveLength(1);
+  expect(await listRestorePoints(storage)).toContainEqual(
+    expect.objectContaining({ reason: 'bulkRemoval', entryCount: 3 }),
+  );
+});
+
+test('a list without edit times is ordered by its finish and start dates, which its rows show', async () => {
+  const { chooseFile } = await renderSettings({ entries: [] });
+  await chooseFile(
+    buildMalXml([
+      buildMalAnime(1),
+      buildMalAnime(2, { my_finish_date: '2019-05-00' }),
+      buildMalAnime(3, { my_start_date: '2021-02-03' }),
+      buildMalAnime(4, { my_start_date: '2018-01-01', my_finish_date: '2023-12-10' }),
+    ]),
+  );
+  await pressText('Import 4 titles');
+  const rows = await screen.findAllByTestId(/^library-row-/);
+  expect(rows[0]).toHaveTextContent(/#4.*Finished Dec 10, 2023/);
+  expect(rows[1]).toHaveTextContent(/#3.*Started Feb 3, 2021/);
+  expect(rows[2]).toHaveTextContent(/#2.*Finished May 2019/);
+  expect(rows[3]).not.toHaveTextContent(/Date unknown/);
 });

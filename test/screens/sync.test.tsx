@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import type { Services } from '@/services/services';
 import { editEntries } from '@/store/library/editEntries';
 import { selectEntries } from '@/store/library/librarySelectors';
 import { SyncError } from '@/sync/SyncClient';
@@ -14,13 +15,13 @@ async function pressText(text: string) {
   await advanceTime(500);
 }
 
-async function renderSetupSheet() {
+async function renderSetupSheet(services?: Partial<Services>) {
   const sync = createFakeSyncService();
   const networkMonitor = createFakeNetworkMonitor();
   const { store } = await renderApp({
     path: '/settings',
     entries: [buildEntry(1), buildEntry(2)],
-    services: { sync, networkMonitor },
+    services: { sync, networkMonitor, ...services },
   });
   expect(await screen.findByTestId('storage-mode-local')).toBeChecked();
   await pressText('Cloud sync');
@@ -105,4 +106,37 @@ it('deletes the cloud data after a confirmation, and keeps the library', async (
   await pressButton('Close');
   expect(screen.getByTestId('storage-mode-local')).toBeChecked();
   expect([sync.server.accounts.size, getStatuses()]).toEqual([0, ['want', 'want']]);
+});
+
+it('offers English titles after joining a library', async () => {
+  const { sync } = await renderSetupSheet();
+  sync.server.writeEntries(sync.server.createAccount().signIn, [{ entry: buildEntry(3), revision: 1 }]);
+  await pressText('I have a sync code');
+  fireEvent.changeText(screen.getByTestId('sync-code-input'), 'TEST-1K7M-0K7M-0K7M-0K7M');
+  await pressText('Join');
+  await pressButton('Back');
+  expect(screen.getByTestId('title-language-offer')).toBeOnTheScreen();
+});
+
+it('says in Library that the rows may be outdated, until the cloud has been read', async () => {
+  const { networkMonitor } = await renderSetupSheet();
+  await pressText('Start syncing');
+  await pressButton('Close');
+  await advanceTime(500);
+  await pressButton('Back');
+  act(() => networkMonitor.setOnline(false));
+  expect(screen.getByText('Offline, not synced')).toBeOnTheScreen();
+  act(() => networkMonitor.setOnline(true));
+  expect(screen.getByText('Syncing…')).toBeOnTheScreen();
+  await advanceTime(500);
+  expect(screen.getByText('Recently updated ↓')).toBeOnTheScreen();
+});
+
+it('stops recommending sync in the eviction warning once sync is on', async () => {
+  await renderSetupSheet({
+    installation: { isStorageEvictable: () => Promise.resolve(true), removeOfflineFiles: jest.fn() },
+  });
+  await pressText('Start syncing');
+  await pressButton('Close');
+  expect(screen.getByTestId('eviction-banner')).toHaveTextContent(/The cloud copy would stay/);
 });

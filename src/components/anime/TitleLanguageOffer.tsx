@@ -17,7 +17,7 @@ export function useIsTitleLanguageOffered(): boolean {
   return useAppSelector(selectIsTitleLanguageOffered) && i18n.language === 'en';
 }
 
-/** Shown after the first import in the English interface, where titles are still in Japanese by default. */
+/** Shown after the first import or join in the English interface, where titles are still in Japanese by default. */
 export function TitleLanguageOffer() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

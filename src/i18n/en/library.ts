@@ -7,6 +7,7 @@ export const library = {
   rewatchingCount: '{{rewatchCount, number}} rewatching',
   viewingCount: 'Watched {{viewingCount, number}} times',
   activeViewing: 'Viewing {{viewingCount, number}} in progress',
+  syncDelay: { connecting: 'Syncing…', offline: 'Offline, not synced' },
   pickRandom: 'Pick one for me',
   search: { open: 'Search in library', close: 'Close library search', label: 'Title, note or tag' },
   layout: { list: 'Show as list', grid: 'Show as posters' },

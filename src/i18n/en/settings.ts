@@ -4,6 +4,8 @@ export const settings = {
     title: 'This browser may delete your library',
     message:
       'It has not agreed to keep Mitacho’s data when space runs low or you stay away. Keep a backup or use cloud sync, then add Mitacho to your home screen. If it opens empty there, use the backup or sync code.',
+    cloudMessage:
+      'The cloud copy would stay. Keep your sync code somewhere else, so that you can get it back.',
   },
   language: {
     title: 'Language',

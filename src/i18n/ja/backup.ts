@@ -9,7 +9,7 @@ export const backup: Translation<typeof english> = {
     neverExported: 'まだ書き出していません',
     emptyLibrary: '作品を追加すると使えます',
     mal: 'MyAnimeList用に書き出す',
-    malDescription: '他のサービスで使えるXMLです。「お気に入り」は「観た」になります。',
+    malDescription: 'ほかのサービスで使えるXMLです。「お気に入り」は「観た」になります。',
     malContents:
       'ステータス、話数、評価、日付、再視聴、タグ、メモを書き出します。メモとタグはMyAnimeListで公開されることがあります。',
     overwrite: 'MyAnimeListに登録済みの作品を上書きする',
@@ -117,7 +117,7 @@ export const backup: Translation<typeof english> = {
     romaji: 'ローマ字',
     ja: '日本語のまま',
   },
-  syncWarning: 'クラウド同期がオンのため、他の端末のライブラリにも反映されます。',
+  syncWarning: 'クラウド同期がオンのため、ほかの端末のライブラリにも反映されます。',
   exceedsEntryLimit: 'ライブラリの上限（{{limit, number}}作品）を超えるため実行できません。',
   result: {
     saving: '保存中…',
@@ -139,9 +139,10 @@ export const backup: Translation<typeof english> = {
   },
   undo: {
     label: '前回の読み込みを取り消す',
-    description_other: '{{count, number}}作品を元に戻します',
     title: '読み込みを取り消しますか？',
-    message_other: '{{count, number}}作品を読み込み前の状態に戻します。',
+    importedAt: '読み込み日時：{{time}}',
+    removed_other: '追加された{{count, number}}作品を削除します。',
+    reverted_other: '{{count, number}}作品を読み込み前の状態に戻します。',
     edited_other: 'その後に編集した{{count, number}}作品は、編集した内容が残ります。',
     confirm: '読み込みを取り消す',
   },

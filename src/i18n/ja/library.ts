@@ -3,13 +3,14 @@ import type { Translation } from '../Translation';
 
 export const library: Translation<typeof english> = {
   segmentLabel: '{{status}}、{{titleCount}}',
-  filteredCount: '{{totalCount, number}}件中{{matchCount, number}}件',
+  filteredCount: '{{totalCount, number}}作品中{{matchCount, number}}作品',
   addEpisode: '{{title}}を+1話',
   menu: 'その他の操作',
   rewatching: '再視聴中',
   rewatchingCount: '再視聴中{{rewatchCount, number}}作品',
   viewingCount: '{{viewingCount, number}}回視聴',
   activeViewing: '{{viewingCount, number}}回目を視聴中',
+  syncDelay: { connecting: '同期中…', offline: 'オフライン（未同期）' },
   pickRandom: 'おまかせで選ぶ',
   search: {
     open: 'ライブラリ内を検索',

@@ -38,12 +38,13 @@ export function selectIsFirstImport(state: RootState, fileEntries: readonly Libr
   );
 }
 
-/** What undoing the last import stores, and the count of titles edited since. */
+/** What undoing the last import stores, and the counts of titles that it removes and that were edited since. */
 export const selectImportUndo = createSelector(
   [selectImportSnapshot, selectEntriesByAnimeId, selectEntries],
   (snapshot, storedEntries, currentEntries) => {
     const changes: RestoredEntry[] = [];
     let editedCount = 0;
+    let removedCount = 0;
     let entryCountIncrease = 0;
     for (const [key, record] of Object.entries(snapshot)) {
       const animeId = Number(key);
@@ -52,11 +53,13 @@ export const selectImportUndo = createSelector(
       if (isEdited) editedCount += 1;
       if (entry === undefined) continue;
       changes.push({ animeId, entry });
+      if (storedEntry?.deleted === false && entry?.deleted !== false) removedCount += 1;
       entryCountIncrease += Number(entry?.deleted === false) - Number(storedEntry?.deleted === false);
     }
     return {
       changes,
       editedCount,
+      removedCount,
       exceedsEntryLimit:
         entryCountIncrease > 0 && currentEntries.length + entryCountIncrease > MAX_SYNCED_ENTRY_COUNT,
     };

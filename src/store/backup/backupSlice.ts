@@ -7,7 +7,9 @@ export const backupStateSchema = z.object({
   /** The time of the last JSON export. A MyAnimeList export omits fields, so it is not a backup. */
   lastExportAt: timestampSchema.nullable(),
   isSuggestionDismissed: z.boolean(),
-  /** Absent until the first import. */
+  /** The time of the last import that changed a title. Release 2.0 did not record it. */
+  lastImportAt: timestampSchema.optional(),
+  /** Absent until the first import or join. */
   titleLanguageOffer: z.enum(['open', 'answered']).optional(),
 });
 
@@ -20,7 +22,11 @@ const backupSlice = createSlice({
     backupExported(state, { payload: exportedAt }: PayloadAction<string>) {
       state.lastExportAt = exportedAt;
     },
-    importCompleted(state) {
+    importCompleted(state, { payload: importedAt }: PayloadAction<string>) {
+      state.lastImportAt = importedAt;
+      state.titleLanguageOffer ??= 'open';
+    },
+    libraryJoined(state) {
       state.titleLanguageOffer ??= 'open';
     },
     titleLanguageOfferAnswered(state) {
@@ -32,6 +38,11 @@ const backupSlice = createSlice({
   },
 });
 
-export const { backupExported, backupSuggestionDismissed, importCompleted, titleLanguageOfferAnswered } =
-  backupSlice.actions;
+export const {
+  backupExported,
+  backupSuggestionDismissed,
+  importCompleted,
+  libraryJoined,
+  titleLanguageOfferAnswered,
+} = backupSlice.actions;
 export const backupReducer = backupSlice.reducer;

@@ -7,6 +7,7 @@ import {
   planImport,
   planImportIncrementally,
 } from '@mitacho/core/backup/planImport';
+import { formatTimestamp } from '@mitacho/core/primitives';
 
 import { selectImportUndo } from './backupSelectors';
 import { importCompleted } from './backupSlice';
@@ -38,7 +39,7 @@ export function applyImportPlan(plan: ImportPlan): AppThunk<ImportPlan> {
     for (const { animeId } of changedTitles)
       snapshot[animeId] = createSnapshotRecord(previousEntries[animeId] ?? null, entries[animeId]);
     dispatch(importSnapshotReplaced(snapshot));
-    dispatch(importCompleted());
+    dispatch(importCompleted(formatTimestamp(Date.now())));
     return plan;
   };
 }
@@ -70,8 +71,9 @@ export function importEntriesInTimeSlices(
 /** Reverts the field groups that are unchanged since the last import. */
 export function undoImport(): AppThunk {
   return (dispatch, getState) => {
-    const { changes, exceedsEntryLimit } = selectImportUndo(getState());
+    const { changes, removedCount, exceedsEntryLimit } = selectImportUndo(getState());
     if (exceedsEntryLimit) return;
+    if (removedCount > 0) void dispatch(createRestorePoint('bulkRemoval'));
     dispatch(restoreEntries(changes));
     dispatch(importSnapshotReplaced({}));
   };

@@ -110,3 +110,10 @@ export function selectStoppedSyncType(state: RootState) {
     ? undefined
     : STOPPED_STATUS_TYPES.find((stoppedType) => stoppedType === type);
 }
+
+/** Returns why the library may lack the edits of other phones although sync has not stopped. */
+export function selectSyncDelayType(state: RootState): 'offline' | 'connecting' | undefined {
+  if (!selectIsCloudMode(state) || selectStoppedSyncType(state)) return undefined;
+  if (!selectIsOnline(state)) return 'offline';
+  return state.syncStatus.connection.type === 'connected' ? undefined : 'connecting';
+}

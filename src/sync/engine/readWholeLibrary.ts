@@ -1,3 +1,4 @@
+import { libraryJoined } from '@/store/backup/backupSlice';
 import { importSnapshotReplaced } from '@/store/backup/importSnapshotSlice';
 import { selectEntries } from '@/store/library/librarySelectors';
 import { createRestorePoint } from '@/store/storage/restorePoints';
@@ -98,6 +99,7 @@ export async function readWholeLibrary({
     void store.dispatch(createRestorePoint('join'));
     // Undoing an earlier import would remove its titles from the joined library too.
     store.dispatch(importSnapshotReplaced({}));
+    store.dispatch(libraryJoined());
   }
   if (isJoining) store.dispatch(joinSharedTitles(documents));
   const pendingAnimeIds = Object.keys(selectPendingVersions(state)).map(Number);

@@ -23,3 +23,18 @@ it.each([
 ])('selects the app language for the device languages %j', (languageCodes, expected) => {
   expect(selectSupportedLanguage(languageCodes)).toBe(expected);
 });
+
+it.each([
+  ['シーズン', /クール|季節/],
+  ['視聴完了', /観終え|完走/],
+  ['視聴中止', /視聴中断|視聴をやめ/],
+  ['視聴履歴', /視聴記録/],
+  ['観た話数', /視聴話数/],
+  ['回目', /周目/],
+  ['全期間', /通算/],
+  ['放送年', /公開年/],
+  ['並べ替え', /並び順/],
+  ['ほかの', /(?<!その)他の/],
+])('uses the Japanese term %s and none of its synonyms', (_term, synonymPattern) => {
+  expect(Object.values<string>(flattenObject(ja)).filter((text) => synonymPattern.test(text))).toEqual([]);
+});

@@ -20,7 +20,8 @@ function getSortValue(
   const anime = context.metadata[entry.animeId];
   switch (key) {
     case 'updated':
-      return getKnownTime(getLastEditTime(entry));
+      // A MyAnimeList export has no edit times. Its finish or start date is in `statusChangedAt`.
+      return getKnownTime(getLastEditTime(entry)) ?? getKnownTime(entry.statusChangedAt);
     case 'added':
       return getKnownTime(entry.addedAt);
     case 'title':

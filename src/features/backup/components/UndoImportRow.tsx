@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SettingsRow } from '@/components/controls/SettingsGroup';
 import { ConfirmDialog } from '@/components/sheet/ConfirmDialog';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectImportUndo } from '@/store/backup/backupSelectors';
 import { undoImport } from '@/store/backup/importEntries';
@@ -14,10 +15,20 @@ import { Note } from './Note';
 export function UndoImportRow() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { changes, editedCount, exceedsEntryLimit } = useAppSelector(selectImportUndo);
+  const { formatDateTime } = useFormatters();
+  const lastImportAt = useAppSelector((state) => state.backup.lastImportAt);
+  const { changes, editedCount, removedCount, exceedsEntryLimit } = useAppSelector(selectImportUndo);
   const [isConfirming, setIsConfirming] = useState(false);
-  const count = changes.length;
-  if (count === 0) return null;
+  if (changes.length === 0) return null;
+
+  const revertedCount = changes.length - removedCount;
+  const summary = [
+    lastImportAt && t('backup.undo.importedAt', { time: formatDateTime(lastImportAt) }),
+    removedCount > 0 && t('backup.undo.removed', { count: removedCount }),
+    revertedCount > 0 && t('backup.undo.reverted', { count: revertedCount }),
+  ]
+    .filter(Boolean)
+    .join('\n');
 
   function confirmUndo() {
     setIsConfirming(false);
@@ -30,9 +41,7 @@ export function UndoImportRow() {
         icon="arrow-undo-outline"
         label={t('backup.undo.label')}
         description={
-          exceedsEntryLimit
-            ? t('backup.exceedsEntryLimit', { limit: MAX_SYNCED_ENTRY_COUNT })
-            : t('backup.undo.description', { count })
+          exceedsEntryLimit ? t('backup.exceedsEntryLimit', { limit: MAX_SYNCED_ENTRY_COUNT }) : summary
         }
         disabled={exceedsEntryLimit}
         onPress={() => setIsConfirming(true)}
@@ -41,7 +50,7 @@ export function UndoImportRow() {
         <ConfirmDialog
           isDestructive
           title={t('backup.undo.title')}
-          message={t('backup.undo.message', { count })}
+          message={summary}
           confirmLabel={t('backup.undo.confirm')}
           onConfirm={confirmUndo}
           onCancel={() => setIsConfirming(false)}

@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { useAppSelector } from '@/hooks/useStore';
+import { selectSyncDelayType } from '@/store/sync/syncSelectors';
 import { spacing } from '@/theme';
 
 import type { LibraryScreenModel } from '../hooks/useLibraryScreen';
 
-/** The pinned count of the segment, followed by its sort order or by the selected titles that it lacks. */
+/** The pinned count of the segment, followed by its sort order or by a notice that the rows are incomplete. */
 export function CountLine({ model }: { model: LibraryScreenModel }) {
   const { t } = useTranslation();
   const { activeStatus, matchCounts, totalCount, rewatchCount, query } = model;
@@ -17,6 +18,12 @@ export function CountLine({ model }: { model: LibraryScreenModel }) {
     ? t('library.filteredCount', { matchCount: matchCounts[activeStatus], totalCount })
     : t('common.titleCount', { count: totalCount });
   const hasRewatches = activeStatus === 'watching' && rewatchCount > 0;
+  // An edit of an outdated row replaces the progress from another phone, because the later edit wins.
+  const syncDelayType = useAppSelector(selectSyncDelayType);
+  const notice =
+    hiddenCount > 0
+      ? t('library.selection.hiddenCount', { hiddenCount })
+      : syncDelayType && t(`library.syncDelay.${syncDelayType}`);
   return (
     <View style={styles.line}>
       <AppText
@@ -30,13 +37,11 @@ export function CountLine({ model }: { model: LibraryScreenModel }) {
       </AppText>
       <AppText
         variant="caption"
-        color={hiddenCount > 0 ? 'warning' : 'secondaryText'}
+        color={notice ? 'warning' : 'secondaryText'}
         numberOfLines={1}
         style={styles.note}
       >
-        {hiddenCount > 0
-          ? t('library.selection.hiddenCount', { hiddenCount })
-          : `${t(`library.sort.keys.${key}`)} ${direction === 'asc' ? '↑' : '↓'}`}
+        {notice ?? `${t(`library.sort.keys.${key}`)} ${direction === 'asc' ? '↑' : '↓'}`}
       </AppText>
     </View>
   );

@@ -2,7 +2,12 @@ import type { TFunction } from 'i18next';
 
 import type { Formatters } from '@/i18n/createFormatters';
 import type { AnimeCache } from '@mitacho/core/catalogue/anime';
-import { getCompletionDate, getLocalDate, type PartialDate } from '@mitacho/core/library/completionDate';
+import {
+  getCompletionDate,
+  getLocalDate,
+  parsePartialDate,
+  type PartialDate,
+} from '@mitacho/core/library/completionDate';
 import { getLastEditTime } from '@mitacho/core/library/fieldGroups';
 import { getMinutesLeft } from '@mitacho/core/library/libraryContext';
 import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
@@ -29,9 +34,14 @@ export function describeSortValue(
     case 'added':
     case 'completed': {
       const date = getSortDate(entry, sortKey);
-      return date
-        ? t(`library.sort.values.${sortKey}`, { date: formatShortDate(date) })
-        : t('library.sort.values.unknownDate');
+      if (date) return t(`library.sort.values.${sortKey}`, { date: formatShortDate(date) });
+      if (sortKey !== 'updated') return t('library.sort.values.unknownDate');
+      // An imported title without an edit time is sorted by these dates.
+      const finishDate = getCompletionDate(entry);
+      if (finishDate) return t('library.sort.values.completed', { date: formatShortDate(finishDate) });
+      return entry.startedOn
+        ? t('entry.viewings.started', { date: formatShortDate(parsePartialDate(entry.startedOn)) })
+        : null;
     }
     case 'progress': {
       const episodesTotal = anime?.episodesTotal;
