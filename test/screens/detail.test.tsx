@@ -130,6 +130,7 @@ it('sets the progress from an episode, offers to undo a jump, and asks at the la
   await pressButton('Undo');
   expect(getEntry()?.watchedEpisodes).toBe(8);
   fireEvent.press(screen.getByTestId('detail-episode-12'));
+  await advanceTime(0);
   expect(screen.getByText('Mark completed?')).toBeOnTheScreen();
 });
 

@@ -71,6 +71,7 @@ it('asks "Mark completed?" once, and then offers the air date as the finish date
   const { store } = await renderLibrary();
   const incrementButton = screen.getByRole('button', { name: '+1 episode of ゆるキャン△' });
   for (let tapIndex = 0; tapIndex < 5; tapIndex += 1) fireEvent.press(incrementButton);
+  await advanceTime(0);
   expect(screen.getAllByText('Mark completed?')).toHaveLength(1);
 
   pressControl('button', 'Mark completed');

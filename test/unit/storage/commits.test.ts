@@ -21,10 +21,10 @@ import { formatTimestamp } from '@mitacho/core/primitives';
 
 import {
   buildEntries,
-  createSeededStorage,
   findKeys,
   getEntries,
   LATER_TIMESTAMP,
+  openSeededStore,
   openStore,
   restartStore,
   saveEntries,
@@ -48,9 +48,8 @@ test('an edit is written without a flush', async () => {
 });
 
 test('one edit in a library of 10,000 entries writes one shard and the manifest', async () => {
-  const storage = await createSeededStorage({ entries: buildEntries(10_000) });
+  const { storage, store } = await openSeededStore({ entries: buildEntries(10_000) });
   const keyCount = findKeys(storage, 'library').length;
-  const store = await openStore(storage);
   const writtenKeys: string[] = [];
   storage.hooks.beforeWrite = (key) => writtenKeys.push(key);
 
@@ -139,9 +138,8 @@ test('any sequence of additions, edits and removals is read back as it was writt
 });
 
 test('erasing removes every key, and an edit that was not yet written does not return', async () => {
-  const storage = await createSeededStorage({ entries: buildEntries(3), metadata: [buildAnime(1)] });
+  const { storage, store } = await openSeededStore({ entries: buildEntries(3), metadata: [buildAnime(1)] });
   storage.values.set('detail:1', '{}');
-  const store = await openStore(storage);
   store.dispatch(entriesEdited([buildEntry(4)]));
   await store.dispatch(eraseStorage());
   await store.dispatch(flushStorage());
@@ -189,10 +187,9 @@ test('no value exceeds 1 MB or splits a character, whatever the size of the rows
 test.each(['laterField', '__proto__', 'constructor', ''])(
   'an unknown field named "%s" survives storage and an edit',
   async (name) => {
-    const storage = await createSeededStorage({
+    const { storage, store } = await openSeededStore({
       entries: [addJsonFields(buildEntry(1), `"${name}":{"note":"kept"}`), buildEntry(2)],
     });
-    const store = await openStore(storage);
     store.dispatch(editEntries([{ animeId: 1 }], { type: 'progress', watchedEpisodes: 1 }));
     await store.dispatch(flushStorage());
 

@@ -17,7 +17,7 @@ import {
   findKeys,
   getEntries,
   LATER_TIMESTAMP,
-  openStore,
+  openSeededStore,
   restartStore,
   saveEntries,
 } from './support';
@@ -29,11 +29,11 @@ afterEach(() => jest.useRealTimers());
 
 async function openLibrary(entryCount: number) {
   const entries = buildEntries(entryCount);
-  const storage = await createSeededStorage({ entries });
+  const { storage, store } = await openSeededStore({ entries });
   function removeByte(key = findKeys(storage, 'library:')[0]!) {
     storage.values.set(key, storage.values.get(key)!.slice(1));
   }
-  return { entries, storage, removeByte, store: await openStore(storage) };
+  return { entries, storage, removeByte, store };
 }
 
 describe('restore points', () => {

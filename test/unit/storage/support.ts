@@ -26,6 +26,11 @@ export async function createSeededStorage(seed: LibrarySeed) {
   return createMemoryStorage(await createStoredItems(seed));
 }
 
+export async function openSeededStore(seed: LibrarySeed) {
+  const storage = await createSeededStorage(seed);
+  return { storage, store: await openStore(storage) };
+}
+
 export function saveEntries(store: AppStore, entries: LibraryEntry[]): Promise<void> {
   store.dispatch(entriesEdited(entries));
   return store.dispatch(flushStorage());

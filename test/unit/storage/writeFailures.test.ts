@@ -13,6 +13,7 @@ import {
   findKeys,
   getEntries,
   LATER_TIMESTAMP,
+  openSeededStore,
   openStore,
   restartStore,
   saveEntries,
@@ -22,8 +23,7 @@ import { buildAnime, buildEntry } from '../../fakes/builders';
 const entries = buildEntries(1_200);
 
 test('a full disk keeps the last commit, is reported, and loses nothing once there is space', async () => {
-  const storage = await createSeededStorage({ entries });
-  const store = await openStore(storage);
+  const { storage, store } = await openSeededStore({ entries });
   storage.setDiskFull(true);
 
   await expect(saveEntries(store, [buildEntry(5_000)])).rejects.toBeInstanceOf(StorageWriteError);
@@ -51,8 +51,7 @@ test('the detail cache is evicted to make room for the library', async () => {
 });
 
 test('a failed write of a cache is not reported and does not block the library', async () => {
-  const storage = await createSeededStorage({});
-  const store = await openStore(storage);
+  const { storage, store } = await openSeededStore({});
   storage.hooks.beforeWrite = (key) => key.startsWith('metadata') && Promise.reject(new Error('I/O error'));
 
   store.dispatch(metadataReceived({ results: [buildAnime(1)], receivedAt: LATER_TIMESTAMP }));
@@ -62,8 +61,7 @@ test('a failed write of a cache is not reported and does not block the library',
 });
 
 test('an invalid entry never replaces a valid commit', async () => {
-  const storage = await createSeededStorage({ entries });
-  const store = await openStore(storage);
+  const { storage, store } = await openSeededStore({ entries });
   await expect(saveEntries(store, [buildEntry(1, { watchedEpisodes: NaN })])).rejects.toBeInstanceOf(
     StorageWriteError,
   );
@@ -74,8 +72,7 @@ test.each([
   ['the first commit', []],
   ['a later commit', entries],
 ])('ending the process at any step of %s leaves the old or the new state', async (_name, storedEntries) => {
-  const storage = await createSeededStorage({ entries: storedEntries });
-  const store = await openStore(storage);
+  const { storage, store } = await openSeededStore({ entries: storedEntries });
   const oldLibrary = store.getState().library;
   const snapshots: Map<string, string>[] = [];
   const takeSnapshot = () => snapshots.push(new Map(storage.values));
@@ -109,8 +106,7 @@ test('the shards of an interrupted commit are removed at the next launch', async
 });
 
 test('a manifest write that is rejected after it took effect loses nothing', async () => {
-  const storage = await createSeededStorage({ entries });
-  const store = await openStore(storage);
+  const { storage, store } = await openSeededStore({ entries });
   storage.hooks.beforeWrite = (key, value) => {
     if (key !== 'library') return;
     storage.hooks.beforeWrite = undefined;
@@ -122,8 +118,7 @@ test('a manifest write that is rejected after it took effect loses nothing', asy
 });
 
 test('a library that vanishes from storage while the app runs is written again in full', async () => {
-  const storage = await createSeededStorage({ entries });
-  const store = await openStore(storage);
+  const { storage, store } = await openSeededStore({ entries });
   storage.values.clear();
   await saveEntries(store, [buildEntry(5_000)]);
   expect(getEntries(await restartStore(storage))).toEqual([...entries, buildEntry(5_000)]);
