@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { type ColorName, colors, radii, spacing } from '@/theme';
 
-import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { RowLabel } from './RowLabel';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface OptionRowProps extends Omit<TouchableProps, 'children' | 'role'> {
@@ -34,16 +34,7 @@ export function OptionRow({
       style={[styles.row, isSelected && role === 'radio' && styles.selected]}
     >
       {leading}
-      <View style={styles.text}>
-        <AppText variant="label" color={color}>
-          {label}
-        </AppText>
-        {description ? (
-          <AppText variant="caption" color="secondaryText">
-            {description}
-          </AppText>
-        ) : null}
-      </View>
+      <RowLabel label={label} description={description} color={color} />
       {role === 'checkbox' && (
         <Icon
           name={isSelected ? 'checkbox' : 'square-outline'}
@@ -66,5 +57,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
   },
   selected: { backgroundColor: colors.accentTint },
-  text: { flex: 1 },
 });

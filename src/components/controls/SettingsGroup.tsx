@@ -6,6 +6,7 @@ import { colors, radii, spacing } from '@/theme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { GroupLabel } from '../SectionHeading';
+import { RowLabel } from './RowLabel';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export function SettingsGroup({ title, children }: { title: string; children: ReactNode }) {
@@ -47,16 +48,7 @@ export function SettingsRow({
       <View style={[styles.tile, isDestructive && styles.destructiveTile]}>
         <Icon name={icon} color={isDestructive ? 'danger' : 'accentText'} />
       </View>
-      <View style={styles.text}>
-        <AppText variant="subheading" color={isDestructive ? 'danger' : 'primaryText'} style={styles.label}>
-          {label}
-        </AppText>
-        {description ? (
-          <AppText variant="caption" color="secondaryText">
-            {description}
-          </AppText>
-        ) : null}
-      </View>
+      <RowLabel label={label} description={description} variant="subheading" color={isDestructive ? 'danger' : 'primaryText'} style={styles.label} />
       {value ? (
         <AppText color="secondaryText" style={styles.value}>
           {value}
@@ -100,7 +92,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentTint,
   },
   destructiveTile: { backgroundColor: colors.dangerTint },
-  text: { flex: 1, gap: 2 },
   label: { fontSize: 15, fontWeight: '500' },
   value: { maxWidth: '35%', textAlign: 'right' },
 });

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { RowLabel } from '@/components/controls/RowLabel';
 import { SwitchIndicator } from '@/components/controls/SwitchIndicator';
 import { Touchable } from '@/components/controls/Touchable';
 import { Icon, type IconName } from '@/components/Icon';
@@ -25,16 +25,7 @@ export function SwitchRow({ icon, label, description, isOn, onChange }: SwitchRo
       style={styles.row}
     >
       {icon && <Icon name={icon} color="accentText" />}
-      <View style={styles.text}>
-        <AppText variant="label" numberOfLines={2}>
-          {label}
-        </AppText>
-        {description ? (
-          <AppText variant="caption" color="secondaryText">
-            {description}
-          </AppText>
-        ) : null}
-      </View>
+      <RowLabel label={label} description={description} numberOfLines={2} />
       <SwitchIndicator isOn={isOn} />
     </Touchable>
   );
@@ -48,5 +39,4 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     borderRadius: radii.tag,
   },
-  text: { flex: 1, gap: 2 },
 });

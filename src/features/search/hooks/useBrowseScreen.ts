@@ -28,7 +28,7 @@ export function useBrowseScreen({ kind, id }: BrowseTarget) {
   const formatResource = kind === 'studio' ? formatStudio : formatGenre;
 
   return {
-    ...filterState,
+    filterState,
     title: resource ? formatResource(resource) : t(`search.filter.${kind}`),
     isOnline: useAppSelector(selectIsOnline),
     search: useSearchResults('', allFilters),

@@ -19,7 +19,7 @@ export function useSearchScreen() {
   const { skipDebounce, ...search } = useSearchResults(inputText.trim(), filterState.filters);
 
   return {
-    ...filterState,
+    filterState,
     isOnline,
     inputText,
     setInputText,

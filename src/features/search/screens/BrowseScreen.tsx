@@ -5,8 +5,7 @@ import { PublicListContext } from '@/components/anime/PublicListContext';
 import NotFoundScreen from '@/components/feedback/NotFoundScreen';
 import { Screen } from '@/components/Screen';
 
-import { FilterBar } from '../components/FilterBar';
-import { FilterSheet } from '../components/FilterSheet';
+import { FilterControls } from '../components/FilterControls';
 import { ResultsSection } from '../components/ResultsSection';
 import { SearchBanner } from '../components/SearchBanner';
 import { type BrowseTarget, useBrowseScreen } from '../hooks/useBrowseScreen';
@@ -17,33 +16,18 @@ const parametersSchema = z.object({
 });
 
 function BrowseResults({ target }: { target: BrowseTarget }) {
-  const { search, filters, ...screen } = useBrowseScreen(target);
+  const { search, filterState, ...screen } = useBrowseScreen(target);
   return (
     <Screen isSubPage isFullWidth title={screen.title}>
-      <FilterBar
-        filters={filters}
-        facets={screen.facets}
-        hiddenFilterName={target.kind}
-        onOpen={screen.openFilter}
-        onClear={screen.clearFilters}
-      />
+      <FilterControls state={filterState} hiddenFilterName={target.kind} />
       <SearchBanner isOnline={screen.isOnline} request={search.request} />
       <PublicListContext value>
         <ResultsSection
           request={search.request}
           results={search.results}
-          onClearFilters={screen.clearFilters}
+          onClearFilters={filterState.clearFilters}
         />
       </PublicListContext>
-      {screen.openFilterName && (
-        <FilterSheet
-          filterName={screen.openFilterName}
-          facetsRequest={screen.facetsRequest}
-          filters={filters}
-          onChange={screen.changeFilters}
-          onClose={screen.closeFilter}
-        />
-      )}
     </Screen>
   );
 }

@@ -7,8 +7,7 @@ import { Screen } from '@/components/Screen';
 import { spacing } from '@/theme';
 import { MAX_KEYWORD_LENGTH } from '@mitacho/core/catalogue/catalogueApi';
 
-import { FilterBar } from '../components/FilterBar';
-import { FilterSheet } from '../components/FilterSheet';
+import { FilterControls } from '../components/FilterControls';
 import { ResultsSection } from '../components/ResultsSection';
 import { SearchBanner } from '../components/SearchBanner';
 import { Suggestions } from '../components/Suggestions';
@@ -16,7 +15,7 @@ import { useSearchScreen } from '../hooks/useSearchScreen';
 
 export default function SearchScreen() {
   const { t } = useTranslation();
-  const { search, filters, facetsRequest, popularRequest, ...screen } = useSearchScreen();
+  const { search, filterState, popularRequest, ...screen } = useSearchScreen();
 
   return (
     <Screen title={t('common.tabs.search')}>
@@ -32,12 +31,7 @@ export default function SearchScreen() {
         onChangeText={screen.setInputText}
         onSubmitEditing={() => screen.submitKeyword(screen.inputText)}
       />
-      <FilterBar
-        filters={filters}
-        facets={screen.facets}
-        onOpen={screen.openFilter}
-        onClear={screen.clearFilters}
-      />
+      <FilterControls state={filterState} />
       <SearchBanner
         isOnline={screen.isOnline}
         request={search.hasCriteria ? search.request : popularRequest}
@@ -50,19 +44,10 @@ export default function SearchScreen() {
           <ResultsSection
             request={search.request}
             results={search.results}
-            onClearFilters={screen.clearFilters}
+            onClearFilters={filterState.clearFilters}
           />
         )}
       </PublicListContext>
-      {screen.openFilterName && (
-        <FilterSheet
-          filterName={screen.openFilterName}
-          facetsRequest={facetsRequest}
-          filters={filters}
-          onChange={screen.changeFilters}
-          onClose={screen.closeFilter}
-        />
-      )}
     </Screen>
   );
 }
