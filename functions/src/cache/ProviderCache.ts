@@ -15,9 +15,9 @@ export interface CacheLookup<Value> {
 export interface CacheRequest<Value> extends CacheLookup<Value> {
   /** A function gives a maximum age that depends on the value. */
   maxAgeMs: number | ((value: Value) => number);
-  /** Must resolve to a JSON value. A rejection is never cached. */
-  loadValue(): Promise<Value>;
-  /** Ends the caller's wait like a failure of `loadValue`. The load continues and fills the cache. */
+  /** Must resolve to a JSON value. A rejection is never cached. `signal` aborts when no caller waits. */
+  loadValue(signal: AbortSignal): Promise<Value>;
+  /** Ends the caller's wait like a failure of `loadValue`. */
   signal?: AbortSignal;
   /** The priority of the requests of `loadValue`. Only calls with the same value share a load. */
   priority?: number;

@@ -41,11 +41,12 @@ export function createProviderCache(store: CacheStore, getNowMs: () => number = 
     return getMemoryEntry(lookup);
   }
 
-  async function refreshEntry<Value>(request: CacheRequest<Value>): Promise<CacheEntry<Value>> {
+  async function refreshEntry<Value>(request: CacheRequest<Value>, signal: AbortSignal): Promise<CacheEntry<Value>> {
     const storedEntry = await getStored(request);
     if (storedEntry && isFresh(storedEntry, request)) return storedEntry;
 
-    const entry = { value: await request.loadValue(), fetchedAtMs: getNowMs() };
+    signal.throwIfAborted();
+    const entry = { value: await request.loadValue(signal), fetchedAtMs: getNowMs() };
     memory.set(request.key, entry);
     try {
       // The write is awaited because an instance gets almost no CPU time after its response.
@@ -58,7 +59,7 @@ export function createProviderCache(store: CacheStore, getNowMs: () => number = 
 
   function joinRefresh<Value>(request: CacheRequest<Value>): Promise<CacheEntry<Value>> {
     const loadKey = `${request.priority ?? 0} ${request.key}`;
-    return coalesceRefresh(loadKey, () => refreshEntry(request)) as Promise<CacheEntry<Value>>;
+    return coalesceRefresh(loadKey, (signal) => refreshEntry(request, signal), request.signal) as Promise<CacheEntry<Value>>;
   }
 
   return {
@@ -68,7 +69,7 @@ export function createProviderCache(store: CacheStore, getNowMs: () => number = 
       const entry = getMemoryEntry(request);
       if (entry && isFresh(entry, request)) return entry;
       try {
-        return await waitUnlessAborted(joinRefresh(request), request.signal);
+        return await joinRefresh(request);
       } catch (error) {
         const staleEntry = getMemoryEntry(request);
         if (!staleEntry) throw error;

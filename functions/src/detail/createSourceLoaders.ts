@@ -31,12 +31,15 @@ const GROWING_LIST_MAX_AGE_MS = 6 * HOUR_MS;
 /** Leaves time to send the response within 8 seconds. */
 const SOURCE_TIMEOUT_MS = 7_500;
 
+type FetchValue<Value> = (options: ProviderRequestOptions) => Promise<Value>;
+
 const createUnknownIdError = () => new HttpError('not-found', 'animeId: No title has this id');
 
 /**
  * Returns a loader for each source of one title. Each source has its own cache entry, so a failed one is
- * requested again by the next request and the others are not. All loaders share one deadline, and
- * resolve to null when their source is not configured or does not know the title.
+ * requested again by the next request and the others are not. All loaders resolve to null when their
+ * source is not configured or does not know the title. Their shared deadline cancels each load that no other
+ * request waits for, because an instance gets almost no CPU time after its response.
  */
 export function createSourceLoaders(context: DetailContext, animeId: number) {
   const {
@@ -52,15 +55,16 @@ export function createSourceLoaders(context: DetailContext, animeId: number) {
 
   async function loadCached<Value>(
     lookup: CacheLookup<Value>,
-    loadValue: () => Promise<Value>,
+    fetchValue: FetchValue<Value>,
     maxAgeMs = MAX_AGE_MS,
   ): Promise<Value> {
+    const loadValue = (loadSignal: AbortSignal) => fetchValue({ signal: loadSignal });
     return (await cache.getOrLoad({ ...lookup, maxAgeMs, loadValue, signal })).value;
   }
 
-  async function fetchCatalogueRecord() {
+  async function fetchCatalogueRecord(requestOptions: ProviderRequestOptions) {
     try {
-      const fullTitle = await context.catalogueProvider.getFullTitle(animeId, { priority: 1 });
+      const fullTitle = await context.catalogueProvider.getFullTitle(animeId, { ...requestOptions, priority: 1 });
       const options = { coverBaseUrl: context.config.coverBaseUrl, fetchedAt: formatTimestamp(Date.now()) };
       return createCatalogueRecord(fullTitle, convertToAnimeCache(fullTitle.title, options));
     } catch (error) {
@@ -79,10 +83,10 @@ export function createSourceLoaders(context: DetailContext, animeId: number) {
     return metadata;
   });
 
-  async function loadEpisodeSource<Value>(lookup: CacheLookup<Value>, loadValue: () => Promise<Value>) {
+  async function loadEpisodeSource<Value>(lookup: CacheLookup<Value>, fetchValue: FetchValue<Value>) {
     const metadata = await loadMetadata().catch(() => undefined);
     const isGrowing = metadata && canGainEpisodes(metadata, Date.now());
-    return loadCached(lookup, loadValue, isGrowing ? GROWING_LIST_MAX_AGE_MS : MAX_AGE_MS);
+    return loadCached(lookup, fetchValue, isGrowing ? GROWING_LIST_MAX_AGE_MS : MAX_AGE_MS);
   }
 
   const titleReference: CatalogueTitleReference = {
@@ -97,13 +101,13 @@ export function createSourceLoaders(context: DetailContext, animeId: number) {
     loadCatalogueRecord,
 
     loadCatalogueEpisodes: () =>
-      loadEpisodeSource({ key: `catalogue-episodes-${animeId}`, schema: catalogueEpisodeListSchema }, () =>
-        catalogueDetailProvider.getEpisodes(animeId),
+      loadEpisodeSource({ key: `catalogue-episodes-${animeId}`, schema: catalogueEpisodeListSchema }, (options) =>
+        catalogueDetailProvider.getEpisodes(animeId, options),
       ),
 
-    loadCatalogueCredits: (kind: CreditRecord['kind'], options?: ProviderRequestOptions) =>
-      loadCached({ key: `catalogue-${kind}-${animeId}`, schema: creditListSchema }, () =>
-        catalogueDetailProvider[kind === 'cast' ? 'getCast' : 'getStaff'](animeId, options),
+    loadCatalogueCredits: (kind: CreditRecord['kind'], queueOptions?: ProviderRequestOptions) =>
+      loadCached({ key: `catalogue-${kind}-${animeId}`, schema: creditListSchema }, (options) =>
+        catalogueDetailProvider[kind === 'cast' ? 'getCast' : 'getStaff'](animeId, { ...queueOptions, ...options }),
       ),
 
     loadCommunityRecord: async () => {
@@ -111,17 +115,17 @@ export function createSourceLoaders(context: DetailContext, animeId: number) {
       if (!communityId) return null;
       return loadEpisodeSource(
         { key: `community-work-${communityId}`, schema: japaneseDetailSchema.nullable() },
-        () => communityProvider.getWorkDetail(communityId),
+        (options) => communityProvider.getWorkDetail(communityId, options),
       );
     },
 
     loadCalendarRecord: async () => {
       const calendarId =
-        broadcastProvider && (await waitUnlessAborted(idMapping.findCalendarId(titleReference), signal));
+        broadcastProvider && (await waitUnlessAborted(idMapping.findCalendarId(titleReference, signal), signal));
       if (!calendarId) return null;
       const lookup = { key: `calendar-title-${calendarId}`, schema: calendarRecordSchema.nullable() };
-      const record = await loadEpisodeSource(lookup, async () => {
-        const [title] = await broadcastProvider.getTitles([calendarId]);
+      const record = await loadEpisodeSource(lookup, async (options) => {
+        const [title] = await broadcastProvider.getTitles([calendarId], options);
         return title ? createCalendarRecord(title) : null;
       });
       return record && { ...record, isShared: await idMapping.isCalendarIdShared(calendarId, animeId) };
@@ -133,7 +137,7 @@ export function createSourceLoaders(context: DetailContext, animeId: number) {
         key: createHashedKey('synopsis', articleTitle),
         schema: synopsisExcerptSchema.nullable(),
       };
-      return loadCached(lookup, () => encyclopediaProvider.getSynopsis(articleTitle));
+      return loadCached(lookup, (options) => encyclopediaProvider.getSynopsis(articleTitle, options));
     }),
   };
 }

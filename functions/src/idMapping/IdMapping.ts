@@ -21,7 +21,7 @@ export interface IdMapping {
   /** Rejects when no id was found and a source failed. `signal` ends the wait for a source. */
   findCommunityId(title: CatalogueTitleReference, signal?: AbortSignal): Promise<number | null>;
   /** Rejects when no id was found and a source failed. */
-  findCalendarId(title: CatalogueTitleReference): Promise<number | null>;
+  findCalendarId(title: CatalogueTitleReference, signal?: AbortSignal): Promise<number | null>;
   /** Whether the calendar's record also covers catalogue titles other than `animeId`. */
   isCalendarIdShared(calendarId: number, animeId: number): Promise<boolean>;
   /**

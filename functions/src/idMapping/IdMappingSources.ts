@@ -37,7 +37,7 @@ export async function loadSeasonWorks(
     key: `community-season-${season.year}-${season.season}`,
     schema: seasonWorksSchema,
     maxAgeMs: DAY_MS,
-    loadValue: () => communityProvider.listSeasonWorks(season),
+    loadValue: (loadSignal) => communityProvider.listSeasonWorks(season, { signal: loadSignal }),
     signal,
   });
   return value;

@@ -37,10 +37,14 @@ export function createIdMapping(sources: IdMappingSources, getNowMs: () => numbe
       (await findSeasonWork(title, signal))?.communityId ??
       null,
 
-    findCalendarId: async (title) =>
+    findCalendarId: async (title, signal) =>
       (await sources.getIdTable()).getRow(title.animeId)?.calendarId ??
       findFirstId([
-        async () => (await findSeasonWork(title, AbortSignal.timeout(SEASON_LIST_TIMEOUT_MS)))?.calendarId,
+        async () => {
+          // This second wait keeps a slow list loading until `signal` aborts.
+          findSeasonWork(title, signal).catch(() => undefined);
+          return (await findSeasonWork(title, AbortSignal.timeout(SEASON_LIST_TIMEOUT_MS)))?.calendarId;
+        },
         title.getLinkedCalendarId,
         () => findScheduledCalendarId(sources, title.animeId),
       ]),

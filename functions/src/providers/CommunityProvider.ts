@@ -19,7 +19,7 @@ export type NamedCommunityWork = CommunityWork & TitleNames;
 export interface CommunityProvider {
   /** Pages through every work. */
   listWorkNames(options?: ProviderRequestOptions): Promise<NamedCommunityWork[]>;
-  listSeasonWorks(season: YearSeason): Promise<CommunityWork[]>;
+  listSeasonWorks(season: YearSeason, options?: ProviderRequestOptions): Promise<CommunityWork[]>;
   /** Resolves to null when no work has `communityId`. */
-  getWorkDetail(communityId: number): Promise<JapaneseDetail | null>;
+  getWorkDetail(communityId: number, options?: ProviderRequestOptions): Promise<JapaneseDetail | null>;
 }

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { httpUrlSchema } from '@mitacho/core/primitives';
 
+import type { ProviderRequestOptions } from './ProviderTransport';
+
 export const synopsisExcerptSchema = z.object({
   /** The start of the article's main plot. */
   text: z.string(),
@@ -15,5 +17,5 @@ export type SynopsisExcerpt = z.infer<typeof synopsisExcerptSchema>;
 
 export interface EncyclopediaProvider {
   /** Resolves to null when the article does not exist or has no plot section of its own. */
-  getSynopsis(articleTitle: string): Promise<SynopsisExcerpt | null>;
+  getSynopsis(articleTitle: string, options?: ProviderRequestOptions): Promise<SynopsisExcerpt | null>;
 }

@@ -58,18 +58,19 @@ export function createAnnictProvider(config: ProviderConfig): CommunityProvider 
       }));
     },
 
-    async listSeasonWorks({ year, season }) {
+    async listSeasonWorks({ year, season }, options) {
       const seasons = [`${year}-${season === 'fall' ? 'autumn' : season}`];
       const works = await listWorks(
         (after) => createOperation('SeasonWorks', SEASON_WORKS_QUERY, { seasons, after }),
         worksResponseSchema,
+        options,
       );
       return works.map(mapAnnictWork);
     },
 
-    async getWorkDetail(communityId) {
+    async getWorkDetail(communityId, options) {
       const operation = createOperation('WorkDetail', WORK_DETAIL_QUERY, { annictIds: [communityId] });
-      const { works } = await client.requestJson(operation, workDetailResponseSchema);
+      const { works } = await client.requestJson({ ...options, ...operation }, workDetailResponseSchema);
       const work = works.find(({ annictId }) => annictId === communityId);
       return work ? mapAnnictWorkDetail(work) : null;
     },

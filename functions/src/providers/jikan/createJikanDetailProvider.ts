@@ -1,6 +1,8 @@
 import { range, uniqBy } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 
+import { MINUTE_MS } from '@mitacho/core/duration';
 import { calendarDateSchema } from '@mitacho/core/primitives';
 
 import type { CatalogueDetailProvider } from '../CatalogueDetailProvider';
@@ -13,6 +15,8 @@ import { charactersResponseSchema, mapJikanCast, mapJikanStaff, staffResponseSch
 const MAX_EPISODE_PAGE_COUNT = 40;
 /** The later pages of a long series have a lower priority than requests for other titles. */
 const LATER_PAGE_OPTIONS = { priority: -1, maxQueueWaitMs: 30_000 };
+/** Outlasts the app's repeated requests for one detail. */
+const RECEIVED_PAGE_LIMITS = { max: 10 * MAX_EPISODE_PAGE_COUNT, ttl: 10 * MINUTE_MS };
 
 const episodeSchema = z
   .object({
@@ -42,20 +46,29 @@ const episodePageSchema = z.object({
 });
 
 export function createJikanDetailProvider(client: ProviderClient): CatalogueDetailProvider {
-  function getEpisodePage(animeId: number, page: number, options?: ProviderRequestOptions) {
-    return client.requestJson(
+  /** The pages of lists that are still incomplete. A long list needs more quota than one request gets. */
+  const receivedPages = new LRUCache<string, z.infer<typeof episodePageSchema>>(RECEIVED_PAGE_LIMITS);
+  const getPageKey = (animeId: number, page: number) => `${animeId}/${page}`;
+
+  async function getEpisodePage(animeId: number, page: number, options?: ProviderRequestOptions) {
+    const receivedPage = receivedPages.get(getPageKey(animeId, page));
+    if (receivedPage) return receivedPage;
+    const body = await client.requestJson(
       { ...options, path: `/anime/${animeId}/episodes`, query: { page } },
       episodePageSchema,
     );
+    receivedPages.set(getPageKey(animeId, page), body);
+    return body;
   }
 
   return {
-    async getEpisodes(animeId) {
-      const firstPage = await getEpisodePage(animeId, 1);
+    async getEpisodes(animeId, options) {
+      const firstPage = await getEpisodePage(animeId, 1, options);
       const pageCount = Math.min(firstPage.pagination.last_visible_page, MAX_EPISODE_PAGE_COUNT);
       const laterPages = await Promise.all(
-        range(2, pageCount + 1).map((page) => getEpisodePage(animeId, page, LATER_PAGE_OPTIONS)),
+        range(2, pageCount + 1).map((page) => getEpisodePage(animeId, page, { ...options, ...LATER_PAGE_OPTIONS })),
       );
+      for (const page of range(1, laterPages.length + 2)) receivedPages.delete(getPageKey(animeId, page));
       const episodes = [firstPage, ...laterPages].flatMap(({ data }) => data);
       return uniqBy(episodes, ({ number }) => number);
     },

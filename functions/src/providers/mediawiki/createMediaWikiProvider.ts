@@ -39,10 +39,10 @@ export function createMediaWikiProvider(config: ProviderConfig): EncyclopediaPro
   const client = createProviderClient(config);
 
   return {
-    async getSynopsis(articleTitle) {
+    async getSynopsis(articleTitle, options) {
       // No title contains "|", and the API would split the parameter at it.
       if (articleTitle.includes('|')) return null;
-      const request = { path: '/w/api.php', query: { ...EXTRACT_QUERY, titles: articleTitle } };
+      const request = { ...options, path: '/w/api.php', query: { ...EXTRACT_QUERY, titles: articleTitle } };
       const { query } = await client.requestJson(request, responseSchema);
       const [page] = Object.values(query.pages);
       // After a redirect to a section, the article's plot can be that of another work.
