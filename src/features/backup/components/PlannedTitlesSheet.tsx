@@ -5,11 +5,12 @@ import { StyleSheet } from 'react-native';
 import { EntryComparison } from '@/components/anime/EntryComparison';
 import { Button } from '@/components/controls/Button';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
-import { useAppSelector } from '@/hooks/useStore';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
-import { selectMetadataByAnimeId } from '@/store/metadata/metadataSelectors';
 import { spacing } from '@/theme';
 import type { ImportChangeType, PlannedTitle } from '@mitacho/core/backup/planImport';
+
+import { Note } from './Note';
+import { usePlannedMetadata } from '../hooks/usePlannedMetadata';
 
 interface PlannedTitlesSheetProps {
   changeType: ImportChangeType;
@@ -28,7 +29,7 @@ export function PlannedTitlesSheet({
 }: PlannedTitlesSheetProps) {
   const { t } = useTranslation();
   const formatTitle = useTitleFormatter();
-  const metadata = useAppSelector(selectMetadataByAnimeId);
+  const { getMetadata, downloadPhase } = usePlannedMetadata(titles);
   const choiceAnimeIds = titles.filter(({ hasChoice }) => hasChoice).map(({ animeId }) => animeId);
 
   function selectVersion(animeId: number, isFileVersion: boolean) {
@@ -39,7 +40,7 @@ export function PlannedTitlesSheet({
   }
 
   function renderTitle({ animeId, libraryEntry, fileEntry, hasChoice, isCombined }: PlannedTitle) {
-    const anime = metadata[animeId];
+    const anime = getMetadata(animeId);
     return (
       <EntryComparison
         testID={`import-title-${animeId}`}
@@ -60,6 +61,7 @@ export function PlannedTitlesSheet({
 
   const footer = (
     <>
+      {downloadPhase && <Note isWarning={downloadPhase === 'failed'} text={t(`backup.metadata.${downloadPhase}`)} />}
       <Button label={t('common.actions.done')} onPress={onClose} />
       {choiceAnimeIds.length > 1 && (
         <Button
