@@ -33,6 +33,7 @@ const CATEGORY_BY_PARTITION_KEY: Record<string, StorageCategory> = {
   metadata: 'metadata',
   titleList: 'metadata',
   scheduleCache: 'schedule',
+  season: 'schedule',
 };
 
 function getCategory(key: string): StorageCategory {

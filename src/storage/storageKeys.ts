@@ -4,8 +4,9 @@ export const LIBRARY_KEY = 'library';
 
 export const RESTORE_POINT_KEY_PREFIX = 'restorePoint:';
 
-/** Any key with this prefix can be removed at any time, without notice to its writer. */
+/** Any key with one of these prefixes can be removed at any time, without notice to its writer. */
 export const DETAIL_CACHE_KEY_PREFIX = 'detail:';
+export const SEASON_CACHE_KEY_PREFIX = 'season:';
 
 /** The pages of the public title list. Any of them can be removed at any time. */
 export const TITLE_LIST_KEY_PREFIX = 'titleList:';
@@ -20,5 +21,6 @@ export async function removeKeysByPrefix(storage: KeyValueStorage, prefix: strin
 
 export async function removeEvictableKeys(storage: KeyValueStorage): Promise<void> {
   await removeKeysByPrefix(storage, DETAIL_CACHE_KEY_PREFIX);
+  await removeKeysByPrefix(storage, SEASON_CACHE_KEY_PREFIX);
   await removeKeysByPrefix(storage, TITLE_LIST_KEY_PREFIX);
 }

@@ -2,6 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { ApiError } from '@/services/animeApi';
+import { measureStorage } from '@/storage/measureStorage';
+import { clearCachedData, eraseAllData } from '@/storage/persistence/removeLocalData';
 import { selectEntry } from '@/store/library/librarySelectors';
 import type { SeasonTitle } from '@mitacho/core/catalogue/catalogueApi';
 
@@ -13,7 +15,7 @@ import { createFakeNetworkMonitor } from '../fakes/createFakeNetworkMonitor';
 const PREQUEL = buildAnime(9, { imageUrl: '' });
 const TITLES: SeasonTitle[] = [
   { ...buildAnime(1, { airedFrom: '2023-10-08' }), prequelIds: [] },
-  { ...buildAnime(2, { airedFrom: '2023-10-02' }), prequelIds: [] },
+  { ...buildAnime(2, { airedFrom: '2023-10-08' }), prequelIds: [], isLateNightPremiere: true },
   { ...buildAnime(3, { airedFrom: '2023-10-20' }), prequelIds: [PREQUEL.animeId] },
 ].map((title) => ({ ...title, imageUrl: `https://covers.test/${title.animeId}` }));
 
@@ -64,6 +66,41 @@ test('loads on reconnection, and again after a failure', async () => {
   await pressButton('Try again');
   await advanceTime(100);
   expect(getRowIds()).toHaveLength(3);
+});
+
+test('dates a late-night premiere by its broadcast day, as Schedule does', async () => {
+  await renderChart();
+  expect(screen.getByTestId('season-title-1')).toHaveTextContent(/Sun, Oct 8, 2023 ·/);
+  expect(screen.getByTestId('season-title-2')).toHaveTextContent(/Sat, Oct 7, 2023, late night ·/);
+});
+
+test('shows the saved copy of a season offline and after a failure, until a request succeeds', async () => {
+  const { networkMonitor } = await renderChart();
+  act(() => networkMonitor.setOnline(false));
+  await pressButton('Later season');
+  await pressButton('Earlier season');
+  expect(getRowIds()).toEqual([3, 1, 2]);
+  expect(screen.getByText(/^Saved copy, last updated/)).toBeOnTheScreen();
+
+  getSeason.mockRejectedValueOnce(new ApiError('provider-failed'));
+  act(() => networkMonitor.setOnline(true));
+  await advanceTime(100);
+  expect(getRowIds()).toEqual([3, 1, 2]);
+  getSeason.mockResolvedValueOnce({ results: TITLES.slice(0, 1) });
+  await pressButton('Try again');
+  expect(getRowIds()).toEqual([1]);
+  expect(screen.queryByText(/^Saved copy/)).toBeNull();
+});
+
+test.each([
+  ['Clear cached data', clearCachedData()],
+  ['Erase everything', eraseAllData({ deleteCloudCopy: false })],
+])('a saved season counts as stored data until "%s"', async (_name, thunk) => {
+  const { store, services } = await renderChart();
+  const measureSchedule = async () => (await measureStorage(services.storage, services.covers)).byteCounts.schedule;
+  expect(await measureSchedule()).toBeGreaterThan(JSON.stringify(TITLES).length);
+  await act(() => store.dispatch(thunk));
+  expect(await measureSchedule()).toBe(0);
 });
 
 test('Back returns from the titles of a studio to the title', async () => {

@@ -1,6 +1,8 @@
 import dayjs from 'dayjs';
 
 import type { JikanRecord } from './JikanRecord';
+import { formatJapanTime } from '../formatJapanTime';
+import type { SampleWork } from '../samples/loadSampleData';
 import { DEMOGRAPHIC_IDS, GENRE_IDS, type SampleTitle, THEME_IDS } from '../samples/SampleTitle';
 
 export function formatJikanTimestamp(date: string | null): string | null {
@@ -25,12 +27,18 @@ function formatStatus({ isUpcoming, isAiring }: SampleTitle): string {
   return isAiring ? 'Currently Airing' : 'Finished Airing';
 }
 
+function createBroadcast({ show }: SampleWork) {
+  if (!show || show.isRerun) return { day: null, time: null, timezone: null };
+  const [date, time] = formatJapanTime(show.premiereMs).split(' ');
+  return { day: `${dayjs(date).format('dddd')}s`, time: time?.slice(0, 5), timezone: 'Asia/Tokyo' };
+}
+
 function createResources<Name extends string>(idsByName: Record<Name, number>, names: Name[] = []) {
   return names.map((name) => ({ mal_id: idsByName[name], type: 'anime', name }));
 }
 
 /** Returns the record of `title` in the `/anime` list. */
-export function createJikanRecord(title: SampleTitle): JikanRecord {
+export function createJikanRecord(title: SampleWork): JikanRecord {
   // Jikan gives a season to television series only.
   const hasSeason = title.type === 'TV';
   return {
@@ -48,6 +56,7 @@ export function createJikanRecord(title: SampleTitle): JikanRecord {
       to: title.episodeCount === 1 ? null : formatJikanTimestamp(title.airedTo),
       string: formatAiredText(title),
     },
+    broadcast: createBroadcast(title),
     duration: formatDuration(title),
     rating: null,
     members: title.memberCount,

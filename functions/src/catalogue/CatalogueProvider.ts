@@ -40,6 +40,8 @@ export interface CatalogueTitle extends Pick<
   /** The number of the catalogue's users who list the title, which measures popularity. */
   memberCount: number;
   airingStatus: 'upcoming' | 'airing' | 'finished';
+  /** Sent only with a season. */
+  isLateNightPremiere?: true;
   isExplicit: boolean;
   /** The provider's image addresses. Null for an explicit title and for one without a cover. */
   coverSources: Record<CoverSize, string> | null;

@@ -27,8 +27,9 @@ export function createSeasonRouter({ config, cache, getCatalogueIndex }: SeasonC
     // A missing table can be a failed read, which no cache may prolong.
     if (prequelTable) response.set('Cache-Control', CACHE_CONTROL);
     response.json({
-      results: convertToAnimeCaches(titles ?? [], config.coverBaseUrl).map((anime) => ({
+      results: convertToAnimeCaches(titles ?? [], config.coverBaseUrl).map((anime, index) => ({
         ...anime,
+        isLateNightPremiere: titles?.[index]?.isLateNightPremiere,
         prequelIds: prequelTable?.[anime.animeId]?.prequelIds ?? [],
       })),
     } satisfies SeasonResponse);

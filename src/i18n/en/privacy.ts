@@ -13,7 +13,7 @@ export const privacy = {
     library: 'Library',
     metadata: 'Names and genres',
     details: 'Saved detail pages',
-    schedule: 'Schedule',
+    schedule: 'Schedule and seasons',
     preferences: 'Settings and history',
     broadcastCount_one: '{{count, number}} broadcast',
     broadcastCount_other: '{{count, number}} broadcasts',

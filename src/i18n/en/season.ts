@@ -9,6 +9,7 @@ export const season = {
   sequels: 'Your sequels',
   sequelOf: 'Sequel to {{title}}',
   premiere: '{{weekday}}, {{date}}',
+  lateNightPremiere: '{{weekday}}, {{date}}, late night',
   noPremiere: 'Date not announced',
   add: 'Add {{title}} to Want',
   reason: {

@@ -16,7 +16,7 @@ export const privacy: Translation<typeof english> = {
     library: 'ライブラリ',
     metadata: '作品名・ジャンル',
     details: '保存済みの作品詳細',
-    schedule: '番組表',
+    schedule: '番組表・シーズン一覧',
     preferences: '設定・履歴',
     broadcastCount_other: '放送{{count, number}}件',
     searchCount_other: '検索履歴{{count, number}}件',

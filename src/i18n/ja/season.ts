@@ -12,6 +12,7 @@ export const season: Translation<typeof english> = {
   sequels: '視聴完了した作品の続編',
   sequelOf: '『{{title}}』の続編',
   premiere: '{{date}}（{{weekday}}）',
+  lateNightPremiere: '{{date}}（{{weekday}}）深夜',
   noPremiere: '開始日未定',
   add: '『{{title}}』を「観たい」に追加',
   reason: {

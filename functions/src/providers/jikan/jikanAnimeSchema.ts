@@ -33,6 +33,7 @@ export const jikanAnimeSchema = z.object({
   episodes: z.int().nullish(),
   status: optionalTextSchema,
   aired: z.object({ from: optionalTextSchema, to: optionalTextSchema, string: optionalTextSchema }).nullish(),
+  broadcast: z.object({ day: optionalTextSchema, time: optionalTextSchema }).nullable().catch(null),
   duration: optionalTextSchema,
   rating: optionalTextSchema,
   members: z.number().nullish(),

@@ -2,6 +2,7 @@ import { round, sumBy, uniq, uniqBy } from 'es-toolkit';
 
 import type { MediaType, NamedResource } from '@mitacho/core/catalogue/anime';
 import { getSeasonOfMonth, SEASONS } from '@mitacho/core/catalogue/season';
+import { getBroadcastTime, JAPAN_UTC_OFFSET_MS, LATE_NIGHT_START_MINUTES } from '@mitacho/core/schedule/broadcastTime';
 
 import type { JikanAnime, JikanFullAnime } from './jikanAnimeSchema';
 import { parseAiredDates, type PartialDate } from './parseAiredDates';
@@ -11,6 +12,7 @@ import type { CatalogueTitle, FullCatalogueTitle } from '../../catalogue/Catalog
 const EXPLICIT_GENRE_IDS = [12, 49];
 const PLACEHOLDER_IMAGE_PATTERN = /\/img\/sp\/icon\/|questionmark/;
 const MINUTES_BY_UNIT: Record<string, number> = { hr: 60, min: 1, sec: 1 / 60 };
+const BROADCAST_DAY_NAMES = ['Sundays', 'Mondays', 'Tuesdays', 'Wednesdays', 'Thursdays', 'Fridays', 'Saturdays'];
 const MEDIA_TYPE_BY_NAME = new Map<string, MediaType>([
   ['TV', 'tv'],
   ['Movie', 'movie'],
@@ -70,6 +72,15 @@ function getAiringStatus({ status }: JikanAnime): CatalogueTitle['airingStatus']
   return status === 'Not yet aired' ? 'upcoming' : 'finished';
 }
 
+/** `broadcast` is the weekly slot by Japan's calendar. It says nothing about a premiere on another weekday. */
+function isLateNightPremiere({ broadcast }: JikanAnime, airedFrom: string | undefined): boolean {
+  const japanClock = new Date(`${airedFrom}T${broadcast?.time}Z`);
+  return (
+    BROADCAST_DAY_NAMES.indexOf(broadcast?.day ?? '') === japanClock.getUTCDay() &&
+    getBroadcastTime(japanClock.getTime() - JAPAN_UTC_OFFSET_MS).startMinutes >= LATE_NIGHT_START_MINUTES
+  );
+}
+
 function mapResources(resources: JikanAnime['genres']): NamedResource[] {
   return uniqBy(resources, ({ mal_id }) => mal_id).map(({ mal_id, name }) => ({ id: mal_id, name }));
 }
@@ -97,6 +108,7 @@ export function mapJikanAnime(record: JikanAnime): CatalogueTitle {
     mediaType: record.type ? (MEDIA_TYPE_BY_NAME.get(record.type) ?? 'other') : undefined,
     episodeDurationMinutes: parseDurationMinutes(record.duration),
     airedFrom: aired.from?.calendarDate,
+    isLateNightPremiere: isLateNightPremiere(record, aired.from?.calendarDate) || undefined,
     airedTo: (aired.to ?? (record.episodes === 1 ? aired.from : undefined))?.calendarDate,
     memberCount: record.members ?? 0,
     airingStatus: getAiringStatus(record),

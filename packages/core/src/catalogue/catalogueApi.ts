@@ -49,7 +49,11 @@ export const seasonParametersSchema = z.object({
   season: z.enum(SEASONS),
 });
 
-const seasonTitleSchema = animeCacheSchema.extend({ prequelIds: z.array(animeIdSchema) });
+const seasonTitleSchema = animeCacheSchema.extend({
+  prequelIds: z.array(animeIdSchema),
+  /** It airs before 05:00 on `airedFrom`, and so belongs to the previous broadcast day. */
+  isLateNightPremiere: z.boolean().optional(),
+});
 
 /** `results` is in descending order of popularity. */
 export const seasonResponseSchema = z.object({ results: z.array(seasonTitleSchema) });

@@ -1,6 +1,7 @@
 import type { MediaType } from './anime';
 import type { SeasonTitle } from './catalogueApi';
 import { matchTaste, type TasteProfile, type TasteReason } from './tasteProfile';
+import { DAY_MS } from '../duration';
 import { type EntriesByAnimeId, isWatchedStatus } from '../library/libraryEntry';
 
 export const CHART_SORT_KEYS = ['popularity', 'premiere', 'forYou'] as const;
@@ -21,13 +22,18 @@ export interface ChartGroup {
   items: ChartItem[];
 }
 
+/** Returns a time whose UTC date is the broadcast day of the premiere. Late night sorts last within a day. */
+export function getPremiereDayMs({ airedFrom, isLateNightPremiere }: SeasonTitle): number | undefined {
+  return airedFrom ? Date.parse(airedFrom) - (isLateNightPremiere ? DAY_MS / 2 : 0) : undefined;
+}
+
 function rankTitle(anime: SeasonTitle, order: ChartOrder): { rank: number; reason?: TasteReason } {
   if (order.key === 'forYou') {
     const { affinity, reason } = matchTaste(order.profile, anime);
     return { rank: -affinity, reason };
   }
   if (order.key === 'popularity') return { rank: 0 };
-  return { rank: anime.airedFrom ? Date.parse(anime.airedFrom) : Number.MAX_SAFE_INTEGER };
+  return { rank: getPremiereDayMs(anime) ?? Number.MAX_SAFE_INTEGER };
 }
 
 /**

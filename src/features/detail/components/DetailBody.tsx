@@ -7,6 +7,7 @@ import { Banner } from '@/components/feedback/Banner';
 import { EmptyState, RequestErrorState } from '@/components/feedback/EmptyState';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
 import type { AnimeDetailQuery } from '@/hooks/useAnimeDetail';
+import { SavedCopyBanner } from '@/components/feedback/SavedCopyBanner';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
 import type { EditTarget } from '@/store/library/entryEditorSlice';
@@ -17,20 +18,11 @@ import { DetailSections } from './DetailSections';
 
 function StatusBanner({ query: { receivedAt, requestState, retry } }: { query: AnimeDetailQuery }) {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
   const isOnline = useAppSelector(selectIsOnline);
   if (requestState?.type === 'loading' && requestState.isRateLimited)
     return <Banner tone="warning" icon="hourglass-outline" title={t('common.retrying')} />;
   if (!receivedAt || (isOnline && requestState?.type !== 'failed')) return null;
-  return (
-    <Banner
-      tone="warning"
-      icon={isOnline ? 'alert-circle-outline' : 'cloud-offline-outline'}
-      title={t(isOnline ? 'detail.status.refreshFailed' : 'detail.status.offline')}
-      message={t('detail.status.lastUpdated', { date: formatDateTime(receivedAt) })}
-      action={isOnline ? { label: t('common.actions.retry'), onPress: retry } : undefined}
-    />
-  );
+  return <SavedCopyBanner receivedAt={receivedAt} isOnline={isOnline} onRetry={retry} />;
 }
 
 function Placeholder({ query: { requestState, retry } }: { query: AnimeDetailQuery }) {

@@ -14,9 +14,10 @@ import { useAppSelector } from '@/hooks/useStore';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
 import { selectMetadata } from '@/store/metadata/metadataSelectors';
 import { type ColorName, spacing } from '@/theme';
-import type { ChartItem } from '@mitacho/core/catalogue/seasonChart';
+import { type ChartItem, getPremiereDayMs } from '@mitacho/core/catalogue/seasonChart';
 import { HIGH_SCORE } from '@mitacho/core/catalogue/tasteProfile';
 import { getUtcDate } from '@mitacho/core/library/completionDate';
+import { formatTimestamp } from '@mitacho/core/primitives';
 
 export const ROW_MARGIN = spacing.md / 2;
 
@@ -43,14 +44,15 @@ export const ChartRow = memo(function ChartRow({
   const { formatGenre, formatStudio, formatShortDate, formatShortWeekday } = useFormatters();
   const formatTitle = useTitleFormatter();
   const openDetail = useOpenDetail();
-  const { animeId, airedFrom, airingStatus, studios, genres } = anime;
+  const { animeId, isLateNightPremiere, airingStatus, studios, genres } = anime;
   const { entry, title, applyEdit } = useEntryEditor({ animeId, anime });
   const prequel = useAppSelector((state) =>
     finishedPrequelId ? selectMetadata(state, finishedPrequelId) : undefined,
   );
-  const date = airedFrom ? getUtcDate(airedFrom) : undefined;
+  const premiereDayMs = getPremiereDayMs(anime);
+  const date = premiereDayMs === undefined ? undefined : getUtcDate(formatTimestamp(premiereDayMs));
   const facts = [
-    date && t('season.premiere', { date: formatShortDate(date), weekday: formatShortWeekday(date) }),
+    date && t(isLateNightPremiere ? 'season.lateNightPremiere' : 'season.premiere', { date: formatShortDate(date), weekday: formatShortWeekday(date) }),
     !date && airingStatus === 'upcoming' && t('season.noPremiere'),
     studios.map(formatStudio).join(' / '),
   ].filter(Boolean);

@@ -5,7 +5,7 @@ import { useOnlineQuery } from '@/hooks/useOnlineQuery';
 import { getSeasonAtIndex, getSeasonIndex, type YearSeason } from '@mitacho/core/catalogue/season';
 import type { ChartSortKey } from '@mitacho/core/catalogue/seasonChart';
 
-import { getSeason } from '../seasonApi';
+import { getCachedSeason, getSeason } from '../seasonApi';
 
 export function useSeasonScreen(yearSeason: YearSeason) {
   const router = useRouter();
@@ -15,8 +15,12 @@ export function useSeasonScreen(yearSeason: YearSeason) {
     setIsPickerOpen(false);
     router.setParams({ year: String(year), season });
   };
+  const request = useOnlineQuery(getSeason, yearSeason);
+  const { currentData: cachedCopy } = getCachedSeason.useQuery(yearSeason);
   return {
-    request: useOnlineQuery(getSeason, yearSeason),
+    request,
+    /** Undefined while the cache is being read, and null without a copy. */
+    copy: request.state.type === 'loaded' ? request.state.data : cachedCopy,
     sortKey,
     setSortKey,
     isPickerOpen,

@@ -8,14 +8,15 @@ import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { Banner } from '@/components/feedback/Banner';
 import { EmptyState, RequestErrorState } from '@/components/feedback/EmptyState';
 import NotFoundScreen from '@/components/feedback/NotFoundScreen';
+import { SavedCopyBanner } from '@/components/feedback/SavedCopyBanner';
 import { Screen } from '@/components/Screen';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayout } from '@/hooks/useLayout';
 import type { OnlineQuery } from '@/hooks/useOnlineQuery';
 import { contentWidths, spacing } from '@/theme';
-import { seasonParametersSchema, type SeasonResponse } from '@mitacho/core/catalogue/catalogueApi';
+import { seasonParametersSchema } from '@mitacho/core/catalogue/catalogueApi';
 import { getSeasonIndex, type YearSeason } from '@mitacho/core/catalogue/season';
-import { CHART_SORT_KEYS, type ChartSortKey } from '@mitacho/core/catalogue/seasonChart';
+import { CHART_SORT_KEYS } from '@mitacho/core/catalogue/seasonChart';
 
 import { ChartList } from '../components/ChartList';
 import { SeasonSheet } from '../components/SeasonSheet';
@@ -24,13 +25,7 @@ import { useSeasonScreen } from '../hooks/useSeasonScreen';
 /** The header width that fits the title beside three buttons, at the default font size. */
 const MIN_STEPPER_WIDTH = 375;
 
-function ChartContent({
-  request: { state, retry },
-  sortKey,
-}: {
-  request: OnlineQuery<SeasonResponse>;
-  sortKey: ChartSortKey;
-}) {
+function ChartPlaceholder({ state, retry }: OnlineQuery<unknown>) {
   const { t } = useTranslation();
   if (state.type === 'failed')
     return <RequestErrorState title={t('season.loadFailed')} code={state.code} onRetry={retry} />;
@@ -42,31 +37,41 @@ function ChartContent({
         message={t('season.offline.message')}
       />
     );
-  if (state.type === 'loading')
-    return (
+  return (
       <View style={styles.loading}>
-        {state.isRateLimited && (
+        {state.type === 'loading' && state.isRateLimited && (
           <Banner tone="warning" icon="hourglass-outline" title={t('common.retrying')} />
         )}
         <AnimeRowSkeleton />
       </View>
-    );
-  if (state.data.results.length === 0)
-    return (
+  );
+}
+
+function ChartContent({ request, copy, sortKey }: Pick<ReturnType<typeof useSeasonScreen>, 'request' | 'copy' | 'sortKey'>) {
+  const { t } = useTranslation();
+  const { state, retry } = request;
+  if (!copy) return <ChartPlaceholder state={copy === null ? state : { type: 'loading' }} retry={retry} />;
+  return (
+    <>
+      {(state.type === 'offline' || state.type === 'failed') && (
+        <SavedCopyBanner receivedAt={copy.receivedAt} isOnline={state.type === 'failed'} onRetry={retry} style={styles.banner} />
+      )}
+      {copy.results.length > 0 ? <ChartList titles={copy.results} sortKey={sortKey} /> : (
       <EmptyState
         icon="calendar-outline"
         title={t('season.empty.title')}
         message={t('season.empty.message')}
       />
-    );
-  return <ChartList titles={state.data.results} sortKey={sortKey} />;
+)}
+    </>
+  );
 }
 
 function SeasonChart({ yearSeason }: { yearSeason: YearSeason }) {
   const { t } = useTranslation();
   const { formatSeason } = useFormatters();
   const { contentWidth, fontScale } = useLayout();
-  const { request, sortKey, setSortKey, isPickerOpen, setIsPickerOpen, showSeason, stepSeason } =
+  const { request, copy, sortKey, setSortKey, isPickerOpen, setIsPickerOpen, showSeason, stepSeason } =
     useSeasonScreen(yearSeason);
   const hasStepper = contentWidth >= MIN_STEPPER_WIDTH * fontScale;
   return (
@@ -109,7 +114,7 @@ function SeasonChart({ yearSeason }: { yearSeason: YearSeason }) {
           onChange={setSortKey}
         />
       </View>
-      <ChartContent key={getSeasonIndex(yearSeason)} request={request} sortKey={sortKey} />
+      <ChartContent key={getSeasonIndex(yearSeason)} request={request} copy={copy} sortKey={sortKey} />
       {isPickerOpen && (
         <SeasonSheet value={yearSeason} onSelect={showSeason} onClose={() => setIsPickerOpen(false)} />
       )}
@@ -125,5 +130,6 @@ export default function SeasonScreen() {
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row' },
   sort: { maxWidth: contentWidths.dialog, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  banner: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
   loading: { flex: 1, overflow: 'hidden', gap: spacing.md, padding: spacing.lg },
 });

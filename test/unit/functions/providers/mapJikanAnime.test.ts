@@ -37,6 +37,18 @@ describe('mapJikanAnime', () => {
   });
 
   it.each([
+    [{ day: 'Saturdays', time: '00:00' }, true],
+    [{ day: 'Saturdays', time: '04:59' }, true],
+    [{ day: 'Saturdays', time: '05:00' }, undefined],
+    [{ day: 'Sundays', time: '01:30' }, undefined],
+    [{ day: 'Saturdays', time: null }, undefined],
+    ['Unknown', undefined],
+  ])('marks a premiere on Saturday with the slot %j as late night: %s', (broadcast, expectedValue) => {
+    const aired = buildAired('2023-10-07', 'Oct 7, 2023 to ?');
+    expect(mapRecord({ aired, broadcast }).title.isLateNightPremiere).toBe(expectedValue);
+  });
+
+  it.each([
     ['24 min per ep', 24],
     ['1 hr 55 min', 115],
     ['30 sec', 0.5],

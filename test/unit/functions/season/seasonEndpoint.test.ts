@@ -112,3 +112,11 @@ it('stops during an outage and keeps what it has loaded', async () => {
   expect(getFullTitle).toHaveBeenCalledTimes(6);
   expect((await requestSeason()).results?.flatMap(({ prequelIds }) => prequelIds)).toEqual([10_001]);
 });
+
+it('marks a late-night premiere', async () => {
+  const { requestSeason } = createSeasonBackend([
+    ...buildFallTitles(1),
+    buildCatalogueTitle({ animeId: 2, year: 2023, season: 'fall', isLateNightPremiere: true }),
+  ]);
+  expect((await requestSeason()).results?.filter((title) => title.isLateNightPremiere)).toMatchObject([{ animeId: 2 }]);
+});
