@@ -17,10 +17,17 @@ export type CachedSeason = z.infer<typeof cachedSeasonSchema>;
 
 const getKey = ({ year, season }: YearSeason) => `${SEASON_CACHE_KEY_PREFIX}${year}-${season}`;
 
-export function readCachedSeason(storage: KeyValueStorage, yearSeason: YearSeason): Promise<CachedSeason | null> {
+export function readCachedSeason(
+  storage: KeyValueStorage,
+  yearSeason: YearSeason,
+): Promise<CachedSeason | null> {
   return readCachedValue(storage, getKey(yearSeason), cachedSeasonSchema);
 }
 
-export function writeCachedSeason(storage: KeyValueStorage, yearSeason: YearSeason, copy: CachedSeason): Promise<void> {
+export function writeCachedSeason(
+  storage: KeyValueStorage,
+  yearSeason: YearSeason,
+  copy: CachedSeason,
+): Promise<void> {
   return writeCachedValue(storage, getKey(yearSeason), copy, LIMITS);
 }

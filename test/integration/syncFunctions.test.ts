@@ -8,8 +8,8 @@ import { deriveCredentials, generateSyncCode } from '@/sync/encryption/syncKeys'
 import { DAY_MS } from '@mitacho/core/duration';
 
 import { installSyncEmulator, postToFunction } from './support/syncEmulator';
-import { expireUnusedAccounts } from '../../functions/src/sync/expireUnusedAccounts';
 import { finishDeletions } from '../../functions/src/sync/deleteCloudData';
+import { expireUnusedAccounts } from '../../functions/src/sync/expireUnusedAccounts';
 import { purgeLibraryTombstones, purgeTombstones } from '../../functions/src/sync/purgeTombstones';
 import { LIBRARY_LIMITS, updateSuspensions } from '../../functions/src/sync/updateSuspensions';
 import { buildEntry } from '../fakes/builders';

@@ -141,34 +141,37 @@ test('details load in batches with progress, and a retry continues after a faile
   expect(selectEntries(store.getState())).toHaveLength(601);
 });
 
-test.each([2, 200])('the preview names title %d from the whole title list, and then offline', async (animeId) => {
-  const animeApi = createFakeAnimeApi([1, 2, 200].map((id) => buildAnime(id)));
-  const [getTitlePage, getAnime] = [jest.spyOn(animeApi, 'getTitlePage'), jest.spyOn(animeApi, 'getAnime')];
-  const networkMonitor = createFakeNetworkMonitor();
-  const { store, chooseFile } = await renderSettings({
-    metadata: [buildAnime(1, { airingStatus: 'finished', fetchedAt: new Date().toISOString() })],
-    services: { animeApi, networkMonitor },
-  });
-  async function openAddedTitles() {
-    fireEvent.press(screen.getAllByTestId('import-added-count')[0]!);
-    await advanceTime(1_000);
-  }
-  await chooseFile(buildBackupJson([buildEntry(animeId)]));
-  act(() => networkMonitor.setOnline(false));
-  await openAddedTitles();
-  expect(screen.getByText('Title details will load when you are back online')).toBeOnTheScreen();
-  expect(getTitlePage).not.toHaveBeenCalled();
+test.each([2, 200])(
+  'the preview names title %d from the whole title list, and then offline',
+  async (animeId) => {
+    const animeApi = createFakeAnimeApi([1, 2, 200].map((id) => buildAnime(id)));
+    const [getTitlePage, getAnime] = [jest.spyOn(animeApi, 'getTitlePage'), jest.spyOn(animeApi, 'getAnime')];
+    const networkMonitor = createFakeNetworkMonitor();
+    const { store, chooseFile } = await renderSettings({
+      metadata: [buildAnime(1, { airingStatus: 'finished', fetchedAt: new Date().toISOString() })],
+      services: { animeApi, networkMonitor },
+    });
+    async function openAddedTitles() {
+      fireEvent.press(screen.getAllByTestId('import-added-count')[0]!);
+      await advanceTime(1_000);
+    }
+    await chooseFile(buildBackupJson([buildEntry(animeId)]));
+    act(() => networkMonitor.setOnline(false));
+    await openAddedTitles();
+    expect(screen.getByText('Title details will load when you are back online')).toBeOnTheScreen();
+    expect(getTitlePage).not.toHaveBeenCalled();
 
-  act(() => networkMonitor.setOnline(true));
-  expect(await screen.findByText(`テスト作品 ${animeId}`)).toBeOnTheScreen();
-  await pressText('Done');
-  act(() => networkMonitor.setOnline(false));
-  await openAddedTitles();
-  expect(screen.getByText(`テスト作品 ${animeId}`)).toBeOnTheScreen();
-  expect(getTitlePage.mock.calls.map(([, pageIndex]) => pageIndex)).toEqual([0, 1]);
-  expect(getAnime).not.toHaveBeenCalled();
-  expect(Object.keys(store.getState().metadata.byAnimeId)).toEqual(['1']);
-});
+    act(() => networkMonitor.setOnline(true));
+    expect(await screen.findByText(`テスト作品 ${animeId}`)).toBeOnTheScreen();
+    await pressText('Done');
+    act(() => networkMonitor.setOnline(false));
+    await openAddedTitles();
+    expect(screen.getByText(`テスト作品 ${animeId}`)).toBeOnTheScreen();
+    expect(getTitlePage.mock.calls.map(([, pageIndex]) => pageIndex)).toEqual([0, 1]);
+    expect(getAnime).not.toHaveBeenCalled();
+    expect(Object.keys(store.getState().metadata.byAnimeId)).toEqual(['1']);
+  },
+);
 
 test('the suggestion in Library can be dismissed', async () => {
   await renderApp({ entries: range(1, 21).map((animeId) => buildEntry(animeId)) });

@@ -97,7 +97,8 @@ test.each([
   ['Erase everything', eraseAllData({ deleteCloudCopy: false })],
 ])('a saved season counts as stored data until "%s"', async (_name, thunk) => {
   const { store, services } = await renderChart();
-  const measureSchedule = async () => (await measureStorage(services.storage, services.covers)).byteCounts.schedule;
+  const measureSchedule = async () =>
+    (await measureStorage(services.storage, services.covers)).byteCounts.schedule;
   expect(await measureSchedule()).toBeGreaterThan(JSON.stringify(TITLES).length);
   await act(() => store.dispatch(thunk));
   expect(await measureSchedule()).toBe(0);

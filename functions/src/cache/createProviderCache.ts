@@ -41,7 +41,10 @@ export function createProviderCache(store: CacheStore, getNowMs: () => number = 
     return getMemoryEntry(lookup);
   }
 
-  async function refreshEntry<Value>(request: CacheRequest<Value>, signal: AbortSignal): Promise<CacheEntry<Value>> {
+  async function refreshEntry<Value>(
+    request: CacheRequest<Value>,
+    signal: AbortSignal,
+  ): Promise<CacheEntry<Value>> {
     const storedEntry = await getStored(request);
     if (storedEntry && isFresh(storedEntry, request)) return storedEntry;
 
@@ -59,7 +62,9 @@ export function createProviderCache(store: CacheStore, getNowMs: () => number = 
 
   function joinRefresh<Value>(request: CacheRequest<Value>): Promise<CacheEntry<Value>> {
     const loadKey = `${request.priority ?? 0} ${request.key}`;
-    return coalesceRefresh(loadKey, (signal) => refreshEntry(request, signal), request.signal) as Promise<CacheEntry<Value>>;
+    return coalesceRefresh(loadKey, (signal) => refreshEntry(request, signal), request.signal) as Promise<
+      CacheEntry<Value>
+    >;
   }
 
   return {

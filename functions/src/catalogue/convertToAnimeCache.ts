@@ -13,7 +13,16 @@ export function convertToAnimeCache(
   title: CatalogueTitle,
   { coverBaseUrl, fetchedAt }: ConversionOptions,
 ): AnimeCache {
-  const { synonyms, searchData, changedOn, memberCount, isLateNightPremiere, isExplicit, coverSources, ...metadata } = title;
+  const {
+    synonyms,
+    searchData,
+    changedOn,
+    memberCount,
+    isLateNightPremiere,
+    isExplicit,
+    coverSources,
+    ...metadata
+  } = title;
   return {
     ...metadata,
     imageUrl: coverSources ? `${coverBaseUrl}/${title.animeId}` : '',

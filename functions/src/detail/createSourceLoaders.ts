@@ -64,7 +64,10 @@ export function createSourceLoaders(context: DetailContext, animeId: number) {
 
   async function fetchCatalogueRecord(requestOptions: ProviderRequestOptions) {
     try {
-      const fullTitle = await context.catalogueProvider.getFullTitle(animeId, { ...requestOptions, priority: 1 });
+      const fullTitle = await context.catalogueProvider.getFullTitle(animeId, {
+        ...requestOptions,
+        priority: 1,
+      });
       const options = { coverBaseUrl: context.config.coverBaseUrl, fetchedAt: formatTimestamp(Date.now()) };
       return createCatalogueRecord(fullTitle, convertToAnimeCache(fullTitle.title, options));
     } catch (error) {
@@ -101,13 +104,17 @@ export function createSourceLoaders(context: DetailContext, animeId: number) {
     loadCatalogueRecord,
 
     loadCatalogueEpisodes: () =>
-      loadEpisodeSource({ key: `catalogue-episodes-${animeId}`, schema: catalogueEpisodeListSchema }, (options) =>
-        catalogueDetailProvider.getEpisodes(animeId, options),
+      loadEpisodeSource(
+        { key: `catalogue-episodes-${animeId}`, schema: catalogueEpisodeListSchema },
+        (options) => catalogueDetailProvider.getEpisodes(animeId, options),
       ),
 
     loadCatalogueCredits: (kind: CreditRecord['kind'], queueOptions?: ProviderRequestOptions) =>
       loadCached({ key: `catalogue-${kind}-${animeId}`, schema: creditListSchema }, (options) =>
-        catalogueDetailProvider[kind === 'cast' ? 'getCast' : 'getStaff'](animeId, { ...queueOptions, ...options }),
+        catalogueDetailProvider[kind === 'cast' ? 'getCast' : 'getStaff'](animeId, {
+          ...queueOptions,
+          ...options,
+        }),
       ),
 
     loadCommunityRecord: async () => {
@@ -121,7 +128,8 @@ export function createSourceLoaders(context: DetailContext, animeId: number) {
 
     loadCalendarRecord: async () => {
       const calendarId =
-        broadcastProvider && (await waitUnlessAborted(idMapping.findCalendarId(titleReference, signal), signal));
+        broadcastProvider &&
+        (await waitUnlessAborted(idMapping.findCalendarId(titleReference, signal), signal));
       if (!calendarId) return null;
       const lookup = { key: `calendar-title-${calendarId}`, schema: calendarRecordSchema.nullable() };
       const record = await loadEpisodeSource(lookup, async (options) => {

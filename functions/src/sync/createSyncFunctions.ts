@@ -12,8 +12,8 @@ import {
   type SyncFunctionName,
 } from '@mitacho/core/sync/syncProtocol';
 
-import { expireUnusedAccounts } from './expireUnusedAccounts';
 import { deleteCloudData, findCloudCopy, finishDeletions } from './deleteCloudData';
+import { expireUnusedAccounts } from './expireUnusedAccounts';
 import { emptyVersion1Tombstones, purgeTombstones } from './purgeTombstones';
 import { createLibraryKey, migrateCodeHashes, redeemSyncCode, registerSyncCode } from './syncCodes';
 import type { SyncContext } from './SyncContext';

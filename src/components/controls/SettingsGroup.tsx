@@ -48,7 +48,13 @@ export function SettingsRow({
       <View style={[styles.tile, isDestructive && styles.destructiveTile]}>
         <Icon name={icon} color={isDestructive ? 'danger' : 'accentText'} />
       </View>
-      <RowLabel label={label} description={description} variant="subheading" color={isDestructive ? 'danger' : 'primaryText'} style={styles.label} />
+      <RowLabel
+        label={label}
+        description={description}
+        variant="subheading"
+        color={isDestructive ? 'danger' : 'primaryText'}
+        style={styles.label}
+      />
       {value ? (
         <AppText color="secondaryText" style={styles.value}>
           {value}

@@ -4,13 +4,19 @@ import { createQueryFn, type QueryContext } from '@/store/api/queries';
 import { applyTitleChanges } from '@/store/metadata/applyTitleChanges';
 import { readAllTitlePages } from '@/store/metadata/readAllTitlePages';
 import { runExclusive } from '@/store/metadata/titleListContext';
-import { getPageIndex, readTitleRows, type TitlePage, type TitleRow } from '@mitacho/core/catalogue/titlePage';
+import {
+  getPageIndex,
+  readTitleRows,
+  type TitlePage,
+  type TitleRow,
+} from '@mitacho/core/catalogue/titlePage';
 
 /** The rows of the public title list, by `animeId`. Each is validated when it is displayed. */
 type ListedTitles = Record<number, TitleRow>;
 
 function addRows(titles: ListedTitles, page: TitlePage, animeIds: ReadonlySet<number>): void {
-  for (const row of readTitleRows(page, (animeId) => animeIds.has(animeId))) titles[Number(row.animeId)] = row;
+  for (const row of readTitleRows(page, (animeId) => animeIds.has(animeId)))
+    titles[Number(row.animeId)] = row;
 }
 
 async function readStoredTitles({ storage, getState }: QueryContext, animeIds: number[]) {

@@ -66,7 +66,9 @@ export function createJikanDetailProvider(client: ProviderClient): CatalogueDeta
       const firstPage = await getEpisodePage(animeId, 1, options);
       const pageCount = Math.min(firstPage.pagination.last_visible_page, MAX_EPISODE_PAGE_COUNT);
       const laterPages = await Promise.all(
-        range(2, pageCount + 1).map((page) => getEpisodePage(animeId, page, { ...options, ...LATER_PAGE_OPTIONS })),
+        range(2, pageCount + 1).map((page) =>
+          getEpisodePage(animeId, page, { ...options, ...LATER_PAGE_OPTIONS }),
+        ),
       );
       for (const page of range(1, laterPages.length + 2)) receivedPages.delete(getPageKey(animeId, page));
       const episodes = [firstPage, ...laterPages].flatMap(({ data }) => data);

@@ -2,7 +2,11 @@ import { round, sumBy, uniq, uniqBy } from 'es-toolkit';
 
 import type { MediaType, NamedResource } from '@mitacho/core/catalogue/anime';
 import { getSeasonOfMonth, SEASONS } from '@mitacho/core/catalogue/season';
-import { getBroadcastTime, JAPAN_UTC_OFFSET_MS, LATE_NIGHT_START_MINUTES } from '@mitacho/core/schedule/broadcastTime';
+import {
+  getBroadcastTime,
+  JAPAN_UTC_OFFSET_MS,
+  LATE_NIGHT_START_MINUTES,
+} from '@mitacho/core/schedule/broadcastTime';
 
 import type { JikanAnime, JikanFullAnime } from './jikanAnimeSchema';
 import { parseAiredDates, type PartialDate } from './parseAiredDates';
@@ -12,7 +16,15 @@ import type { CatalogueTitle, FullCatalogueTitle } from '../../catalogue/Catalog
 const EXPLICIT_GENRE_IDS = [12, 49];
 const PLACEHOLDER_IMAGE_PATTERN = /\/img\/sp\/icon\/|questionmark/;
 const MINUTES_BY_UNIT: Record<string, number> = { hr: 60, min: 1, sec: 1 / 60 };
-const BROADCAST_DAY_NAMES = ['Sundays', 'Mondays', 'Tuesdays', 'Wednesdays', 'Thursdays', 'Fridays', 'Saturdays'];
+const BROADCAST_DAY_NAMES = [
+  'Sundays',
+  'Mondays',
+  'Tuesdays',
+  'Wednesdays',
+  'Thursdays',
+  'Fridays',
+  'Saturdays',
+];
 const MEDIA_TYPE_BY_NAME = new Map<string, MediaType>([
   ['TV', 'tv'],
   ['Movie', 'movie'],

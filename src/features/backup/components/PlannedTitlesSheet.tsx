@@ -61,7 +61,9 @@ export function PlannedTitlesSheet({
 
   const footer = (
     <>
-      {downloadPhase && <Note isWarning={downloadPhase === 'failed'} text={t(`backup.metadata.${downloadPhase}`)} />}
+      {downloadPhase && (
+        <Note isWarning={downloadPhase === 'failed'} text={t(`backup.metadata.${downloadPhase}`)} />
+      )}
       <Button label={t('common.actions.done')} onPress={onClose} />
       {choiceAnimeIds.length > 1 && (
         <Button

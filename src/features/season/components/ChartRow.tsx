@@ -52,7 +52,11 @@ export const ChartRow = memo(function ChartRow({
   const premiereDayMs = getPremiereDayMs(anime);
   const date = premiereDayMs === undefined ? undefined : getUtcDate(formatTimestamp(premiereDayMs));
   const facts = [
-    date && t(isLateNightPremiere ? 'season.lateNightPremiere' : 'season.premiere', { date: formatShortDate(date), weekday: formatShortWeekday(date) }),
+    date &&
+      t(isLateNightPremiere ? 'season.lateNightPremiere' : 'season.premiere', {
+        date: formatShortDate(date),
+        weekday: formatShortWeekday(date),
+      }),
     !date && airingStatus === 'upcoming' && t('season.noPremiere'),
     studios.map(formatStudio).join(' / '),
   ].filter(Boolean);

@@ -38,31 +38,42 @@ function ChartPlaceholder({ state, retry }: OnlineQuery<unknown>) {
       />
     );
   return (
-      <View style={styles.loading}>
-        {state.type === 'loading' && state.isRateLimited && (
-          <Banner tone="warning" icon="hourglass-outline" title={t('common.retrying')} />
-        )}
-        <AnimeRowSkeleton />
-      </View>
+    <View style={styles.loading}>
+      {state.type === 'loading' && state.isRateLimited && (
+        <Banner tone="warning" icon="hourglass-outline" title={t('common.retrying')} />
+      )}
+      <AnimeRowSkeleton />
+    </View>
   );
 }
 
-function ChartContent({ request, copy, sortKey }: Pick<ReturnType<typeof useSeasonScreen>, 'request' | 'copy' | 'sortKey'>) {
+function ChartContent({
+  request,
+  copy,
+  sortKey,
+}: Pick<ReturnType<typeof useSeasonScreen>, 'request' | 'copy' | 'sortKey'>) {
   const { t } = useTranslation();
   const { state, retry } = request;
   if (!copy) return <ChartPlaceholder state={copy === null ? state : { type: 'loading' }} retry={retry} />;
   return (
     <>
       {(state.type === 'offline' || state.type === 'failed') && (
-        <SavedCopyBanner receivedAt={copy.receivedAt} isOnline={state.type === 'failed'} onRetry={retry} style={styles.banner} />
+        <SavedCopyBanner
+          receivedAt={copy.receivedAt}
+          isOnline={state.type === 'failed'}
+          onRetry={retry}
+          style={styles.banner}
+        />
       )}
-      {copy.results.length > 0 ? <ChartList titles={copy.results} sortKey={sortKey} /> : (
-      <EmptyState
-        icon="calendar-outline"
-        title={t('season.empty.title')}
-        message={t('season.empty.message')}
-      />
-)}
+      {copy.results.length > 0 ? (
+        <ChartList titles={copy.results} sortKey={sortKey} />
+      ) : (
+        <EmptyState
+          icon="calendar-outline"
+          title={t('season.empty.title')}
+          message={t('season.empty.message')}
+        />
+      )}
     </>
   );
 }

@@ -47,7 +47,8 @@ async function startWithSlowSynopsis() {
     articleUrl: 'https://encyclopedia.invalid/1',
   };
   const getSynopsis = jest.fn(
-    (_articleTitle: string, _options?: ProviderRequestOptions) => new Promise<SynopsisExcerpt>((resolve) => setTimeout(() => resolve(excerpt), 10_000)),
+    (_articleTitle: string, _options?: ProviderRequestOptions) =>
+      new Promise<SynopsisExcerpt>((resolve) => setTimeout(() => resolve(excerpt), 10_000)),
   );
   return { excerpt, getSynopsis, context: { ...backend.sources, encyclopediaProvider: { getSynopsis } } };
 }

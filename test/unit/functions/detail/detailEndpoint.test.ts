@@ -152,7 +152,9 @@ it.each([
   const backend = await startDetailBackend({ environment });
   const getCast = jest.spyOn(backend.sources.catalogueDetailProvider, 'getCast');
   await backend.getDetail();
-  expect(getCast.mock.calls).toEqual([[ANIME_ID, { ...expectedOptions, signal: expect.any(AbortSignal) as unknown }]]);
+  expect(getCast.mock.calls).toEqual([
+    [ANIME_ID, { ...expectedOptions, signal: expect.any(AbortSignal) as unknown }],
+  ]);
 });
 
 it('serves a title before the index has been built', async () => {

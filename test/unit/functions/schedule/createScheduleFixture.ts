@@ -1,8 +1,15 @@
 import { createProviderCache } from '../../../../functions/src/cache/createProviderCache';
 import { createCatalogueIndex } from '../../../../functions/src/catalogue/CatalogueIndex';
-import type { BroadcastProgram, BroadcastProvider, TimeRange } from '../../../../functions/src/providers/BroadcastProvider';
+import type {
+  BroadcastProgram,
+  BroadcastProvider,
+  TimeRange,
+} from '../../../../functions/src/providers/BroadcastProvider';
 import { ProviderError } from '../../../../functions/src/providers/ProviderError';
-import { createScheduleService, type ScheduleDependencies } from '../../../../functions/src/schedule/createScheduleService';
+import {
+  createScheduleService,
+  type ScheduleDependencies,
+} from '../../../../functions/src/schedule/createScheduleService';
 import { buildCatalogueTitle } from '../../../fakes/backendBuilders';
 import { createMemoryCacheStore } from '../../../fakes/createMemoryCacheStore';
 import { buildBroadcastProgram, buildBroadcastTitle, parseJapanTime } from '../../../fakes/scheduleBuilders';
@@ -74,4 +81,3 @@ export function createScheduleFixture(extraPrograms: BroadcastProgram[] = []) {
     createService,
   };
 }
-

@@ -20,7 +20,6 @@ async function requestSchedule(service: ScheduleService) {
 beforeEach(() => setJapanTime('2027-01-08 12:00'));
 afterEach(() => jest.restoreAllMocks());
 
-
 test('GET /schedule returns this week and the next, with the count aired before them', async () => {
   const { body } = await requestSchedule(createScheduleFixture().createService());
   const slot = {
@@ -51,7 +50,6 @@ test('GET /schedule returns this week and the next, with the count aired before 
   });
 });
 
-
 test('GET /schedule reports a missing or failing provider when nothing is stored', async () => {
   const { createService, getPrograms } = createScheduleFixture();
   getPrograms.mockRejectedValue(OUTAGE);
@@ -61,7 +59,6 @@ test('GET /schedule reports a missing or failing provider when nothing is stored
     body: { error: { code: 'provider-not-configured' } },
   });
 });
-
 
 test('keeps unmatched and just-ended anime, and drops reruns, radio, old titles and other categories', async () => {
   const overrides = [
@@ -82,7 +79,6 @@ test('keeps unmatched and just-ended anime, and drops reruns, radio, old titles 
   ]);
 });
 
-
 test('serves the new week at Monday 05:00 without a provider request', async () => {
   const { createService, getPrograms } = createScheduleFixture();
   setJapanTime('2027-01-11 02:10');
@@ -96,7 +92,6 @@ test('serves the new week at Monday 05:00 without a provider request', async () 
   expect(getPrograms).not.toHaveBeenCalled();
 });
 
-
 test("names the channels that aired a slot's episode in an earlier week", async () => {
   const { createService } = createScheduleFixture([
     buildBroadcastProgram('2027-01-04 22:00', { channelId: 128, episodeNumber: 10 }),
@@ -108,7 +103,6 @@ test("names the channels that aired a slot's episode in an earlier week", async 
     undefined,
   ]);
 });
-
 
 test('keeps the count for a year after the finale', async () => {
   const dates = ['2027-01-19', '2027-06-01', '2028-02-01'];

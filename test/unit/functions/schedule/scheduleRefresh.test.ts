@@ -27,7 +27,6 @@ test('keeps the last good schedule during an outage, and tries again after secon
   expect(recoveredSchedule).not.toHaveProperty('retryAt');
 });
 
-
 test('without a snapshot, an hour of requests to new instances makes 12 attempts', async () => {
   const { createService, getPrograms } = createScheduleFixture();
   getPrograms.mockRejectedValue(OUTAGE);
@@ -39,7 +38,6 @@ test('without a snapshot, an hour of requests to new instances makes 12 attempts
   expect(getPrograms).toHaveBeenCalledTimes(12);
 });
 
-
 test("waits for the calendar's Retry-After", async () => {
   const { createService, getPrograms } = createScheduleFixture();
   getPrograms.mockRejectedValueOnce(
@@ -49,7 +47,6 @@ test("waits for the calendar's Retry-After", async () => {
   setJapanTime('2027-01-08 12:09');
   await expect(createService().getSchedule()).rejects.toMatchObject({ status: 502, retryAfterSeconds: 60 });
 });
-
 
 test('cancels a slow provider request before it responds', async () => {
   const { createService, getProgramChanges, getChangedTitleIds } = createScheduleFixture();
@@ -71,7 +68,6 @@ test('cancels a slow provider request before it responds', async () => {
   expect(isCancelled).toBe(true);
   expect(getChangedTitleIds).not.toHaveBeenCalled();
 });
-
 
 test('reads only the edits until the week changes', async () => {
   const { createService, programs, titles, getPrograms, getProgramChanges, getChangedTitleIds, getTitles } =
@@ -108,7 +104,6 @@ test('reads only the edits until the week changes', async () => {
   expect(getPrograms).toHaveBeenCalledTimes(3);
 });
 
-
 test('does not replace the stored schedule with an empty week', async () => {
   const { createService, getPrograms, getProgramChanges } = createScheduleFixture();
   await createService().refreshSchedule();
@@ -118,7 +113,6 @@ test('does not replace the stored schedule with an empty week', async () => {
   expect((await createService().getSchedule()).slots).toHaveLength(2);
 });
 
-
 test('keeps the previous ids while the mapping sources return none', async () => {
   const { createService, findAnimeIds } = createScheduleFixture();
   await createService().refreshSchedule();
@@ -126,7 +120,6 @@ test('keeps the previous ids while the mapping sources return none', async () =>
   await createService().refreshSchedule();
   expect((await createService().getSchedule()).slots).toMatchObject([{ animeId: 100 }, { animeId: 100 }]);
 });
-
 
 test('lowers the count when a past episode turns out to have been postponed', async () => {
   const { createService, programs, getProgramChanges } = createScheduleFixture();
@@ -137,4 +130,3 @@ test('lowers the count when a past episode turns out to have been postponed', as
     { animeId: 100, episodeCount: 9 },
   ]);
 });
-

@@ -118,5 +118,7 @@ it('marks a late-night premiere', async () => {
     ...buildFallTitles(1),
     buildCatalogueTitle({ animeId: 2, year: 2023, season: 'fall', isLateNightPremiere: true }),
   ]);
-  expect((await requestSeason()).results?.filter((title) => title.isLateNightPremiere)).toMatchObject([{ animeId: 2 }]);
+  expect((await requestSeason()).results?.filter((title) => title.isLateNightPremiere)).toMatchObject([
+    { animeId: 2 },
+  ]);
 });
