@@ -131,7 +131,7 @@ export const backup: Translation<typeof english> = {
     openLibrary: 'ライブラリを開く',
   },
   metadata: {
-    loading: '作品情報を取得中',
+    loading: '作品情報を読み込み中',
     offline: 'オンラインに戻ると作品情報を取得します',
     failed: '作品情報を取得できませんでした',
     progress: '{{loadedCount, number}} / {{totalCount, number}}',

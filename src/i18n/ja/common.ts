@@ -31,7 +31,7 @@ export const common: Translation<typeof english> = {
   yearSeason: '{{year}}年{{season}}',
   titleCount_other: '{{count, number}}作品',
   episodeCount_other: '{{count, number}}話',
-  communityScore: '平均評価{{score}}',
+  communityScore: 'みんなの評価{{score}}',
   unknownTitle: '作品 #{{animeId}}',
   loading: '読み込み中…',
   retrying: '混雑中のため再試行しています…',

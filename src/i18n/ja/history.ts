@@ -20,7 +20,7 @@ export const history: Translation<typeof english> = {
     episode: '第{{number}}話',
     previousDay: '1日前',
     clear: '日付を消す',
-    clearHint: '視聴済みのまま、履歴から外します',
+    clearHint: '視聴済みのまま、視聴履歴から外します',
   },
   filter: { range: '{{from}}〜{{to}}', from: '{{from}}以降', to: '{{to}}まで', clear: 'すべて表示' },
   empty: {

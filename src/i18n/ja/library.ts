@@ -15,7 +15,7 @@ export const library: Translation<typeof english> = {
   search: {
     open: 'ライブラリ内を検索',
     close: 'ライブラリ内の検索を閉じる',
-    label: 'タイトル・メモ・タグ',
+    label: '作品名・メモ・タグ',
   },
   layout: { list: 'リストで表示', grid: 'ポスターで表示' },
   sort: {
@@ -26,7 +26,7 @@ export const library: Translation<typeof english> = {
     keys: {
       updated: '更新日',
       added: '追加日',
-      title: 'タイトル',
+      title: '作品名',
       season: '放送時期',
       progress: '進み具合',
       score: '評価',
@@ -47,7 +47,7 @@ export const library: Translation<typeof english> = {
   filter: {
     title: '絞り込み',
     activeButton: '絞り込み（{{filterCount}}件適用中）',
-    clear: '条件をクリア',
+    clear: '絞り込みを解除',
     apply: '{{titleCount}}を表示',
     showAll: '{{optionCount, number}}件すべて表示',
     behind: '遅れあり',
@@ -103,7 +103,7 @@ export const library: Translation<typeof english> = {
     emptyTitle: 'とっておきの10作品は？',
     choose: '作品を選ぶ',
     chooseTitle: '作品を選ぶ（{{rankedCount}}／{{limit}}）',
-    find: 'ライブラリ内のタイトル',
+    find: 'ライブラリ内の作品名',
     full: '10作品を選択済みです。入れ替えるには、どれかを外してください。',
     hint: '画像をドラッグするか、矢印で順位を変更できます。',
     rankedTitle: '{{rank}}位：{{title}}',

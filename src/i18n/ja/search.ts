@@ -45,7 +45,7 @@ export const search: Translation<typeof english> = {
     thisSeason: '今期の人気作',
     allTime: '歴代の人気作',
     showMore: 'もっと見る',
-    showLess: '閉じる',
+    showLess: '折りたたむ',
     loadFailed: '人気作を読み込めませんでした',
   },
 };

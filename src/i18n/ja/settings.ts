@@ -12,7 +12,7 @@ export const settings: Translation<typeof english> = {
   },
   language: {
     title: '言語',
-    titleLanguage: 'タイトルの表記',
+    titleLanguage: '作品名の表記',
     titleLanguages: { ja: '日本語', romaji: 'ローマ字', en: '英語' },
     appLanguage: 'アプリの言語',
     appLanguages: { system: '自動', ja: '日本語', en: 'English' },
@@ -21,8 +21,7 @@ export const settings: Translation<typeof english> = {
   about: {
     title: 'このアプリについて',
     privacy: 'プライバシー',
-    privacyStatement:
-      '個人情報は収集しません。アカウント登録、アクセス解析、広告、トラッキングもありません。',
+    privacyStatement: '個人情報は収集しません。アカウント登録、利用解析、広告、追跡もありません。',
     version: 'バージョン',
   },
 };

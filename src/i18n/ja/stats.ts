@@ -58,7 +58,7 @@ export const stats: Translation<typeof english> = {
   },
   source: {
     original: 'オリジナル',
-    manga: '漫画',
+    manga: 'マンガ',
     'light-novel': 'ライトノベル',
     novel: '小説',
     'visual-novel': 'ノベルゲーム',
@@ -80,7 +80,7 @@ export const stats: Translation<typeof english> = {
   },
   chart: {
     showAll: '{{total, number}}件すべて表示',
-    showMore: 'さらに表示',
+    showMore: 'もっと見る',
     showTop: '上位{{total}}件のみ表示',
     noData: '表示できるデータがまだありません',
     noScores: '視聴完了した作品を評価するとグラフが表示されます',

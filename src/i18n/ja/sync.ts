@@ -7,7 +7,7 @@ export const sync: Translation<typeof english> = {
     local: 'この端末のみ',
     localHint: 'ライブラリをこの端末に保存します。',
     cloud: 'クラウド同期',
-    cloudHint: '会員登録なしで、どの端末でも同じライブラリを使えます。',
+    cloudHint: 'アカウント登録なしで、どの端末でも同じライブラリを使えます。',
   },
   status: {
     connecting: '接続中…',
