@@ -28,8 +28,11 @@ export const japaneseFont = Platform.select<TextStyle>({
 
 /**
  * Breaks Japanese lines between phrases instead of inside words. React Native's types lack the CSS
- * property. `src/components/lineBreaks` has the equivalent for Android.
+ * property. `src/components/lineBreaks` has the equivalent for Android. Without `minWidth`, a browser makes
+ * a flex item as wide as its longest phrase, which pushes its siblings out of the row.
  */
-export const phraseLineBreaks = Platform.select({ web: { wordBreak: 'auto-phrase' } as TextStyle });
+export const phraseLineBreaks = Platform.select({
+  web: { wordBreak: 'auto-phrase', minWidth: 0 } as TextStyle,
+});
 
 export const MONOSPACE_FONT_FAMILY = Platform.select({ ios: 'Menlo', default: 'monospace' });

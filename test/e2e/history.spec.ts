@@ -81,6 +81,15 @@ test('one episode of a record moves without the others and without the finish', 
   await expect(getRecord(page, '2027-01-04', 1)).toContainText(/Episodes 25–26.*Finished/);
 });
 
+test('the date sheet shows its error on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openLibrary(page, '/history');
+  await getButton(getRecord(page, '2027-01-04', 1), /^Change date/).tap();
+  await getButton(page, 'Save').tap();
+  await expect(page.getByText(en.entry.date.errors.year)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('textbox', { name: 'Year' })).toBeInViewport({ ratio: 0.9 });
+});
+
 test('route parameters filter the history, and an invalid one is reported', async ({ page }) => {
   await openLibrary(page, '/history?from=2027-01-01&to=2027-03-31&weekday=0');
   await expect(page.getByTestId(/^history-record-/)).toHaveText([/カウボーイビバップ/]);

@@ -52,3 +52,13 @@ test('a message breaks only between phrases', async ({ page }) => {
   expect(layouts.length).toBeGreaterThan(1);
   for (const layout of layouts) expect(layout).toMatch(/^登録不要。\/?広告も\/?追跡も\/?ありません。$/);
 });
+
+test('a phrase that is wider than its row leaves the buttons in place', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await seedLibrary(page, {
+    entries: [buildEntry(1, { status: 'favourite', topRank: 1 })],
+    metadata: [buildAnime(1, { titleJa: 'アイドルマスターシンデレラガールズ' })],
+  });
+  await page.goto('/top-10');
+  await expect(page.getByRole('listitem').getByRole('button').last()).toBeInViewport({ ratio: 1 });
+});

@@ -12,6 +12,9 @@ import { rowStyles } from './RowList';
 import { TruncatedList } from './TruncatedList';
 import { usePrefersEnglish } from '../hooks/usePrefersEnglish';
 
+/** Fits the common roles that are one word of ten characters, such as キャラクターデザイン. */
+const MIN_ROLE_WIDTH = 142;
+
 const getSearchKey = ({ character, role, name }: Credit) => createNameKey(`${character ?? role} ${name}`);
 
 function renderCredit({ character, role, name }: Credit) {
@@ -42,4 +45,4 @@ export function CreditList({ detail, kind }: { detail: AnimeDetail; kind: Credit
   );
 }
 
-const styles = StyleSheet.create({ role: { flex: 1, lineHeight: 19 } });
+const styles = StyleSheet.create({ role: { flex: 1, minWidth: MIN_ROLE_WIDTH, lineHeight: 19 } });

@@ -14,8 +14,8 @@ import { useTitleFormatter } from '@/hooks/useTitleFormatter';
 import { getPopularAnime } from '@/store/api/popularAnimeApi';
 import { radii, spacing } from '@/theme';
 
-const POSTER_COUNT = 9;
-const POSTER_SIZE = { width: 122, height: 238 };
+const POSTER_COUNT = 8;
+const POSTER_SIZE = { width: 139, height: 262 };
 
 /** This season's popular titles, each of which can be added in two taps. */
 export function SeasonPosters() {

@@ -69,6 +69,7 @@ export function EraseDialog({ onErased, onCancel }: { onErased: () => void; onCa
           ))}
         </View>
       )}
+      {hasCloudCopy && !deleteCloudCopy && <SyncCodeCard buttonVariant="secondary" />}
       {canExport && (
         <Button
           variant="secondary"
@@ -79,7 +80,6 @@ export function EraseDialog({ onErased, onCancel }: { onErased: () => void; onCa
           onPress={() => void exportLibrary('json')}
         />
       )}
-      {hasCloudCopy && !deleteCloudCopy && <SyncCodeCard buttonVariant="secondary" />}
     </BottomSheet>
   );
 }

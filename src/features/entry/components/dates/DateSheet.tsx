@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
@@ -64,6 +64,7 @@ export function DateSheet({
   const formatTitle = useTitleFormatter();
   const today = getLocalDate(useCurrentTime());
   const yesterday = getPreviousDate(today);
+  const yearInputRef = useRef<TextInput>(null);
 
   function saveDate(date: PartialDate | null) {
     onClose();
@@ -99,14 +100,26 @@ export function DateSheet({
     { ...clearOption, icon: 'help-circle-outline', onSelect: () => saveDate(null) },
   ];
 
+  // On a small phone the fields can be scrolled out of view. The focus reveals them, and the footer has the error.
+  function handleSave() {
+    submitFields();
+    // By the next frame, the error has made the footer taller.
+    if (!fields.year) requestAnimationFrame(() => yearInputRef.current?.focus());
+  }
+  const footer = (
+    <>
+      {error && (
+        <AppText variant="caption" color="danger" role="alert" aria-live="polite">
+          {t(`entry.date.errors.${error}`)}
+        </AppText>
+      )}
+      <Button label={t('common.actions.save')} onPress={handleSave} />
+    </>
+  );
+
   return (
     <>
-      <BottomSheet
-        title={title}
-        testID="date-sheet"
-        onClose={onClose}
-        footer={<Button label={t('common.actions.save')} onPress={submitFields} />}
-      >
+      <BottomSheet title={title} testID="date-sheet" onClose={onClose} footer={footer}>
         {header}
         {currentDate && (
           <AppText color="secondaryText">
@@ -134,6 +147,7 @@ export function DateSheet({
             {DATE_FIELD_NAMES.map((name) => (
               <TextField
                 key={name}
+                ref={name === 'year' ? yearInputRef : undefined}
                 selectTextOnFocus
                 label={t(`entry.date.${name}`)}
                 inputMode="numeric"
@@ -145,14 +159,11 @@ export function DateSheet({
               />
             ))}
           </View>
-          <AppText
-            variant="caption"
-            color={error ? 'danger' : 'secondaryText'}
-            role={error && 'alert'}
-            aria-live="polite"
-          >
-            {error ? t(`entry.date.errors.${error}`) : !requiresDay && t('entry.date.hint')}
-          </AppText>
+          {!requiresDay && (
+            <AppText variant="caption" color="secondaryText">
+              {t('entry.date.hint')}
+            </AppText>
+          )}
         </View>
       </BottomSheet>
       {conflict && (
