@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '@/i18n/useTranslation';
 import { shareLibraryFile } from '@/store/backup/shareLibraryFile';
 import { selectEntries } from '@/store/library/librarySelectors';
 import type { LibraryFileFormat } from '@mitacho/core/backup/planImport';

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectScheduledTitles } from '@/store/schedule/scheduleSelectors';
 import { type AnimeTitles, getPreferredTitle } from '@mitacho/core/catalogue/anime';
 

@@ -21,6 +21,9 @@ function createI18n(language: AppLanguage) {
     // React renders every value as text.
     interpolation: { escapeValue: false },
   });
+  // The built-in format caches by all of a message's values, so each new title would construct a formatter.
+  const numberFormat = new Intl.NumberFormat(language);
+  i18n.services.formatter?.add('number', (value: number) => numberFormat.format(value));
   return i18n;
 }
 

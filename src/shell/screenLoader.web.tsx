@@ -1,9 +1,9 @@
 import { type ComponentType, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { RequestErrorState } from '@/components/feedback/EmptyState';
 import { MessageScreen } from '@/components/feedback/MessageScreen';
+import { useTranslation } from '@/i18n/useTranslation';
 import { colors } from '@/theme';
 
 type Screens = typeof import('./screens');

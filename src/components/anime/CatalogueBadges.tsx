@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '@/i18n/useTranslation';
 import type { AnimeCache } from '@mitacho/core/catalogue/anime';
 
 import { Tag } from '../Tag';

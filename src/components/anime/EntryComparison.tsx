@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Formatters } from '@/i18n/createFormatters';
+import { useTranslation } from '@/i18n/useTranslation';
 import { radii, spacing } from '@/theme';
 import { getCompletionDate, parsePartialDate } from '@mitacho/core/library/completionDate';
 import { getLastEditTime, OLDEST_EDIT_TIME } from '@mitacho/core/library/fieldGroups';

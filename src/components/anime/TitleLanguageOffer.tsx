@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectIsTitleLanguageOffered } from '@/store/backup/backupSelectors';
 import { titleLanguageOfferAnswered } from '@/store/backup/backupSlice';
 import { settingsChanged } from '@/store/settings/settingsSlice';
@@ -13,8 +13,8 @@ import { Card } from '../Card';
 import { Button } from '../controls/Button';
 
 export function useIsTitleLanguageOffered(): boolean {
-  const { i18n } = useTranslation();
-  return useAppSelector(selectIsTitleLanguageOffered) && i18n.language === 'en';
+  const { language } = useTranslation();
+  return useAppSelector(selectIsTitleLanguageOffered) && language === 'en';
 }
 
 /** Shown after the first import or join in the English interface, where titles are still in Japanese by default. */

@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { IconButton } from './IconButton';
 

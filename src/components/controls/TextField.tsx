@@ -1,5 +1,4 @@
 import { type ReactNode, type Ref, useLayoutEffect, useReducer, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   type StyleProp,
   StyleSheet,
@@ -9,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { colors, japaneseFont, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 import { AppText } from '../AppText';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { ViewProps } from 'react-native';
 
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { Banner } from './Banner';
 

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { useTranslation } from '@/i18n/useTranslation';
 import { colors } from '@/theme';
 
 import { createTiming } from '../animation';

@@ -1,10 +1,10 @@
 import { type ReactNode, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 
 import { useAsyncOperation } from '@/hooks/useAsyncOperation';
 import { useLayout } from '@/hooks/useLayout';
 import { useServices } from '@/hooks/useServices';
+import { useTranslation } from '@/i18n/useTranslation';
 import { radii, spacing } from '@/theme';
 
 import { useCoverReadiness } from './useCoverReadiness';

@@ -1,10 +1,10 @@
 import { useLocales } from 'expo-localization';
 import { type ReactNode, useEffect } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { useAppSelector } from '@/hooks/useStore';
 import { getI18n, selectSupportedLanguage } from '@/i18n/getI18n';
+import { I18nContext } from '@/i18n/useTranslation';
 
 function useDeviceLanguage() {
   return selectSupportedLanguage(useLocales().map((locale) => locale.languageCode));
@@ -12,7 +12,7 @@ function useDeviceLanguage() {
 
 /** For what is shown before the stored settings are available. */
 export function DeviceLanguageProvider({ children }: { children: ReactNode }) {
-  return <I18nextProvider i18n={getI18n(useDeviceLanguage())}>{children}</I18nextProvider>;
+  return <I18nContext value={getI18n(useDeviceLanguage())}>{children}</I18nContext>;
 }
 
 export function AppLanguageProvider({ children }: { children: ReactNode }) {
@@ -22,5 +22,5 @@ export function AppLanguageProvider({ children }: { children: ReactNode }) {
   useEffect(() => {
     if (Platform.OS === 'web') document.documentElement.lang = language;
   }, [language]);
-  return <I18nextProvider i18n={getI18n(language)}>{children}</I18nextProvider>;
+  return <I18nContext value={getI18n(language)}>{children}</I18nContext>;
 }

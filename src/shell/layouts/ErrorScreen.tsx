@@ -1,9 +1,9 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { MessageScreen } from '@/components/feedback/MessageScreen';
+import { useTranslation } from '@/i18n/useTranslation';
 
 export function ErrorScreen({ retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();

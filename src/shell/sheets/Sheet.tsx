@@ -1,5 +1,4 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   AccessibilityInfo,
   Animated,
@@ -18,6 +17,7 @@ import { Touchable } from '@/components/controls/Touchable';
 import type { BottomSheetProps } from '@/components/sheet/BottomSheet';
 import { useLayout } from '@/hooks/useLayout';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { useTranslation } from '@/i18n/useTranslation';
 import { colors, contentWidths, radii, shadows, spacing } from '@/theme';
 
 import { ModalLayer } from './ModalLayer';

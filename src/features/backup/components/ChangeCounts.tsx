@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/i18n/useTranslation';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 import type { ImportChangeType, ImportPlan } from '@mitacho/core/backup/planImport';
 

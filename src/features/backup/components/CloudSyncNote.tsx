@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { Note } from './Note';
 

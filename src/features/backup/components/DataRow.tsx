@@ -1,9 +1,9 @@
 import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SettingsRow } from '@/components/controls/SettingsGroup';
 import { Banner } from '@/components/feedback/Banner';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 
 interface DataRowProps extends ComponentProps<typeof SettingsRow> {

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SettingsGroup } from '@/components/controls/SettingsGroup';
 import { RestorePointsRow } from '@/features/recovery';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectLastExportAt } from '@/store/backup/backupSelectors';
 import { spacing } from '@/theme';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useLibraryExport } from '@/hooks/useLibraryExport';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { LibraryFileFormat } from '@mitacho/core/backup/planImport';
 
 import { DataRow } from './DataRow';

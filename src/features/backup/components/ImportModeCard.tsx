@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Button } from '@/components/controls/Button';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 import type {
   ImportChangeType,

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/controls/Button';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { ImportFile } from '@mitacho/core/backup/parseImportFile';
 import type { ImportMode, ImportSource } from '@mitacho/core/backup/planImport';
 

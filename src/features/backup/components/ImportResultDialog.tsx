@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { TitleLanguageOffer } from '@/components/anime/TitleLanguageOffer';
 import { Button } from '@/components/controls/Button';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectImportedMetadataCounts } from '@/store/backup/backupSelectors';
 import type { ImportPlan } from '@mitacho/core/backup/planImport';
 

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { ProgressBar } from '@/components/feedback/ProgressBar';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { ImportFormat } from '@mitacho/core/backup/planImport';
 
 import { DataRow } from './DataRow';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BottomSheet } from '@/components/sheet/BottomSheet';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 
 import { ImportRow } from './ImportRow';

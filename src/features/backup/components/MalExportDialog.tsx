@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { OptionRow } from '@/components/controls/OptionRow';
 import { ConfirmDialog } from '@/components/sheet/ConfirmDialog';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { Note } from './Note';
 
@@ -12,23 +12,26 @@ interface MalExportDialogProps {
 }
 
 export function MalExportDialog({ onConfirm, onCancel }: MalExportDialogProps) {
-  const { t } = useTranslation('translation', { keyPrefix: 'backup.export' });
+  const { t } = useTranslation();
   const [shouldOverwrite, setShouldOverwrite] = useState(false);
   return (
     <ConfirmDialog
-      title={t('mal')}
-      message={t('malContents')}
-      confirmLabel={t('confirm')}
+      title={t('backup.export.mal')}
+      message={t('backup.export.malContents')}
+      confirmLabel={t('backup.export.confirm')}
       onConfirm={() => onConfirm(shouldOverwrite)}
       onCancel={onCancel}
     >
       <OptionRow
         role="checkbox"
-        label={t('overwrite')}
+        label={t('backup.export.overwrite')}
         isSelected={shouldOverwrite}
         onPress={() => setShouldOverwrite(!shouldOverwrite)}
       />
-      <Note isWarning={shouldOverwrite} text={t(shouldOverwrite ? 'overwriteOn' : 'overwriteOff')} />
+      <Note
+        isWarning={shouldOverwrite}
+        text={t(shouldOverwrite ? 'backup.export.overwriteOn' : 'backup.export.overwriteOff')}
+      />
     </ConfirmDialog>
   );
 }

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
 import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectImportedMetadataCounts } from '@/store/backup/backupSelectors';
 import { refreshMetadata, selectMetadataRefresh } from '@/store/metadata/refreshMetadata';
 import type { RootState } from '@/store/storeTypes';

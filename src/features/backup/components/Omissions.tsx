@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -8,6 +7,7 @@ import { Button } from '@/components/controls/Button';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectMetadataByAnimeId } from '@/store/metadata/metadataSelectors';
 import { spacing } from '@/theme';
 import { type ImportOmission, isEntryOmission } from '@mitacho/core/backup/tracker/trackerList';
@@ -15,21 +15,27 @@ import { type ImportOmission, isEntryOmission } from '@mitacho/core/backup/track
 import { Note } from './Note';
 
 function OmissionRow({ omission }: { omission: ImportOmission }) {
-  const { t } = useTranslation('translation', { keyPrefix: 'backup.omissions' });
+  const { t } = useTranslation();
   const formatTitle = useTitleFormatter();
   const metadata = useAppSelector(selectMetadataByAnimeId);
   const { entryNumber, animeId, title, field, reason, quotedValue } = omission;
   return (
     <View accessible style={styles.row}>
       <AppText variant="label" numberOfLines={2}>
-        {title ?? (animeId ? formatTitle(animeId, metadata[animeId]) : t('entryNumber', { entryNumber }))}
+        {title ??
+          (animeId
+            ? formatTitle(animeId, metadata[animeId])
+            : t('backup.omissions.entryNumber', { entryNumber }))}
       </AppText>
       <AppText variant="caption" color="bodyText">
-        {t(`reasons.${reason}`, { field: t(`fields.${field}`), value: quotedValue ?? '' })}
+        {t(`backup.omissions.reasons.${reason}`, {
+          field: t(`backup.omissions.fields.${field}`),
+          value: quotedValue ?? '',
+        })}
       </AppText>
       {isEntryOmission(omission) && (
         <AppText variant="caption" color="warning">
-          {t('entryOmitted')}
+          {t('backup.omissions.entryOmitted')}
         </AppText>
       )}
     </View>

@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { EntryComparison } from '@/components/anime/EntryComparison';
 import { Button } from '@/components/controls/Button';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 import type { ImportChangeType, PlannedTitle } from '@mitacho/core/backup/planImport';
 

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { StatusIcon } from '@/components/anime/StatusIcon';
 import { AppText } from '@/components/AppText';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 import { INACTIVE_REASONS, LIBRARY_STATUSES, type LibraryEntry } from '@mitacho/core/library/libraryEntry';
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SettingsRow } from '@/components/controls/SettingsGroup';
 import { ConfirmDialog } from '@/components/sheet/ConfirmDialog';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectImportUndo } from '@/store/backup/backupSelectors';
 import { undoImport } from '@/store/backup/importEntries';
 import { MAX_SYNCED_ENTRY_COUNT } from '@mitacho/core/library/libraryEntry';

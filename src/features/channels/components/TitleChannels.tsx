@@ -1,6 +1,5 @@
 import { partition } from 'es-toolkit/array/partition';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -10,6 +9,7 @@ import { GroupLabel, SectionHeading } from '@/components/SectionHeading';
 import { joinParts, useScheduleFormatters } from '@/features/schedule';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectAirings, selectChannelFilter } from '@/store/schedule/scheduleSelectors';
 import { spacing } from '@/theme';
 import type { Airing } from '@mitacho/core/schedule/airings';

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { useTranslation } from '@/i18n/useTranslation';
 import { listCredits } from '@/store/detail/detailSections';
 import type { AnimeDetail, Credit } from '@mitacho/core/catalogue/animeDetail';
 import { createNameKey } from '@mitacho/core/search/searchKey';

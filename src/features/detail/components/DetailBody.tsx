@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -10,6 +9,7 @@ import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
 import type { AnimeDetailQuery } from '@/hooks/useAnimeDetail';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { EditTarget } from '@/store/library/entryEditorSlice';
 import { selectIsOnline } from '@/store/network/networkSlice';
 import { radii, spacing } from '@/theme';

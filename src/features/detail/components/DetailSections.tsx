@@ -1,12 +1,12 @@
 import { partition } from 'es-toolkit/array/partition';
 import { type ReactNode, useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/feedback/Banner';
 import { SectionHeading } from '@/components/SectionHeading';
 import { TitleChannels } from '@/features/channels';
+import { useTranslation } from '@/i18n/useTranslation';
 import { hasBothLanguages } from '@/store/detail/detailSections';
 import type { EditTarget } from '@/store/library/entryEditorSlice';
 import { spacing } from '@/theme';

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
@@ -14,6 +13,7 @@ import {
 import { TitleReminderSwitch } from '@/features/reminders';
 import { AiringStatus } from '@/features/schedule';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { EditTarget } from '@/store/library/entryEditorSlice';
 import { spacing } from '@/theme';
 import { getCompletionDate } from '@mitacho/core/library/completionDate';

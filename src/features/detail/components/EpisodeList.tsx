@@ -1,11 +1,11 @@
 import { chunk } from 'es-toolkit/array/chunk';
 import { useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
 import { useEntryEditor } from '@/features/entry';
 import { useAppDispatch } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { toggleEpisode } from '@/store/library/editProgress';
 import type { EditTarget } from '@/store/library/entryEditorSlice';
 import type { Episode } from '@mitacho/core/catalogue/animeDetail';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/controls/IconButton';
 import { SelectField } from '@/components/controls/SelectField';
 import { OptionSheet } from '@/components/sheet/OptionSheet';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 import type { Episode } from '@mitacho/core/catalogue/animeDetail';
 

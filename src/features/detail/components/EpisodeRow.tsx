@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -7,6 +6,7 @@ import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
 import { Tag } from '@/components/Tag';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/i18n/useTranslation';
 import { colors, spacing } from '@/theme';
 import type { Episode } from '@mitacho/core/catalogue/animeDetail';
 import { getUtcDate } from '@mitacho/core/library/completionDate';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -8,6 +7,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useAsyncOperation } from '@/hooks/useAsyncOperation';
 import { useServices } from '@/hooks/useServices';
+import { useTranslation } from '@/i18n/useTranslation';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 interface ExternalLinkProps {

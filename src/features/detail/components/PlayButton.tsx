@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
+import { useTranslation } from '@/i18n/useTranslation';
 import { colors, MIN_TOUCH_SIZE, radii } from '@/theme';
 
 import type { PreviewState } from '../hooks/useSongPreviews';

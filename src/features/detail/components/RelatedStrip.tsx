@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PosterCard } from '@/components/anime/PosterCard';
@@ -11,6 +10,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
 import type { detail } from '@/i18n/en/detail';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 import type { Relation } from '@mitacho/core/catalogue/animeDetail';
 

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { AppText } from '@/components/AppText';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectIsOnline } from '@/store/network/networkSlice';
 import type { ThemeSong } from '@mitacho/core/catalogue/animeDetail';
 import { createNameKey } from '@mitacho/core/search/searchKey';

@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { describeRequestFailure } from '@/components/feedback/EmptyState';
 import { Tag } from '@/components/Tag';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { ThemeSong } from '@mitacho/core/catalogue/animeDetail';
 
 import { ExternalLink } from './ExternalLink';

@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
 import { useLayout } from '@/hooks/useLayout';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 import type { AnimeTitles } from '@mitacho/core/catalogue/anime';
 

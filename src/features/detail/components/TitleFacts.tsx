@@ -1,12 +1,12 @@
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/controls/Touchable';
 import { Icon, type IconName } from '@/components/Icon';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/i18n/useTranslation';
 import { type ColorName, colors, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 import { type AnimeCache, listAllGenres } from '@mitacho/core/catalogue/anime';
 

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { SearchableList, type SearchableListProps } from '@/components/controls/SearchableList';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { RowList } from './RowList';
 

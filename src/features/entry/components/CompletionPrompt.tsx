@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ScorePicker } from './ScorePicker';
 import { SequelSection } from './SequelSection';

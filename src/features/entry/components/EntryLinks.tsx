@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -7,6 +6,7 @@ import { cardStyles } from '@/components/Card';
 import { Touchable } from '@/components/controls/Touchable';
 import { Icon, type IconName } from '@/components/Icon';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/i18n/useTranslation';
 import { colors, MIN_TOUCH_SIZE, spacing } from '@/theme';
 import { parsePartialDate } from '@mitacho/core/library/completionDate';
 import { countFinishedRewatches } from '@mitacho/core/library/progress';

@@ -1,10 +1,10 @@
 import { use } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { BottomSheet, HasOpenSheetContext } from '@/components/sheet/BottomSheet';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { overlayClosed } from '@/store/library/entryEditorSlice';
 import { MAX_LIBRARY_ENTRY_COUNT } from '@mitacho/core/library/libraryEntry';
 

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { GroupLabel } from '@/components/SectionHeading';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { EditTarget } from '@/store/library/entryEditorSlice';
 import { spacing } from '@/theme';
 import type { EntryEdit } from '@mitacho/core/library/entryRules';

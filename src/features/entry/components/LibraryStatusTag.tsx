@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { STATUS_ICON_NAMES } from '@/components/anime/StatusIcon';
 import { AppText } from '@/components/AppText';
 import { Tag } from '@/components/Tag';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectEntry } from '@/store/library/librarySelectors';
 import { colors, radii, statusColorNames } from '@/theme';
 

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/controls/IconButton';
 import { TextField } from '@/components/controls/TextField';
 import { useAppDispatch } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { stepProgress } from '@/store/library/editProgress';
 import type { EditTarget } from '@/store/library/entryEditorSlice';
 import { spacing } from '@/theme';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { STATUS_ICON_NAMES } from '@/components/anime/StatusIcon';
 import { IconButton } from '@/components/controls/IconButton';
+import { useTranslation } from '@/i18n/useTranslation';
 import { statusColorNames } from '@/theme';
 import type { AnimeCache } from '@mitacho/core/catalogue/anime';
 

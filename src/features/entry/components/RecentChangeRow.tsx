@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CoverImage } from '@/components/anime/CoverImage';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { RecentChange } from '@/store/undo/recentChangesSlice';
 import { spacing } from '@/theme';
 import type { RevertOutcome } from '@mitacho/core/library/revertChange';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { MAX_RECENT_CHANGE_COUNT, selectRecentChanges } from '@/store/undo/recentChangesSlice';
 import { undoChange } from '@/store/undo/undoChange';
 import type { RevertOutcome } from '@mitacho/core/library/revertChange';

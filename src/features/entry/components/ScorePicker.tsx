@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -6,6 +5,7 @@ import { cardStyles } from '@/components/Card';
 import { Button } from '@/components/controls/Button';
 import { Touchable } from '@/components/controls/Touchable';
 import { GroupLabel } from '@/components/SectionHeading';
+import { useTranslation } from '@/i18n/useTranslation';
 import { colors, MIN_TOUCH_SIZE, radii } from '@/theme';
 import { MAX_USER_SCORE } from '@mitacho/core/library/libraryEntry';
 

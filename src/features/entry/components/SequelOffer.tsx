@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CoverImage } from '@/components/anime/CoverImage';
@@ -6,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { cardStyles } from '@/components/Card';
 import { Button } from '@/components/controls/Button';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { radii, spacing } from '@/theme';
 import type { Relation } from '@mitacho/core/catalogue/animeDetail';
 

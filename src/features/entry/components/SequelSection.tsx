@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
 import { useAnimeDetail } from '@/hooks/useAnimeDetail';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { SequelOffer } from './SequelOffer';
 

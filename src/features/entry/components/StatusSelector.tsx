@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { StatusIcon } from '@/components/anime/StatusIcon';
 import { AppText } from '@/components/AppText';
 import { cardStyles } from '@/components/Card';
 import { Touchable } from '@/components/controls/Touchable';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { EditTarget } from '@/store/library/entryEditorSlice';
 import { COMPACT_FONT_SCALE_LIMIT, spacing } from '@/theme';
 import { LIBRARY_STATUSES } from '@mitacho/core/library/libraryEntry';

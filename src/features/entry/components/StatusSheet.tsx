@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { StatusIcon } from '@/components/anime/StatusIcon';
 import { OptionSheet } from '@/components/sheet/OptionSheet';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { EditTarget } from '@/store/library/entryEditorSlice';
 import { LIBRARY_STATUSES, type LibraryStatus } from '@mitacho/core/library/libraryEntry';
 

@@ -1,6 +1,5 @@
 import { useSegments } from 'expo-router';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
 import { useLayout } from '@/hooks/useLayout';
 import { useAppDispatch } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { undoChange } from '@/store/undo/undoChange';
 import { type UndoToastContent, undoToastDismissed, undoToastShown } from '@/store/undo/undoToastSlice';
 import { colors, contentWidths, radii, shadows, spacing } from '@/theme';

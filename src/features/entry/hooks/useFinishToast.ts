@@ -1,8 +1,8 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppDispatch } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { editEntries } from '@/store/library/editEntries';
 import { overlayOpened } from '@/store/library/entryEditorSlice';
 import type { RecentChange } from '@/store/undo/recentChangesSlice';

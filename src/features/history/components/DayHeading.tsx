@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { SectionHeading } from '@/components/SectionHeading';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 import { DAY_MS } from '@mitacho/core/duration';
 import { parsePartialDate } from '@mitacho/core/library/completionDate';

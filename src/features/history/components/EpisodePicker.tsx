@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { range } from 'es-toolkit/math/range';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/controls/Chip';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 import type { HistoryRecord } from '@mitacho/core/library/watchHistory';
 

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Banner } from '@/components/feedback/Banner';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/i18n/useTranslation';
 import { colors, COMPACT_FONT_SCALE_LIMIT, spacing } from '@/theme';
 import { parsePartialDate } from '@mitacho/core/library/completionDate';
 import type { HistoryFilter } from '@mitacho/core/library/watchHistory';

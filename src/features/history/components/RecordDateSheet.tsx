@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DateSheet } from '@/features/entry';
 import { useAppDispatch } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { moveHistoryRecord } from '@/store/library/watchHistory';
 import { getPreviousDate, getUtcDate, type PartialDate } from '@mitacho/core/library/completionDate';
 import { extractEpisode, type HistoryRecord } from '@mitacho/core/library/watchHistory';

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -10,6 +9,7 @@ import { Icon } from '@/components/Icon';
 import { useEntryEditor } from '@/features/entry';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useAppDispatch } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { moveHistoryRecord } from '@/store/library/watchHistory';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, spacing } from '@/theme';
 import { getPreviousDate, getUtcDate } from '@mitacho/core/library/completionDate';

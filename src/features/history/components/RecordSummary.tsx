@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CoverImage } from '@/components/anime/CoverImage';
 import { AppText } from '@/components/AppText';
 import { Tag } from '@/components/Tag';
 import { useEntryEditor } from '@/features/entry';
+import { useTranslation } from '@/i18n/useTranslation';
 import { radii, spacing } from '@/theme';
 import type { HistoryRecord } from '@mitacho/core/library/watchHistory';
 

@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TitleLanguageOffer, useIsTitleLanguageOffered } from '@/components/anime/TitleLanguageOffer';
 import { Banner } from '@/components/feedback/Banner';
 import { useLibraryExport } from '@/hooks/useLibraryExport';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectIsBackupSuggested } from '@/store/backup/backupSelectors';
 import { backupSuggestionDismissed } from '@/store/backup/backupSlice';
 

@@ -1,6 +1,5 @@
 import { partition } from 'es-toolkit/array/partition';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -8,6 +7,7 @@ import { IconButton } from '@/components/controls/IconButton';
 import { Banner } from '@/components/feedback/Banner';
 import { GroupLabel } from '@/components/SectionHeading';
 import { TagSheet } from '@/features/entry';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { EntryEdit } from '@mitacho/core/library/entryRules';
 import { type LibraryEntry, MAX_TAG_COUNT } from '@mitacho/core/library/libraryEntry';
 import { findTagError } from '@mitacho/core/library/tagInput';

@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { STATUS_ICON_NAMES } from '@/components/anime/StatusIcon';
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectEntries } from '@/store/library/librarySelectors';
 import { selectMetadataByAnimeId } from '@/store/metadata/metadataSelectors';
 import type { LibraryStatus } from '@mitacho/core/library/libraryEntry';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { Chip, ChipGroup } from '@/components/controls/Chip';
 import { GroupLabel } from '@/components/SectionHeading';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 
 const COLLAPSED_OPTION_COUNT = 8;

@@ -1,12 +1,12 @@
 import { union } from 'es-toolkit/array/union';
 import { xor } from 'es-toolkit/array/xor';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectEntries } from '@/store/library/librarySelectors';
 import { selectTagCounts } from '@/store/library/tagSelectors';
 import { selectMetadataByAnimeId } from '@/store/metadata/metadataSelectors';

@@ -1,5 +1,4 @@
 import { useRouter } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PublicListContext } from '@/components/anime/PublicListContext';
@@ -14,6 +13,7 @@ import { Screen, ScreenScrollView } from '@/components/Screen';
 import { useLayout } from '@/hooks/useLayout';
 import { useMoveInActions } from '@/hooks/useMoveInActions';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { overlayOpened } from '@/store/library/entryEditorSlice';
 import { selectRecentChanges } from '@/store/undo/recentChangesSlice';
 import { colors, spacing } from '@/theme';

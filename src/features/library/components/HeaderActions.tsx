@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import { type ComponentProps, memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
@@ -10,6 +9,7 @@ import { OptionRow } from '@/components/controls/OptionRow';
 import { Icon } from '@/components/Icon';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useLayout } from '@/hooks/useLayout';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 
 import { FilterSheet } from './FilterSheet';

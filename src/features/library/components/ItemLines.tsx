@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -6,6 +5,7 @@ import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { Tag } from '@/components/Tag';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayout } from '@/hooks/useLayout';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing, statusColorNames } from '@/theme';
 import type { AnimeCache } from '@mitacho/core/catalogue/anime';
 import type { LibraryEntry, LibraryStatus } from '@mitacho/core/library/libraryEntry';

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { type AnimeCardProps, AnimeRow } from '@/components/anime/AnimeRow';
@@ -12,6 +11,7 @@ import { useEntryEditor } from '@/features/entry';
 import { AiringStatus, CatchUpButton } from '@/features/schedule';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useAppDispatch } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { stepProgress } from '@/store/library/editProgress';
 import type { LibraryLayout } from '@/store/library/libraryViewSlice';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme';

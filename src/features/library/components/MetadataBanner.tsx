@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
 import { Banner } from '@/components/feedback/Banner';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectHasMissingMetadata } from '@/store/metadata/metadataSelectors';
 import { refreshMetadata, selectMetadataRefresh } from '@/store/metadata/refreshMetadata';
 

@@ -1,6 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useIsFocused } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CoverAction, PosterCard } from '@/components/anime/PosterCard';
@@ -11,6 +10,7 @@ import { QuickAddButton } from '@/features/entry';
 import { useOnlineQuery } from '@/hooks/useOnlineQuery';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { getPopularAnime } from '@/store/api/popularAnimeApi';
 import { radii, spacing } from '@/theme';
 

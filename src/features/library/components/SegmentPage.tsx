@@ -1,6 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { KEYBOARD_DISMISS_MODE } from '@/components/keyboard';
@@ -8,6 +7,7 @@ import { SectionHeading } from '@/components/SectionHeading';
 import { useLayout } from '@/hooks/useLayout';
 import { useListRenderProps } from '@/hooks/useListRenderProps';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing, TOAST_CLEARANCE } from '@/theme';
 import type { LibraryContext } from '@mitacho/core/library/libraryContext';
 import type { LibraryEntry, LibraryStatus } from '@mitacho/core/library/libraryEntry';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -8,6 +7,7 @@ import { Banner } from '@/components/feedback/Banner';
 import { Icon, type IconName } from '@/components/Icon';
 import { ConfirmDialog } from '@/components/sheet/ConfirmDialog';
 import { StatusSheet } from '@/features/entry';
+import { useTranslation } from '@/i18n/useTranslation';
 import { type ColorName, COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE } from '@/theme';
 import { isWatchedStatus, type LibraryStatus } from '@mitacho/core/library/libraryEntry';
 

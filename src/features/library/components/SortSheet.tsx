@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { OptionRow } from '@/components/controls/OptionRow';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { sortOrderSelected } from '@/store/library/libraryViewSlice';
 import { isWatchedStatus, type LibraryStatus } from '@mitacho/core/library/libraryEntry';
 import { SORT_KEYS, type SortKey, type SortOrder } from '@mitacho/core/library/sortOrder';

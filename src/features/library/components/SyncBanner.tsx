@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/feedback/Banner';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectStoppedSyncType } from '@/store/sync/syncSelectors';
 
 export const SyncBanner = memo(function SyncBanner() {

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { OptionRow } from '@/components/controls/OptionRow';
 import { SearchableList } from '@/components/controls/SearchableList';
@@ -7,6 +6,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { Icon } from '@/components/Icon';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { replaceTag } from '@/store/library/replaceTag';
 import { selectTagCounts } from '@/store/library/tagSelectors';
 import type { TagCount } from '@mitacho/core/library/tags';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { TextField } from '@/components/controls/TextField';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectTagCounts } from '@/store/library/tagSelectors';
 import { MAX_TAG_LENGTH } from '@mitacho/core/library/libraryEntry';
 import { parseTagInput } from '@mitacho/core/library/tagInput';

@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RankedCover } from '@/components/anime/RankedCover';
@@ -12,6 +11,7 @@ import { SectionHeading } from '@/components/SectionHeading';
 import { useLayout } from '@/hooks/useLayout';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useRankedTitles } from '@/hooks/useRankedTitles';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 
 import { ITEM_MARGIN } from './LibraryItem';

@@ -1,10 +1,10 @@
 import { sample } from 'es-toolkit/array/sample';
 import { useRouter } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/Icon';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { overlayOpened } from '@/store/library/entryEditorSlice';
 import { layoutSelected } from '@/store/library/libraryViewSlice';
 import { countActiveFilters } from '@mitacho/core/library/libraryFilter';

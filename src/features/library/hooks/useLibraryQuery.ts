@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectEntries } from '@/store/library/librarySelectors';
 import type { LibraryContext } from '@mitacho/core/library/libraryContext';
 import { countActiveFilters, EMPTY_FILTER, matchesFilter } from '@mitacho/core/library/libraryFilter';

@@ -1,5 +1,4 @@
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SearchField } from '@/components/controls/TextField';
@@ -7,6 +6,7 @@ import { Pager } from '@/components/pager/Pager';
 import { usePagerHandle } from '@/components/pager/usePagerHandle';
 import { Screen } from '@/components/Screen';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectEntries } from '@/store/library/librarySelectors';
 import { spacing } from '@/theme';
 import { LIBRARY_STATUSES } from '@mitacho/core/library/libraryEntry';

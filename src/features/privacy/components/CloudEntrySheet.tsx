@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
 import { Banner } from '@/components/feedback/Banner';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useEntryEditor } from '@/features/entry';
+import { useTranslation } from '@/i18n/useTranslation';
 import { getSyncErrorCode } from '@/sync/SyncClient';
 import { radii } from '@/theme';
 import { splitEntry } from '@mitacho/core/sync/entryFields';

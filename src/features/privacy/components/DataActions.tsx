@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SettingsRow } from '@/components/controls/SettingsGroup';
 import { Icon } from '@/components/Icon';
 import { useAsyncOperation } from '@/hooks/useAsyncOperation';
 import { useAppDispatch } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { clearCachedData } from '@/storage/persistence/removeLocalData';
 
 import { EraseDialog } from './EraseDialog';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { StoredDocument } from '@/sync/SyncClient';
 import { colors, MONOSPACE_FONT_FAMILY, radii, spacing } from '@/theme';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -8,6 +7,7 @@ import { Banner } from '@/components/feedback/Banner';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { SyncCodeCard, UnsentChangesWarning } from '@/features/sync';
 import { useLibraryExport } from '@/hooks/useLibraryExport';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 
 import { useEraseDialog } from '../hooks/useEraseDialog';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { useLayout } from '@/hooks/useLayout';
+import { useTranslation } from '@/i18n/useTranslation';
 import { colors, radii, spacing } from '@/theme';
 
 const CLAIMS = ['noAccount', 'noAds', 'noAnalytics', 'noTracking'] as const;

@@ -1,10 +1,10 @@
 import { Fragment, useState, useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
 import { SettingsRow } from '@/components/controls/SettingsGroup';
 import { useServices } from '@/hooks/useServices';
+import { useTranslation } from '@/i18n/useTranslation';
 import { MAX_RECORD_COUNT_PER_PURPOSE } from '@/services/networkLog';
 
 import { Divider, PrivacySection } from './PrivacySection';

@@ -1,5 +1,4 @@
 import { Fragment, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -7,6 +6,7 @@ import { SettingsRow } from '@/components/controls/SettingsGroup';
 import { Icon, type IconName } from '@/components/Icon';
 import { Tag } from '@/components/Tag';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectHasCloudCopy } from '@/store/sync/syncSelectors';
 import { colors, spacing } from '@/theme';
 

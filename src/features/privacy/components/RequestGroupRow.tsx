@@ -1,12 +1,12 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/controls/Touchable';
 import { Icon, type IconName } from '@/components/Icon';
 import { Tag } from '@/components/Tag';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { RequestPurpose } from '@/services/networkLog';
 import { colors, MONOSPACE_FONT_FAMILY, radii, spacing } from '@/theme';
 

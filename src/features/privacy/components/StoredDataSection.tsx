@@ -1,10 +1,10 @@
 import prettyBytes from 'pretty-bytes';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/feedback/Banner';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
+import { useTranslation } from '@/i18n/useTranslation';
 import { STORAGE_CATEGORIES, type StorageCategory } from '@/storage/measureStorage';
 import { colors, radii, spacing } from '@/theme';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAsyncOperation } from '@/hooks/useAsyncOperation';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { eraseAllData } from '@/storage/persistence/removeLocalData';
 import { baseApi } from '@/store/api/baseApi';
 import { selectHasCloudCopy } from '@/store/sync/syncSelectors';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { Screen, ScreenScrollView } from '@/components/Screen';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { DataActions } from '../components/DataActions';
 import { GuaranteeCard } from '../components/GuaranteeCard';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SettingsRow } from '@/components/controls/SettingsGroup';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { applyRestorePoint } from '@/store/storage/restorePoints';
 import { selectHasCloudCopy } from '@/store/sync/syncSelectors';
 

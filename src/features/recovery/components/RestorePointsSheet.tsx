@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
@@ -12,6 +11,7 @@ import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { ConfirmDialog } from '@/components/sheet/ConfirmDialog';
 import { useAsyncOperation } from '@/hooks/useAsyncOperation';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/i18n/useTranslation';
 import { MAX_DAILY_POINT_COUNT, MAX_RESTORE_POINT_BYTES } from '@/storage/restorePoints/pruneRestorePoints';
 import { listRestorePoints } from '@/storage/restorePoints/readRestorePoints';
 import type { RestorePoint } from '@/storage/restorePoints/RestorePoint';

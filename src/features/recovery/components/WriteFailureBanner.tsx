@@ -1,10 +1,10 @@
 import { useTransition } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '@/components/feedback/Banner';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectHasWriteFailed } from '@/store/storage/storageStatusSlice';
 import { tryFlushStorage } from '@/store/storage/storageThunks';
 import { colors, contentWidths, spacing } from '@/theme';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAsyncOperation } from '@/hooks/useAsyncOperation';
 import { useServices } from '@/hooks/useServices';
+import { useTranslation } from '@/i18n/useTranslation';
 import { createRecoveryFile } from '@/storage/persistence/recovery/createRecoveryFile';
 import { salvageLibrary } from '@/storage/persistence/recovery/salvageLibrary';
 import type { StoreLoader } from '@/storage/persistence/StoreLoader';

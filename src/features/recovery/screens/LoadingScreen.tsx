@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { useTranslation } from '@/i18n/useTranslation';
 import { colors, spacing } from '@/theme';
 
 /** A normal launch ends before this delay, and so shows no flash of a spinner. */

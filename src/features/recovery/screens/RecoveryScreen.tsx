@@ -1,5 +1,4 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -8,6 +7,7 @@ import { Button } from '@/components/controls/Button';
 import { Banner } from '@/components/feedback/Banner';
 import { Icon } from '@/components/Icon';
 import { ConfirmDialog } from '@/components/sheet/ConfirmDialog';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { SalvagedLibrary } from '@/storage/persistence/recovery/salvageLibrary';
 import type { StoreLoader } from '@/storage/persistence/StoreLoader';
 import type { ReadFailureReason } from '@/storage/storageErrors';

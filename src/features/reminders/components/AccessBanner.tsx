@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { Banner } from '@/components/feedback/Banner';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import type { useNotificationAccess } from '../hooks/useNotificationAccess';
 

@@ -1,10 +1,10 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/controls/IconButton';
 import { SettingsGroup, SettingsRow } from '@/components/controls/SettingsGroup';
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { RemindersSheet } from './RemindersSheet';
 

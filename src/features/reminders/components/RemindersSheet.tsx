@@ -1,5 +1,4 @@
 import { uniqBy } from 'es-toolkit/array/uniqBy';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -10,6 +9,7 @@ import { joinParts, useScheduleFormatters } from '@/features/schedule';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import {
   allTitlesSwitched,
   leadTimeSelected,

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectEntry } from '@/store/library/librarySelectors';
 import { selectMetadata } from '@/store/metadata/metadataSelectors';
 import { titleReminderSwitched } from '@/store/schedule/remindersSlice';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { IconButton } from '@/components/controls/IconButton';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { Airing } from '@mitacho/core/schedule/airings';
 
 interface AddToCalendarButtonProps {

@@ -1,5 +1,4 @@
 import { type ReactNode, use } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { CoverImage } from '@/components/anime/CoverImage';
@@ -8,6 +7,7 @@ import { Touchable } from '@/components/controls/Touchable';
 import { Tag } from '@/components/Tag';
 import { LibraryStatusTag } from '@/features/entry';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
+import { useTranslation } from '@/i18n/useTranslation';
 import { colors, spacing } from '@/theme';
 import type { Airing, AiringPhase } from '@mitacho/core/schedule/airings';
 

@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { useEntryEditor } from '@/features/entry';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectTitleTimelines } from '@/store/schedule/scheduleSelectors';
 import { type Airing, getAiringPhase } from '@mitacho/core/schedule/airings';
 import {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -6,6 +5,7 @@ import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
 import { useEntryEditor } from '@/features/entry';
 import { useAppDispatch } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { catchUpProgress } from '@/store/library/editProgress';
 import { colors, COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 

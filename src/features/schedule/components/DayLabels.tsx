@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -7,6 +6,7 @@ import { Icon } from '@/components/Icon';
 import { SectionHeading } from '@/components/SectionHeading';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectIsOnline } from '@/store/network/networkSlice';
 import { colors, spacing } from '@/theme';
 import {

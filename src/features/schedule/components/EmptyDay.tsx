@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { libraryOnlyToggled } from '@/store/schedule/scheduleFilterSlice';
 import { selectChannelFilter, selectIsLibraryOnly } from '@/store/schedule/scheduleSelectors';
 import { isChannelFilterActive } from '@mitacho/core/schedule/channelVisibility';

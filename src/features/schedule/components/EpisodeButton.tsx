@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { STATUS_ICON_NAMES } from '@/components/anime/StatusIcon';
 import { IconButton } from '@/components/controls/IconButton';
 import { useEntryEditor } from '@/features/entry';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { catchUpProgress } from '@/store/library/editProgress';
 import { selectMetadata } from '@/store/metadata/metadataSelectors';
 import { statusColorNames } from '@/theme';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Chip, ChipGroup } from '@/components/controls/Chip';
 import { Icon } from '@/components/Icon';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { libraryOnlyToggled } from '@/store/schedule/scheduleFilterSlice';
 import { selectChannelFilter, selectIsLibraryOnly } from '@/store/schedule/scheduleSelectors';
 import { spacing } from '@/theme';

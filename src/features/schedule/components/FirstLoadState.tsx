@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
 import { AnimeRowSkeleton } from '@/components/anime/AnimeRow';
@@ -6,6 +5,7 @@ import { Banner } from '@/components/feedback/Banner';
 import { EmptyState, RequestErrorState } from '@/components/feedback/EmptyState';
 import { ScreenScrollView } from '@/components/Screen';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectIsOnline } from '@/store/network/networkSlice';
 import { selectScheduleRequest } from '@/store/schedule/refreshSchedule';
 

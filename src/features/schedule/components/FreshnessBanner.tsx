@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
 import { Banner } from '@/components/feedback/Banner';
 import { useAsyncOperation } from '@/hooks/useAsyncOperation';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectIsOnline } from '@/store/network/networkSlice';
 import { isScheduleOutdated, selectScheduleRequest } from '@/store/schedule/refreshSchedule';
 import { MINUTE_MS } from '@mitacho/core/duration';

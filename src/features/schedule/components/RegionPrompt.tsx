@@ -1,9 +1,9 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/feedback/Banner';
 import { OptionSheet } from '@/components/sheet/OptionSheet';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { regionSelected } from '@/store/schedule/scheduleFilterSlice';
 import { isChannelFilterActive } from '@mitacho/core/schedule/channelVisibility';
 import { REGIONS } from '@mitacho/core/schedule/schedule';

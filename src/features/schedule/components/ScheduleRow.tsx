@@ -1,11 +1,11 @@
 import { useRecyclingState } from '@shopify/flash-list';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
+import { useTranslation } from '@/i18n/useTranslation';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 import type { AiringPhase } from '@mitacho/core/schedule/airings';
 import type { EpisodeRow } from '@mitacho/core/schedule/buildScheduleWeek';

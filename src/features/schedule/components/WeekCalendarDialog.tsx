@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectViewerSchedule } from '@/store/schedule/scheduleSelectors';
 import { spacing } from '@/theme';
 import { listRemainingAirings } from '@mitacho/core/schedule/unwatchedAirings';

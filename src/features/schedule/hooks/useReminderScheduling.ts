@@ -1,5 +1,4 @@
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
@@ -7,6 +6,7 @@ import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { reminderSchedulingSettled } from '@/store/schedule/reminderStatusSlice';
 import { selectViewerSchedule } from '@/store/schedule/scheduleSelectors';
 import { planReminders } from '@mitacho/core/schedule/planReminders';

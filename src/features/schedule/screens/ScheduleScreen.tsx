@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/controls/Chip';
@@ -8,6 +7,7 @@ import { usePagerHandle } from '@/components/pager/usePagerHandle';
 import { Screen } from '@/components/Screen';
 import { RemindersButton } from '@/features/reminders';
 import { SeasonLinks } from '@/features/season';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 
 import { CalendarFailureBanner } from '../components/CalendarFailureBanner';

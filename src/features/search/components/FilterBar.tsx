@@ -1,12 +1,12 @@
 import { partition } from 'es-toolkit/array/partition';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/controls/Chip';
 import { IconButton } from '@/components/controls/IconButton';
 import { Icon } from '@/components/Icon';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 import { listAllGenres } from '@mitacho/core/catalogue/anime';
 import { hasSearchFilter, type SearchFacets, type SearchFilters } from '@mitacho/core/catalogue/catalogueApi';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import type { OnlineQuery } from '@/hooks/useOnlineQuery';
+import { useTranslation } from '@/i18n/useTranslation';
 import { radii, spacing } from '@/theme';
 import type { SearchFacets } from '@mitacho/core/catalogue/catalogueApi';
 

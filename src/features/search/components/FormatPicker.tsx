@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { OptionRow } from '@/components/controls/OptionRow';
+import { useTranslation } from '@/i18n/useTranslation';
 import { MEDIA_TYPES } from '@mitacho/core/catalogue/anime';
 
 import type { FilterPickerProps } from '../utils/searchFilters';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Chip, ChipGroup } from '@/components/controls/Chip';
 import { GroupLabel } from '@/components/SectionHeading';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 
 import { type FilterPickerProps, GENRE_GROUPS } from '../utils/searchFilters';

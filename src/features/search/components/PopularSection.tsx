@@ -1,5 +1,4 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CatalogueBadges } from '@/components/anime/CatalogueBadges';
@@ -12,6 +11,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useLayout } from '@/hooks/useLayout';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 import type { AnimeCache } from '@mitacho/core/catalogue/anime';
 import type { PopularAnime } from '@mitacho/core/catalogue/catalogueApi';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { Chip, ChipGroup } from '@/components/controls/Chip';
 import { SectionHeading } from '@/components/SectionHeading';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { recentSearchesCleared, selectRecentKeywords } from '@/store/search/recentSearchesSlice';
 
 export function RecentSearches({ onSelect }: { onSelect: (keyword: string) => void }) {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, RequestErrorState } from '@/components/feedback/EmptyState';
 import type { OnlineQuery } from '@/hooks/useOnlineQuery';
+import { useTranslation } from '@/i18n/useTranslation';
 
 interface RequestPlaceholderProps {
   request: OnlineQuery<unknown>;

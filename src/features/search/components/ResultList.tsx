@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { KEYBOARD_DISMISS_MODE } from '@/components/keyboard';
 import { useLayout } from '@/hooks/useLayout';
 import { useListRenderProps } from '@/hooks/useListRenderProps';
+import { useTranslation } from '@/i18n/useTranslation';
 import { colors, spacing, TOAST_CLEARANCE } from '@/theme';
 
 import { ResultRow, ROW_MARGIN } from './ResultRow';

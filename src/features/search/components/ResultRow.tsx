@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AnimeRow } from '@/components/anime/AnimeRow';
@@ -10,6 +9,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { searchRecorded } from '@/store/search/recentSearchesSlice';
 import { spacing } from '@/theme';
 import { type AnimeCache, listAllGenres, type NamedResource } from '@mitacho/core/catalogue/anime';

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { AnimeRowSkeleton } from '@/components/anime/AnimeRow';
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { KEYBOARD_DISMISS_MODE } from '@/components/keyboard';
 import { ScreenScrollView } from '@/components/Screen';
 import type { OnlineQuery } from '@/hooks/useOnlineQuery';
+import { useTranslation } from '@/i18n/useTranslation';
 import { hasSearchFilter } from '@mitacho/core/catalogue/catalogueApi';
 
 import { RequestPlaceholder } from './RequestPlaceholder';

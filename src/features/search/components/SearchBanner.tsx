@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/feedback/Banner';
 import type { OnlineQuery } from '@/hooks/useOnlineQuery';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 
 interface SearchBannerProps {

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipGroup } from '@/components/controls/Chip';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { GroupLabel } from '@/components/SectionHeading';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 import { type Season, SEASONS } from '@mitacho/core/catalogue/season';
 

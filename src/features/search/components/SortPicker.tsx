@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { OptionRow } from '@/components/controls/OptionRow';
+import { useTranslation } from '@/i18n/useTranslation';
 import { SEARCH_SORT_KEYS } from '@mitacho/core/catalogue/catalogueApi';
 
 import type { FilterPickerProps } from '../utils/searchFilters';

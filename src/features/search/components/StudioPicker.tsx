@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { OptionRow } from '@/components/controls/OptionRow';
 import { SearchableList } from '@/components/controls/SearchableList';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { NamedResource } from '@mitacho/core/catalogue/anime';
 import { createSearchKey } from '@mitacho/core/search/searchKey';
 

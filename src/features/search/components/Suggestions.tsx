@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ChipGroup } from '@/components/controls/Chip';
@@ -6,6 +5,7 @@ import { KEYBOARD_DISMISS_MODE } from '@/components/keyboard';
 import { ScreenScrollView } from '@/components/Screen';
 import { SeasonLinks } from '@/features/season';
 import type { OnlineQuery } from '@/hooks/useOnlineQuery';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing, TOAST_CLEARANCE } from '@/theme';
 import type { PopularAnime } from '@mitacho/core/catalogue/catalogueApi';
 

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PublicListContext } from '@/components/anime/PublicListContext';
 import { SearchField } from '@/components/controls/TextField';
 import { Screen } from '@/components/Screen';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 import { MAX_KEYWORD_LENGTH } from '@mitacho/core/catalogue/catalogueApi';
 

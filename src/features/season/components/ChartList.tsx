@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +10,7 @@ import { Chip } from '@/components/controls/Chip';
 import { SectionHeading } from '@/components/SectionHeading';
 import { useLayout } from '@/hooks/useLayout';
 import { useListRenderProps } from '@/hooks/useListRenderProps';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing, TOAST_CLEARANCE } from '@/theme';
 import type { SeasonTitle } from '@mitacho/core/catalogue/catalogueApi';
 import type { ChartGroup, ChartGroupKey, ChartItem, ChartSortKey } from '@mitacho/core/catalogue/seasonChart';

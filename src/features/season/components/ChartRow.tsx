@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AnimeRow } from '@/components/anime/AnimeRow';
@@ -12,6 +11,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectMetadata } from '@/store/metadata/metadataSelectors';
 import { type ColorName, spacing } from '@/theme';
 import { type ChartItem, getPremiereDayMs } from '@mitacho/core/catalogue/seasonChart';

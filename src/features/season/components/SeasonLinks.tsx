@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/controls/Chip';
 import { Icon } from '@/components/Icon';
+import { useTranslation } from '@/i18n/useTranslation';
 import { getLocalSeason, getSeasonAtIndex, getSeasonIndex } from '@mitacho/core/catalogue/season';
 
 const LINK_NAMES = ['current', 'next'] as const;

@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 import { getLocalSeason, SEASONS, type YearSeason } from '@mitacho/core/catalogue/season';
 

@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AnimeRowSkeleton } from '@/components/anime/AnimeRow';
@@ -13,6 +12,7 @@ import { Screen } from '@/components/Screen';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayout } from '@/hooks/useLayout';
 import type { OnlineQuery } from '@/hooks/useOnlineQuery';
+import { useTranslation } from '@/i18n/useTranslation';
 import { contentWidths, spacing } from '@/theme';
 import { seasonParametersSchema } from '@mitacho/core/catalogue/catalogueApi';
 import { getSeasonIndex, type YearSeason } from '@mitacho/core/catalogue/season';

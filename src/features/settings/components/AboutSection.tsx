@@ -1,8 +1,8 @@
 import Constants from 'expo-constants';
 import { useRouter } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { SettingsGroup, SettingsRow } from '@/components/controls/SettingsGroup';
+import { useTranslation } from '@/i18n/useTranslation';
 
 export function AboutSection() {
   const { t } = useTranslation();

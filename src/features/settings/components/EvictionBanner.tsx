@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/feedback/Banner';
 import { useServices } from '@/hooks/useServices';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectEntries } from '@/store/library/librarySelectors';
 import { selectIsCloudMode } from '@/store/sync/syncSelectors';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SettingsGroup, SettingsRow } from '@/components/controls/SettingsGroup';
 import { OptionSheet } from '@/components/sheet/OptionSheet';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { settingsChanged } from '@/store/settings/settingsSlice';
 import { getPreferredTitle, TITLE_LANGUAGES } from '@mitacho/core/catalogue/anime';
 import { APP_LANGUAGE_SETTINGS } from '@mitacho/core/settings';
@@ -15,33 +15,33 @@ const EXAMPLE_TITLES = {
 };
 
 export function LanguageSection() {
-  const { t } = useTranslation('translation', { keyPrefix: 'settings.language' });
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { titleLang, appLanguage } = useAppSelector((state) => state.settings);
   const [openSheet, setOpenSheet] = useState<'titleLanguage' | 'appLanguage'>();
   const closeSheet = () => setOpenSheet(undefined);
   return (
     <>
-      <SettingsGroup title={t('title')}>
+      <SettingsGroup title={t('settings.language.title')}>
         <SettingsRow
           icon="text"
-          label={t('titleLanguage')}
-          value={t(`titleLanguages.${titleLang}`)}
+          label={t('settings.language.titleLanguage')}
+          value={t(`settings.language.titleLanguages.${titleLang}`)}
           onPress={() => setOpenSheet('titleLanguage')}
         />
         <SettingsRow
           icon="language"
-          label={t('appLanguage')}
-          value={t(`appLanguages.${appLanguage}`)}
+          label={t('settings.language.appLanguage')}
+          value={t(`settings.language.appLanguages.${appLanguage}`)}
           onPress={() => setOpenSheet('appLanguage')}
         />
       </SettingsGroup>
       {openSheet === 'titleLanguage' && (
         <OptionSheet
-          title={t('titleLanguage')}
+          title={t('settings.language.titleLanguage')}
           options={TITLE_LANGUAGES.map((value) => ({
             value,
-            label: t(`titleLanguages.${value}`),
+            label: t(`settings.language.titleLanguages.${value}`),
             description: getPreferredTitle(EXAMPLE_TITLES, value),
           }))}
           value={titleLang}
@@ -51,11 +51,11 @@ export function LanguageSection() {
       )}
       {openSheet === 'appLanguage' && (
         <OptionSheet
-          title={t('appLanguage')}
+          title={t('settings.language.appLanguage')}
           options={APP_LANGUAGE_SETTINGS.map((value) => ({
             value,
-            label: t(`appLanguages.${value}`),
-            description: value === 'system' ? t('systemHint') : undefined,
+            label: t(`settings.language.appLanguages.${value}`),
+            description: value === 'system' ? t('settings.language.systemHint') : undefined,
           }))}
           value={appLanguage}
           onSelect={(value) => dispatch(settingsChanged({ appLanguage: value }))}

@@ -1,12 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { DataSection, ImportSourcesSheet } from '@/features/backup';
 import { RemindersSection } from '@/features/reminders';
 import { StorageSection } from '@/features/sync';
 import type { SettingsSheetName } from '@/hooks/useMoveInActions';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { AboutSection } from '../components/AboutSection';
 import { EvictionBanner } from '../components/EvictionBanner';

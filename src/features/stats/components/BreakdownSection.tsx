@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectMissingCount } from '@/store/stats/statsSelectors';
 import { spacing } from '@/theme';
 import { MAX_USER_SCORE } from '@mitacho/core/library/libraryEntry';

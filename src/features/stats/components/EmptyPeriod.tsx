@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { useTranslation } from '@/i18n/useTranslation';
 import { ALL_TIME } from '@mitacho/core/stats/period';
 
 import { useStatsContext } from '../hooks/useStatsContext';

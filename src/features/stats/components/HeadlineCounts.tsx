@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { cardStyles } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectFinishedTitles } from '@/store/stats/statsSelectors';
 import { colors, radii, spacing } from '@/theme';
 import { getSeasonOfMonth, type Season } from '@mitacho/core/catalogue/season';

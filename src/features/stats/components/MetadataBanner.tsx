@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { Banner } from '@/components/feedback/Banner';
 import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { refreshMetadata, selectMetadataRefresh } from '@/store/metadata/refreshMetadata';
 import { selectIsOnline } from '@/store/network/networkSlice';
 import { selectPendingMetadataCount } from '@/store/stats/statsSelectors';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { useTranslation } from '@/i18n/useTranslation';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 import type { Period } from '@mitacho/core/stats/period';
 import type { MissingField, TitleScope } from '@mitacho/core/stats/titleQuery';

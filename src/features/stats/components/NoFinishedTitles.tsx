@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
 import { Banner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** Replaces the counts of finished titles. `isCompact` leaves room for the activity below it. */
 export function NoFinishedTitles({ isCompact }: { isCompact: boolean }) {

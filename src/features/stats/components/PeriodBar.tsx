@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/controls/IconButton';
 import { SelectField } from '@/components/controls/SelectField';
 import { useLayout } from '@/hooks/useLayout';
+import { useTranslation } from '@/i18n/useTranslation';
 import { colors, spacing } from '@/theme';
 import { getPeriodIndex, shiftPeriod } from '@mitacho/core/stats/period';
 

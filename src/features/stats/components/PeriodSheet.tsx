@@ -1,7 +1,6 @@
 import { chunk } from 'es-toolkit/array/chunk';
 import { range } from 'es-toolkit/math/range';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -9,6 +8,7 @@ import { cardStyles } from '@/components/Card';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { Touchable } from '@/components/controls/Touchable';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectActivity, selectFinishCounts } from '@/store/stats/statsSelectors';
 import { colors, COMPACT_FONT_SCALE_LIMIT, radii, spacing } from '@/theme';
 import { SEASONS } from '@mitacho/core/catalogue/season';

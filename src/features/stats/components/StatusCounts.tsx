@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 
 import { StatusIcon } from '@/components/anime/StatusIcon';
 import { AppText } from '@/components/AppText';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectEntriesByStatus } from '@/store/library/librarySelectors';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, spacing, statusColorNames } from '@/theme';
 import { LIBRARY_STATUSES } from '@mitacho/core/library/libraryEntry';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectTotals } from '@/store/stats/statsSelectors';
 import { MAX_USER_SCORE } from '@mitacho/core/library/libraryEntry';
 import type { Totals } from '@mitacho/core/stats/totals';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectViewedSummary } from '@/store/stats/statsSelectors';
 import { spacing } from '@/theme';
 import { getMeasureValue, MINUTES_PER_HOUR } from '@mitacho/core/stats/summary';

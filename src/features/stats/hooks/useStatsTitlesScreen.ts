@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectStatsTitles } from '@/store/stats/statsSelectors';
 import { getCategories } from '@mitacho/core/stats/dimensions';
 import { sortTitles, type TitleOrder } from '@mitacho/core/stats/sortTitles';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { useLayout } from '@/hooks/useLayout';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 
 import { BacklogSection } from '../components/activity/BacklogSection';

@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EntryComparison } from '@/components/anime/EntryComparison';
@@ -10,6 +9,7 @@ import { Chip } from '@/components/controls/Chip';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectMetadataByAnimeId } from '@/store/metadata/metadataSelectors';
 import { spacing } from '@/theme';
 import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -6,6 +5,7 @@ import { Button } from '@/components/controls/Button';
 import { TextField } from '@/components/controls/TextField';
 import { Banner } from '@/components/feedback/Banner';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useJoinForm } from '../hooks/useJoinForm';
 

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { ConfirmDialog } from '@/components/sheet/ConfirmDialog';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectPendingChanges } from '@/store/sync/syncSelectors';
 import { resumeSync } from '@/sync/engine/syncAccount';
 

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SettingsRow } from '@/components/controls/SettingsGroup';
 import { Icon } from '@/components/Icon';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { Settings } from '@mitacho/core/settings';
 
 const OPTIONS = [

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { SettingsGroup, SettingsRow } from '@/components/controls/SettingsGroup';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { StorageModeOptions } from './StorageModeOptions';
 import { SyncSheet } from './SyncSheet';

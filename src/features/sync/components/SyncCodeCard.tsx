@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button, type ButtonProps } from '@/components/controls/Button';
 import { Banner } from '@/components/feedback/Banner';
+import { useTranslation } from '@/i18n/useTranslation';
 import { colors, MONOSPACE_FONT_FAMILY, radii, spacing } from '@/theme';
 
 import { ErrorText } from './ErrorText';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -6,6 +5,7 @@ import { Button } from '@/components/controls/Button';
 import { Icon } from '@/components/Icon';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectSyncStatus } from '@/store/sync/syncSelectors';
 import { syncRetryRequested } from '@/store/sync/syncStatusSlice';
 import { removeMissingTitles, uploadMissingTitles } from '@/sync/engine/readWholeLibrary';

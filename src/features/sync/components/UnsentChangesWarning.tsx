@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Banner } from '@/components/feedback/Banner';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectPendingCount } from '@/store/sync/syncSelectors';
 
 /** Counts the titles with unsent edits, if there are any. `consequence` says what happens to them. */

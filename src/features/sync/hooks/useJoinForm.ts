@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { joinWithCode } from '@/sync/engine/syncAccount';
 import { parseSyncCode, SYNC_CODE_LENGTH, type SyncCodeProblem } from '@mitacho/core/sync/syncCode';
 

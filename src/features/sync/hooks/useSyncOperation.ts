@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAsyncOperation } from '@/hooks/useAsyncOperation';
 import { useAppDispatch } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { AppThunk } from '@/store/storeTypes';
 import { getSyncErrorCode } from '@/sync/SyncClient';
 

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAppSelector } from '@/hooks/useStore';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectMetadataByAnimeId } from '@/store/metadata/metadataSelectors';
 
 const MAX_NAME_COUNT = 5;

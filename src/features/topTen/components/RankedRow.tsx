@@ -1,5 +1,4 @@
 import { useLayoutEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { RankedCover } from '@/components/anime/RankedCover';
@@ -8,6 +7,7 @@ import { cardStyles } from '@/components/Card';
 import { IconButton } from '@/components/controls/IconButton';
 import { Icon } from '@/components/Icon';
 import type { RankedTitle } from '@/hooks/useRankedTitles';
+import { useTranslation } from '@/i18n/useTranslation';
 import { colors, COMPACT_FONT_SCALE_LIMIT, spacing } from '@/theme';
 
 const CARD_HEIGHT = 76;

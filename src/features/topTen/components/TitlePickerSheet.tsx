@@ -1,6 +1,5 @@
 import { xor } from 'es-toolkit/array/xor';
 import { useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CoverImage } from '@/components/anime/CoverImage';
@@ -12,6 +11,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectEntriesByStatus } from '@/store/library/librarySelectors';
 import { selectTopTenIds, setTopTen } from '@/store/library/topTen';
 import { selectMetadataByAnimeId } from '@/store/metadata/metadataSelectors';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RankedCover } from '@/components/anime/RankedCover';
@@ -6,6 +5,7 @@ import { CARD_LAYOUT_SIZE, CardBackground } from '@/components/share/CardBackgro
 import { CardText } from '@/components/share/CardText';
 import type { ImageCardProps } from '@/components/share/ShareImageSheet';
 import type { RankedTitle } from '@/hooks/useRankedTitles';
+import { useTranslation } from '@/i18n/useTranslation';
 import { colors } from '@/theme';
 
 export const CARD_COVER_COUNT = 3;

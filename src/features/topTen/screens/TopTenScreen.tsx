@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -8,6 +7,7 @@ import { IconButton } from '@/components/controls/IconButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ShareImageSheet } from '@/components/share/ShareImageSheet';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing, TOAST_CLEARANCE } from '@/theme';
 
 import { RankedRow } from '../components/RankedRow';

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { editEntries } from '@/store/library/editEntries';
 import { selectEntry } from '@/store/library/librarySelectors';
 import { selectMetadataByAnimeId } from '@/store/metadata/metadataSelectors';

@@ -1,5 +1,4 @@
 import { type ReactNode, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -13,6 +12,7 @@ import { ConfirmDialog } from '@/components/sheet/ConfirmDialog';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 import { getLocalDate, getPreviousDate, type PartialDate } from '@mitacho/core/library/completionDate';
 import { DATE_FIELD_NAMES } from '@mitacho/core/library/parseDateFields';

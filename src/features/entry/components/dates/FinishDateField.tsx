@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '@/components/controls/SelectField';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/i18n/useTranslation';
 import { getFinishDate } from '@mitacho/core/library/completionDate';
 import { isWatchedStatus, type LibraryEntry } from '@mitacho/core/library/libraryEntry';
 

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { ConfirmDialog } from '@/components/sheet/ConfirmDialog';
+import { useTranslation } from '@/i18n/useTranslation';
 
 export function DiscardTextDialog({ onDiscard, onCancel }: { onDiscard: () => void; onCancel: () => void }) {
   const { t } = useTranslation();

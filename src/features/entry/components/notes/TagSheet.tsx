@@ -1,5 +1,4 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -10,6 +9,7 @@ import { Icon } from '@/components/Icon';
 import { GroupLabel } from '@/components/SectionHeading';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useAppSelector } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectTagCounts } from '@/store/library/tagSelectors';
 import { spacing } from '@/theme';
 import { MAX_TAG_COUNT, MAX_TAG_LENGTH } from '@mitacho/core/library/libraryEntry';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { cardStyles } from '@/components/Card';
 import { Button } from '@/components/controls/Button';
 import { Icon } from '@/components/Icon';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { EditTarget } from '@/store/library/entryEditorSlice';
 import { colors, spacing } from '@/theme';
 import { countFinishedRewatches } from '@mitacho/core/library/progress';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/controls/IconButton';
 import { ConfirmDialog } from '@/components/sheet/ConfirmDialog';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 import { type LibraryEntry, MAX_REWATCH_COUNT } from '@mitacho/core/library/libraryEntry';
 import { countFinishedRewatches } from '@mitacho/core/library/progress';

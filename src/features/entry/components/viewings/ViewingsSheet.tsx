@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -8,6 +7,7 @@ import { SelectField } from '@/components/controls/SelectField';
 import { GroupLabel } from '@/components/SectionHeading';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 import { parsePartialDate } from '@mitacho/core/library/completionDate';
 import { isWatchedStatus } from '@mitacho/core/library/libraryEntry';

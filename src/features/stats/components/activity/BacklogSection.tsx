@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { STATUS_ICON_NAMES } from '@/components/anime/StatusIcon';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectBacklogs } from '@/store/stats/statsSelectors';
 import { statusColorNames } from '@/theme';
 import { estimateDayCount, getDatesOfDayRange, type Pace } from '@mitacho/core/stats/habits';

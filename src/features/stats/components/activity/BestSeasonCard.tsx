@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectFinishCounts, selectRecapCovers } from '@/store/stats/statsSelectors';
 import { colors, radii, spacing } from '@/theme';
 import { convertPeriod } from '@mitacho/core/stats/period';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/controls/IconButton';
 import { useLayout } from '@/hooks/useLayout';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectActivity } from '@/store/stats/statsSelectors';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 import { listHeatMapMonths } from '@mitacho/core/stats/heatMap';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectFinishCounts, selectMissingCount } from '@/store/stats/statsSelectors';
 import { getPeriodKey, getStartDate, isInPeriod } from '@mitacho/core/stats/period';
 import { computeTimeline, FINISH_UNITS, type PeriodCount } from '@mitacho/core/stats/periodCounts';

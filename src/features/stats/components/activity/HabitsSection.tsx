@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectActivity } from '@/store/stats/statsSelectors';
 import { findCurrentStreak, getDatesOfDayRange, type Habits } from '@mitacho/core/stats/habits';
 import { getDateRange, getPeriodIndex, getStartDate, isInPeriod } from '@mitacho/core/stats/period';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectActivity } from '@/store/stats/statsSelectors';
 import { ACTIVITY_MEASURES } from '@mitacho/core/stats/activity';
 import { getPeriodKey, getPeriodOfDate, shiftPeriod } from '@mitacho/core/stats/period';

@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit/math/range';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { useTranslation } from '@/i18n/useTranslation';
 import { colors, COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 import type { Activity } from '@mitacho/core/stats/activity';
 import { type HeatMapCell, listHeatMapCells } from '@mitacho/core/stats/heatMap';

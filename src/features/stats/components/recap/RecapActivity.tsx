@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextStyle, View } from 'react-native';
 
 import { CardText } from '@/components/share/CardText';
+import { useTranslation } from '@/i18n/useTranslation';
 import { colors } from '@/theme';
 import type { Recap } from '@mitacho/core/stats/recap';
 

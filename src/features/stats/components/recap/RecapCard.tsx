@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CARD_LAYOUT_SIZE, CardBackground } from '@/components/share/CardBackground';
 import { CardText } from '@/components/share/CardText';
 import type { ImageCardProps } from '@/components/share/ShareImageSheet';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { colors } from '@/theme';
 import type { Recap } from '@mitacho/core/stats/recap';
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { cardStyles } from '@/components/Card';
 import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectRecap, selectRecapCovers } from '@/store/stats/statsSelectors';
 import { colors, radii, spacing } from '@/theme';
 import type { CalendarPeriod } from '@mitacho/core/stats/period';

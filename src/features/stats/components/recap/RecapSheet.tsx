@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { ShareImageSheet } from '@/components/share/ShareImageSheet';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { getRecapFileName, type Recap } from '@mitacho/core/stats/recap';
 
 import { RecapCard } from './RecapCard';

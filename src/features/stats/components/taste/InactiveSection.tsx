@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectInactiveSummary } from '@/store/stats/statsSelectors';
 import { type BreakdownRow, fillRowGaps } from '@mitacho/core/stats/breakdown';
 import { EPISODE_RANGES } from '@mitacho/core/stats/dimensions';

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '@/i18n/useTranslation';
 import type { RankedTitle } from '@mitacho/core/stats/taste';
 
 import { RankedTitleRow } from './RankedTitleRow';

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectScoreComparison } from '@/store/stats/statsSelectors';
 import { spacing } from '@/theme';
 import { MAX_USER_SCORE } from '@mitacho/core/library/libraryEntry';

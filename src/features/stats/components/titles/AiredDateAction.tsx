@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { Banner } from '@/components/feedback/Banner';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useAppDispatch } from '@/hooks/useStore';
+import { useTranslation } from '@/i18n/useTranslation';
 import { editEntries } from '@/store/library/editEntries';
 import { canUseAiredDate, type StatsTitle } from '@mitacho/core/stats/statsTitle';
 

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AnimeRow } from '@/components/anime/AnimeRow';
@@ -8,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { Tag } from '@/components/Tag';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing, statusColorNames } from '@/theme';
 import { getRemainingMinutes, type StatsTitle } from '@mitacho/core/stats/statsTitle';
 import { MINUTES_PER_HOUR } from '@mitacho/core/stats/summary';

@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/feedback/Banner';
+import { useTranslation } from '@/i18n/useTranslation';
 import {
   selectActivity,
   selectFinishCounts,

@@ -1,8 +1,8 @@
 import { chunk } from 'es-toolkit/array/chunk';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/feedback/Banner';
+import { useTranslation } from '@/i18n/useTranslation';
 import {
   selectBreakdown,
   selectFinishedTitles,
