@@ -134,3 +134,11 @@ if (Platform.OS === 'android') {
     expect(exitApp).toHaveBeenCalledTimes(1);
   });
 }
+
+it('dismisses the toast with a tap, and keeps its change', async () => {
+  const getEntry = await renderEntry({ inactiveReason: 'on-hold' });
+  await tapElement(getButton(/^\+1/));
+  await tapElement(getButton('Dismiss'));
+  expect(screen.queryByTestId('undo-toast')).toBeNull();
+  expect(getEntry()?.watchedEpisodes).toBe(4);
+});

@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
+import { Touchable } from '@/components/controls/Touchable';
+import { useAppResume } from '@/hooks/useAppResume';
 import { useLayout } from '@/hooks/useLayout';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -32,6 +34,9 @@ export function UndoToast({ change, outcome, firstChange }: UndoToastContent & {
   const finishToast = useFinishToast(change, firstChange);
   const { summary, openDateSheet, replaceKeptDates } = outcome ? {} : finishToast;
 
+  const dismissToast = () => dispatch(undoToastDismissed());
+  // The timer does not run while the app is suspended, which can be for days.
+  useAppResume(dismissToast);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(summary ? `${message}. ${summary}` : message);
     const timer = setTimeout(() => dispatch(undoToastDismissed()), TOAST_DURATION_MS);
@@ -46,6 +51,11 @@ export function UndoToast({ change, outcome, firstChange }: UndoToastContent & {
   return (
     <View style={[styles.container, { bottom: bottom + (isAboveTabBar ? TAB_BAR_CLEARANCE : spacing.md) }]}>
       <View role="status" testID="undo-toast" style={styles.toast}>
+        <Touchable
+          aria-label={t('common.actions.dismiss')}
+          style={StyleSheet.absoluteFill}
+          onPress={dismissToast}
+        />
         <View style={[styles.text, replaceKeptDates && styles.fullWidthText]}>
           <AppText variant="captionBold">{message}</AppText>
           {summary && (
@@ -93,7 +103,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.inset,
     boxShadow: shadows.overlay,
   },
-  text: { flexBasis: 130, flexGrow: 1, flexShrink: 1, paddingLeft: spacing.sm, paddingVertical: spacing.xs },
+  text: {
+    flexBasis: 130,
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingLeft: spacing.sm,
+    paddingVertical: spacing.xs,
+    pointerEvents: 'none',
+  },
   fullWidthText: { flexBasis: '100%' },
   actions: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', justifyContent: 'flex-end' },
 });
