@@ -8,7 +8,11 @@ import { createTitleListRouter } from '../../functions/src/catalogue/createTitle
 import { assignChangeDates } from '../../functions/src/catalogue/titleList';
 
 /** Serves the public title list with the production router, from an index that the test replaces. */
-export async function startTitleListServer(initialTitles: CatalogueTitle[], webOrigins?: string[]) {
+export async function startTitleListServer(
+  initialTitles: CatalogueTitle[],
+  webOrigins?: string[],
+  otherRouters: Router[] = [],
+) {
   let index = createCatalogueIndex(assignChangeDates(initialTitles, undefined, 0));
   const requestedPaths: string[] = [];
   const recorder = Router().use((request, _response, next) => {
@@ -17,7 +21,7 @@ export async function startTitleListServer(initialTitles: CatalogueTitle[], webO
   });
   const router = createTitleListRouter({ getCatalogueIndex: () => Promise.resolve(index) });
   return {
-    ...(await startHttpServer(createApp([recorder, router], webOrigins))),
+    ...(await startHttpServer(createApp([recorder, router, ...otherRouters], webOrigins))),
     requestedPaths,
     publishTitles(titles: CatalogueTitle[], nowMs = Date.now()) {
       index = createCatalogueIndex(assignChangeDates(titles, index, nowMs), nowMs);
