@@ -9,6 +9,7 @@ export function useLayout() {
   const isWide = width >= breakpoints.tablet;
   const contentWidth = Math.min(width, contentWidths.page);
   return {
+    isNarrow: width < breakpoints.phone,
     isWide,
     fontScale,
     /** Includes the gutters. */

@@ -11,7 +11,6 @@ import type { AnimeTitles } from '@mitacho/core/catalogue/anime';
 import { useTitleCopy } from '../hooks/useTitleCopy';
 
 const LONG_TITLE_LENGTH = 20;
-const NARROW_WIDTH = 360;
 
 interface TitleBlockProps {
   title: string;
@@ -22,7 +21,7 @@ interface TitleBlockProps {
 /** The title in the preferred language, above the other two. */
 export const TitleBlock = memo(function TitleBlock({ title, titles, isLoading }: TitleBlockProps) {
   const { t } = useTranslation();
-  const { isWide, contentWidth } = useLayout();
+  const { isNarrow, isWide } = useLayout();
   const { copyResult, getCopyProps } = useTitleCopy();
   if (isLoading) {
     return (
@@ -35,7 +34,7 @@ export const TitleBlock = memo(function TitleBlock({ title, titles, isLoading }:
   const otherTitles = [...new Set([titles?.titleJa, titles?.titleRomaji, titles?.titleEn])].filter(
     (text): text is string => Boolean(text) && text !== title,
   );
-  const phoneVariant = title.length > LONG_TITLE_LENGTH || contentWidth < NARROW_WIDTH ? 'heading' : 'title';
+  const phoneVariant = title.length > LONG_TITLE_LENGTH || isNarrow ? 'heading' : 'title';
   return (
     <View style={styles.titles}>
       <AppText

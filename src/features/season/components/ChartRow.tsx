@@ -8,6 +8,7 @@ import { IconButton } from '@/components/controls/IconButton';
 import { Icon, type IconName } from '@/components/Icon';
 import { LibraryStatusTag, QuickAddButton, useEntryEditor } from '@/features/entry';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useLayout } from '@/hooks/useLayout';
 import { useOpenDetail } from '@/hooks/useOpenDetail';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
@@ -43,6 +44,7 @@ export const ChartRow = memo(function ChartRow({
   const { t } = useTranslation();
   const { formatGenre, formatStudio, formatShortDate, formatShortWeekday } = useFormatters();
   const formatTitle = useTitleFormatter();
+  const { isNarrow } = useLayout();
   const openDetail = useOpenDetail();
   const { animeId, isLateNightPremiere, airingStatus, studios, genres } = anime;
   const { entry, title, applyEdit } = useEntryEditor({ animeId, anime });
@@ -86,13 +88,13 @@ export const ChartRow = memo(function ChartRow({
           {facts.join(' · ')}
         </AppText>
       )}
-      {/* One line, so that adding a title does not move the rows below it. */}
+      {/* One line, so that adding a title does not move the rows below it. A narrow row has the status only on its button. */}
       <View style={styles.tags}>
         <View style={styles.tags}>
           <CatalogueBadges anime={anime} />
         </View>
         {entry ? (
-          <LibraryStatusTag animeId={animeId} />
+          !isNarrow && <LibraryStatusTag animeId={animeId} />
         ) : (
           <AppText variant="caption" color="secondaryText" numberOfLines={1} style={styles.genres}>
             {genres.map(formatGenre).join(' · ')}
