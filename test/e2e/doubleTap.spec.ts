@@ -95,7 +95,8 @@ function indexControls(page: Page) {
       const { x, y, width, height } = element.getBoundingClientRect();
       if (!element.contains(document.elementFromPoint(x + width / 2, y + height / 2))) continue;
       element.dataset.controlIndex = String(names.length);
-      names.push(element.ariaLabel ?? element.textContent);
+      // A broadcast's countdown can change during the test.
+      names.push((element.ariaLabel ?? element.textContent).replace(/in( \d+ (h|min))+/, ''));
     }
     return names.map(
       (name, index) => `${name} #${names.slice(0, index).filter((other) => other === name).length}`,

@@ -133,6 +133,8 @@ test('sort order and layout are remembered, and a filter changes the count', asy
   await page.getByRole('button', { name: 'Show 2 titles' }).tap();
   await expect(getEntryCount(page)).toHaveText('2 of 3');
 
+  // The sample catalogue lacks title 3, so the request is left pending.
+  await page.route('**/detail/*', () => undefined);
   await chooseLibraryAction(page, 'Pick one for me');
   await expect(page).toHaveURL(/\/anime\/[13]$/);
 });
