@@ -1,3 +1,5 @@
+import type { Response } from 'express';
+
 import { SCHEDULE_CACHE_LOOKUP } from '../../../../functions/src/schedule/scheduleSnapshot';
 import { buildCatalogueTitle } from '../../../fakes/backendBuilders';
 import { startDetailBackend } from '../detail/startDetailBackend';
@@ -68,6 +70,27 @@ it("maps a newer title from the community service's season list", async () => {
     calendarId: NEW_CALENDAR_ID,
   });
   expect(await backend.findAnimeIds(NEW_CALENDAR_ID)).toEqual([NEW_ANIME_ID]);
+});
+
+it('keeps loading a slow season list after the calendar lookup has stopped waiting for it', async () => {
+  const { sources, responders, takeRequestedResources } = await startMappingBackend();
+  const seasonResponse = new Promise<Response>((resolve) => (responders.SeasonWorks = resolve));
+  const metadata = buildCatalogueTitle({ animeId: NEW_ANIME_ID, season: 'fall', year: 2026 });
+  const findCalendarId = () =>
+    sources.idMapping.findCalendarId({
+      animeId: NEW_ANIME_ID,
+      getMetadata: () => Promise.resolve(metadata),
+      getLinkedCalendarId: () => Promise.resolve(CALENDAR_ID),
+    });
+  const createTimeout = AbortSignal.timeout.bind(AbortSignal);
+  const timeoutSpy = jest
+    .spyOn(AbortSignal, 'timeout')
+    .mockImplementation((timeoutMs) => createTimeout(timeoutMs / 10));
+  expect(await findCalendarId()).toBe(CALENDAR_ID);
+  timeoutSpy.mockRestore();
+  (await seasonResponse).json(buildWorksResponse([NEW_WORK]));
+  expect(await findCalendarId()).toBe(NEW_CALENDAR_ID);
+  expect(takeRequestedResources()).toEqual(['SeasonWorks']);
 });
 
 it('adds a new part that reuses a bundled calendar id', async () => {
