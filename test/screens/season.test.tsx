@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { Dimensions } from 'react-native';
 
 import { ApiError } from '@/services/animeApi';
 import { measureStorage } from '@/storage/measureStorage';
@@ -72,6 +73,16 @@ test('dates a late-night premiere by its broadcast day, as Schedule does', async
   await renderChart();
   expect(screen.getByTestId('season-title-1')).toHaveTextContent(/Sun, Oct 8, 2023 ·/);
   expect(screen.getByTestId('season-title-2')).toHaveTextContent(/Sat, Oct 7, 2023, late night ·/);
+});
+
+test('on a narrow screen, the status of a library title replaces its badges', async () => {
+  const window = Dimensions.get('window');
+  await renderChart();
+  await pressButton(/テスト作品 2 to Want$/);
+  act(() => Dimensions.set({ window: { ...window, width: 320, fontScale: 1 } }));
+  expect(screen.getByTestId('season-title-2')).toHaveTextContent(/Madhouse.?Want/);
+  act(() => Dimensions.set({ window }));
+  expect(screen.getByTestId('season-title-2')).toHaveTextContent(/MadhouseTV.?Want/);
 });
 
 test('shows the saved copy of a season offline and after a failure, until a request succeeds', async () => {

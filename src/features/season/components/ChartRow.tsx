@@ -21,6 +21,8 @@ import { getUtcDate } from '@mitacho/core/library/completionDate';
 import { formatTimestamp } from '@mitacho/core/primitives';
 
 export const ROW_MARGIN = spacing.md / 2;
+/** The width that fits a status beside the badges, at the default font size. */
+const MIN_BADGES_WIDTH = 375;
 
 function NoteLine({ icon, color, text }: { icon: IconName; color: ColorName; text: string }) {
   return (
@@ -51,6 +53,8 @@ export const ChartRow = memo(function ChartRow({
   const prequel = useAppSelector((state) =>
     finishedPrequelId ? selectMetadata(state, finishedPrequelId) : undefined,
   );
+  const { contentWidth, fontScale } = useLayout();
+  const hasBadges = !entry || contentWidth >= MIN_BADGES_WIDTH * fontScale;
   const premiereDayMs = getPremiereDayMs(anime);
   const date = premiereDayMs === undefined ? undefined : getUtcDate(formatTimestamp(premiereDayMs));
   const facts = [
@@ -90,9 +94,11 @@ export const ChartRow = memo(function ChartRow({
       )}
       {/* One line, so that adding a title does not move the rows below it. A narrow row has the status only on its button. */}
       <View style={styles.tags}>
-        <View style={styles.tags}>
-          <CatalogueBadges anime={anime} />
-        </View>
+        {hasBadges && (
+          <View style={styles.tags}>
+            <CatalogueBadges anime={anime} />
+          </View>
+        )}
         {entry ? (
           !isNarrow && <LibraryStatusTag animeId={animeId} />
         ) : (
