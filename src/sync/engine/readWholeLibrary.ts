@@ -1,3 +1,5 @@
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
+
 import { libraryJoined } from '@/store/backup/backupSlice';
 import { importSnapshotReplaced } from '@/store/backup/importSnapshotSlice';
 import { selectEntries } from '@/store/library/librarySelectors';
@@ -17,6 +19,8 @@ import type { SyncSession } from './SyncSession';
 
 /** Includes a three-day margin for changes of the device clock. */
 const MAX_CURSOR_AGE_MS = TOMBSTONE_RETENTION_MS - 3 * DAY_MS;
+/** The session exchanges no edit until the daily count has ended. */
+const COUNT_TIMEOUT_MS = 3_000;
 
 /** True when a tombstone may have been written and purged since the last read. */
 export function isCursorExpired(state: RootState): boolean {
@@ -38,6 +42,13 @@ async function countExpectedTitles({ store, library }: SyncSession): Promise<num
   return animeIds.size;
 }
 
+/** Looks up one document, which detects only the loss of the whole library. */
+async function isSyncedTitleMissing({ store, library }: SyncSession): Promise<boolean> {
+  const state = store.getState();
+  const syncedEntry = selectEntries(state).find(({ animeId }) => !isPending(state, animeId));
+  return syncedEntry !== undefined && (await library.readEntry(syncedEntry.id)) === null;
+}
+
 export async function needsWholeRead(session: SyncSession): Promise<boolean> {
   const state = session.store.getState();
   if (isCursorExpired(state)) return true;
@@ -46,9 +57,11 @@ export async function needsWholeRead(session: SyncSession): Promise<boolean> {
     return false;
   const [expectedCount, titleCount] = await Promise.all([
     countExpectedTitles(session),
-    session.library.countTitles(),
+    // Unlike the other requests of a session, it fails while its index is missing or being built.
+    withTimeout(session.library.countTitles, COUNT_TIMEOUT_MS).catch(() => null),
   ]);
-  return titleCount !== expectedCount;
+  if (session.signal.aborted) return false;
+  return titleCount === null ? isSyncedTitleMissing(session) : titleCount !== expectedCount;
 }
 
 /** The server counts purged tombstones without their titles, so this cannot prove that a title was removed. */

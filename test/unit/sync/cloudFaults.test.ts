@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import { entriesEdited } from '@/store/library/entriesSlice';
 import { FIRST_REFUSAL_DELAY_MS, syncRetryRequested } from '@/store/sync/syncStatusSlice';
 import { uploadMissingTitles } from '@/sync/engine/readWholeLibrary';
+import { SyncError } from '@/sync/SyncClient';
 import { DAY_MS, MINUTE_MS } from '@mitacho/core/duration';
 import { MAX_SYNCED_ENTRY_COUNT } from '@mitacho/core/library/libraryEntry';
 
@@ -108,6 +109,39 @@ describe("the next day's first session", () => {
     const { server, phoneB } = await reconnectAfterEdits([5]);
     expect(phoneB.getStatus()).toEqual({ type: 'synced' });
     expect(server.getEntries(phoneB.getUid())).toContainEqual(phoneB.getState().library.entries[5]);
+  });
+});
+
+describe.each<[string, () => Promise<never>]>([
+  ['has no index', () => Promise.reject(new SyncError('unexpected'))],
+  ['is refused', () => Promise.reject(new SyncError('refused'))],
+  ['never responds', () => new Promise(() => undefined)],
+])('when the daily count %s', (_name, failCount) => {
+  async function startNextDay() {
+    const phones = await startLinkedPhones(buildEntries([1, 2]));
+    phones.phoneB.setOnline(false);
+    phones.phoneB.sync.hooks.beforeRequest = (name) => name === 'countTitles' && failCount();
+    jest.setSystemTime(Date.now() + DAY_MS);
+    return phones;
+  }
+
+  it('edits are still sent and received', async () => {
+    const { phoneA, phoneB } = await startNextDay();
+    phoneA.setStatus(1, 'watching');
+    phoneB.setStatus(2, 'completed');
+    phoneB.setOnline(true);
+    await advanceTime(4_000);
+    expect(phoneB.getStatus()).toEqual({ type: 'synced' });
+    for (const phone of [phoneA, phoneB])
+      expect(phone.getLibrary()).toEqual({ 1: 'watching', 2: 'completed' });
+  });
+
+  it('a lost cloud library is still found', async () => {
+    const { server, phoneB } = await startNextDay();
+    server.accounts.get(phoneB.getUid())?.documents.clear();
+    phoneB.setOnline(true);
+    await advanceTime(4_000);
+    expect(phoneB.getStatus()).toEqual({ type: 'missing', animeIds: [1, 2], mayBeRemoved: false });
   });
 });
 
