@@ -102,7 +102,7 @@ export async function salvageLibrary(storage: KeyValueStorage): Promise<Salvaged
   const verifiedCount = countTitles();
   if (damagedRanges.length > 0) {
     const pointEntries = shards ? await readNewestPoint(storage, points) : [];
-    const validEntries = Object.values(unverifiedItems).flatMap((text) => decodeValidEntries(text));
+    const validEntries = Object.values(unverifiedItems).flatMap(decodeValidEntries);
     for (const entry of [...pointEntries, ...validEntries]) {
       const { animeId } = entry;
       if (damagedRanges.some(({ startId, endId }) => startId <= animeId && animeId < endId))
