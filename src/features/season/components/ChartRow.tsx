@@ -46,7 +46,6 @@ export const ChartRow = memo(function ChartRow({
   const { t } = useTranslation();
   const { formatGenre, formatStudio, formatShortDate, formatShortWeekday } = useFormatters();
   const formatTitle = useTitleFormatter();
-  const { isNarrow } = useLayout();
   const openDetail = useOpenDetail();
   const { animeId, isLateNightPremiere, airingStatus, studios, genres } = anime;
   const { entry, title, applyEdit } = useEntryEditor({ animeId, anime });
@@ -92,7 +91,7 @@ export const ChartRow = memo(function ChartRow({
           {facts.join(' · ')}
         </AppText>
       )}
-      {/* One line, so that adding a title does not move the rows below it. A narrow row has the status only on its button. */}
+      {/* One line, so that adding a title does not move the rows below it. */}
       <View style={styles.tags}>
         {hasBadges && (
           <View style={styles.tags}>
@@ -100,7 +99,7 @@ export const ChartRow = memo(function ChartRow({
           </View>
         )}
         {entry ? (
-          !isNarrow && <LibraryStatusTag animeId={animeId} />
+          <LibraryStatusTag animeId={animeId} />
         ) : (
           <AppText variant="caption" color="secondaryText" numberOfLines={1} style={styles.genres}>
             {genres.map(formatGenre).join(' · ')}
