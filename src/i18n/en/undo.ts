@@ -1,6 +1,6 @@
 export const undo = {
   title: 'Recent changes',
-  hint: 'Your last {{limit, number}} changes on this device. Undoing one keeps what you changed afterwards.',
+  hint: 'The last {{limit, number}} changes on this device. Undoing one keeps what you changed afterwards.',
   emptyTitle: 'No changes to undo',
   emptyMessage: 'When you add, edit or remove a title, the change is listed here.',
   undoLabel: 'Undo: {{change}}, {{subject}}',
@@ -21,5 +21,12 @@ export const undo = {
     topRank: 'Top 10 changed',
     note: 'Note edited',
     tags: 'Tags changed',
+    sync: {
+      progress: 'Another device replaced your progress (episode {{watchedEpisodes, number}})',
+      status: 'Another device replaced the status ({{status}})',
+      rewatch: 'Another device replaced a rewatch',
+      watchDates: 'Another device replaced watch dates',
+      tags: 'Another device removed tags',
+    },
   },
 } as const;

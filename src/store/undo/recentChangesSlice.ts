@@ -1,16 +1,15 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { EntryEdit } from '@mitacho/core/library/entryRules';
-import type { RevertibleChange } from '@mitacho/core/library/revertChange';
+import type { RecordedEdit, RevertibleChange } from '@mitacho/core/library/revertChange';
 
 export const MAX_RECENT_CHANGE_COUNT = 50;
 
-/** One action of the viewer, on one title or on several. */
+/** One action of the viewer or one merge, on one title or on several. */
 export interface RecentChange {
   /** A later change has a higher id. */
   id: number;
   changedAt: string;
-  edit: EntryEdit;
+  edit: RecordedEdit;
   changes: RevertibleChange[];
 }
 

@@ -1,8 +1,8 @@
 import { HOUR_MS } from '@mitacho/core/duration';
-import type { EntryEdit } from '@mitacho/core/library/entryRules';
 import { isSameVersion } from '@mitacho/core/library/fieldGroups';
 import { getCurrentProgress } from '@mitacho/core/library/progress';
-import type { RevertibleChange } from '@mitacho/core/library/revertChange';
+import type { RecordedEdit, RevertibleChange } from '@mitacho/core/library/revertChange';
+import { findReplacedValue } from '@mitacho/core/library/revertSyncChange';
 import { formatTimestamp } from '@mitacho/core/primitives';
 
 import { needsUndoToast } from './needsUndoToast';
@@ -12,6 +12,8 @@ import type { AppThunk } from '../storeTypes';
 
 /** Last week's episode and today's stay separate changes. */
 const MAX_COALESCING_INTERVAL_MS = HOUR_MS;
+/** More titles in one merge form one change, so that a bulk edit does not evict the other recent changes. */
+const MAX_SEPARATE_SYNC_CHANGE_COUNT = 10;
 
 /**
  * Returns the title's change when `change` is a keystroke in a note, or +1s that changed nothing else. One that
@@ -45,18 +47,29 @@ function coalesceChanges(lastChange: RecentChange, change: RecentChange): Recent
     : null;
 }
 
-/** Adds a real edit to the recent changes. */
-export function recordChange(edit: EntryEdit, changes: RevertibleChange[]): AppThunk {
+export function recordChange(edit: RecordedEdit, changes: RevertibleChange[]): AppThunk {
   return (dispatch, getState) => {
     const nowMs = Date.now();
     const [lastChange] = selectRecentChanges(getState());
     // Seconds keep the ids of two browser tabs apart, and within the range of keys that an object orders.
     const id = Math.max(Math.floor(nowMs / 1_000), (lastChange?.id ?? 0) + 1);
     const change: RecentChange = { id, changedAt: formatTimestamp(nowMs), edit, changes };
-    const hasToast = needsUndoToast(edit, changes);
+    const hasToast = edit.type !== 'sync' && needsUndoToast(edit, changes);
     // The change that the toast names must not grow while its Undo is offered.
     const canCoalesce = !hasToast && lastChange && getState().undoToast?.change.id !== lastChange.id;
     dispatch(changeRecorded((canCoalesce ? coalesceChanges(lastChange, change) : null) ?? change));
     if (hasToast) dispatch(undoToastShown({ change }));
+  };
+}
+
+/** Records those of `changes` in which the later edit of another phone replaced progress, watch dates or tags. */
+export function recordSyncChanges(changes: RevertibleChange[]): AppThunk {
+  return (dispatch) => {
+    const lossyChanges = changes.filter(
+      ({ previousEntry, entry }) => previousEntry && findReplacedValue(previousEntry, entry),
+    );
+    if (lossyChanges.length > MAX_SEPARATE_SYNC_CHANGE_COUNT)
+      dispatch(recordChange({ type: 'sync' }, lossyChanges));
+    else for (const change of lossyChanges) dispatch(recordChange({ type: 'sync' }, [change]));
   };
 }

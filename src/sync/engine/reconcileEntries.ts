@@ -8,6 +8,7 @@ import {
   titlesSkipped,
   versionsConfirmed,
 } from '@/store/sync/syncProgressSlice';
+import { recordSyncChanges } from '@/store/undo/recordChange';
 import {
   getEditTime,
   getLastEditTime,
@@ -15,7 +16,11 @@ import {
   isSameVersion,
 } from '@mitacho/core/library/fieldGroups';
 import { fillVersion2Fields } from '@mitacho/core/library/joinEntries';
-import { type LibraryEntry, MAX_SYNCED_ENTRY_COUNT } from '@mitacho/core/library/libraryEntry';
+import {
+  type EntryChange,
+  type LibraryEntry,
+  MAX_SYNCED_ENTRY_COUNT,
+} from '@mitacho/core/library/libraryEntry';
 import { mergeEntries } from '@mitacho/core/library/mergeEntries';
 import { mergeVersion1Entry } from '@mitacho/core/library/mergeVersion1Entry';
 import { supersedeCloudVersion, supersedeRestoredGroups } from '@mitacho/core/library/restoreVersion';
@@ -76,7 +81,7 @@ function mergeDocument(state: RootState, remoteEntry: LibraryEntry, schemaVersio
 export function mergeRemoteDocuments(documents: Iterable<RemoteDocument>): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
-    const changedEntries: LibraryEntry[] = [];
+    const changes: EntryChange[] = [];
     const confirmedVersions: ConfirmedVersion[] = [];
     const skippedTitles: { animeId: number; reason: SkipReason }[] = [];
     let addedCount = 0;
@@ -94,16 +99,18 @@ export function mergeRemoteDocuments(documents: Iterable<RemoteDocument>): AppTh
         }
         addedCount += 1;
       }
-      if (!storedEntry || !isSameVersion(storedEntry, entry)) changedEntries.push(entry);
+      if (!storedEntry || !isSameVersion(storedEntry, entry))
+        changes.push({ previousEntry: storedEntry ?? null, entry });
       confirmedVersions.push({
         cloudEntry,
         revision,
         isPending: entry !== cloudEntry && !isSameVersion(entry, cloudEntry),
       });
     }
-    if (changedEntries.length > 0)
-      dispatch(entriesReconciled({ entries: changedEntries, purgedAnimeIds: [] }));
+    if (changes.length > 0)
+      dispatch(entriesReconciled({ entries: changes.map(({ entry }) => entry), purgedAnimeIds: [] }));
     if (confirmedVersions.length > 0) dispatch(versionsConfirmed(confirmedVersions));
     if (skippedTitles.length > 0) dispatch(titlesSkipped(skippedTitles));
+    dispatch(recordSyncChanges(changes));
   };
 }

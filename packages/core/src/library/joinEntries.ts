@@ -9,6 +9,7 @@ import {
 } from './fieldGroups';
 import { isWatchedStatus, LIBRARY_STATUSES, type LibraryEntry } from './libraryEntry';
 import { mergeEntries } from './mergeEntries';
+import { compareProgress } from './progress';
 import { changeTags } from './tags';
 import { setWatchDate } from './watchLog';
 
@@ -21,22 +22,11 @@ export function hasJoinConflict(phoneEntry: LibraryEntry, cloudEntry: LibraryEnt
   return !hasSameContent({ ...phoneEntry, addedAt, statusChangedAt }, cloudEntry);
 }
 
-function getProgressRanks({ status, watchedEpisodes, rewatches = [] }: LibraryEntry): number[] {
-  const isWatched = isWatchedStatus(status);
-  return [
-    Number(isWatched),
-    isWatched ? rewatches.length : watchedEpisodes,
-    rewatches.at(-1)?.watchedEpisodes ?? 0,
-    LIBRARY_STATUSES.indexOf(status),
-  ];
-}
-
 /** Returns the side with the further progress, or else the one that was edited last. */
 export function getFurtherSide(phoneEntry: LibraryEntry, cloudEntry: LibraryEntry): JoinSide {
-  const cloudRanks = getProgressRanks(cloudEntry);
-  const difference = getProgressRanks(phoneEntry)
-    .map((rank, index) => rank - (cloudRanks[index] ?? 0))
-    .find(Boolean);
+  const difference =
+    compareProgress(phoneEntry, cloudEntry) ||
+    LIBRARY_STATUSES.indexOf(phoneEntry.status) - LIBRARY_STATUSES.indexOf(cloudEntry.status);
   const isPhoneFurther = difference
     ? difference > 0
     : getLastEditTime(phoneEntry) > getLastEditTime(cloudEntry);

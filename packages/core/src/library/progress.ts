@@ -36,6 +36,22 @@ export function getCurrentProgress(entry: LibraryEntry, episodesTotal: number | 
   return rewatch ? getRewatchProgress(rewatch, episodesTotal) : getEffectiveProgress(entry, episodesTotal);
 }
 
+function getProgressRanks({ status, watchedEpisodes, rewatches = [] }: LibraryEntry): number[] {
+  const isWatched = isWatchedStatus(status);
+  return [
+    Number(isWatched),
+    isWatched ? rewatches.length : watchedEpisodes,
+    rewatches.at(-1)?.watchedEpisodes ?? 0,
+  ];
+}
+
+/** Returns a positive number when `left` is further than `right`, over all viewings, and 0 when neither is. */
+export function compareProgress(left: LibraryEntry, right: LibraryEntry): number {
+  const rightRanks = getProgressRanks(right);
+  const differences = getProgressRanks(left).map((rank, index) => rank - (rightRanks[index] ?? 0));
+  return differences.find(Boolean) ?? 0;
+}
+
 /** Returns whether the viewer is asked "Mark completed?" for `entry`. */
 export function isReadyToComplete(entry: LibraryEntry, episodesTotal: number | null): boolean {
   return entry.status === 'watching' && episodesTotal !== null && entry.watchedEpisodes >= episodesTotal;

@@ -19,8 +19,12 @@ import {
   type LibraryEntry,
   MAX_WATCH_RECORD_COUNT,
 } from './libraryEntry';
+import { revertSyncChange } from './revertSyncChange';
 import { listRevertUnits } from './revertUnits';
 import { spreadObjects } from '../ownProperties';
+
+/** An edit on this phone, or a merge in which another phone's edit replaced some values. */
+export type RecordedEdit = EntryEdit | { type: 'sync' };
 
 export interface RevertibleChange extends EntryChange {
   /** What was stored when the change added a removed title again. */
@@ -104,7 +108,7 @@ function revertGroup(
  * `laterChanges` of this title on this phone, and whatever else `storedEntry` has received since.
  */
 export function revertChange(
-  edit: EntryEdit,
+  edit: RecordedEdit,
   change: RevertibleChange,
   storedEntry: LibraryEntry | undefined,
   laterChanges: readonly RevertibleChange[],
@@ -114,6 +118,10 @@ export function revertChange(
   // The tombstone of a removal can have been purged.
   const current = storedEntry ?? (after.deleted && laterChanges.length === 0 ? after : undefined);
   if (!current) return unchangedResult;
+  if (edit.type === 'sync') {
+    const entry = revertSyncChange(getEntryBefore(change), after, current);
+    return entry ? { entry, outcome: 'reverted' } : unchangedResult;
+  }
   if (current === after || FIELD_GROUPS.every((group) => holdsSameEdit(after, current, group)))
     return { entry: change.previousEntry ?? change.previousTombstone ?? null, outcome: 'reverted' };
   const isRemovedLater = current.deleted && !holdsSameEdit(after, current, 'viewing');

@@ -1,8 +1,9 @@
 import type { TFunction } from 'i18next';
 
 import type { RecentChange } from '@/store/undo/recentChangesSlice';
-import type { EntryChange } from '@mitacho/core/library/libraryEntry';
+import { type EntryChange, isWatchedStatus } from '@mitacho/core/library/libraryEntry';
 import { countFinishedRewatches, getCurrentProgress } from '@mitacho/core/library/progress';
+import { findReplacedValue } from '@mitacho/core/library/revertSyncChange';
 
 function describeStatus(t: TFunction, { previousEntry, entry }: EntryChange): string {
   const status = entry.inactiveReason
@@ -20,6 +21,16 @@ function describeProgress(t: TFunction, change: EntryChange): string {
   return t('entry.toast.progress', { watchedEpisodes: getCurrentProgress(entry, null) });
 }
 
+function describeSyncChange(t: TFunction, { previousEntry, entry }: EntryChange): string {
+  const replacedValue = previousEntry && findReplacedValue(previousEntry, entry);
+  if (!replacedValue) return '';
+  if (replacedValue !== 'progress') return t(`undo.change.sync.${replacedValue}`);
+  if (isWatchedStatus(entry.status)) return t('undo.change.sync.rewatch');
+  return isWatchedStatus(previousEntry.status)
+    ? t('undo.change.sync.status', { status: t(`common.status.${previousEntry.status}`) })
+    : t('undo.change.sync.progress', { watchedEpisodes: previousEntry.watchedEpisodes });
+}
+
 /** The text of a change in the toast and in Recent changes. */
 export function describeChange(t: TFunction, { edit, changes: [change] }: RecentChange): string {
   if (!change) return '';
@@ -29,6 +40,8 @@ export function describeChange(t: TFunction, { edit, changes: [change] }: Recent
       return describeStatus(t, change);
     case 'progress':
       return describeProgress(t, change);
+    case 'sync':
+      return describeSyncChange(t, change);
     case 'remove':
       return t('entry.toast.removed');
     case 'completionDate':

@@ -1,6 +1,6 @@
-import type { EntryEdit } from '@mitacho/core/library/entryRules';
 import { type EntryChange, isWatchedStatus } from '@mitacho/core/library/libraryEntry';
 import { getActiveRewatch } from '@mitacho/core/library/progress';
+import type { RecordedEdit } from '@mitacho/core/library/revertChange';
 
 interface Finish {
   /** Undefined for the first viewing. */
@@ -10,7 +10,7 @@ interface Finish {
 }
 
 /** Returns the viewing that `edit` finished, if any. */
-export function findFinish(edit: EntryEdit, { previousEntry, entry }: EntryChange): Finish | undefined {
+export function findFinish(edit: RecordedEdit, { previousEntry, entry }: EntryChange): Finish | undefined {
   if (edit.type === 'status') {
     const wasWatched = previousEntry !== null && isWatchedStatus(previousEntry.status);
     return isWatchedStatus(entry.status) && !wasWatched

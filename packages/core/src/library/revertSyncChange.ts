@@ -1,0 +1,107 @@
+import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { groupBy } from 'es-toolkit/array/groupBy';
+
+import { assembleEntry, assignFields, hasSameContent, readGroup } from './fieldGroups';
+import {
+  countWatchRecords,
+  type LibraryEntry,
+  MAX_WATCH_RECORD_COUNT,
+  type WatchRecord,
+} from './libraryEntry';
+import { compareProgress } from './progress';
+import { changeTags, getTagKey } from './tags';
+import { setWatchDate } from './watchLog';
+
+/** The first viewing or a rewatch. */
+type Viewing = Pick<LibraryEntry, 'watchedEpisodes' | 'watchLog'>;
+
+/** Returns the episode ranges of `before` that have another date in `after`, or none. */
+function listReplacedDates(before: Viewing | undefined, after: Viewing | undefined): WatchRecord[] {
+  const keptRecordsByDate = groupBy(after?.watchLog ?? [], ([date]) => date);
+  return (before?.watchLog ?? []).flatMap((record) =>
+    (keptRecordsByDate[record[0]] ?? []).reduce<WatchRecord[]>(
+      (records, [, first, last]) => setWatchDate(records, first, last, null) ?? [],
+      [record],
+    ),
+  );
+}
+
+/** An index identifies a rewatch only among versions with the same rewatch count. */
+function listReplacedRewatchDates(before: LibraryEntry, after: LibraryEntry): WatchRecord[][] {
+  const { rewatches = [] } = before;
+  if (rewatches.length !== after.rewatches?.length) return [];
+  return rewatches.map((rewatch, index) => listReplacedDates(rewatch, after.rewatches?.[index]));
+}
+
+function listRemovedTags(before: LibraryEntry, after: LibraryEntry): string[] {
+  return differenceBy(before.tags ?? [], after.tags ?? [], getTagKey);
+}
+
+/**
+ * Returns the main value of `before` that a merge lost. Edit times do not show whether the other phone had
+ * received `before`, so this also reports a deliberate correction.
+ */
+export function findReplacedValue(before: LibraryEntry, after: LibraryEntry) {
+  if (before.deleted || after.deleted) return undefined;
+  if (compareProgress(before, after) > 0) return 'progress';
+  const replacedDates = [listReplacedDates(before, after), ...listReplacedRewatchDates(before, after)];
+  if (replacedDates.some((records) => records.length > 0)) return 'watchDates';
+  return listRemovedTags(before, after).length > 0 ? 'tags' : undefined;
+}
+
+function applyDates<Target extends Viewing>(viewing: Target, records: WatchRecord[] = []): Target {
+  const watchLog = records.reduce(
+    (log, [date, first, last]) => setWatchDate(log, first, last, date),
+    viewing.watchLog,
+  );
+  const fields = { watchLog: setWatchDate(watchLog, viewing.watchedEpisodes + 1, Infinity, null) };
+  return assignFields<Viewing>(viewing, fields) as Target;
+}
+
+/** Keeps the status and progress of `current`. */
+function restoreDates(before: LibraryEntry, after: LibraryEntry, current: LibraryEntry): LibraryEntry {
+  const rewatchDates = listReplacedRewatchDates(before, after);
+  const entry = assignFields(applyDates(current, listReplacedDates(before, after)), {
+    startedOn:
+      current.startedOn === after.startedOn ? (before.startedOn ?? after.startedOn) : current.startedOn,
+    rewatches: current.rewatches?.map((rewatch, index, { length }) =>
+      length === rewatchDates.length ? applyDates(rewatch, rewatchDates[index]) : rewatch,
+    ),
+  });
+  return countWatchRecords(entry) <= MAX_WATCH_RECORD_COUNT ? entry : current;
+}
+
+/** Takes the status and progress of `before`. A hold, a drop or a date that was edited since `after` is kept. */
+function restoreProgress(before: LibraryEntry, after: LibraryEntry, current: LibraryEntry): LibraryEntry {
+  const editedDates = setWatchDate(
+    listReplacedDates(current, after),
+    after.watchedEpisodes + 1,
+    Infinity,
+    null,
+  );
+  const { inactiveReason, stoppedOn } =
+    before.status === 'watching' && current.inactiveReason !== after.inactiveReason ? current : before;
+  const { startedOn } = after.startedOn && current.startedOn !== after.startedOn ? current : before;
+  return assignFields(applyDates(before, editedDates), { inactiveReason, stoppedOn, startedOn });
+}
+
+/**
+ * Returns `current` with the progress, watch dates and tags that the merge from `before` to `after` lost, or null
+ * when that changes nothing. Later +1s, which an outdated phone usually adds, do not prevent it: the further
+ * progress is kept. Each group keeps the edit time of `current`.
+ */
+export function revertSyncChange(
+  before: LibraryEntry,
+  after: LibraryEntry,
+  current: LibraryEntry,
+): LibraryEntry | null {
+  if (current.deleted) return null;
+  const isBeforeFurthest = [after, current].every((entry) => compareProgress(before, entry) > 0);
+  const viewingEntry = (isBeforeFurthest ? restoreProgress : restoreDates)(before, after, current);
+  const tags = changeTags(current.tags, listRemovedTags(before, after), []);
+  const entry = assembleEntry(current, (group) => ({
+    ...readGroup(current, group),
+    content: readGroup(group === 'viewing' ? viewingEntry : { ...current, tags }, group).content,
+  }));
+  return hasSameContent(entry, current) ? null : entry;
+}
