@@ -18,17 +18,21 @@ const GAP_PIXELS = 24;
 /** Covers load and charts animate within this time. */
 const SETTLE_DELAY_MS = 4_000;
 
-async function captureScreens(page: Page, { backup, common }: typeof en | typeof ja): Promise<Buffer[]> {
+async function captureScreens(
+  page: Page,
+  { backup, common, detail, schedule }: typeof en | typeof ja,
+): Promise<Buffer[]> {
   const clickButton = (name: string) => page.getByRole('button', { name }).first().click();
+  const isEnglish = backup === en.backup;
   await page.goto('/settings');
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), clickButton(backup.import.json)]);
   await chooser.setFiles(join(__dirname, 'sample-library.json'));
   await page.getByTestId('import-confirm').click();
-  if (backup === en.backup) await clickButton(backup.titleLanguageOffer.ja);
+  if (isEnglish) await clickButton(backup.titleLanguageOffer.en);
   await clickButton(common.actions.dismiss);
-  const loadingBanner = page.getByText(/\d+%$/).first();
-  await loadingBanner.waitFor();
-  await loadingBanner.waitFor({ state: 'hidden' });
+  // Library's banner shows the title list's download as a percentage.
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.getByText(/\d+%$/).first().waitFor({ state: 'hidden' });
 
   const screenshots: Buffer[] = [];
   async function captureScreen(...testIds: string[]) {
@@ -38,14 +42,20 @@ async function captureScreens(page: Page, { backup, common }: typeof en | typeof
   }
   await captureScreen('library-segment-watching');
   await captureScreen('tab-stats');
-  await captureScreen('tab-schedule', 'schedule-day-4');
+  await page.getByTestId('tab-schedule').click();
+  await clickButton(schedule.regionPrompt.choose);
+  await page.getByRole('dialog').getByText(schedule.channelGroup.kanto).click();
+  await captureScreen('schedule-day-4');
   await captureScreen('tab-search');
-  await page.getByTestId('search-input').fill('フリーレン');
-  await captureScreen('search-result-52991');
+  // A title outside the library has no entry controls, so its synopsis is in view.
+  await page.getByTestId('search-input').fill('きめつ');
+  await page.getByTestId('search-result-38000').click();
+  if (isEnglish) await clickButton(detail.synopsis.showEnglish);
+  await captureScreen();
   return screenshots;
 }
 
-// Writes the README's pictures from a running `npm run dev`.
+// Writes the pictures of the README and the user guide from a running `npm run dev`.
 runScript(async () => {
   const baseURL = `http://localhost:${getPorts(readPortOffset(PORT_OFFSETS.dev)).app}`;
   const browser = await chromium.launch(getChromiumOptions());
