@@ -36,6 +36,13 @@ describe("one title's note", () => {
   });
 });
 
+test('a lost value moves no later note to another title', () => {
+  const entries = [buildEntry(1, { note: '神回' }), buildEntry(2, { note: '泣ける' }), buildEntry(3)];
+  const damagedText = encodeEntries(entries).replace('"神回",', '');
+  expect(decodeValidEntries(damagedText)).toEqual([]);
+  expect(decodeIntactColumns(damagedText)).toEqual(entries.map((entry) => omit(entry, ['note'])));
+});
+
 test('a removed title stays removed without the column of removals', () => {
   const importedEntry = { ...createTombstone(3), deleted: false };
   const entries = [buildEntry(1), createTombstone(2, LATER_TIMESTAMP), importedEntry];

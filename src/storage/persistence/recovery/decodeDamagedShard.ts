@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit/array/uniq';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { attempt } from 'es-toolkit/util/attempt';
 import { z } from 'zod';
 
@@ -21,8 +23,12 @@ const COLUMN_END = /\]\}(?:,|\}{0,2})$/;
 const columnSchema = z.strictObject({ values: z.array(z.unknown()), indexes: z.array(z.int()).optional() });
 const shardSchema = z.object({ ids: z.array(z.unknown()), columns: z.record(z.string(), columnSchema) });
 
+/** After a lost run of text, the later values or indexes would belong to other rows. */
 function isAligned({ values, indexes }: z.infer<typeof columnSchema>, rowCount: number): boolean {
-  return indexes ? indexes.length === rowCount : [1, rowCount].includes(values.length);
+  if (!indexes) return [1, rowCount].includes(values.length);
+  // The encoder lists the values in the order of their first use.
+  const usedIndexes = uniq(indexes.filter((index) => index >= 0));
+  return indexes.length === rowCount && isEqual(usedIndexes, [...values.keys()]);
 }
 
 function decodeRows(text: string) {
