@@ -1,5 +1,4 @@
 import { differenceBy } from 'es-toolkit/array/differenceBy';
-import { groupBy } from 'es-toolkit/array/groupBy';
 
 import { assembleEntry, assignFields, hasSameContent, readGroup } from './fieldGroups';
 import {
@@ -17,13 +16,18 @@ type Viewing = Pick<LibraryEntry, 'watchedEpisodes' | 'watchLog'>;
 
 /** Returns the episode ranges of `before` that have another date in `after`, or none. */
 function listReplacedDates(before: Viewing | undefined, after: Viewing | undefined): WatchRecord[] {
-  const keptRecordsByDate = groupBy(after?.watchLog ?? [], ([date]) => date);
-  return (before?.watchLog ?? []).flatMap((record) =>
-    (keptRecordsByDate[record[0]] ?? []).reduce<WatchRecord[]>(
-      (records, [, first, last]) => setWatchDate(records, first, last, null) ?? [],
-      [record],
-    ),
-  );
+  const afterLog = after?.watchLog ?? [];
+  // Both logs ascend, so each index only advances. The records between them overlap the current one.
+  let startIndex = 0;
+  let endIndex = 0;
+  return (before?.watchLog ?? []).flatMap((record) => {
+    while ((afterLog[startIndex]?.[2] ?? Infinity) < record[1]) startIndex += 1;
+    while ((afterLog[endIndex]?.[1] ?? Infinity) <= record[2]) endIndex += 1;
+    let records = [record];
+    for (const [date, first, last] of afterLog.slice(startIndex, endIndex))
+      if (date === record[0]) records = setWatchDate(records, first, last, null) ?? [];
+    return records;
+  });
 }
 
 /** An index identifies a rewatch only among versions with the same rewatch count. */
