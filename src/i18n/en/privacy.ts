@@ -123,7 +123,8 @@ export const privacy = {
   manage: { title: 'Your data' },
   clear: {
     label: 'Clear cached data',
-    description: 'Removes saved detail pages, the title list, the schedule and covers. Your library stays.',
+    description:
+      'Removes saved detail pages, the title list, the schedule, season charts and covers. Your library stays.',
     done: 'Cached data cleared',
     failed: 'Some cached data could not be cleared',
   },

@@ -124,7 +124,8 @@ export const privacy: Translation<typeof english> = {
   manage: { title: 'データの管理' },
   clear: {
     label: 'キャッシュを削除',
-    description: '保存済みの作品詳細、作品一覧、番組表、画像を削除します。ライブラリは残ります。',
+    description:
+      '保存済みの作品詳細、作品一覧、番組表、シーズン一覧、画像を削除します。ライブラリは残ります。',
     done: 'キャッシュを削除しました',
     failed: '一部のキャッシュを削除できませんでした',
   },
