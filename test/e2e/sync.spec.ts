@@ -5,6 +5,7 @@ import { SYNC_FUNCTION_NAMES } from '@mitacho/core/sync/syncProtocol';
 
 import { expect, expectAccessible, getButton, saveScreenshots, selectTab, stack, test } from './support';
 import { interceptListenerStreams } from './support/interceptListenerStreams';
+import { chooseLibraryAction } from './support/locators';
 import { findRequestViolations, recordRequests } from './support/requestAllowList';
 import { readStoredEntries, readStoredKeys, seedLibrary } from './support/seedLibrary';
 import {
@@ -51,6 +52,27 @@ test('Acceptance 12: Cloud sync', async ({ page: phoneA, openIsolatedPage }) => 
   await expectAfterSync(phoneB.getByTestId('library-entry-count')).toHaveText(/^1\b/);
   // This phone has no seeded metadata, so its total is the sample catalogue's.
   await expect(phoneB.getByTestId('library-row-1')).toContainText('26 / 26');
+});
+
+test('progress that an outdated phone replaced is restored from Recent changes', async ({
+  page: phoneA,
+  openIsolatedPage,
+}) => {
+  const phoneB = await openIsolatedPage();
+  await linkPhones(phoneA, phoneB);
+  const getRow = (page: Page) => page.getByTestId('library-row-1');
+  for (const phone of [phoneA, phoneB]) await getButton(phone, /^Back$/).tap();
+  await selectTab(phoneB, 'library-segment-watching');
+  await phoneB.context().setOffline(true);
+  for (const phone of [phoneA, phoneA, phoneA, phoneB]) await getRow(phone).getByText('+1').tap();
+  await expect(getRow(phoneA)).toContainText('3 /');
+  await phoneB.context().setOffline(false);
+  await expectAfterSync(getRow(phoneA)).toContainText('1 /');
+
+  await chooseLibraryAction(phoneA, 'Recent changes');
+  await saveScreenshots(phoneA, 'replaced-progress');
+  await getButton(phoneA, 'Undo: Another device replaced your progress (episode 3)').tap();
+  await expectAfterSync(getRow(phoneB)).toContainText('3 /');
 });
 
 test('a stalled listener reconnects and receives the edit that it missed', async ({

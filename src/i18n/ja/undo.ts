@@ -25,11 +25,11 @@ export const undo: Translation<typeof english> = {
     note: 'メモを編集しました',
     tags: 'タグを変更しました',
     sync: {
-      progress: '観た話数（{{watchedEpisodes, number}}話）がほかの端末から上書きされました',
-      status: 'ステータス（{{status}}）がほかの端末から上書きされました',
-      rewatch: '再視聴の記録がほかの端末から上書きされました',
-      watchDates: '視聴日がほかの端末から上書きされました',
-      tags: 'タグがほかの端末から上書きされました',
+      progress: '観た話数（{{watchedEpisodes, number}}話）がほかの端末で変更されました',
+      status: 'ステータス（{{status}}）がほかの端末で変更されました',
+      rewatch: '再視聴の記録がほかの端末で変更されました',
+      watchDates: '視聴日がほかの端末で変更されました',
+      tags: 'タグがほかの端末で変更されました',
     },
   },
 };
