@@ -175,7 +175,7 @@ it('shows an old copy with its time offline, and keeps it when the refresh fails
   expect(getDetail).not.toHaveBeenCalled();
   act(() => networkMonitor.setOnline(true));
   await advanceTime(0);
-  expect(screen.getByText('The details could not be updated')).toBeOnTheScreen();
+  expect(screen.getByText('This page could not be updated')).toBeOnTheScreen();
   expect(screen.getByText('日本語のあらすじ')).toBeOnTheScreen();
 });
 

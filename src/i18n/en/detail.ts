@@ -13,7 +13,7 @@ export const detail = {
   },
   status: {
     loadFailed: 'The details could not be loaded',
-    refreshFailed: 'The details could not be updated',
+    refreshFailed: 'This page could not be updated',
     offline: 'You are offline',
     offlineHint: 'This title’s details have not been saved on this phone. They load when you reconnect.',
     lastUpdated: 'Saved copy, last updated {{date}}',
