@@ -151,6 +151,13 @@ it('restores unsent progress that a later edit in the cloud replaced', async () 
   expect(getEntry(phoneB).watchedEpisodes).toBe(6);
 });
 
+it('restores the finish date of a title that an outdated phone finished again', async () => {
+  const edits: EntryEdit[] = [{ type: 'status', status: 'completed' }];
+  const { phoneA, phoneB, replacedEntry } = await editOnBothPhones(edits, edits);
+  expect(await undoSyncChanges(phoneA)).toEqual(['reverted']);
+  expect(getEntry(phoneB).completedAt).toBe(replacedEntry.completedAt);
+});
+
 it("restores a replaced tag beside the other phone's", async () => {
   const { phoneA, phoneB } = await editOnBothPhones([createTagEdit('泣ける')], [createTagEdit('神作画')]);
   await undoSyncChanges(phoneA);

@@ -37,6 +37,10 @@ function listReplacedRewatchDates(before: LibraryEntry, after: LibraryEntry): Wa
   return rewatches.map((rewatch, index) => listReplacedDates(rewatch, after.rewatches?.[index]));
 }
 
+function isFinishDateReplaced(before: LibraryEntry, after: LibraryEntry): boolean {
+  return before.completedAt !== null && before.completedAt !== after.completedAt;
+}
+
 function listRemovedTags(before: LibraryEntry, after: LibraryEntry): string[] {
   return differenceBy(before.tags ?? [], after.tags ?? [], getTagKey);
 }
@@ -49,7 +53,8 @@ export function findReplacedValue(before: LibraryEntry, after: LibraryEntry) {
   if (before.deleted || after.deleted) return undefined;
   if (compareProgress(before, after) > 0) return 'progress';
   const replacedDates = [listReplacedDates(before, after), ...listReplacedRewatchDates(before, after)];
-  if (replacedDates.some((records) => records.length > 0)) return 'watchDates';
+  if (isFinishDateReplaced(before, after) || replacedDates.some((records) => records.length > 0))
+    return 'watchDates';
   return listRemovedTags(before, after).length > 0 ? 'tags' : undefined;
 }
 
@@ -65,7 +70,11 @@ function applyDates<Target extends Viewing>(viewing: Target, records: WatchRecor
 /** Keeps the status and progress of `current`. */
 function restoreDates(before: LibraryEntry, after: LibraryEntry, current: LibraryEntry): LibraryEntry {
   const rewatchDates = listReplacedRewatchDates(before, after);
+  const { completedAt, completedAtPrecision } =
+    isFinishDateReplaced(before, after) && current.completedAt === after.completedAt ? before : current;
   const entry = assignFields(applyDates(current, listReplacedDates(before, after)), {
+    completedAt,
+    completedAtPrecision,
     startedOn:
       current.startedOn === after.startedOn ? (before.startedOn ?? after.startedOn) : current.startedOn,
     rewatches: current.rewatches?.map((rewatch, index, { length }) =>
