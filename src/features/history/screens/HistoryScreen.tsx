@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { LIST_RENDER_PROPS } from '@/components/listRenderProps';
 import { Screen } from '@/components/Screen';
-import { useListRenderProps } from '@/hooks/useListRenderProps';
 import { useTranslation } from '@/i18n/useTranslation';
 import { spacing, TOAST_CLEARANCE } from '@/theme';
 
@@ -21,7 +21,6 @@ export default function HistoryScreen() {
   const { t } = useTranslation();
   const router = useRouter();
   const { bottom } = useSafeAreaInsets();
-  const listRenderProps = useListRenderProps();
   const { filter, isFiltered, items, today, totals, editedRecord, setEditedRecord, appendPage, clearFilter } =
     useHistoryScreen();
 
@@ -43,7 +42,7 @@ export default function HistoryScreen() {
   return (
     <Screen isSubPage title={t('history.title')}>
       <FlashList
-        {...listRenderProps}
+        {...LIST_RENDER_PROPS}
         testID="history-list"
         data={items}
         keyExtractor={(item) => item.key}

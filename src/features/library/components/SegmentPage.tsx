@@ -3,9 +3,9 @@ import { memo, useCallback, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { KEYBOARD_DISMISS_MODE } from '@/components/keyboard';
+import { LIST_RENDER_PROPS } from '@/components/listRenderProps';
 import { SectionHeading } from '@/components/SectionHeading';
 import { useLayout } from '@/hooks/useLayout';
-import { useListRenderProps } from '@/hooks/useListRenderProps';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTranslation } from '@/i18n/useTranslation';
 import { spacing, TOAST_CLEARANCE } from '@/theme';
@@ -59,7 +59,6 @@ const SegmentList = memo(function SegmentList({
   const firstVisibleIndexRef = useRef(0);
   const layout = useAppSelector((state) => state.libraryView.layout);
   const { listColumnCount, posterColumnCount } = useLayout();
-  const listRenderProps = useListRenderProps();
 
   useEffect(() => {
     if (arrangementKeyRef.current !== arrangementKey) listRef.current?.scrollToTop({ animated: false });
@@ -101,7 +100,7 @@ const SegmentList = memo(function SegmentList({
 
   return (
     <FlashList
-      {...listRenderProps}
+      {...LIST_RENDER_PROPS}
       key={layout}
       ref={listRef}
       testID={`library-list-${status}`}

@@ -3,10 +3,10 @@ import { memo, useEffect, useRef, useState } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
+import { LIST_RENDER_PROPS } from '@/components/listRenderProps';
 import { REFRESH_CONTROL_COLORS } from '@/components/refreshControl';
 import { useAsyncOperation } from '@/hooks/useAsyncOperation';
 import { useLayout } from '@/hooks/useLayout';
-import { useListRenderProps } from '@/hooks/useListRenderProps';
 import { useAppSelector } from '@/hooks/useStore';
 import { spacing } from '@/theme';
 import type { BroadcastDay } from '@mitacho/core/schedule/broadcastTime';
@@ -42,15 +42,15 @@ export const DayPage = memo(function DayPage({
   const listRef = useRef<FlashListRef<DayItem>>(null);
   const { listColumnCount } = useLayout();
   const { formatCountdown, formatTonight } = useScheduleFormatters();
-  const listRenderProps = useListRenderProps();
   const filter = useAppSelector((state) => state.scheduleFilter);
   const [hasLoaded, setHasLoaded] = useState(false);
   const { isPending: isRefreshing, runOperation } = useAsyncOperation();
   const items = buildDayItems(rows, nowMs, isToday);
+  const nowIndex = items.findIndex((item) => item.type === 'now');
+  const [initialScrollIndex] = useState(nowIndex > 0 ? nowIndex : undefined);
 
   const scrollToNow = useLatestCallback(() => {
-    const index = items.findIndex((item) => item.type === 'now');
-    if (index > 0) void listRef.current?.scrollToIndex({ index, animated: false });
+    if (nowIndex > 0) void listRef.current?.scrollToIndex({ index: nowIndex, animated: false });
     else listRef.current?.scrollToTop({ animated: false });
   });
   // Another filter gives another list, in which the previous scroll offset is invalid.
@@ -67,10 +67,11 @@ export const DayPage = memo(function DayPage({
 
   return (
     <FlashList
-      {...listRenderProps}
+      {...LIST_RENDER_PROPS}
       ref={listRef}
       testID={`schedule-list-${day.weekday}`}
       data={items}
+      initialScrollIndex={initialScrollIndex}
       numColumns={listColumnCount}
       keyExtractor={(item) => (item.type === 'row' ? item.row.key : item.type)}
       getItemType={(item) => item.type}

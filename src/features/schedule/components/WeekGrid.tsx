@@ -3,8 +3,8 @@ import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
+import { LIST_RENDER_PROPS } from '@/components/listRenderProps';
 import { useAsyncOperation } from '@/hooks/useAsyncOperation';
-import { useListRenderProps } from '@/hooks/useListRenderProps';
 import { colors, spacing } from '@/theme';
 import { getAiringPhase } from '@mitacho/core/schedule/airings';
 import type { EpisodeRow } from '@mitacho/core/schedule/buildScheduleWeek';
@@ -36,7 +36,6 @@ export function WeekGrid({
   actions,
 }: WeekGridProps) {
   const listRef = useRef<FlashListRef<GridLine>>(null);
-  const listRenderProps = useListRenderProps();
   const { isPending: isRefreshing, runOperation } = useAsyncOperation();
   const lines = useMemo(() => buildGridLines(rowsByWeekday), [rowsByWeekday]);
 
@@ -51,7 +50,7 @@ export function WeekGrid({
 
   return (
     <FlashList
-      {...listRenderProps}
+      {...LIST_RENDER_PROPS}
       ref={listRef}
       testID="schedule-grid"
       data={lines}

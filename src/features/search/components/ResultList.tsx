@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
 import { KEYBOARD_DISMISS_MODE } from '@/components/keyboard';
+import { LIST_RENDER_PROPS } from '@/components/listRenderProps';
 import { useLayout } from '@/hooks/useLayout';
-import { useListRenderProps } from '@/hooks/useListRenderProps';
 import { useTranslation } from '@/i18n/useTranslation';
 import { colors, spacing, TOAST_CLEARANCE } from '@/theme';
 
@@ -28,7 +28,6 @@ export const ResultList = memo(function ResultList({
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { listColumnCount } = useLayout();
-  const listRenderProps = useListRenderProps();
   const isTruncated = totalCount > results.length;
 
   return (
@@ -49,7 +48,7 @@ export const ResultList = memo(function ResultList({
         {isStale && <ActivityIndicator aria-label={t('common.loading')} color={colors.accentText} />}
       </View>
       <FlashList
-        {...listRenderProps}
+        {...LIST_RENDER_PROPS}
         // A new keyword starts at the top of its list.
         key={keyword}
         testID="search-list"

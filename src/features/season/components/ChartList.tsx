@@ -7,9 +7,9 @@ import { PublicListContext } from '@/components/anime/PublicListContext';
 import { usePrefetchedCovers } from '@/components/anime/usePrefetchedCovers';
 import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/controls/Chip';
+import { LIST_RENDER_PROPS } from '@/components/listRenderProps';
 import { SectionHeading } from '@/components/SectionHeading';
 import { useLayout } from '@/hooks/useLayout';
-import { useListRenderProps } from '@/hooks/useListRenderProps';
 import { useTranslation } from '@/i18n/useTranslation';
 import { spacing, TOAST_CLEARANCE } from '@/theme';
 import type { SeasonTitle } from '@mitacho/core/catalogue/catalogueApi';
@@ -24,7 +24,6 @@ export function ChartList({ titles, sortKey }: { titles: SeasonTitle[]; sortKey:
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { listColumnCount } = useLayout();
-  const listRenderProps = useListRenderProps();
   const { groups, formatGroups, formatKey, setFormatKey } = useSeasonChart(titles, sortKey);
   const canShowCover = usePrefetchedCovers(
     useMemo(() => titles.filter(({ imageUrl }) => imageUrl).map(({ animeId }) => animeId), [titles]),
@@ -66,7 +65,7 @@ export function ChartList({ titles, sortKey }: { titles: SeasonTitle[]; sortKey:
         </ScrollView>
       </View>
       <FlashList
-        {...listRenderProps}
+        {...LIST_RENDER_PROPS}
         // Another order or format starts at the top.
         key={`${sortKey} ${formatKey}`}
         testID="season-list"
