@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import { Children, memo, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import {
@@ -32,7 +32,7 @@ function getPlainText(children: ReactNode): string | undefined {
   return parts.every((part) => typeof part !== 'object') ? parts.join('') : undefined;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'primaryText',
   headingLevel,
@@ -50,7 +50,7 @@ export function AppText({
       style={[textVariants[variant], colorStyles[color], isJapanese && styles.japanese, style]}
     />
   );
-}
+});
 
 const colorStyles = StyleSheet.create(
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),

@@ -46,16 +46,21 @@ export function AnimeRow({
   testID,
   ...props
 }: AnimeRowProps) {
+  const cover = <CoverImage anime={anime} style={isCompact ? styles.compactCover : styles.cover} />;
   return (
     <View testID={testID} style={[cardStyles.surface, styles.row, isSelected && cardStyles.selected, style]}>
       <Touchable
         {...props}
         style={[styles.main, isCompact && [styles.compactMain, !actions && styles.withoutActions]]}
       >
-        <View>
-          <CoverImage anime={anime} style={isCompact ? styles.compactCover : styles.cover} />
-          {coverLabel}
-        </View>
+        {coverLabel ? (
+          <View>
+            {cover}
+            {coverLabel}
+          </View>
+        ) : (
+          cover
+        )}
         <View style={[styles.text, isCompact && styles.compactText]}>
           <AppText variant="label" numberOfLines={2}>
             {title}

@@ -79,7 +79,7 @@ export const CoverImage = memo(function CoverImage({
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        (activeUrl === null && fallback) || <Icon name="film-outline" size={24} color="faint" />
+        activeUrl === null && (fallback || <Icon name="film-outline" size={24} color="faint" />)
       )}
     </View>
   );

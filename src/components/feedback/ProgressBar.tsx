@@ -1,11 +1,18 @@
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { type ColorName, colors, radii } from '@/theme';
 
-/** Decorative: show the same value as text beside it. `fraction` is from 0 to 1. */
-export function ProgressBar({ fraction, color = 'accent' }: { fraction: number; color?: ColorName }) {
+interface ProgressBarProps {
+  /** From 0 to 1. */
+  fraction: number;
+  color?: ColorName;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Decorative: show the same value as text beside it. */
+export function ProgressBar({ fraction, color = 'accent', style }: ProgressBarProps) {
   return (
-    <View style={styles.track}>
+    <View style={[styles.track, style]}>
       <View
         style={[styles.fill, { width: `${Math.min(fraction, 1) * 100}%`, backgroundColor: colors[color] }]}
       />

@@ -27,7 +27,9 @@ function StatusBanner({ query: { receivedAt, requestState, retry } }: { query: A
 
 function Placeholder({ query: { requestState, retry } }: { query: AnimeDetailQuery }) {
   const { t } = useTranslation();
-  if (requestState?.type === 'offline')
+  // Reading the cache takes about one frame, for which a skeleton would only flash.
+  if (!requestState) return null;
+  if (requestState.type === 'offline')
     return (
       <EmptyState
         icon="cloud-offline-outline"
@@ -35,7 +37,7 @@ function Placeholder({ query: { requestState, retry } }: { query: AnimeDetailQue
         message={t('detail.status.offlineHint')}
       />
     );
-  if (requestState?.type !== 'failed') return <SectionsSkeleton />;
+  if (requestState.type !== 'failed') return <SectionsSkeleton />;
   if (requestState.code === 'not-found')
     return (
       <EmptyState

@@ -93,12 +93,11 @@ export function ProgressLine({ entry, episodesTotal, segment, hasBar = true, sty
         />
       )}
       {hasBar && isWatching && episodesTotal !== null && (
-        <View style={styles.bar}>
-          <ProgressBar
-            fraction={progress / episodesTotal}
-            color={entry.inactiveReason ? 'secondaryText' : statusColorNames.watching}
-          />
-        </View>
+        <ProgressBar
+          fraction={progress / episodesTotal}
+          color={entry.inactiveReason ? 'secondaryText' : statusColorNames.watching}
+          style={styles.bar}
+        />
       )}
     </View>
   );
@@ -119,5 +118,5 @@ const styles = StyleSheet.create({
   besideCatchUp: { minHeight: CATCH_UP_SIZE.height, marginRight: CATCH_UP_SIZE.width },
   aboveCatchUp: { marginBottom: CATCH_UP_SIZE.height + spacing.sm },
   progressText: { fontVariant: ['tabular-nums'] },
-  bar: { flex: 1, paddingRight: spacing.xs },
+  bar: { flex: 1, marginRight: spacing.xs },
 });
