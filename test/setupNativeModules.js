@@ -5,7 +5,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
-// Jest has no layout engine. FlashList's own jestSetup refers to an export that version 2.0.2 lacks.
+// Jest has no layout engine. FlashList's own jestSetup has square items, not a phone's rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const createLayout = (height) => () => ({ x: 0, y: 0, width: 390, height });
   return {

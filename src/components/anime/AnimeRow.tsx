@@ -103,7 +103,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: 10,
     borderRadius: radii.card,
-    userSelect: 'none',
   },
   cover: { width: COVER_WIDTH },
   text: { flex: 1, gap: 6 },

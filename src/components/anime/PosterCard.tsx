@@ -49,7 +49,7 @@ export function CoverAction({ style, ...props }: ViewProps) {
 }
 
 const styles = StyleSheet.create({
-  main: { flexGrow: 1, borderRadius: radii.card, userSelect: 'none' },
+  main: { flexGrow: 1, borderRadius: radii.card },
   cover: {
     width: '100%',
     borderRadius: radii.card - 1,

@@ -68,12 +68,14 @@ export function Touchable({
         recordTap(event, () => repeatPressRef.current?.(label));
         onPress?.();
       }}
-      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      style={({ pressed }) => [styles.control, style, pressed && styles.pressed, props.disabled && styles.disabled]}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  // A browser would otherwise move its selection on every tap, and select the label on a double tap.
+  control: { userSelect: 'none' },
   pressed: { opacity: 0.7 },
   disabled: { opacity: 0.45 },
 });

@@ -65,7 +65,7 @@ export const RecordRow = memo(function RecordRow({ record, isToday, onEditDate }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.sm, paddingRight: spacing.xs },
-  main: { flex: 1, padding: spacing.sm, userSelect: 'none' },
+  main: { flex: 1, padding: spacing.sm },
   shortcut: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
