@@ -6,6 +6,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 /** Shared by the production project and the dev project, so that both bundle alike. */
 module.exports = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
+  // A web bundle embeds app.json, which Metro's cache key otherwise ignores.
+  config.cacheVersion = JSON.stringify(require('./app.json'));
   config.resolver.blockList = [
     config.resolver.blockList,
     new RegExp(`^${escapeRegExp(join(__dirname, '.cache'))}`),

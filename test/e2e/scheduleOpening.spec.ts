@@ -1,0 +1,35 @@
+import { range } from 'es-toolkit';
+
+import { formatTimestamp } from '@mitacho/core/primitives';
+
+import { expect, test } from './support';
+import { seedLibrary } from './support/seedLibrary';
+import { buildSlot, parseJapanTime } from '../fakes/scheduleBuilders';
+
+/** A ten-minute programme every 20 minutes, from 10:00 to 23:40. */
+const SLOTS = range(42).map((index) =>
+  buildSlot(`2027-01-09 ${10 + Math.floor(index / 3)}:${2 * (index % 3)}0`, {
+    animeId: 1 + index,
+    durationMinutes: 10,
+  }),
+);
+
+for (const [time, expectedTimes] of [
+  ['09:00', ['10:00', '10:20']],
+  ['19:15', ['19:20', '19:40', '20:00']],
+  ['23:55', ['23:20', '23:40']],
+] as const) {
+  test(`a long day opens at the current time, with rows beside the marker, at ${time}`, async ({ page }) => {
+    const nowMs = parseJapanTime(`2027-01-09 ${time}`);
+    await seedLibrary(page, {
+      preferences: { scheduleCache: { slots: SLOTS, fetchedAt: formatTimestamp(nowMs) } },
+    });
+    await page.clock.setSystemTime(nowMs);
+    await page.goto('/');
+    await page.getByTestId('tab-schedule').tap();
+
+    await expect(page.getByTestId('schedule-divider-now')).toBeInViewport({ ratio: 0.9 });
+    for (const expectedTime of expectedTimes)
+      await expect(page.getByTestId('schedule-slot').filter({ hasText: expectedTime })).toBeInViewport();
+  });
+}
