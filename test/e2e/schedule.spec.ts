@@ -31,7 +31,11 @@ function readTimes(page: Page, weekday: number): Promise<string[]> {
       await new Promise((resolve) => setTimeout(resolve, 200));
       const viewport = list.getBoundingClientRect();
       const rows = [...list.querySelectorAll('[data-testid="schedule-slot"]')]
-        .map((row) => ({ top: row.getBoundingClientRect().top, text: row.textContent }))
+        // An icon is a private-use character, and a cover replaces one between two reads of its row.
+        .map((row) => ({
+          top: row.getBoundingClientRect().top,
+          text: row.textContent.replace(/\p{Co}/gu, ''),
+        }))
         .filter(({ top }) => top >= viewport.top && top < viewport.bottom)
         .sort((left, right) => left.top - right.top);
       for (const { text } of rows) timesByRowText.set(text, /\d\d:\d\d/.exec(text)?.[0] ?? '');

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useRef, useState } from 'react';
+import { memo, useLayoutEffect, useRef, useState } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
@@ -43,7 +43,7 @@ export const DayPage = memo(function DayPage({
   const { listColumnCount } = useLayout();
   const { formatCountdown, formatTonight } = useScheduleFormatters();
   const filter = useAppSelector((state) => state.scheduleFilter);
-  const [hasLoaded, setHasLoaded] = useState(false);
+  const [hasLayout, setHasLayout] = useState(false);
   const { isPending: isRefreshing, runOperation } = useAsyncOperation();
   const items = buildDayItems(rows, nowMs, isToday);
   const nowIndex = items.findIndex((item) => item.type === 'now');
@@ -53,10 +53,11 @@ export const DayPage = memo(function DayPage({
     if (nowIndex > 0) void listRef.current?.scrollToIndex({ index: nowIndex, animated: false });
     else listRef.current?.scrollToTop({ animated: false });
   });
+  // `initialScrollIndex` alone leaves a gap below the marker in the first frame, so this runs before the paint.
   // Another filter gives another list, in which the previous scroll offset is invalid.
-  useEffect(() => {
-    if (hasLoaded) scrollToNow();
-  }, [hasLoaded, isToday, scrollToNowCount, filter, scrollToNow]);
+  useLayoutEffect(() => {
+    if (hasLayout) scrollToNow();
+  }, [hasLayout, isToday, scrollToNowCount, filter, scrollToNow]);
 
   function describeCountdown({ airing }: EpisodeRow): string | null {
     const countdown = formatCountdown(airing, nowMs);
@@ -99,7 +100,9 @@ export const DayPage = memo(function DayPage({
         <RefreshControl refreshing={isRefreshing} onRefresh={handleRefresh} {...REFRESH_CONTROL_COLORS} />
       }
       maintainVisibleContentPosition={{ disabled: true }}
-      onLoad={() => setHasLoaded(true)}
+      onCommitLayoutEffect={() => setHasLayout(true)}
+      // A native scroll view clamps the offset until its content has been mounted.
+      onLoad={scrollToNow}
       contentContainerStyle={styles.content}
     />
   );
