@@ -68,7 +68,12 @@ export function Touchable({
         recordTap(event, () => repeatPressRef.current?.(label));
         onPress?.();
       }}
-      style={({ pressed }) => [styles.control, style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      style={({ pressed }) => [
+        styles.control,
+        style,
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+      ]}
     />
   );
 }

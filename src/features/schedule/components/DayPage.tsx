@@ -102,7 +102,7 @@ export const DayPage = memo(function DayPage({
       maintainVisibleContentPosition={{ disabled: true }}
       onCommitLayoutEffect={() => setHasLayout(true)}
       // A native scroll view clamps the offset until its content has been mounted.
-      onLoad={scrollToNow}
+      onLoad={isToday ? scrollToNow : undefined}
       contentContainerStyle={styles.content}
     />
   );
