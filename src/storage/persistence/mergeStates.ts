@@ -1,6 +1,8 @@
+import { unionBy } from 'es-toolkit/array/unionBy';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 
+import type { RecentChange } from '@/store/undo/recentChangesSlice';
 import type { LibraryEntry } from '@mitacho/core/library/libraryEntry';
 import { mergeEntries } from '@mitacho/core/library/mergeEntries';
 
@@ -10,8 +12,14 @@ function isLibraryEntry(value: object): value is LibraryEntry {
   return 'animeId' in value && 'updatedAt' in value;
 }
 
-function isRecentChange(value: object): boolean {
+function isRecentChange(value: object): value is RecentChange & Properties {
   return 'edit' in value && 'changes' in value;
+}
+
+/** Both tabs receive another phone's edits in the same second, so their records of different titles share an id. */
+function mergeRecentChanges(local: RecentChange, stored: RecentChange): RecentChange {
+  if (local.edit.type !== 'sync' || stored.edit.type !== 'sync') return local;
+  return { ...stored, changes: unionBy(stored.changes, local.changes, ({ entry }) => entry.animeId) };
 }
 
 /**
@@ -28,7 +36,9 @@ function mergeValues(base: unknown, local: unknown, stored: unknown): unknown {
   if (isLibraryEntry(local) && isLibraryEntry(stored)) {
     return isEqual(base, local) ? stored : mergeEntries(stored, local);
   }
-  if (isRecentChange(local)) return isEqual(base, local) ? stored : local;
+  if (isRecentChange(local) && isRecentChange(stored)) {
+    return isEqual(base, local) ? stored : mergeRecentChanges(local, stored);
+  }
   return mergeProperties(isPlainObject(base) ? base : {}, local, stored);
 }
 

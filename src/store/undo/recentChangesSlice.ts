@@ -25,7 +25,7 @@ const recentChangesSlice = createSlice({
       for (const id of Object.keys(state.byId).slice(0, -MAX_RECENT_CHANGE_COUNT))
         delete state.byId[Number(id)];
     },
-    changeUndone(state, { payload: id }: PayloadAction<number>) {
+    changeRemoved(state, { payload: id }: PayloadAction<number>) {
       delete state.byId[id];
     },
   },
@@ -37,6 +37,6 @@ const recentChangesSlice = createSlice({
   },
 });
 
-export const { changeRecorded, changeUndone } = recentChangesSlice.actions;
+export const { changeRecorded, changeRemoved } = recentChangesSlice.actions;
 export const { selectRecentChanges } = recentChangesSlice.selectors;
 export const recentChangesReducer = recentChangesSlice.reducer;

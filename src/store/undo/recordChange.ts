@@ -1,4 +1,6 @@
-import { HOUR_MS } from '@mitacho/core/duration';
+import { takeWhile } from 'es-toolkit/array/takeWhile';
+
+import { HOUR_MS, isExpired } from '@mitacho/core/duration';
 import { isSameVersion } from '@mitacho/core/library/fieldGroups';
 import { getCurrentProgress } from '@mitacho/core/library/progress';
 import type { RecordedEdit, RevertibleChange } from '@mitacho/core/library/revertChange';
@@ -6,14 +8,16 @@ import { findReplacedValue } from '@mitacho/core/library/revertSyncChange';
 import { formatTimestamp } from '@mitacho/core/primitives';
 
 import { needsUndoToast } from './needsUndoToast';
-import { changeRecorded, type RecentChange, selectRecentChanges } from './recentChangesSlice';
+import { changeRecorded, changeRemoved, type RecentChange, selectRecentChanges } from './recentChangesSlice';
 import { undoToastShown } from './undoToastSlice';
 import type { AppThunk } from '../storeTypes';
 
 /** Last week's episode and today's stay separate changes. */
 const MAX_COALESCING_INTERVAL_MS = HOUR_MS;
-/** More titles in one merge form one change, so that a bulk edit does not evict the other recent changes. */
+/** More titles form one change, so that a bulk edit does not evict the other recent changes. */
 const MAX_SEPARATE_SYNC_CHANGE_COUNT = 10;
+/** A bulk edit is sent title by title, so it arrives in several merges. */
+const SYNC_GROUPING_INTERVAL_MS = 15_000;
 
 /**
  * Returns the title's change when `change` is a keystroke in a note, or +1s that changed nothing else. One that
@@ -62,14 +66,31 @@ export function recordChange(edit: RecordedEdit, changes: RevertibleChange[]): A
   };
 }
 
+/** Returns the latest recorded merges that `changes` continues. No title occurs twice among them and `changes`. */
+function listContinuedChanges(recentChanges: RecentChange[], changes: RevertibleChange[]): RecentChange[] {
+  const animeIds = new Set(changes.map(({ entry }) => entry.animeId));
+  return takeWhile(recentChanges, ({ edit, changedAt, changes: earlierChanges }) => {
+    if (edit.type !== 'sync' || isExpired(changedAt, SYNC_GROUPING_INTERVAL_MS, Date.now())) return false;
+    const expectedCount = animeIds.size + earlierChanges.length;
+    for (const { entry } of earlierChanges) animeIds.add(entry.animeId);
+    return animeIds.size === expectedCount;
+  });
+}
+
 /** Records those of `changes` in which the later edit of another phone replaced progress, watch dates or tags. */
 export function recordSyncChanges(changes: RevertibleChange[]): AppThunk {
-  return (dispatch) => {
+  return (dispatch, getState) => {
     const lossyChanges = changes.filter(
       ({ previousEntry, entry }) => previousEntry && findReplacedValue(previousEntry, entry),
     );
-    if (lossyChanges.length > MAX_SEPARATE_SYNC_CHANGE_COUNT)
-      dispatch(recordChange({ type: 'sync' }, lossyChanges));
-    else for (const change of lossyChanges) dispatch(recordChange({ type: 'sync' }, [change]));
+    if (lossyChanges.length === 0) return;
+    const continuedChanges = listContinuedChanges(selectRecentChanges(getState()), lossyChanges);
+    const groupedChanges = [...continuedChanges.flatMap((change) => change.changes), ...lossyChanges];
+    if (groupedChanges.length > MAX_SEPARATE_SYNC_CHANGE_COUNT) {
+      dispatch(recordChange({ type: 'sync' }, groupedChanges));
+      for (const { id } of continuedChanges) dispatch(changeRemoved(id));
+    } else {
+      for (const change of lossyChanges) dispatch(recordChange({ type: 'sync' }, [change]));
+    }
   };
 }

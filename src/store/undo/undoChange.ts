@@ -2,7 +2,7 @@ import { groupBy } from 'es-toolkit/array/groupBy';
 
 import { revertChange, type RevertOutcome } from '@mitacho/core/library/revertChange';
 
-import { changeUndone, selectRecentChanges } from './recentChangesSlice';
+import { changeRemoved, selectRecentChanges } from './recentChangesSlice';
 import { undoToastDismissed } from './undoToastSlice';
 import { progressDraftChanged } from '../library/entryEditorSlice';
 import { checkEntryLimit } from '../library/entryLimit';
@@ -42,7 +42,7 @@ export function undoChange(changeId: number): AppThunk<RevertOutcome | null> {
     if (!dispatch(checkEntryLimit(addedEntries.length))) return null;
 
     dispatch(restoreEntries(restoredEntries));
-    dispatch(changeUndone(changeId));
+    dispatch(changeRemoved(changeId));
     return results.every(({ outcome }) => outcome === 'reverted') ? 'reverted' : 'partial';
   };
 }

@@ -6,6 +6,8 @@ import { entriesReconciled } from '@/store/library/entriesSlice';
 import { settingsChanged } from '@/store/settings/settingsSlice';
 import { eraseStorage, flushStorage } from '@/store/storage/storageThunks';
 import { accountLinked } from '@/store/sync/syncProgressSlice';
+import { selectRecentChanges } from '@/store/undo/recentChangesSlice';
+import { recordSyncChanges } from '@/store/undo/recordChange';
 
 import { buildEntries, getEntries, LATER_TIMESTAMP, openStore, saveEntries } from './support';
 import { buildEntry } from '../../fakes/builders';
@@ -102,4 +104,19 @@ test('the pending edits of both tabs stay pending', async () => {
   const { entries, syncProgress } = (await openTab()).getState().library;
   expect(Object.keys(syncProgress.pendingVersions)).toEqual(['1', '2', '3']);
   expect(entries[1]?.updatedAt).toBe(LATER_TIMESTAMP);
+});
+
+test('merges that two tabs record in the same second are both kept', async () => {
+  const tabs = [await openTab(), await openTab()];
+  const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.parse(LATER_TIMESTAMP));
+  for (const [tabIndex, tab] of tabs.entries()) {
+    const entry = buildEntry(tabIndex + 1, { updatedAt: LATER_TIMESTAMP });
+    const previousEntry = buildEntry(tabIndex + 1, { watchedEpisodes: 6 });
+    tab.dispatch(recordSyncChanges([{ previousEntry, entry }]));
+  }
+  nowSpy.mockRestore();
+  for (const tab of tabs) await tab.dispatch(flushStorage());
+  const recentChanges = selectRecentChanges((await openTab()).getState());
+  const animeIds = recentChanges.flatMap(({ changes }) => changes.map(({ entry }) => entry.animeId));
+  expect(animeIds.sort()).toEqual([1, 2]);
 });

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { delay, range } from 'es-toolkit';
 import fc from 'fast-check';
 
 import { editEntries } from '@/store/library/editEntries';
@@ -7,7 +7,7 @@ import { undoChange } from '@/store/undo/undoChange';
 import { DAY_MS } from '@mitacho/core/duration';
 import { formatLocalDate } from '@mitacho/core/library/completionDate';
 import type { EntryEdit } from '@mitacho/core/library/entryRules';
-import { readGroup } from '@mitacho/core/library/fieldGroups';
+import { hasSameContent, readGroup } from '@mitacho/core/library/fieldGroups';
 import { libraryEntrySchema } from '@mitacho/core/library/libraryEntry';
 
 import {
@@ -131,6 +131,13 @@ describe('a +1 on an outdated phone', () => {
     ]);
   });
 
+  it('is undone while a later move to Want stays', async () => {
+    const { phoneA, phoneB } = await editOnBothPhones([createProgressEdit(6)], [createProgressEdit(4)]);
+    phoneA.setStatus(1, 'want');
+    await undoSyncChanges(phoneA);
+    expect(getEntry(phoneB)).toMatchObject({ status: 'want', watchedEpisodes: 6 });
+  });
+
   it('is not undone once the title is removed', async () => {
     const { phoneA, phoneB } = await editOnBothPhones([createProgressEdit(6)], [createProgressEdit(4)]);
     phoneB.editEntry(1, { type: 'remove' });
@@ -158,6 +165,26 @@ it('restores the finish date of a title that an outdated phone finished again', 
   expect(getEntry(phoneB).completedAt).toBe(replacedEntry.completedAt);
 });
 
+it('restores a rewatch beside a later status, finish date and rewatch date', async () => {
+  const { phoneA, phoneB } = await editOnBothPhones(
+    [{ type: 'rewatch' }, createProgressEdit(5)],
+    [{ type: 'startDate', date: { year: 2019 } }],
+    buildEntry(1, { status: 'completed', rewatches: [{ state: 'finished', watchedEpisodes: 12 }] }),
+  );
+  phoneA.setStatus(1, 'favourite');
+  phoneA.editEntry(1, { type: 'completionDate', date: { year: 2020 } });
+  phoneA.editEntry(1, { type: 'completionDate', date: { year: 2021 }, rewatchIndex: 0 });
+  const { completedAt, statusChangedAt } = getEntry(phoneA);
+  expect(await undoSyncChanges(phoneA)).toEqual(['reverted']);
+  expect(getEntry(phoneB)).toMatchObject({
+    status: 'favourite',
+    statusChangedAt,
+    completedAt,
+    completedAtPrecision: 'year',
+    rewatches: [{ finishedOn: '2021' }, { state: 'active', watchedEpisodes: 5 }],
+  });
+});
+
 it("restores a replaced tag beside the other phone's", async () => {
   const { phoneA, phoneB } = await editOnBothPhones([createTagEdit('泣ける')], [createTagEdit('神作画')]);
   await undoSyncChanges(phoneA);
@@ -175,6 +202,44 @@ it('lists no edit of another phone that loses nothing', async () => {
     await advanceTime();
   }
   expect([getEntry(phoneA).status, listSyncChanges(phoneA)]).toEqual(['completed', []]);
+});
+
+it.each<[string, EntryEdit]>([
+  ['+1', createProgressEdit(4)],
+  ['finish', { type: 'status', status: 'completed' }],
+  ['tag', createTagEdit('泣ける')],
+])("does not list another phone's undo of its own %s", async (_name, edit) => {
+  const { phoneA, phoneB } = await startLinkedPhones([WATCHING_ENTRY]);
+  phoneB.editEntry(1, edit);
+  await advanceTime();
+  phoneB.dispatch(undoChange(selectRecentChanges(phoneB.getState())[0]!.id));
+  await advanceTime();
+  expect(hasSameContent(getEntry(phoneA), WATCHING_ENTRY)).toBe(true);
+  expect(listSyncChanges(phoneA)).toEqual([]);
+});
+
+it('does not list the undo of a merge on the other phone', async () => {
+  const { phoneA, phoneB } = await editOnBothPhones([createProgressEdit(6)], [createProgressEdit(4)]);
+  expect(await undoSyncChanges(phoneA)).toEqual(['reverted']);
+  expect([phoneA, phoneB].flatMap(listSyncChanges)).toEqual([]);
+});
+
+it('keeps its own changes when a bulk edit arrives one title at a time', async () => {
+  const entries = range(1, 31).map((animeId) => buildEntry(animeId, { tags: ['泣ける', '神作画'] }));
+  const { phoneA, phoneB } = await startLinkedPhones(entries);
+  phoneA.editEntry(1, { type: 'score', userScore: 8 });
+  let previousWrite = Promise.resolve();
+  phoneB.sync.hooks.beforeRequest = () => (previousWrite = previousWrite.then(() => delay(200)));
+  for (const tag of ['泣ける', '神作画']) {
+    phoneB.dispatch(editEntries(entries, { type: 'tags', addedTags: [], removedTags: [tag] }));
+    await advanceTime(8_000);
+  }
+  const recentChanges = selectRecentChanges(phoneA.getState());
+  expect(recentChanges.map(({ edit, changes }) => [edit.type, changes.length])).toEqual([
+    ['sync', 30],
+    ['sync', 30],
+    ['score', 1],
+  ]);
 });
 
 it("lists another phone's bulk edit as one change", async () => {

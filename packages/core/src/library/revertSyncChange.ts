@@ -1,15 +1,26 @@
 import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
-import { assembleEntry, assignFields, hasSameContent, readGroup } from './fieldGroups';
+import {
+  addMillisecond,
+  assembleEntry,
+  assignFields,
+  getEditTime,
+  getOriginalEditTime,
+  hasSameContent,
+  readGroup,
+} from './fieldGroups';
 import {
   countWatchRecords,
+  type FieldGroup,
+  isWatchedStatus,
   type LibraryEntry,
   MAX_WATCH_RECORD_COUNT,
   type WatchRecord,
 } from './libraryEntry';
 import { compareProgress } from './progress';
 import { changeTags, getTagKey } from './tags';
-import { setWatchDate } from './watchLog';
+import { findWatchDate, setWatchDate } from './watchLog';
 
 /** The first viewing or a rewatch. */
 type Viewing = Pick<LibraryEntry, 'watchedEpisodes' | 'watchLog'>;
@@ -45,17 +56,33 @@ function listRemovedTags(before: LibraryEntry, after: LibraryEntry): string[] {
   return differenceBy(before.tags ?? [], after.tags ?? [], getTagKey);
 }
 
+/** True when another phone received `before`, and then restored earlier content by an undo or an import. */
+function isRestoredGroup(before: LibraryEntry, after: LibraryEntry, group: FieldGroup): boolean {
+  return (
+    getOriginalEditTime(after, group) <= getOriginalEditTime(before, group) &&
+    getEditTime(after, group) === addMillisecond(getEditTime(before, group))
+  );
+}
+
+function findReplacedViewingValue(before: LibraryEntry, after: LibraryEntry) {
+  if (compareProgress(before, after) > 0) return 'progress';
+  const replacedDates = [listReplacedDates(before, after), ...listReplacedRewatchDates(before, after)];
+  return isFinishDateReplaced(before, after) || replacedDates.some((records) => records.length > 0)
+    ? 'watchDates'
+    : undefined;
+}
+
 /**
- * Returns the main value of `before` that a merge lost. Edit times do not show whether the other phone had
- * received `before`, so this also reports a deliberate correction.
+ * Returns the main value of `before` that a merge lost. The time of a real edit does not show whether the other
+ * phone had received `before`, so this also reports a deliberate correction.
  */
 export function findReplacedValue(before: LibraryEntry, after: LibraryEntry) {
   if (before.deleted || after.deleted) return undefined;
-  if (compareProgress(before, after) > 0) return 'progress';
-  const replacedDates = [listReplacedDates(before, after), ...listReplacedRewatchDates(before, after)];
-  if (isFinishDateReplaced(before, after) || replacedDates.some((records) => records.length > 0))
-    return 'watchDates';
-  return listRemovedTags(before, after).length > 0 ? 'tags' : undefined;
+  const viewingValue = findReplacedViewingValue(before, after);
+  if (viewingValue && !isRestoredGroup(before, after, 'viewing')) return viewingValue;
+  return listRemovedTags(before, after).length > 0 && !isRestoredGroup(before, after, 'tags')
+    ? 'tags'
+    : undefined;
 }
 
 function applyDates<Target extends Viewing>(viewing: Target, records: WatchRecord[] = []): Target {
@@ -84,7 +111,17 @@ function restoreDates(before: LibraryEntry, after: LibraryEntry, current: Librar
   return countWatchRecords(entry) <= MAX_WATCH_RECORD_COUNT ? entry : current;
 }
 
-/** Takes the status and progress of `before`. A hold, a drop or a date that was edited since `after` is kept. */
+/** Returns the rewatches of `before`, with the later edits of those that the merge left unchanged. */
+function restoreRewatches(before: LibraryEntry, after: LibraryEntry, current: LibraryEntry) {
+  if (current.rewatches?.length !== after.rewatches?.length) return before.rewatches;
+  return before.rewatches?.map((rewatch, index) => {
+    const currentRewatch = current.rewatches?.[index];
+    const isUnchanged = isEqual(rewatch, after.rewatches?.[index]);
+    return isUnchanged && currentRewatch?.state === rewatch.state ? currentRewatch : rewatch;
+  });
+}
+
+/** Takes the progress of `before`, and keeps each edit since `after` that does not contradict it. */
 function restoreProgress(before: LibraryEntry, after: LibraryEntry, current: LibraryEntry): LibraryEntry {
   const editedDates = setWatchDate(
     listReplacedDates(current, after),
@@ -92,10 +129,29 @@ function restoreProgress(before: LibraryEntry, after: LibraryEntry, current: Lib
     Infinity,
     null,
   );
+  const keepsStatus =
+    current.status !== after.status && isWatchedStatus(current.status) === isWatchedStatus(before.status);
+  const { status, statusChangedAt } = keepsStatus ? current : before;
   const { inactiveReason, stoppedOn } =
-    before.status === 'watching' && current.inactiveReason !== after.inactiveReason ? current : before;
-  const { startedOn } = after.startedOn && current.startedOn !== after.startedOn ? current : before;
-  return assignFields(applyDates(before, editedDates), { inactiveReason, stoppedOn, startedOn });
+    keepsStatus || (status === 'watching' && current.inactiveReason !== after.inactiveReason)
+      ? current
+      : before;
+  // A first episode or a finish on the outdated phone also sets these two dates, but too late.
+  const isStartDateChosen = after.startedOn || current.startedOn !== findWatchDate(current.watchLog, 1);
+  const { startedOn } = isStartDateChosen && current.startedOn !== after.startedOn ? current : before;
+  const { completedAt, completedAtPrecision } =
+    isWatchedStatus(after.status) && current.completedAt !== after.completedAt ? current : before;
+  const entry = assignFields(applyDates(before, editedDates), {
+    status,
+    statusChangedAt,
+    inactiveReason,
+    stoppedOn,
+    startedOn,
+    completedAt,
+    completedAtPrecision,
+    rewatches: restoreRewatches(before, after, current),
+  });
+  return countWatchRecords(entry) <= MAX_WATCH_RECORD_COUNT ? entry : before;
 }
 
 /**
