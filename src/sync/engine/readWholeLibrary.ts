@@ -55,11 +55,11 @@ export async function needsWholeRead(session: SyncSession): Promise<boolean> {
   // A listener reports nothing for a document that was lost, so the titles are counted once a day.
   if (state.library.syncProgress.lastReadAt?.slice(0, 10) === formatTimestamp(Date.now()).slice(0, 10))
     return false;
-  const [expectedCount, titleCount] = await Promise.all([
-    countExpectedTitles(session),
-    // Unlike the other requests of a session, it fails while its index is missing or being built.
-    withTimeout(session.library.countTitles, COUNT_TIMEOUT_MS).catch(() => null),
-  ]);
+  // Unlike the other requests of a session, it fails while its index is missing or being built.
+  const countRequest = session.library.countTitles().catch(() => null);
+  const expectedCount = await countExpectedTitles(session);
+  // The timeout starts only now, or a phone with a slow connection would never get a count.
+  const titleCount = await withTimeout(() => countRequest, COUNT_TIMEOUT_MS).catch(() => null);
   if (session.signal.aborted) return false;
   return titleCount === null ? isSyncedTitleMissing(session) : titleCount !== expectedCount;
 }

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { delay, range } from 'es-toolkit';
 
 import { entriesEdited } from '@/store/library/entriesSlice';
 import { FIRST_REFUSAL_DELAY_MS, syncRetryRequested } from '@/store/sync/syncStatusSlice';
@@ -110,6 +110,17 @@ describe("the next day's first session", () => {
     expect(phoneB.getStatus()).toEqual({ type: 'synced' });
     expect(server.getEntries(phoneB.getUid())).toContainEqual(phoneB.getState().library.entries[5]);
   });
+});
+
+it('finds one lost document over a slow connection', async () => {
+  const { server, phoneB } = await startLinkedPhones(buildEntries([1, 2]));
+  phoneB.setOnline(false);
+  phoneB.sync.hooks.beforeRequest = () => delay(4_000);
+  server.accounts.get(phoneB.getUid())?.documents.delete(buildEntry(2).id);
+  jest.setSystemTime(Date.now() + DAY_MS);
+  phoneB.setOnline(true);
+  await advanceTime(30_000);
+  expect(phoneB.getStatus()).toEqual({ type: 'missing', animeIds: [2], mayBeRemoved: false });
 });
 
 describe.each<[string, () => Promise<never>]>([
