@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -16,6 +17,9 @@ import { radii, spacing } from '@/theme';
 
 import { DetailSections } from './DetailSections';
 
+/** Reading the cache usually takes one frame, for which a skeleton would only flash. */
+const SKELETON_DELAY_MS = 400;
+
 function StatusBanner({ query: { receivedAt, requestState, retry } }: { query: AnimeDetailQuery }) {
   const { t } = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
@@ -25,10 +29,18 @@ function StatusBanner({ query: { receivedAt, requestState, retry } }: { query: A
   return <SavedCopyBanner receivedAt={receivedAt} isOnline={isOnline} onRetry={retry} />;
 }
 
+function CacheReadPlaceholder() {
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), SKELETON_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isSlow && <SectionsSkeleton />;
+}
+
 function Placeholder({ query: { requestState, retry } }: { query: AnimeDetailQuery }) {
   const { t } = useTranslation();
-  // Reading the cache takes about one frame, for which a skeleton would only flash.
-  if (!requestState) return null;
+  if (!requestState) return <CacheReadPlaceholder />;
   if (requestState.type === 'offline')
     return (
       <EmptyState
