@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { range } from 'es-toolkit';
 
 import { formatTimestamp } from '@mitacho/core/primitives';
@@ -14,22 +15,46 @@ const SLOTS = range(42).map((index) =>
   }),
 );
 
+async function openSchedule(page: Page, time: string) {
+  const nowMs = parseJapanTime(`2027-01-09 ${time}`);
+  await seedLibrary(page, {
+    preferences: { scheduleCache: { slots: SLOTS, fetchedAt: formatTimestamp(nowMs) } },
+  });
+  await page.clock.setSystemTime(nowMs);
+  await page.goto('/');
+  await page.getByTestId('tab-schedule').tap();
+}
+
 for (const [time, expectedTimes] of [
   ['09:00', ['10:00', '10:20']],
   ['19:15', ['19:20', '19:40', '20:00']],
   ['23:55', ['23:20', '23:40']],
 ] as const) {
   test(`a long day opens at the current time, with rows beside the marker, at ${time}`, async ({ page }) => {
-    const nowMs = parseJapanTime(`2027-01-09 ${time}`);
-    await seedLibrary(page, {
-      preferences: { scheduleCache: { slots: SLOTS, fetchedAt: formatTimestamp(nowMs) } },
-    });
-    await page.clock.setSystemTime(nowMs);
-    await page.goto('/');
-    await page.getByTestId('tab-schedule').tap();
-
+    await openSchedule(page, time);
     await expect(page.getByTestId('schedule-divider-now')).toBeInViewport({ ratio: 0.9 });
     for (const expectedTime of expectedTimes)
       await expect(page.getByTestId('schedule-slot').filter({ hasText: expectedTime })).toBeInViewport();
   });
 }
+
+test("rows follow the scroll offset upwards after the day's last programme", async ({ page }) => {
+  await openSchedule(page, '23:55');
+  await expect(page.getByTestId('schedule-divider-now')).toBeInViewport();
+  const distances = await page.getByTestId('schedule-list-5').evaluate(async (list) => {
+    const waitForRender = () => new Promise((resolve) => setTimeout(resolve, 300));
+    const results = [];
+    await waitForRender();
+    for (let stepIndex = 0; stepIndex < 4; stepIndex += 1) {
+      const row = [...list.querySelectorAll('[data-testid="schedule-slot"]')].find(
+        (element) => Math.abs(element.getBoundingClientRect().top - list.getBoundingClientRect().top) < 150,
+      )!;
+      const { top } = row.getBoundingClientRect();
+      list.scrollTop -= 150;
+      await waitForRender();
+      results.push(row.getBoundingClientRect().top - top);
+    }
+    return results;
+  });
+  for (const distance of distances) expect(distance).toBeCloseTo(150, -1);
+});

@@ -7,6 +7,7 @@ import { spacing } from '@/theme';
 import { createScannedCorpus, findClosestMatches } from '@mitacho/core/search/findMatches';
 
 import { KEYBOARD_DISMISS_MODE } from '../keyboard';
+import { LIST_FOCUS_PROPS } from '../listFocusProps';
 import { SearchField } from './TextField';
 
 export interface SearchableListProps<Item> {
@@ -46,6 +47,7 @@ export function SearchableList<Item>({
         containerStyle={styles.field}
       />
       <FlashList
+        {...LIST_FOCUS_PROPS}
         // A new keyword starts at the top of its list.
         key={keyword}
         // Rows without a control give the keyboard no other way to scroll.

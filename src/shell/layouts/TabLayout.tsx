@@ -1,4 +1,4 @@
-import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
+import { Tabs } from 'expo-router/js-tabs';
 
 import { useLayout } from '@/hooks/useLayout';
 
@@ -6,14 +6,17 @@ import { renderScreenBoundary } from '../components/InactiveScreenBoundary';
 import { TabBar } from '../components/TabBar';
 import { TABS } from '../tabs';
 
-function renderTabBar({ state, navigation }: BottomTabBarProps) {
+interface NavigatorProps {
+  state: { index: number; routes: { name: string }[] };
+  navigation: { navigate: (routeName: string) => void };
+}
+
+function renderTabBar({ state, navigation }: NavigatorProps) {
   const activeRouteName = state.routes[state.index]?.name;
   return (
     <TabBar
       activeRouteName={activeRouteName}
       onSelect={({ routeName }) => {
-        const route = state.routes.find(({ name }) => name === routeName);
-        navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
         if (routeName !== activeRouteName) navigation.navigate(routeName);
       }}
     />
@@ -24,9 +27,17 @@ export default function TabLayout() {
   const { hasTopNavigation } = useLayout();
   return (
     <Tabs
-      tabBar={renderTabBar}
+      // A change of `tabBarPosition` would move the screens in the document. That resets their scroll
+      // offsets without an event, which leaves a virtualized list blank.
+      layout={(props) => (
+        <>
+          {hasTopNavigation && renderTabBar(props)}
+          {props.children}
+        </>
+      )}
+      tabBar={(props) => !hasTopNavigation && renderTabBar(props)}
       screenLayout={renderScreenBoundary}
-      screenOptions={{ headerShown: false, tabBarPosition: hasTopNavigation ? 'top' : 'bottom' }}
+      screenOptions={{ headerShown: false }}
     >
       {TABS.map(({ routeName }) => (
         <Tabs.Screen key={routeName} name={routeName} />

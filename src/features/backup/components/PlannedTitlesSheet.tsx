@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { EntryComparison } from '@/components/anime/EntryComparison';
 import { Button } from '@/components/controls/Button';
+import { LIST_FOCUS_PROPS } from '@/components/listFocusProps';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -83,6 +84,7 @@ export function PlannedTitlesSheet({
       onClose={onClose}
     >
       <FlashList
+        {...LIST_FOCUS_PROPS}
         tabIndex={0}
         data={titles}
         contentContainerStyle={styles.list}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { PosterCard } from '@/components/anime/PosterCard';
 import { PublicListContext } from '@/components/anime/PublicListContext';
 import { AppText } from '@/components/AppText';
+import { LIST_FOCUS_PROPS } from '@/components/listFocusProps';
 import { Tag } from '@/components/Tag';
 import { LibraryStatusTag } from '@/features/entry';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -79,6 +80,7 @@ export function RelatedStrip({ relations }: { relations: Relation[] }) {
   return (
     <PublicListContext value>
       <FlashList
+        {...LIST_FOCUS_PROPS}
         horizontal
         data={relations}
         style={styles.strip}

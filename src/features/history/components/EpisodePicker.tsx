@@ -3,6 +3,7 @@ import { range } from 'es-toolkit/math/range';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/controls/Chip';
+import { LIST_FOCUS_PROPS } from '@/components/listFocusProps';
 import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 import type { HistoryRecord } from '@mitacho/core/library/watchHistory';
@@ -22,6 +23,7 @@ export function EpisodePicker({
   return (
     <View role="radiogroup" aria-label={t('history.dateSheet.episodes')}>
       <FlashList
+        {...LIST_FOCUS_PROPS}
         horizontal
         keyboardShouldPersistTaps="handled"
         data={['all' as const, ...range(firstEpisode, firstEpisode + episodeCount)]}

@@ -95,7 +95,7 @@ const SegmentList = memo(function SegmentList({
   // A change of `layout` mounts a new list, which continues at the title that the previous one showed first.
   function restoreScrollPosition() {
     const index = firstVisibleIndexRef.current;
-    if (index > 0) void listRef.current?.scrollToIndex({ index });
+    if (index > 0) void listRef.current?.scrollToIndex({ index, animated: false });
   }
 
   return (

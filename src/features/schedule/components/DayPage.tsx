@@ -47,7 +47,8 @@ export const DayPage = memo(function DayPage({
   const { isPending: isRefreshing, runOperation } = useAsyncOperation();
   const items = buildDayItems(rows, nowMs, isToday);
   const nowIndex = items.findIndex((item) => item.type === 'now');
-  const [initialScrollIndex] = useState(nowIndex > 0 ? nowIndex : undefined);
+  // The first layout must measure a row, or the earlier rows keep a default height and shift while scrolling.
+  const [initialScrollIndex] = useState(nowIndex > 0 ? Math.min(nowIndex, items.length - 2) : undefined);
 
   const scrollToNow = useLatestCallback(() => {
     if (nowIndex > 0) void listRef.current?.scrollToIndex({ index: nowIndex, animated: false });

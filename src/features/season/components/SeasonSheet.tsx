@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { LIST_FOCUS_PROPS } from '@/components/listFocusProps';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -26,6 +27,7 @@ export function SeasonSheet({ value, onSelect, onClose }: SeasonSheetProps) {
   return (
     <BottomSheet hasListContent title={t('season.choose')} onClose={onClose}>
       <FlashList
+        {...LIST_FOCUS_PROPS}
         data={years}
         initialScrollIndex={Math.max(0, years.indexOf(value.year) - 2)}
         renderItem={({ item: year }) => (

@@ -7,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { LIST_FOCUS_PROPS } from '@/components/listFocusProps';
 import { Screen } from '@/components/Screen';
 import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
@@ -63,6 +64,7 @@ export default function StatsTitlesScreen() {
   return (
     <Screen isSubPage title={heading}>
       <FlashList
+        {...LIST_FOCUS_PROPS}
         data={titles}
         keyExtractor={(title) => title.entry.id}
         renderItem={({ item }) => <TitleRow title={item} scope={query?.scope} />}

@@ -6,6 +6,7 @@ import { EntryComparison } from '@/components/anime/EntryComparison';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/controls/Button';
 import { Chip } from '@/components/controls/Chip';
+import { LIST_FOCUS_PROPS } from '@/components/listFocusProps';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTitleFormatter } from '@/hooks/useTitleFormatter';
@@ -61,6 +62,7 @@ export function ConflictPrompt({ cloudEntries }: { cloudEntries: LibraryEntry[] 
           footer={<Button label={t('sync.conflict.action')} onPress={submitChoices} />}
         >
           <FlashList
+            {...LIST_FOCUS_PROPS}
             data={conflicts}
             keyExtractor={({ animeId }) => String(animeId)}
             contentContainerStyle={styles.list}
