@@ -58,3 +58,11 @@ test("rows follow the scroll offset upwards after the day's last programme", asy
   });
   for (const distance of distances) expect(distance).toBeCloseTo(150, -1);
 });
+
+test('"Go to now" in the week grid shows the last programme of a day that has ended', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await openSchedule(page, '23:55');
+  await expect(page.getByTestId('schedule-slot').filter({ hasText: '10:00' })).toBeInViewport();
+  await page.getByRole('button', { name: 'Go to now' }).tap();
+  await expect(page.getByTestId('schedule-slot').filter({ hasText: '23:40' })).toBeInViewport();
+});

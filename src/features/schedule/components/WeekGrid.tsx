@@ -21,7 +21,7 @@ interface WeekGridProps {
   todayWeekday: number | null;
   nowMs: number;
   fetchedAt: string;
-  /** Each change scrolls to today's first episode that has not ended. */
+  /** Each change scrolls to today's first episode that has not ended, or else to its last. */
   scrollToNowCount: number;
   actions: ScheduleActions;
 }
@@ -41,7 +41,9 @@ export function WeekGrid({
 
   const scrollToNow = useLatestCallback(() => {
     if (todayWeekday === null) return;
-    const index = lines.findIndex((line) => (line[todayWeekday]?.airing.endMs ?? 0) > nowMs);
+    const rows = rowsByWeekday[todayWeekday] ?? [];
+    const currentIndex = rows.findIndex(({ airing }) => airing.endMs > nowMs);
+    const index = currentIndex === -1 ? rows.length - 1 : currentIndex;
     if (index !== -1) void listRef.current?.scrollToIndex({ index, animated: false });
   });
   useEffect(() => {

@@ -13,31 +13,33 @@ import { TotalsSection } from '../TotalsSection';
 import { UndatedTitleNotes } from '../UndatedTitleNotes';
 import { ViewedTotals } from '../ViewedTotals';
 
-const FinishedSections = memo(function FinishedSections() {
-  const { state, period } = useStatsContext();
-  return selectFinishedTitles(state, period).length > 0 ? (
-    <SectionRow>
-      <BreakdownSection dimension="genre" />
-      <SectionColumn>
-        <TotalsSection />
-        <BacklogSection />
-      </SectionColumn>
-    </SectionRow>
-  ) : (
-    <View>
-      <EmptyPeriod reason="nothingFinished" />
-      <UndatedTitleNotes />
-    </View>
+const SecondarySections = memo(function SecondarySections() {
+  return (
+    <SectionColumn>
+      <TotalsSection />
+      <BacklogSection />
+    </SectionColumn>
   );
 });
 
 export const OverviewView = memo(function OverviewView() {
+  const { state, period } = useStatsContext();
   return (
     <>
       <ViewedTotals />
-      <DeferredSections>
-        <FinishedSections />
-      </DeferredSections>
+      {selectFinishedTitles(state, period).length > 0 ? (
+        <SectionRow>
+          <BreakdownSection dimension="genre" />
+          <DeferredSections>
+            <SecondarySections />
+          </DeferredSections>
+        </SectionRow>
+      ) : (
+        <View>
+          <EmptyPeriod reason="nothingFinished" />
+          <UndatedTitleNotes />
+        </View>
+      )}
     </>
   );
 });
