@@ -20,6 +20,9 @@ import type { ScheduleActions } from '../hooks/useScheduleScreen';
 import { buildDayItems, type DayItem } from '../utils/buildDayItems';
 import { joinParts } from '../utils/createScheduleFormatters';
 
+/** Of the hidden rows, only the one above the marker is mounted. Its measurement positions the later rows. */
+const FIRST_FRAME_PROPS = { drawDistance: 10 };
+
 interface DayPageProps extends BroadcastDay {
   rows: EpisodeRow[];
   nowMs: number;
@@ -44,6 +47,7 @@ export const DayPage = memo(function DayPage({
   const { formatCountdown, formatTonight } = useScheduleFormatters();
   const filter = useAppSelector((state) => state.scheduleFilter);
   const [hasLayout, setHasLayout] = useState(false);
+  const [hasLoaded, setHasLoaded] = useState(false);
   const { isPending: isRefreshing, runOperation } = useAsyncOperation();
   const items = buildDayItems(rows, nowMs, isToday);
   const nowIndex = items.findIndex((item) => item.type === 'now');
@@ -55,10 +59,11 @@ export const DayPage = memo(function DayPage({
     else listRef.current?.scrollToTop({ animated: false });
   });
   // `initialScrollIndex` alone leaves a gap below the marker in the first frame, so this runs before the paint.
+  // Loading measures more earlier rows, and until then a native scroll view clamps the offset.
   // Another filter gives another list, in which the previous scroll offset is invalid.
   useLayoutEffect(() => {
     if (hasLayout) scrollToNow();
-  }, [hasLayout, isToday, scrollToNowCount, filter, scrollToNow]);
+  }, [hasLayout, hasLoaded, isToday, scrollToNowCount, filter, scrollToNow]);
 
   function describeCountdown({ airing }: EpisodeRow): string | null {
     const countdown = formatCountdown(airing, nowMs);
@@ -70,6 +75,7 @@ export const DayPage = memo(function DayPage({
   return (
     <FlashList
       {...LIST_RENDER_PROPS}
+      {...(!hasLoaded && FIRST_FRAME_PROPS)}
       ref={listRef}
       testID={`schedule-list-${day.weekday}`}
       data={items}
@@ -102,8 +108,7 @@ export const DayPage = memo(function DayPage({
       }
       maintainVisibleContentPosition={{ disabled: true }}
       onCommitLayoutEffect={() => setHasLayout(true)}
-      // A native scroll view clamps the offset until its content has been mounted.
-      onLoad={isToday ? scrollToNow : undefined}
+      onLoad={() => setHasLoaded(true)}
       contentContainerStyle={styles.content}
     />
   );
