@@ -1,13 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useLayoutEffect, useRef, useState } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { memo } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 
 import { LIST_RENDER_PROPS } from '@/components/listRenderProps';
 import { REFRESH_CONTROL_COLORS } from '@/components/refreshControl';
 import { useAsyncOperation } from '@/hooks/useAsyncOperation';
 import { useLayout } from '@/hooks/useLayout';
-import { useAppSelector } from '@/hooks/useStore';
 import { spacing } from '@/theme';
 import type { BroadcastDay } from '@mitacho/core/schedule/broadcastTime';
 import type { EpisodeRow } from '@mitacho/core/schedule/buildScheduleWeek';
@@ -15,13 +13,11 @@ import type { EpisodeRow } from '@mitacho/core/schedule/buildScheduleWeek';
 import { DayDivider, DayFooter, DayHeader } from './DayLabels';
 import { EmptyDay } from './EmptyDay';
 import { ScheduleRow } from './ScheduleRow';
+import { useNowScroll } from '../hooks/useNowScroll';
 import { useScheduleFormatters } from '../hooks/useScheduleFormatters';
 import type { ScheduleActions } from '../hooks/useScheduleScreen';
-import { buildDayItems, type DayItem } from '../utils/buildDayItems';
+import { buildDayItems } from '../utils/buildDayItems';
 import { joinParts } from '../utils/createScheduleFormatters';
-
-/** Of the hidden rows, only the one above the marker is mounted. Its measurement positions the later rows. */
-const FIRST_FRAME_PROPS = { drawDistance: 10 };
 
 interface DayPageProps extends BroadcastDay {
   rows: EpisodeRow[];
@@ -42,28 +38,11 @@ export const DayPage = memo(function DayPage({
   actions,
   ...day
 }: DayPageProps) {
-  const listRef = useRef<FlashListRef<DayItem>>(null);
   const { listColumnCount } = useLayout();
   const { formatCountdown, formatTonight } = useScheduleFormatters();
-  const filter = useAppSelector((state) => state.scheduleFilter);
-  const [hasLayout, setHasLayout] = useState(false);
-  const [hasLoaded, setHasLoaded] = useState(false);
   const { isPending: isRefreshing, runOperation } = useAsyncOperation();
   const items = buildDayItems(rows, nowMs, isToday);
-  const nowIndex = items.findIndex((item) => item.type === 'now');
-  // The first layout must measure a row, or the earlier rows keep a default height and shift while scrolling.
-  const [initialScrollIndex] = useState(nowIndex > 0 ? Math.min(nowIndex, items.length - 2) : undefined);
-
-  const scrollToNow = useLatestCallback(() => {
-    if (nowIndex > 0) void listRef.current?.scrollToIndex({ index: nowIndex, animated: false });
-    else listRef.current?.scrollToTop({ animated: false });
-  });
-  // `initialScrollIndex` alone leaves a gap below the marker in the first frame, so this runs before the paint.
-  // Loading measures more earlier rows, and until then a native scroll view clamps the offset.
-  // Another filter gives another list, in which the previous scroll offset is invalid.
-  useLayoutEffect(() => {
-    if (hasLayout) scrollToNow();
-  }, [hasLayout, hasLoaded, isToday, scrollToNowCount, filter, scrollToNow]);
+  const nowScrollProps = useNowScroll(items, isToday, scrollToNowCount);
 
   function describeCountdown({ airing }: EpisodeRow): string | null {
     const countdown = formatCountdown(airing, nowMs);
@@ -75,11 +54,9 @@ export const DayPage = memo(function DayPage({
   return (
     <FlashList
       {...LIST_RENDER_PROPS}
-      {...(!hasLoaded && FIRST_FRAME_PROPS)}
-      ref={listRef}
+      {...nowScrollProps}
       testID={`schedule-list-${day.weekday}`}
       data={items}
-      initialScrollIndex={initialScrollIndex}
       numColumns={listColumnCount}
       keyExtractor={(item) => (item.type === 'row' ? item.row.key : item.type)}
       getItemType={(item) => item.type}
@@ -107,8 +84,6 @@ export const DayPage = memo(function DayPage({
         <RefreshControl refreshing={isRefreshing} onRefresh={handleRefresh} {...REFRESH_CONTROL_COLORS} />
       }
       maintainVisibleContentPosition={{ disabled: true }}
-      onCommitLayoutEffect={() => setHasLayout(true)}
-      onLoad={() => setHasLoaded(true)}
       contentContainerStyle={styles.content}
     />
   );
