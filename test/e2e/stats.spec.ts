@@ -247,3 +247,19 @@ for (const appLanguage of ['en', 'ja'] as const) {
     }
   });
 }
+
+test('a wide screen adds the totals together with the genres beside them', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await openStats(page);
+  await selectPeriod(page, /^Fall 2023/);
+  await expect(page.getByText('Nothing finished in Fall 2023')).toBeVisible();
+  const sectionCounts = await page.evaluateHandle((selector) => {
+    const counts = new Set<number>();
+    const observer = new MutationObserver(() => counts.add(document.querySelectorAll(selector).length));
+    observer.observe(document.body, { subtree: true, childList: true });
+    return counts;
+  }, '[data-testid="stats-section-genre"], [data-testid="stats-total-titles"]');
+  await selectPeriod(page, /^2024/);
+  await expect(page.getByTestId('stats-total-titles')).toBeVisible();
+  expect(await sectionCounts.evaluate((counts) => [...counts].filter(Boolean))).toEqual([2]);
+});

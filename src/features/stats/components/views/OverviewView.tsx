@@ -1,6 +1,7 @@
-import { memo } from 'react';
+import { Fragment, memo } from 'react';
 import { View } from 'react-native';
 
+import { useLayout } from '@/hooks/useLayout';
 import { selectFinishedTitles } from '@/store/stats/statsSelectors';
 
 import { useStatsContext } from '../../hooks/useStatsContext';
@@ -24,15 +25,17 @@ const SecondarySections = memo(function SecondarySections() {
 
 export const OverviewView = memo(function OverviewView() {
   const { state, period } = useStatsContext();
+  // On a wide screen the totals are in the first screenful, and set the height of the genres' card.
+  const TotalsBoundary = useLayout().isWide ? Fragment : DeferredSections;
   return (
     <>
       <ViewedTotals />
       {selectFinishedTitles(state, period).length > 0 ? (
         <SectionRow>
           <BreakdownSection dimension="genre" />
-          <DeferredSections>
+          <TotalsBoundary>
             <SecondarySections />
-          </DeferredSections>
+          </TotalsBoundary>
         </SectionRow>
       ) : (
         <View>
