@@ -263,3 +263,14 @@ test('a wide screen adds the totals together with the genres beside them', async
   await expect(page.getByTestId('stats-total-titles')).toBeVisible();
   expect(await sectionCounts.evaluate((counts) => [...counts].filter(Boolean))).toEqual([2]);
 });
+
+test('the totals stay mounted when a wide window narrows', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await openStats(page);
+  const meanScore = page.getByTestId('stats-mean-score');
+  const genres = page.getByTestId('stats-section-genre');
+  await meanScore.evaluate((element) => element.setAttribute('data-first-mount', ''));
+  await page.setViewportSize({ width: 390, height: 844 });
+  await expect.poll(() => getWidth(genres)).toBeCloseTo(358, 0);
+  await expect(meanScore).toHaveAttribute('data-first-mount');
+});

@@ -1,4 +1,4 @@
-import { Fragment, memo } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useLayout } from '@/hooks/useLayout';
@@ -26,16 +26,16 @@ const SecondarySections = memo(function SecondarySections() {
 export const OverviewView = memo(function OverviewView() {
   const { state, period } = useStatsContext();
   // On a wide screen the totals are in the first screenful, and set the height of the genres' card.
-  const TotalsBoundary = useLayout().isWide ? Fragment : DeferredSections;
+  const { isWide } = useLayout();
   return (
     <>
       <ViewedTotals />
       {selectFinishedTitles(state, period).length > 0 ? (
         <SectionRow>
           <BreakdownSection dimension="genre" />
-          <TotalsBoundary>
+          <DeferredSections isDeferred={!isWide}>
             <SecondarySections />
-          </TotalsBoundary>
+          </DeferredSections>
         </SectionRow>
       ) : (
         <View>
